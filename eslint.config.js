@@ -1,0 +1,40 @@
+import expo from "eslint-config-expo/flat.js";
+import globals from "globals";
+
+// Imports run one way along this list.
+const LAYERS = ["navigation", "screens", "components", "state", "services", "utils"];
+const NODE_FILES = ["server/**", "bin/**", "scripts/**", "e2e/**", "bench/**", "*.config.{js,cjs}"];
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: `./src/${layer}`,
+    from: [...LAYERS.slice(0, index + 1).map((above) => `./src/${above}`), "./server", "./src/pages"],
+  })),
+  { target: ["./server", "./bin"], from: "./src", except: ["./utils"] },
+  { target: "./src/pages", from: "./src", except: ["./utils", "./pages"] },
+];
+
+export default [
+  { ignores: ["dist", "generated", "public", "ios", "android", ".expo"] },
+  ...expo,
+  {
+    rules: {
+      "import/no-restricted-paths": ["error", { zones }],
+      // The builds and tests resolve every import; these rules misread package exports and are slow.
+      "import/no-unresolved": "off",
+      "import/namespace": "off",
+      "import/named": "off",
+      "import/default": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+      "prefer-const": "error",
+    },
+  },
+  {
+    files: ["src/utils/**"],
+    rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-native*", "expo*", "node:*"] }] },
+  },
+  { files: NODE_FILES, languageOptions: { globals: globals.node } },
+  { files: ["src/**/*.test.js", "test/**"], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+];

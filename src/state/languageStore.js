@@ -1,0 +1,16 @@
+import { create } from "zustand";
+import { createStartupTranslator, loadTranslator } from "../services/i18n";
+
+/** Gives `{ t, format, language, countryName }`, and renders again when the language changes. */
+export const useTranslation = create(createStartupTranslator);
+
+/** `t` for code outside components. */
+export const translate = (key, values) => useTranslation.getState().t(key, values);
+
+let wantedLanguage;
+
+export async function switchLanguage(language) {
+  wantedLanguage = language;
+  const translator = await loadTranslator(language);
+  if (wantedLanguage === language) useTranslation.setState(translator);
+}

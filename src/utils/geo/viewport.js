@@ -1,0 +1,34 @@
+// Web Mercator for a flat, north-up map. At zoom 0 the world is 256 points wide, as on Google Maps.
+const WORLD_SIZE = 256;
+const RADIANS = Math.PI / 180;
+export const MAX_MAP_LAT = 85.0511287798;
+
+/** Brings a longitude, or a difference of two, into -180…180. */
+export const wrapLng = (lng) => lng - 360 * Math.round(lng / 360);
+
+/** From 0 at the map's northern edge to 1 at its southern edge. */
+export function mercatorY(lat) {
+  const clamped = Math.max(-MAX_MAP_LAT, Math.min(MAX_MAP_LAT, lat));
+  return 0.5 - Math.atanh(Math.sin(clamped * RADIANS)) / (2 * Math.PI);
+}
+
+export const latOfMercatorY = (y) => Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS;
+
+/** `project` gives the copy of a point that is nearest to the centre, so it works across the antimeridian. */
+export function createViewport({ lat, lng, zoom, width, height }) {
+  const worldSize = WORLD_SIZE * 2 ** zoom;
+  const centerY = mercatorY(lat);
+  return {
+    width,
+    height,
+    worldSize,
+    project: (point) => ({
+      x: width / 2 + (wrapLng(point.lng - lng) / 360) * worldSize,
+      y: height / 2 + (mercatorY(point.lat) - centerY) * worldSize,
+    }),
+    unproject: ({ x, y }) => ({
+      lat: latOfMercatorY(centerY + (y - height / 2) / worldSize),
+      lng: wrapLng(lng + ((x - width / 2) / worldSize) * 360),
+    }),
+  };
+}

@@ -1,0 +1,53 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTranslation } from "../../state/languageStore";
+import { scaled } from "../../theme/scale";
+import { COLORS } from "../../theme/tokens";
+import AppText from "./AppText";
+import GlassPanel from "./GlassPanel";
+import Icon from "./Icon";
+import RoundButton from "./RoundButton";
+
+/** A centred glass dialog that scrolls and stays clear of the keyboard. `footer` stays in view below the content. */
+export default function CardModal({ isVisible, title, icon, color = COLORS.action, onDismiss, footer, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (!isVisible) return null;
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onDismiss}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: COLORS.backdrop }}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <View
+          pointerEvents="box-none"
+          className="flex-1 items-center justify-center px-4"
+          style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
+        >
+          <GlassPanel style={{ width: "100%", maxWidth: scaled(400), flexShrink: 1 }}>
+            <View className="flex-row items-center gap-3 border-b border-divider py-2 pl-4 pr-2">
+              {icon && (
+                <View className="size-9 items-center justify-center rounded-full" style={{ backgroundColor: color }}>
+                  <Icon name={icon} size={18} color={COLORS.white} />
+                </View>
+              )}
+              <AppText variant="section" role="heading" className="flex-1">
+                {title}
+              </AppText>
+              <RoundButton icon="close" label={t("common.close")} onPress={onDismiss} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
+              <View className="gap-3 p-4">{children}</View>
+            </ScrollView>
+            {footer && <View className="flex-row gap-2 px-4 pb-4">{footer}</View>}
+          </GlassPanel>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from "../../state/languageStore";
+import { COLORS } from "../../theme/tokens";
+import AppText from "./AppText";
+import Button from "./Button";
+import CardModal from "./CardModal";
+
+export default function ConfirmModal({ message, confirmTitle, tone = "danger", onConfirm, ...dialog }) {
+  const { t } = useTranslation();
+  return (
+    <CardModal
+      icon={tone === "danger" ? "warning" : "help"}
+      color={COLORS[tone]}
+      footer={
+        <>
+          <Button title={t("common.cancel")} tone="neutral" className="flex-1" onPress={dialog.onDismiss} />
+          <Button title={confirmTitle} tone={tone} className="flex-1" onPress={onConfirm} />
+        </>
+      }
+      {...dialog}
+    >
+      <AppText>{message}</AppText>
+    </CardModal>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTranslation } from "../../state/languageStore";
+import AppText from "./AppText";
+import RoundButton from "./RoundButton";
+
+/**
+ * A screen without a map: a title, `actions` beside it, and a column that stays readable on tablets.
+ * `isTab` drops the back button. `isScrolling` scrolls and pads the content; leave it off around a list.
+ */
+export default function Page({ title, actions, isTab = false, isScrolling = false, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{ paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right }}
+    >
+      <View className="w-full max-w-2xl flex-1 self-center">
+        <View className="min-h-14 flex-row items-center gap-1 px-2 pt-1">
+          {!isTab && <RoundButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />}
+          <AppText
+            variant={isTab ? "page" : "title"}
+            role="heading"
+            numberOfLines={2}
+            className={isTab ? "flex-1 px-2" : "flex-1"}
+          >
+            {title}
+          </AppText>
+          {actions}
+        </View>
+        {isScrolling ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+            <View className="grow gap-4 p-4 pt-2">{children}</View>
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+    </View>
+  );
+}

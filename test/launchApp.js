@@ -1,0 +1,26 @@
+// Screen tests drive the whole app through these.
+import { setConnected } from "@react-native-community/netinfo";
+import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+import { resetStores } from "zustand";
+import App from "../App";
+import { queryClient } from "../src/state/queryClient";
+
+queryClient.setDefaultOptions({ queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity } });
+afterEach(() => act(() => setConnected(true)));
+
+/** Starts the app, or restarts it: only what reached storage is kept. */
+export async function launchApp() {
+  cleanup();
+  queryClient.clear();
+  resetStores();
+  render(<App />);
+  await screen.findByRole("tab", { name: "GPS" });
+}
+
+/** Waits for a control, presses it, and lets what that started settle. */
+export async function press(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export const openTab = (name) => press(name, "tab");

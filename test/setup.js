@@ -1,0 +1,25 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
+import { resetLocation } from "expo-location";
+import { createLocalBackend } from "../src/services/backend/local";
+
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("expo-crypto", () => ({
+  getRandomBytes: (size) => new Uint8Array(require("node:crypto").randomBytes(size)),
+}));
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageTag: "en-IE", regionCode: "IE" }]) }));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Every test starts with empty storage, a fresh local backend (as `fetch.backend`) and no location permission.
+beforeEach(async () => {
+  const backend = createLocalBackend();
+  global.fetch = Object.assign((...request) => backend.fetch(...request), { backend });
+  resetLocation();
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,33 @@
+#!/usr/bin/env node
+import { program } from "commander";
+import { UserError } from "../server/UserError.js";
+
+// Each command loads only its own code.
+const run =
+  (name) =>
+  async (...args) =>
+    (await import(`./commands/${name}.js`)).default(...args);
+
+program.name("map-explorer").description("The Map Explorer backend and its tools").showHelpAfterError();
+program.command("serve", { isDefault: true }).description("serve the API and the web app").action(run("serve"));
+program
+  .command("add <input>")
+  .description("add an .osm.pbf extract, a camera list or a folder of 360° photos, from a path or a URL")
+  .option("--name <name>", "the name to list it under; adding that name again replaces it")
+  .action(run("add"));
+program.command("list").description("show what was added").action(run("list"));
+program.command("remove <name>").description("remove something that was added").action(run("remove"));
+program.command("check-webcams").description("check every camera once, then exit").action(run("checkWebcams"));
+program
+  .command("measure <file>")
+  .description("measure the shapes in a GeoJSON, KML, KMZ or GPX file")
+  .option("--json", "print JSON")
+  .action(run("measure"));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A system error, such as a full disk or a port in use, names its own cause.
+  console.error(error instanceof UserError || error.syscall ? `Error: ${error.message}` : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,53 @@
+import { chromium } from "playwright-core";
+import { findChromium } from "../../scripts/lib/chromium.js";
+
+// Chromium stays on loopback: every other name fails to resolve.
+const FLAGS = [
+  "--disable-background-networking",
+  "--disable-component-update",
+  "--disable-sync",
+  "--disable-quic",
+  "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+  "--enable-unsafe-swiftshader",
+];
+
+export const SCREENS = {
+  small: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+};
+
+export const launchBrowser = async (flags = []) =>
+  chromium.launch({ executablePath: await findChromium(), args: [...FLAGS, ...flags] });
+
+/**
+ * Opens the app on a fresh touch phone. `records` are stored first, once, as { key: data }; `position` ({ lat, lng })
+ * grants location; `prepare(page)` runs before the page loads; the rest goes to Playwright's `newContext`.
+ * Uncaught errors collect in `page.errors`.
+ */
+export async function openApp(browser, url, { records = {}, position, prepare, ...options } = {}) {
+  const localStorage = Object.entries(records).map(([name, data]) => ({
+    name,
+    value: JSON.stringify({ version: 1, data }),
+  }));
+  const context = await browser.newContext({
+    viewport: SCREENS.phone,
+    hasTouch: true,
+    isMobile: true,
+    locale: "en-IE",
+    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
+    ...(position && {
+      permissions: ["geolocation"],
+      geolocation: { latitude: position.lat, longitude: position.lng, accuracy: 5 },
+    }),
+    ...options,
+  });
+  context.setDefaultTimeout(45_000);
+  const page = await context.newPage();
+  page.errors = [];
+  page.on("pageerror", (error) => page.errors.push(error));
+  await prepare?.(page);
+  await page.goto(url);
+  await page.getByRole("tablist").waitFor();
+  return page;
+}

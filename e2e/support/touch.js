@@ -1,0 +1,38 @@
+// Real touch events, through Chromium's input pipeline. Points are { x, y } in CSS pixels.
+import { setTimeout as sleep } from "node:timers/promises";
+
+const between = (a, b, share) => ({ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share });
+
+export async function fingersOn(page) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, points) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
+  const down = (...points) => send("touchStart", points);
+  const move = (...points) => send("touchMove", points);
+  const up = () => send("touchEnd", []);
+
+  async function sweep(starts, ends, steps) {
+    await down(...starts);
+    for (let step = 1; step <= steps; step++)
+      await move(...starts.map((start, i) => between(start, ends[i], step / steps)));
+    await up();
+  }
+
+  return {
+    down,
+    move,
+    up,
+    // Both are queued at once, so that a busy machine cannot stretch a tap into a hold.
+    tap: (point) => Promise.all([down(point), up()]),
+    drag: (from, to, steps = 8) => sweep([from], [to], steps),
+    async hold(point, ms = 900) {
+      await down(point);
+      await sleep(ms);
+      await up();
+    },
+    pinch({ x, y }, fromGap, toGap, steps = 8) {
+      const pair = (gap) => [-gap / 2, gap / 2].map((offset) => ({ x: x + offset, y }));
+      return sweep(pair(fromGap), pair(toGap), steps);
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import path from "node:path";
+import envPaths from "env-paths";
+import { UserError } from "./UserError.js";
+
+function wholeNumber(env, name, fallback, max) {
+  const value = env[name] ? Number(env[name]) : fallback;
+  if (Number.isInteger(value) && value >= 0 && value <= max) return value;
+  throw new UserError(`${name} must be a whole number from 0 to ${max}, not "${env[name]}".`);
+}
+
+export function readConfig(env = process.env) {
+  return {
+    host: env.HOST || "127.0.0.1",
+    port: wholeNumber(env, "PORT", 8080, 65535),
+    dataDir: path.resolve(env.DATA_DIR || envPaths("map-explorer", { suffix: "" }).data),
+    webDir: path.resolve(import.meta.dirname, "../dist/web"),
+    isLocalOnly: env.LOCAL_ONLY === "1",
+    runsChecker: env.CHECKER !== "0",
+    proxyCount: wholeNumber(env, "PROXY_COUNT", 0, 10),
+    requestsPerMinute: wholeNumber(env, "RATE_LIMIT", 3000, 1e9),
+  };
+}

@@ -1,0 +1,66 @@
+import fs from "node:fs";
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import rateLimit from "@fastify/rate-limit";
+import serveStatic from "@fastify/static";
+import Fastify from "fastify";
+import panoramas from "../panoramas/routes.js";
+import regions from "../regions/routes.js";
+import webcams from "../webcams/routes.js";
+
+// The web build names these files by their content.
+const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+function describeBadParameter([{ instancePath, params, message }]) {
+  if (params.missingProperty) return new Error(`Parameter "${params.missingProperty}" is required`);
+  const choices = params.allowedValues ? `: ${params.allowedValues.join(", ")}` : "";
+  return new Error(`Parameter "${instancePath.slice(1)}" ${message}${choices}`);
+}
+
+// Addresses hold coordinates and search text, so only the route's pattern is logged.
+function answerError(error, request, reply) {
+  const statusCode = error.statusCode ?? 500;
+  if (statusCode >= 500) request.log.error(`${request.routeOptions.url}: ${error.stack}`);
+  return reply.code(statusCode).send({ statusCode, message: statusCode >= 500 ? "Internal error" : error.message });
+}
+
+/** The backend, ready to listen. Each feature is a plugin, and reads its settings from `app.config`. */
+export async function createApp(config) {
+  const app = Fastify({
+    logger: { level: "warn" },
+    disableRequestLogging: true,
+    bodyLimit: 1024,
+    requestTimeout: 10_000,
+    trustProxy: config.proxyCount > 0 && ((_address, hop) => hop < config.proxyCount),
+    schemaErrorFormatter: describeBadParameter,
+  });
+  app.decorate("config", config);
+  app.setErrorHandler(answerError);
+  app.addHook("onRequest", async (_request, reply) => {
+    reply.header("x-content-type-options", "nosniff");
+  });
+
+  await app.register(cors, { methods: ["GET"] });
+  await app.register(compress, { encodings: ["gzip"], threshold: 8192, globalDecompression: false });
+  if (config.requestsPerMinute > 0)
+    await app.register(rateLimit, { max: config.requestsPerMinute, timeWindow: 60_000 });
+
+  app.get("/healthz", { config: { rateLimit: false } }, async () => ({ status: "ok" }));
+  await app.register(regions);
+  await app.register(webcams);
+  await app.register(panoramas);
+
+  if (fs.existsSync(config.webDir)) {
+    await app.register(serveStatic, {
+      root: config.webDir,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders: (response, file) =>
+        response.setHeader(
+          "cache-control",
+          HASHED_FILE.test(file.replace(/\.gz$/, "")) ? "max-age=31536000, immutable" : "no-cache",
+        ),
+    });
+  }
+  return app;
+}

@@ -23,6 +23,7 @@ const project = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   moduleNameMapper: { "\\.css$": "<rootDir>/test/emptyModule.js" },
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join("|")})/)`],
 });
 

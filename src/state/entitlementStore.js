@@ -3,3 +3,5 @@ import { create } from "zustand";
 export const useEntitlementStore = create(() => ({ isPremium: false }));
 
 export const useIsPremium = () => useEntitlementStore((state) => state.isPremium);
+
+export async function loadEntitlement() {}

@@ -1,15 +1,32 @@
 import { useEffect, useState } from "react";
+import { loadCamera } from "./cameraStore";
+import { loadDraft } from "./draftStore";
+import { loadEntitlement } from "./entitlementStore";
+import { loadFavorites } from "./favoritesStore";
+import { loadGpsStats } from "./gpsStatsStore";
+import { loadMeasurements } from "./measurementsStore";
 import { followConnection } from "./networkStore";
+import { loadQuota } from "./quotaStore";
 import { loadSettings } from "./settingsStore";
+import { loadWebcamShelf } from "./webcamShelfStore";
 
-// Each reads the device's storage only. No screen shows, and so nothing is written, until all have ended.
-const LOADERS = [loadSettings];
+// Each stage may rely on the one before. They read the device's storage only, and no screen shows (so nothing is
+// written) until all have ended.
+const STAGES = [
+  [loadSettings, loadCamera, loadFavorites, loadMeasurements, loadWebcamShelf, loadQuota, loadGpsStats],
+  [loadEntitlement],
+  [loadDraft],
+];
+
+async function loadStoredState() {
+  for (const loaders of STAGES) await Promise.allSettled(loaders.map((load) => load()));
+}
 
 /** Loads the stored state, and gives true once it is ready. */
 export function useStartup() {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    Promise.allSettled(LOADERS.map((load) => load())).then(() => setIsReady(true));
+    loadStoredState().then(() => setIsReady(true));
     return followConnection();
   }, []);
   return isReady;

@@ -1,0 +1,38 @@
+// Nearest-first look-ups in SQLite tables that have an R*Tree with the columns west, east, south and north.
+import { metersBetween } from "../../src/utils/geo/geodesic.js";
+
+const RADIANS = Math.PI / 180;
+// The shortest degree of latitude, so that a box is never too small.
+const METERS_PER_DEGREE = 110_574;
+const GROWTH = 3;
+
+export const IN_BOX = "east >= @west AND west <= @east AND north >= @south AND south <= @north";
+
+/** Orders rows with `lat` and `lng` columns by their great-circle distance from `@lat`, `@lng`. */
+export const NEAREST_FIRST = `ORDER BY sin(radians(lat)) * sin(radians(@lat))
+  + cos(radians(lat)) * cos(radians(@lat)) * cos(radians(lng - @lng)) DESC`;
+
+/** Boxes that hold all points within `radiusM`: one, or two where the antimeridian cuts it. */
+export function boxesAround({ lat, lng }, radiusM) {
+  const reach = radiusM / METERS_PER_DEGREE;
+  const band = { south: lat - reach, north: lat + reach };
+  if (Math.abs(lat) + reach >= 90) return [{ ...band, west: -180, east: 180 }];
+  const width = Math.asin(Math.sin(reach * RADIANS) / Math.cos(lat * RADIANS)) / RADIANS;
+  return [-360, 0, 360]
+    .map((turn) => ({ ...band, west: lng - width + turn, east: lng + width + turn }))
+    .filter(({ west, east }) => east >= -180 && west <= 180);
+}
+
+export const byDistance = (a, b) => a.distanceM - b.distanceM;
+
+export const withDistance = (origin, rows) => rows.map((row) => ({ ...row, distanceM: metersBetween(origin, row) }));
+
+/** The `count` nearest rows within `maxM`. `rowsIn(box)` is asked for ever larger boxes, until they hold enough. */
+export function findNearest(origin, { count, startM, maxM }, rowsIn) {
+  for (let radiusM = startM; ; radiusM = Math.min(maxM, radiusM * GROWTH)) {
+    const rows = boxesAround(origin, radiusM).flatMap((box) => rowsIn(box));
+    if (rows.length < count && radiusM < maxM) continue;
+    const inReach = withDistance(origin, rows).filter((row) => row.distanceM <= radiusM);
+    if (inReach.length >= count || radiusM >= maxM) return inReach.sort(byDistance).slice(0, count);
+  }
+}

@@ -1,0 +1,23 @@
+// One way to split text into words, for the full-text indexes and for what people type.
+import { foldText } from "../../src/utils/text/foldText.js";
+
+const MAX_QUERY_WORDS = 8;
+// Chinese and Japanese put no spaces between words, so each of their characters counts as one.
+const UNSPACED = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/gu;
+
+const wordsOf = (text) =>
+  foldText(text)
+    .replace(UNSPACED, " $& ")
+    .match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+
+/** Text as it is indexed: words without case, accents or punctuation. */
+export const plainWords = (text) => wordsOf(text).join(" ");
+
+/** Options for an FTS5 table of `plainWords`, which need no more splitting or folding. */
+export const WORD_INDEX = "content='', tokenize='ascii', detail='column', prefix='1 2 3', columnsize=0";
+
+/** One FTS5 term for each typed word, matching the words that start with it. They hold nothing to escape. */
+export const prefixTerms = (text) =>
+  wordsOf(text)
+    .slice(0, MAX_QUERY_WORDS)
+    .map((word) => `"${word}"*`);

@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import { pickFile } from "../../services/filePicker";
+import { useTranslation } from "../../state/languageStore";
+import { COLORS } from "../../theme/tokens";
+import Button from "../common/Button";
+import RoundButton from "../common/RoundButton";
+
+/** Picks a map file and opens its preview. An icon for a header, or with `hasTitle` a full button. */
+export default function ImportButton({ hasTitle = false, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  async function handlePress() {
+    const file = await pickFile();
+    if (file) navigation.navigate("Import", { file });
+  }
+
+  const shared = { icon: "download-outline", onPress: handlePress, ...props };
+  if (hasTitle) return <Button title={t("files.importFile")} tone="neutral" {...shared} />;
+  return <RoundButton label={t("files.importFile")} color={COLORS.action} {...shared} />;
+}

@@ -1,0 +1,101 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { ownerOfPart, readParts, toRows } from "./parts";
+import { createQueue } from "./queue";
+import { unwrap } from "./records";
+
+// AsyncStorage's multiGet is quadratic in its keys, and iOS rewrites its whole index on every call that writes.
+const BATCH_SIZE = 200;
+
+const inBatches = (items) =>
+  Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, n) =>
+    items.slice(n * BATCH_SIZE, (n + 1) * BATCH_SIZE),
+  );
+
+// One row that cannot be read fails its whole batch.
+const readRows = (keys) =>
+  AsyncStorage.multiGet(keys).catch(() =>
+    Promise.all(keys.map(async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)])),
+  );
+
+// What cannot be cleared now is in no one's way, and the next `readAll` tries again.
+async function discard(keys) {
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys).catch(() => {});
+}
+
+function partsOwnedBy(owners, allKeys) {
+  const wanted = new Set(owners);
+  return allKeys.filter((key) => wanted.has(ownerOfPart(key)));
+}
+
+/**
+ * Records with an `id`, each under the key `prefix:id`. `parse(data)` returns the record, or throws where it is not
+ * one. Calls take effect in the order made. Whenever the app dies, each record is whole: its old version or its new.
+ */
+export function createCollection(prefix, parse = (data) => data) {
+  const inTurn = createQueue();
+  const keyOf = (id) => `${prefix}:${id}`;
+  const isOwn = (key) => key?.startsWith(`${prefix}:`);
+
+  async function readAll() {
+    const allKeys = await AsyncStorage.getAllKeys();
+    const strayParts = new Set(allKeys.filter((key) => isOwn(ownerOfPart(key))));
+    const records = [];
+    const unreadable = [];
+    for (const keys of inBatches(allKeys.filter(isOwn))) {
+      for (const [key, text] of await readRows(keys)) {
+        try {
+          const head = unwrap(text);
+          const { data, keys: used = [] } = head.parts ? await readParts(key, head.parts) : head;
+          records.push(parse(data));
+          used.forEach((part) => strayParts.delete(part));
+        } catch {
+          unreadable.push(key);
+        }
+      }
+    }
+    partsOwnedBy(unreadable, allKeys).forEach((part) => strayParts.delete(part));
+    await discard([...strayParts]);
+    return { records, unreadableCount: unreadable.length };
+  }
+
+  async function write(records, onProgress) {
+    const earlierKeys = await AsyncStorage.getAllKeys();
+    const isEarlier = new Set(earlierKeys);
+    const added = [];
+    let done = 0;
+    try {
+      for (const batch of inBatches(records)) {
+        const rows = batch.map((record) => toRows(keyOf(record.id), record));
+        for (const { head, parts } of rows) {
+          if (!isEarlier.has(head[0])) added.push(head[0], ...parts.map(([key]) => key));
+          for (const [key, text] of parts) await AsyncStorage.setItem(key, text);
+        }
+        await AsyncStorage.multiSet(rows.map(({ head }) => head));
+        done += batch.length;
+        onProgress?.(done, records.length);
+      }
+    } catch (error) {
+      // Reading clears the parts that no record came to name, which frees their room for the next try.
+      await discard(added);
+      await readAll().catch(() => {});
+      throw error;
+    }
+    const written = records.map(({ id }) => keyOf(id));
+    await discard(partsOwnedBy(written, earlierKeys));
+  }
+
+  async function remove(ids) {
+    const keys = ids.map(keyOf);
+    const parts = partsOwnedBy(keys, await AsyncStorage.getAllKeys());
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    await discard(parts);
+  }
+
+  return {
+    /** Resolves to { records, unreadableCount }, in no set order. Unreadable records stay in storage. */
+    readAll: () => inTurn(readAll),
+    /** Adds or replaces `records`, calling `onProgress(done, total)`. On failure it adds none, and rejects. */
+    write: (records, { onProgress } = {}) => inTurn(() => write(records, onProgress)),
+    remove: (ids) => inTurn(() => remove(ids)),
+  };
+}

@@ -1,0 +1,41 @@
+// Lengths count characters, not UTF-16 units, so that an emoji is one and is never cut in half.
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTES_LENGTH = 1000;
+
+export const countCharacters = (text) => [...text].length;
+
+const cutTo = (text, length) => (text.length <= length ? text : [...text].slice(0, length).join(""));
+
+/** A name on one line, with no space around it. */
+export const tidyName = (name) => name.replace(/[\t\n\r]+/g, " ").trim();
+
+export const fitName = (name, length = MAX_NAME_LENGTH) => cutTo(tidyName(name), length).trimEnd();
+export const fitNotes = (notes) => cutTo(notes, MAX_NOTES_LENGTH);
+
+/** What is wrong with a typed name and notes: { name: "empty" | "long" | null, notes: "long" | null }. */
+export function findTextProblems({ name, notes }) {
+  const nameLength = countCharacters(tidyName(name));
+  return {
+    name: nameLength === 0 ? "empty" : nameLength > MAX_NAME_LENGTH ? "long" : null,
+    notes: countCharacters(notes) > MAX_NOTES_LENGTH ? "long" : null,
+  };
+}
+
+/** Gives `claim(name)`, which returns the name itself if it is free, or else "name (2)", "name (3)"… and takes it. */
+export function createNamer(takenNames) {
+  // An accent may be typed as one character or as two.
+  const taken = new Set(takenNames.map((name) => name.normalize()));
+  // Counting on from the last number keeps a file of a thousand equal names linear.
+  const lastNumbers = new Map();
+  return function claim(wanted) {
+    let name = wanted;
+    let number = lastNumbers.get(wanted) ?? 1;
+    while (taken.has(name.normalize())) {
+      const suffix = ` (${++number})`;
+      name = fitName(wanted, MAX_NAME_LENGTH - suffix.length) + suffix;
+    }
+    lastNumbers.set(wanted, number);
+    taken.add(name.normalize());
+    return name;
+  };
+}

@@ -14,10 +14,34 @@ export function pointAt(origin, bearing, meters) {
   return { lat: lat2, lng: lon2 };
 }
 
-/** The area (whatever the winding) and length of a closed ring, or the length of an open path. */
-export function measureOutline(points, isClosed) {
-  const outline = WGS84.Polygon(!isClosed);
-  for (const { lat, lng } of points) outline.AddPoint(lat, lng);
-  const { area = 0, perimeter } = outline.Compute(false, true);
-  return { areaM2: Math.abs(area), lengthM: perimeter };
+/** The point `share` (0 to 1) of the way from `a` to `b`. */
+export function pointBetween(a, b, share) {
+  const { azi1, s12 } = WGS84.Inverse(a.lat, a.lng, b.lat, b.lng);
+  return pointAt(a, azi1, s12 * share);
 }
+
+function polygonOf(points, isClosed) {
+  const polygon = WGS84.Polygon(!isClosed);
+  for (const { lat, lng } of points) polygon.AddPoint(lat, lng);
+  return polygon;
+}
+
+/**
+ * The area (whatever the winding) and length of a closed ring, or the length of an open path.
+ * `signedM2` is positive for a counter-clockwise ring.
+ */
+export function measureOutline(points, isClosed) {
+  const { area = 0, perimeter } = polygonOf(points, isClosed).Compute(false, true);
+  return { areaM2: Math.abs(area), signedM2: area, lengthM: perimeter };
+}
+
+/** Gives a function from `b` to the signed area of the triangle `a`, `b`, `c`, which costs two edges. */
+export function triangleOn(a, c) {
+  const base = polygonOf([c, a], true);
+  return (b) => base.TestPoint(b.lat, b.lng, false, true).area;
+}
+
+const EARTH_M2 = 510_065_621_724_088.4;
+
+/** A ring parts the Earth in two; this is the smaller part, given any sum of signed areas that make up the ring. */
+export const enclosedArea = (signedM2) => Math.abs(signedM2 - EARTH_M2 * Math.round(signedM2 / EARTH_M2));

@@ -1,0 +1,57 @@
+// Bundles each src/pages/NAME/index.js, pictures included, into one HTML file. A page on a phone is a file with no
+// origin, so WebGL would refuse any picture that it loaded from a file beside it.
+import { createHash } from "node:crypto";
+import fs from "node:fs";
+import path from "node:path";
+import { build } from "esbuild";
+import { COLORS } from "../../src/theme/tokens.js";
+import { ROOT } from "../lib/run.js";
+
+export const inputs = ["src/pages", "src/utils", "src/theme/tokens.js", "generated/globe"];
+
+const PAGES = path.join(ROOT, "src/pages");
+const OUTPUT = path.join(ROOT, "generated/pages");
+
+const STYLE = `
+html, body { height: 100%; margin: 0; overflow: hidden; background: ${COLORS.space}; }
+body { touch-action: none; user-select: none; -webkit-user-select: none; -webkit-touch-callout: none; -webkit-tap-highlight-color: transparent; }
+canvas { display: block; width: 100%; height: 100%; touch-action: none; }`;
+
+// Only the page's own script runs. It may load pictures and data, since the backend's address is a setting.
+const policyFor = (script) =>
+  [
+    "default-src 'none'",
+    `script-src 'sha256-${createHash("sha256").update(script).digest("base64")}'`,
+    "style-src 'unsafe-inline'",
+    "img-src blob: data: http: https:",
+    "connect-src http: https:",
+    "base-uri 'none'",
+    "form-action 'none'",
+  ].join("; ");
+
+const htmlFor = (script) => `<!doctype html>
+<html><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${policyFor(script)}">
+<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no, viewport-fit=cover">
+<style>${STYLE}</style></head><body><script>${script}</script></body></html>`;
+
+async function bundle(entry) {
+  const { outputFiles } = await build({
+    entryPoints: [entry],
+    bundle: true,
+    minify: true,
+    write: false,
+    target: ["safari16.4", "chrome100"],
+    loader: { ".jpg": "binary", ".png": "binary", ".bin": "binary", ".glsl": "text" },
+  });
+  return outputFiles[0].text;
+}
+
+export default async function generatePages() {
+  const entryOf = (name) => path.join(PAGES, name, "index.js");
+  const names = fs.readdirSync(PAGES).filter((name) => fs.existsSync(entryOf(name)));
+  fs.mkdirSync(OUTPUT, { recursive: true });
+  for (const name of names) fs.writeFileSync(path.join(OUTPUT, `${name}.html`), htmlFor(await bundle(entryOf(name))));
+  const assets = names.map((name) => `${name}: require("./${name}.html")`);
+  fs.writeFileSync(path.join(OUTPUT, "index.js"), `export default { ${assets.join(", ")} };\n`);
+}

@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useTranslation } from "../../state/languageStore";
+import { useIsInForeground } from "../../state/useIsInForeground";
+import { COLORS, WEBCAM_COLORS } from "../../theme/tokens";
+import LocalPage from "../pages/LocalPage";
+
+/**
+ * The Earth with its cameras. It flies to each new `focus` object ({ lat, lng, spanDeg? }), rings `selected`, and
+ * centres itself between the `insets`. `onPick` gets { lat, lng, count, box }, or null for a tap on no camera.
+ */
+export default function Globe({ markers, focus, selected, isActive = true, insets, onPick, onUnavailable }) {
+  const { t } = useTranslation();
+  const page = useRef(null);
+  const lastView = useRef(null);
+  const shownFocus = useRef(null);
+  // Counts the page's starts: after each one it is blank, and is told everything again.
+  const [starts, setStarts] = useState(0);
+  const isShown = useIsInForeground() && isActive;
+  const { top = 0, bottom = 0 } = insets ?? {};
+  const { lat, lng } = selected ?? {};
+
+  function start() {
+    page.current.post({ type: "start", colors: { ...WEBCAM_COLORS, space: COLORS.space }, view: lastView.current });
+    setStarts((count) => count + 1);
+  }
+
+  function receive(message) {
+    if (message.type === "rest") lastView.current = message.view;
+    if (message.type === "pick") onPick(message.spot);
+  }
+
+  const post = useEffectEvent((message) => starts > 0 && page.current.post(message));
+  useEffect(() => void post({ type: "layout", isShown, insets: { top, bottom } }), [starts, isShown, top, bottom]);
+  useEffect(() => void (markers && post({ type: "markers", markers })), [starts, markers]);
+  useEffect(() => void post({ type: "select", point: lat === undefined ? null : { lat, lng } }), [starts, lat, lng]);
+  useEffect(() => {
+    if (starts === 0 || focus === shownFocus.current) return;
+    shownFocus.current = focus;
+    if (focus) post({ type: "focus", lat: focus.lat, lng: focus.lng, spanDeg: focus.spanDeg });
+  }, [starts, focus]);
+
+  return (
+    <LocalPage
+      ref={page}
+      page="globe"
+      label={t("globe.label")}
+      onReady={start}
+      onMessage={receive}
+      onUnavailable={onUnavailable}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { startPage } from "../shared/startPage.js";
+
+startPage(() => ({}));

@@ -1,0 +1,60 @@
+import { LinearSRGBColorSpace, WebGLRenderer } from "three";
+
+// A third device pixel a point costs twice the power, and can hardly be seen.
+const MAX_PIXEL_RATIO = 2;
+
+/**
+ * A canvas that fills the page and draws only on demand. Set `stage.onDraw = (nowMs) => isStillMoving`, and call
+ * `requestDraw()` after a change. `width` and `height` are in points. Colours pass through unconverted, so leave a
+ * texture's `colorSpace` unset. Throws where there is no WebGL 2.
+ */
+export function createStage({ onLost, ...rendererOptions }) {
+  const renderer = new WebGLRenderer({ depth: false, ...rendererOptions });
+  renderer.outputColorSpace = LinearSRGBColorSpace;
+  const canvas = document.body.appendChild(renderer.domElement);
+  let frame = null;
+  let isActive = true;
+
+  const canDraw = () => isActive && !document.hidden && window.innerWidth > 0 && window.innerHeight > 0;
+
+  function fitWindow() {
+    const pixelRatio = Math.min(window.devicePixelRatio, MAX_PIXEL_RATIO);
+    const { innerWidth: width, innerHeight: height } = window;
+    // A hidden frame has no size, and keeps the one it had.
+    if (width === 0 || height === 0) return;
+    if (width === stage.width && height === stage.height && pixelRatio === stage.pixelRatio) return;
+    Object.assign(stage, { width, height, pixelRatio });
+    renderer.setDrawingBufferSize(width, height, pixelRatio);
+  }
+
+  function draw() {
+    frame = null;
+    if (!canDraw()) return;
+    fitWindow();
+    if (stage.onDraw?.(performance.now())) stage.requestDraw();
+  }
+
+  const stage = {
+    renderer,
+    canvas,
+    width: 1,
+    height: 1,
+    pixelRatio: 1,
+    onDraw: null,
+    requestDraw() {
+      if (canDraw()) frame ??= requestAnimationFrame(draw);
+    },
+    setActive(value) {
+      isActive = value;
+      stage.requestDraw();
+    },
+  };
+
+  fitWindow();
+  window.addEventListener("resize", stage.requestDraw);
+  document.addEventListener("visibilitychange", stage.requestDraw);
+  canvas.addEventListener("webglcontextlost", onLost);
+  // Browsers allow few contexts at once, and would otherwise hold this one until it is collected.
+  window.addEventListener("pagehide", () => renderer.forceContextLoss());
+  return stage;
+}

@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+import { billing } from "../../services/billing";
+import { useTranslation } from "../../state/languageStore";
+import { usePlans } from "../../state/usePlans";
+import AppText from "../common/AppText";
+import Button from "../common/Button";
+import HintStrip from "../common/HintStrip";
+import QueryStatus from "../common/QueryStatus";
+import StatusMessage from "../common/StatusMessage";
+import PlanPicker from "./PlanPicker";
+import PremiumPitch from "./PremiumPitch";
+import { usePurchase } from "./usePurchase";
+
+/** The pitch and the plans scroll; the buttons stay in reach. */
+export default function PlanOffer({ reason, onUnlocked }) {
+  const { t } = useTranslation();
+  const plans = usePlans();
+  const [planId, setPlanId] = useState("monthly");
+  const { buy, restore, isBusy, problem } = usePurchase(onUnlocked);
+
+  const withoutPlans = plans.isError ? (
+    <StatusMessage title={t("billing.unreachable")} actionTitle={t("common.retry")} onAction={() => plans.refetch()} />
+  ) : (
+    <QueryStatus query={plans} />
+  );
+
+  return (
+    <>
+      <ScrollView>
+        <View className="gap-3 p-4 pt-1">
+          <PremiumPitch reason={reason} />
+          {plans.data ? <PlanPicker plans={plans.data} value={planId} onChange={setPlanId} /> : withoutPlans}
+        </View>
+      </ScrollView>
+      <View className="gap-2 border-t border-divider px-4 py-3">
+        {problem && <HintStrip tone="danger" icon="alert-circle" text={problem} />}
+        <View className="flex-row flex-wrap gap-2">
+          <Button title={t("billing.restore")} tone="neutral" className="grow" isDisabled={isBusy} onPress={restore} />
+          <Button
+            title={t("billing.continue")}
+            tone="premium"
+            className="grow-[4]"
+            isBusy={isBusy}
+            isDisabled={!plans.data}
+            onPress={() => buy(planId)}
+          />
+        </View>
+        {!billing.isCharging && (
+          <AppText variant="caption" className="text-center">
+            {t("billing.noCharge")}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}

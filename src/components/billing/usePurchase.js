@@ -1,0 +1,29 @@
+import { useState } from "react";
+import { haptics } from "../../services/haptics";
+import { purchasePlan, restorePurchases } from "../../state/entitlementStore";
+import { useTranslation } from "../../state/languageStore";
+import { postNotice } from "../../state/noticeStore";
+import { useSingleAction } from "../../state/useSingleAction";
+
+/** `buy(productId)` and `restore()`, one at a time. `problem` says why the last one left the user free. */
+export function usePurchase(onUnlocked) {
+  const { t } = useTranslation();
+  const [problem, setProblem] = useState(null);
+
+  const [run, isBusy] = useSingleAction(async (request, { ifFree, ifFailed }) => {
+    setProblem(null);
+    const isPremium = await request().catch(() => null);
+    if (!isPremium) return setProblem(isPremium === null ? ifFailed : ifFree);
+    haptics.success();
+    postNotice(t("billing.unlocked"));
+    onUnlocked?.();
+  });
+
+  return {
+    isBusy,
+    problem,
+    // Whoever cancels knows why nothing happened.
+    buy: (productId) => run(() => purchasePlan(productId), { ifFree: null, ifFailed: t("billing.refused") }),
+    restore: () => run(restorePurchases, { ifFree: t("billing.nothingToRestore"), ifFailed: t("billing.unreachable") }),
+  };
+}

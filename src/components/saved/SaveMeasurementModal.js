@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useTranslation } from "../../state/languageStore";
+import { COLORS } from "../../theme/tokens";
+import Button from "../common/Button";
+import CardModal from "../common/CardModal";
+import ConfirmModal from "../common/ConfirmModal";
+import HintStrip from "../common/HintStrip";
+import TextField from "../common/TextField";
+import { useMeasurementForm } from "./useMeasurementForm";
+
+function OpenForm({ onDismiss, ...target }) {
+  const { t } = useTranslation();
+  const form = useMeasurementForm(target);
+  const [isAsking, setIsAsking] = useState(false);
+  const { kind } = target.shape ?? form.original;
+
+  function handleDismiss() {
+    if (form.isBusy) return;
+    if (form.isChanged) setIsAsking(true);
+    else onDismiss();
+  }
+
+  // The failure sits with the buttons, where the keyboard cannot scroll it out of sight.
+  const footer = (
+    <View className="flex-1 gap-2">
+      {form.failure && <HintStrip tone="danger" icon="alert-circle" text={form.failure} />}
+      <View className="flex-row gap-2">
+        <Button title={t("common.cancel")} tone="neutral" className="grow" onPress={handleDismiss} />
+        <Button title={t("common.save")} className="grow-[3]" isBusy={form.isBusy} onPress={form.submit} />
+      </View>
+    </View>
+  );
+
+  return (
+    <CardModal
+      isVisible
+      title={t(form.original ? "saved.form.editTitle" : "saved.form.saveTitle")}
+      icon="bookmark"
+      color={COLORS.premium}
+      footer={footer}
+      onDismiss={handleDismiss}
+    >
+      <TextField
+        {...form.field("name")}
+        autoFocus
+        placeholder={t(`saved.form.example.${kind}`)}
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
+      <TextField {...form.field("notes")} multiline />
+      <ConfirmModal
+        isVisible={isAsking}
+        title={t("saved.form.discardTitle")}
+        message={t("saved.form.discardMessage")}
+        confirmTitle={t("saved.form.discard")}
+        onConfirm={onDismiss}
+        onDismiss={() => setIsAsking(false)}
+      />
+    </CardModal>
+  );
+}
+
+/**
+ * Names and stores `shape`, or changes the measurement `measurementId` (only its name and notes, without `shape`).
+ * `onSaved(measurement)` follows a successful write; the parent closes the form then.
+ */
+export default function SaveMeasurementModal({ isVisible, ...form }) {
+  return isVisible ? <OpenForm {...form} /> : null;
+}

@@ -1,5 +1,15 @@
 import * as Location from "expo-location";
 
+const WATCH_OPTIONS = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  distanceInterval: 0,
+  // Android would otherwise ask for network location, and give no GPS at all to someone who declines.
+  mayShowUserSettingsDialog: false,
+  // The web half hands these options to the browser as they are.
+  enableHighAccuracy: true,
+};
+
 const permissionOf = ({ status }) => status;
 
 /** Both give "granted", "denied" or "undetermined". */
@@ -19,7 +29,6 @@ const toFix = ({ coords, timestamp }) => ({
 
 /** Calls `onFix` about once a second. Returns a function that stops it. */
 export function watchPosition(onFix) {
-  const options = { accuracy: Location.Accuracy.BestForNavigation, timeInterval: 1000, distanceInterval: 0 };
-  const started = Location.watchPositionAsync(options, (location) => onFix(toFix(location))).catch(() => null);
+  const started = Location.watchPositionAsync(WATCH_OPTIONS, (location) => onFix(toFix(location))).catch(() => null);
   return () => started.then((subscription) => subscription?.remove());
 }

@@ -18,8 +18,17 @@ async function applyPermission(pending) {
 /** Shows the system's prompt where it still can, and resolves to the permission. */
 export const requestLocation = () => applyPermission(askLocationPermission());
 
+// A fix left from an earlier watch is good for a change of screen, but not after time away.
+const LEFTOVER_FIX_MS = 30_000;
+
 let watcherCount = 0;
 let stopWatching;
+
+function startWatching() {
+  const { fix } = useLocationStore.getState();
+  if (fix && Date.now() - fix.timestamp > LEFTOVER_FIX_MS) useLocationStore.setState({ fix: null });
+  stopWatching = watchPosition((latest) => useLocationStore.setState({ fix: latest }));
+}
 
 /** Keeps `fix` current while `isActive` and the app is in front. It never prompts. All callers share one GPS watch. */
 export function useLocationUpdates(isActive) {
@@ -33,7 +42,7 @@ export function useLocationUpdates(isActive) {
 
   useEffect(() => {
     if (!isWanted || !isGranted) return undefined;
-    if (watcherCount++ === 0) stopWatching = watchPosition((fix) => useLocationStore.setState({ fix }));
+    if (watcherCount++ === 0) startWatching();
     return () => {
       if (--watcherCount === 0) stopWatching();
     };

@@ -1,0 +1,50 @@
+import { decode } from "@googlemaps/polyline-codec";
+import { metersBetween, pointAt } from "../geo/geodesic.js";
+import { wrapLng } from "../geo/viewport.js";
+
+export const OFF_ROUTE_M = 50;
+
+// How much a metre of unexplained progress counts against a stretch of route, beside a metre of distance from it.
+const SKIP_COST = 0.25;
+const BACKTRACK_COST = 1;
+const PROBE_M = 100;
+
+export const routePoints = (route) => decode(route.polyline).map(([lat, lng]) => ({ lat, lng }));
+
+/** A route's points, and the distance along it to each of them. */
+export function createRouteLine(route) {
+  const points = routePoints(route);
+  let total = 0;
+  const along = points.map((point, index) => (total += index === 0 ? 0 : metersBetween(points[index - 1], point)));
+  return { points, along, lengthM: total };
+}
+
+// Near one position the Earth is flat enough: metres east and north of it.
+function planeAround(origin) {
+  const perLat = PROBE_M / Math.abs(pointAt(origin, 0, PROBE_M).lat - origin.lat);
+  const perLng = PROBE_M / wrapLng(pointAt(origin, 90, PROBE_M).lng - origin.lng);
+  return ({ lat, lng }) => ({ x: wrapLng(lng - origin.lng) * perLng, y: (lat - origin.lat) * perLat });
+}
+
+/**
+ * How far along the route `position` is, or null where it is over 50 m from all of it. Where the route passes twice,
+ * the pass that best continues from `alongM`, after `movedM` of travel, wins over the nearest.
+ */
+export function locateOnRoute({ points, along }, position, alongM, movedM) {
+  const flatten = planeAround(position);
+  let best = { cost: Infinity, alongM: null };
+  let end = flatten(points[0]);
+  for (let index = 1; index < points.length; index++) {
+    const start = end;
+    end = flatten(points[index]);
+    const [dx, dy] = [end.x - start.x, end.y - start.y];
+    const share = Math.max(0, Math.min(1, -(start.x * dx + start.y * dy) / (dx * dx + dy * dy) || 0));
+    const distanceM = Math.hypot(start.x + share * dx, start.y + share * dy);
+    if (distanceM > OFF_ROUTE_M) continue;
+    const here = along[index - 1] + share * (along[index] - along[index - 1]);
+    const gained = here - alongM;
+    const cost = distanceM + (gained < 0 ? -gained * BACKTRACK_COST : Math.max(0, gained - movedM) * SKIP_COST);
+    if (cost < best.cost) best = { cost, alongM: here };
+  }
+  return best.alongM;
+}

@@ -1,7 +1,9 @@
 import { pointAt } from "./geodesic.js";
-import { wrapLng } from "./viewport.js";
+import { cameraOfBox, mercatorY, MIN_ZOOM, shiftCamera, wrapLng, zoomSpanning } from "./viewport.js";
 
 const CIRCLE_STEPS = 96;
+const CLOSEST_FIT_ZOOM = 19;
+const SMALLEST_FIT_ROOM = 64;
 
 /** The points to draw for a shape: its own, or the rim of a circle. */
 export function outlineOf({ kind, points, radiusM }) {
@@ -21,4 +23,17 @@ export function boundsOf(points) {
     bounds.east = Math.max(bounds.east, lng);
   }
   return bounds;
+}
+
+/** The camera that shows all of `points` on a flat map of `size`, inside `padding`. */
+export function cameraFitting(points, size, { top = 0, right = 0, bottom = 0, left = 0 } = {}) {
+  const box = boundsOf(points);
+  const room = (length) => Math.max(SMALLEST_FIT_ROOM, length);
+  const zoom = Math.min(
+    CLOSEST_FIT_ZOOM,
+    zoomSpanning((box.east - box.west) / 360, room(size.width - left - right)),
+    zoomSpanning(mercatorY(box.south) - mercatorY(box.north), room(size.height - top - bottom)),
+  );
+  const middle = { ...cameraOfBox(box, size.width), zoom: Math.max(MIN_ZOOM, zoom) };
+  return shiftCamera(middle, (right - left) / 2, (bottom - top) / 2);
 }

@@ -1,0 +1,38 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="theme-color" content="#F2F2F7" />
+    <title>%WEB_TITLE%</title>
+    <link rel="modulepreload" href="/maplibre/maplibre-gl.mjs" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #f2f2f7;
+        -webkit-tap-highlight-color: transparent;
+      }
+      #root {
+        display: flex;
+      }
+      .maplibregl-canvas {
+        position: absolute;
+        top: 0;
+        left: 0;
+        touch-action: none;
+        outline-offset: -2px;
+        -webkit-touch-callout: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Map Explorer needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,15 @@
+import { useState } from "react";
+import { useTranslation } from "../../state/languageStore";
+import RoundButton from "../common/RoundButton";
+import LayersModal from "./LayersModal";
+
+export default function LayerButton() {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <RoundButton look="glass" icon="layers-outline" label={t("map.layers")} onPress={() => setIsOpen(true)} />
+      <LayersModal isVisible={isOpen} onDismiss={() => setIsOpen(false)} />
+    </>
+  );
+}

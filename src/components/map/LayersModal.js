@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { haptics } from "../../services/haptics";
+import { useIsPremium } from "../../state/entitlementStore";
+import { useTranslation } from "../../state/languageStore";
+import { updateSettings, useSettingsStore } from "../../state/settingsStore";
+import { useMapType } from "../../state/useMapType";
+import CardModal from "../common/CardModal";
+import HintStrip from "../common/HintStrip";
+import SwitchRow from "../common/SwitchRow";
+import MapTypeTile from "./MapTypeTile";
+
+const MAP_TYPES = ["standard", "satellite", "hybrid"];
+
+export default function LayersModal({ isVisible, onDismiss }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const mapType = useMapType();
+  const traffic = useSettingsStore((state) => state.traffic);
+  const buildings3d = useSettingsStore((state) => state.buildings3d);
+  const isLocked = (type) => type !== "standard" && !isPremium;
+
+  // A locked choice is kept too: it takes effect if the user comes back from the Paywall with premium.
+  function handleChoose(type) {
+    updateSettings({ mapType: type });
+    if (!isLocked(type)) return;
+    haptics.warning();
+    onDismiss();
+    navigation.navigate("Paywall", { reason: "satellite" });
+  }
+
+  return (
+    <CardModal isVisible={isVisible} title={t("map.layers")} icon="layers" onDismiss={onDismiss}>
+      <View role="radiogroup" aria-label={t("map.layers")} className="flex-row gap-2">
+        {MAP_TYPES.map((type) => (
+          <MapTypeTile
+            key={type}
+            type={type}
+            isChosen={type === mapType}
+            isLocked={isLocked(type)}
+            onPress={() => handleChoose(type)}
+          />
+        ))}
+      </View>
+      <View className="-mx-4">
+        <SwitchRow
+          icon="car-outline"
+          title={t("map.traffic")}
+          isOn={traffic}
+          onChange={(isOn) => updateSettings({ traffic: isOn })}
+        />
+        <SwitchRow
+          icon="cube-outline"
+          title={t("map.buildings")}
+          isOn={buildings3d}
+          onChange={(isOn) => updateSettings({ buildings3d: isOn })}
+        />
+      </View>
+      <HintStrip icon="information-circle-outline" text={t("map.layersHint")} />
+    </CardModal>
+  );
+}

@@ -1,0 +1,120 @@
+import { useImperativeHandle, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import MapView, { Circle, PROVIDER_GOOGLE } from "react-native-maps";
+import { buildSettings } from "../../services/device";
+import { useTranslation } from "../../state/languageStore";
+import { MAX_ZOOM } from "../../utils/geo/viewport";
+import StatusMessage from "../common/StatusMessage";
+import LocationDot from "./LocationDot";
+import MapPin from "./MapPin";
+import { ACCURACY_FILL } from "./mapStyling";
+import { fromLatLng, toLatLng } from "./phone/googleCamera";
+import GoogleMarker from "./phone/GoogleMarker";
+import GoogleShape from "./phone/GoogleShape";
+import { useGoogleCamera } from "./phone/useGoogleCamera";
+
+// A tap on one of Google's own places never reaches the map, so a map that is drawn on shows none.
+const WITHOUT_PLACES = ["poi", "transit.station"].map((featureType) => ({
+  featureType,
+  elementType: "labels",
+  stylers: [{ visibility: "off" }],
+}));
+
+/**
+ * The map, filling its parent: Google Maps here, MapLibre in MapSurface.web.js, behind the same props.
+ *
+ * A camera is { lat, lng, zoom } of the view's true centre. `shapes` are { id, …shape, color, isGlowing? } and `pins`
+ * { id, lat, lng, color, icon?, count?, label }. The map is north-up and flat unless `buildings3d` is on; `isFlat`
+ * overrules that and turns off zooming by double tap (Android cannot). `creditInset` lifts the credit above a panel.
+ * The ref has flyTo(camera), jumpTo(camera), fitPoints(points, padding), setPanEnabled(flag) and snapshot().
+ */
+export default function MapSurface({
+  ref,
+  initialCamera,
+  mapType = "standard",
+  traffic = false,
+  buildings3d = false,
+  isFlat = false,
+  isPanEnabled = true,
+  shapes = [],
+  pins = [],
+  userFix,
+  creditInset = 0,
+  onCameraChange,
+  onCameraIdle,
+  onPress,
+  onLongPress,
+  onPinPress,
+  testID = "map",
+}) {
+  const { t } = useTranslation();
+  const view = useRef(null);
+  const isTilted = buildings3d && !isFlat;
+  const camera = useGoogleCamera(view, { initialCamera, creditInset, isTilted, onCameraChange, onCameraIdle });
+
+  useImperativeHandle(ref, () => camera.controls, [camera.controls]);
+
+  // Without a key, Google's view crashes on Android and is not linked on iOS.
+  if (!buildSettings().googleMapsKey) {
+    return (
+      <View testID={testID} className="absolute inset-0 bg-page" style={{ paddingBottom: creditInset }}>
+        <StatusMessage icon="key-outline" title={t("map.noKey")} message={t("map.noKeyHelp")} />
+      </View>
+    );
+  }
+
+  function handlePress({ nativeEvent }) {
+    if (nativeEvent.action !== "marker-press") onPress?.(fromLatLng(nativeEvent.coordinate));
+  }
+
+  return (
+    <MapView
+      ref={view}
+      testID={testID}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      {...camera.viewProps}
+      mapType={mapType}
+      userInterfaceStyle="light"
+      customMapStyle={isFlat ? WITHOUT_PLACES : undefined}
+      maxZoomLevel={MAX_ZOOM}
+      showsTraffic={traffic}
+      showsBuildings={isTilted}
+      rotateEnabled={isTilted}
+      pitchEnabled={isTilted}
+      scrollEnabled={isPanEnabled && !camera.isHeld}
+      zoomTapEnabled={!isFlat}
+      showsCompass={false}
+      showsIndoors={false}
+      showsMyLocationButton={false}
+      toolbarEnabled={false}
+      poiClickEnabled={false}
+      moveOnMarkerPress={false}
+      onPress={handlePress}
+      onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
+    >
+      {shapes.map((shape) => (
+        <GoogleShape key={shape.id} shape={shape} />
+      ))}
+      {userFix?.accuracyM > 0 && (
+        <Circle center={toLatLng(userFix)} radius={userFix.accuracyM} fillColor={ACCURACY_FILL} strokeWidth={0} />
+      )}
+      {userFix && (
+        <GoogleMarker point={userFix} anchorY={0.5} label={t("map.myLocation")}>
+          <LocationDot />
+        </GoogleMarker>
+      )}
+      {pins.map((pin) => (
+        <GoogleMarker
+          key={[pin.id, pin.color, pin.icon, pin.count].join()}
+          point={pin}
+          anchorY={1}
+          label={pin.label}
+          onPress={onPinPress && (() => onPinPress(pin.id))}
+        >
+          <MapPin {...pin} />
+        </GoogleMarker>
+      ))}
+    </MapView>
+  );
+}

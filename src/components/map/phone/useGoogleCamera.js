@@ -1,0 +1,78 @@
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { cameraFitting } from "../../../utils/geo/bounds";
+import { MIN_ZOOM, zoomSpanning } from "../../../utils/geo/viewport";
+import { FLIGHT_MS, TILT_DEGREES } from "../mapStyling";
+import { cameraOfRegion, centerDrop, fromGoogleCamera, paddingFor, toGoogleCamera } from "./googleCamera";
+
+/** Gives MapSurface's ref (`controls`), and the props through which the MapView in `view` reports its camera. */
+export function useGoogleCamera(view, { initialCamera, creditInset, isTilted, onCameraChange, onCameraIdle }) {
+  const window = useWindowDimensions();
+  const [size, setSize] = useState(window);
+  const [isReady, setIsReady] = useState(false);
+  const [isHeld, setIsHeld] = useState(false);
+  const mapPadding = useMemo(() => paddingFor(creditInset, size.height), [creditInset, size.height]);
+  const [drop, pitch] = [centerDrop(mapPadding), isTilted ? TILT_DEGREES : 0];
+  const [firstCamera] = useState(() => toGoogleCamera(initialCamera, drop, pitch));
+
+  // Where the map is, or where it is flying to.
+  const aim = useRef({ camera: initialCamera, isFlying: false });
+  const frame = useRef(null);
+  useLayoutEffect(() => {
+    frame.current = { size, drop, pitch };
+  }, [size, drop, pitch]);
+
+  const controls = useMemo(() => {
+    function move(camera, isFlying) {
+      aim.current = { camera, isFlying };
+      const target = toGoogleCamera(camera, frame.current.drop, frame.current.pitch);
+      if (isFlying) view.current?.animateCamera(target, { duration: FLIGHT_MS });
+      else view.current?.setCamera(target);
+    }
+    return {
+      flyTo: (camera) => move(camera, true),
+      jumpTo: (camera) => move(camera, false),
+      fitPoints: (points, padding) => move(cameraFitting(points, frame.current.size, padding), true),
+      setPanEnabled: (isEnabled) => setIsHeld(!isEnabled),
+      // As a file, iOS would leave the picture in the user's documents.
+      snapshot: async () =>
+        `data:image/jpeg;base64,${await view.current.takeSnapshot({ format: "jpg", quality: 0.92, result: "base64" })}`,
+    };
+  }, [view]);
+
+  // The map drops commands until it is ready, and new padding or tilt needs a new target for the same view.
+  useEffect(() => {
+    if (isReady) controls[aim.current.isFlying ? "flyTo" : "jumpTo"](aim.current.camera);
+  }, [isReady, drop, pitch, controls]);
+
+  function handleRegionChange(region, { isGesture }) {
+    if (!isReady || isTilted) return;
+    const camera = cameraOfRegion(region, size.width, drop);
+    if (isGesture || !aim.current.isFlying) aim.current = { camera, isFlying: false };
+    onCameraChange?.(camera);
+  }
+
+  // A tilted view's box says little about its camera, so the map is asked once it rests.
+  async function handleRegionChangeComplete(region) {
+    if (!isReady) return;
+    const tilted = isTilted && (await view.current.getCamera().catch(() => null));
+    if (isTilted && !tilted) return;
+    const camera = tilted ? fromGoogleCamera(tilted, drop) : cameraOfRegion(region, size.width, drop);
+    aim.current = { camera, isFlying: false };
+    onCameraChange?.(camera);
+    onCameraIdle?.(camera);
+  }
+
+  const viewProps = {
+    initialCamera: firstCamera,
+    mapPadding,
+    paddingAdjustmentBehavior: "never",
+    // The zoom is read from the span of longitudes in view, so that must stay under a whole turn.
+    minZoomLevel: Math.max(MIN_ZOOM, zoomSpanning(0.9, size.width)),
+    onLayout: ({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout),
+    onMapReady: () => setIsReady(true),
+    onRegionChange: handleRegionChange,
+    onRegionChangeComplete: handleRegionChangeComplete,
+  };
+  return { controls, viewProps, isHeld };
+}

@@ -1,0 +1,51 @@
+import { memo, useLayoutEffect } from "react";
+import { createPortal } from "react-dom";
+import { useTranslation } from "../../../state/languageStore";
+import Tappable from "../../common/Tappable";
+import LocationDot from "../LocationDot";
+import MapPin from "../MapPin";
+import { ACCURACY_FILL } from "../mapStyling";
+
+const ANCHOR = { position: "absolute", left: 0, top: 0, willChange: "transform" };
+const ACCURACY = { position: "absolute", left: 0, top: 0, borderRadius: "50%", background: ACCURACY_FILL };
+
+const anchorAt = ({ lat, lng }, rise) => ({ "data-lat": lat, "data-lng": lng, "data-rise": rise });
+
+const Pin = memo(function Pin({ pin, onPress }) {
+  if (!onPress) {
+    return (
+      <div {...anchorAt(pin, "-100%")} style={ANCHOR} role="img" aria-label={pin.label}>
+        <MapPin {...pin} />
+      </div>
+    );
+  }
+  return (
+    <div {...anchorAt(pin, "-100%")} style={{ ...ANCHOR, pointerEvents: "auto" }}>
+      <Tappable label={pin.label} onPress={() => onPress(pin.id)}>
+        <MapPin {...pin} />
+      </Tappable>
+    </div>
+  );
+});
+
+/** The pins and the location dot. React draws them, and `map` moves them with the ground. */
+export default function GroundAnchors({ map, pins, userFix, onPinPress }) {
+  const { t } = useTranslation();
+  useLayoutEffect(() => map.placeAnchors(), [map, pins, userFix]);
+  return createPortal(
+    <>
+      {userFix?.accuracyM > 0 && (
+        <div {...anchorAt(userFix, "-50%")} data-radius={userFix.accuracyM} style={ACCURACY} />
+      )}
+      {userFix && (
+        <div {...anchorAt(userFix, "-50%")} style={ANCHOR} role="img" aria-label={t("map.myLocation")}>
+          <LocationDot />
+        </div>
+      )}
+      {pins.map((pin) => (
+        <Pin key={pin.id} pin={pin} onPress={onPinPress} />
+      ))}
+    </>,
+    map.overlay,
+  );
+}

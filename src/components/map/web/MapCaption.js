@@ -1,0 +1,18 @@
+import { View } from "react-native";
+import AppText from "../../common/AppText";
+
+/** The map's credit, and a line about what it cannot show. */
+export default function MapCaption({ credit, note, inset }) {
+  return (
+    <View pointerEvents="none" className="absolute inset-x-1 items-start gap-0.5" style={{ bottom: inset + 2 }}>
+      {Boolean(note) && (
+        <AppText variant="tiny" className="rounded-pill bg-smoke px-1.5 py-0.5 text-white">
+          {note}
+        </AppText>
+      )}
+      <AppText variant="tiny" className="rounded-pill bg-glass px-1.5 font-regular">
+        {credit}
+      </AppText>
+    </View>
+  );
+}

@@ -9,6 +9,9 @@ export const inputs = [];
 
 export default function copyMapLibre() {
   for (const file of FILES) {
-    fs.cpSync(path.join(ROOT, "node_modules/maplibre-gl", file), path.join(ROOT, "public/maplibre", path.basename(file)));
+    fs.cpSync(
+      path.join(ROOT, "node_modules/maplibre-gl", file),
+      path.join(ROOT, "public/maplibre", path.basename(file)),
+    );
   }
 }

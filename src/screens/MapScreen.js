@@ -1,5 +1,12 @@
-import Page from "../components/common/Page";
+import { View } from "react-native";
+import MapSurface from "../components/map/MapSurface";
+import { rememberCamera, useCameraStore } from "../state/cameraStore";
 
 export default function MapScreen() {
-  return <Page title="Map" />;
+  const camera = useCameraStore((state) => state.camera);
+  return (
+    <View className="flex-1">
+      <MapSurface initialCamera={camera} onCameraIdle={rememberCamera} />
+    </View>
+  );
 }

@@ -67,7 +67,12 @@ export const longPressMap = touchMap("longPress");
 
 /** Moves the map as a finger would. */
 export const panMap = ({ zoom, ...point }, testID = "map") =>
-  act(async () => screen.getByTestId(testID).props.nativeMap().setCamera({ center: toLatLng(point), zoom }, true));
+  act(async () =>
+    screen
+      .getByTestId(testID)
+      .props.nativeMap()
+      .setCamera({ center: toLatLng(point), zoom }, true),
+  );
 
 /** Where Google's camera aims. */
 export function cameraOfMap(testID = "map") {

@@ -33,12 +33,18 @@ export default function MapSurface({
   const isTilted = buildings3d && !isFlat;
   const isDark = mapType !== "standard";
   const style = useMemo(
-    () => baseMapStyle({ theme: isDark ? "dark" : "light", hasLabels: mapType !== "satellite", buildings3d: isTilted, language }),
+    () =>
+      baseMapStyle({
+        theme: isDark ? "dark" : "light",
+        hasLabels: mapType !== "satellite",
+        buildings3d: isTilted,
+        language,
+      }),
     [isDark, mapType, isTilted, language],
   );
   const label = t("common.tabs.Map");
 
-  useLayoutEffect(() => map.listen({ ...listeners, onGroundChange: setHasGround }));
+  useLayoutEffect(() => map.listen({ ...listeners, onGroundChange: setHasGround }), [map, listeners]);
   useLayoutEffect(() => map.mount(frame.current), [map]);
   // A hidden map is told nothing, so it draws nothing.
   useLayoutEffect(() => {

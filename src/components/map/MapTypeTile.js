@@ -9,7 +9,14 @@ import Tappable from "../common/Tappable";
 
 const IMAGERY = { ground: "#5E6B3F", wood: "#2F4A2C", field: "#94894F", water: "#1D3F55" };
 const PAINTS = {
-  standard: { ground: "#F1EEE8", wood: "#C4E3B8", field: "#E6E9CF", water: "#A6D3F2", road: "#FFFFFF", main: "#FBD37A" },
+  standard: {
+    ground: "#F1EEE8",
+    wood: "#C4E3B8",
+    field: "#E6E9CF",
+    water: "#A6D3F2",
+    road: "#FFFFFF",
+    main: "#FBD37A",
+  },
   satellite: { ...IMAGERY, road: "#7B7F62", main: "#8E8E7C" },
   hybrid: { ...IMAGERY, road: "#FFFFFF", main: "#FBD37A" },
 };

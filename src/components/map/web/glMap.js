@@ -39,7 +39,8 @@ export function createGlMap(maplibre, container, { camera, scene: firstScene, on
     toggle(map.doubleClickZoom, !isFlat);
     toggle(map.dragRotate, isTilted);
     toggle(map.touchPitch, isTilted);
-    for (const handler of [map.touchZoomRotate, map.keyboard]) handler[isTilted ? "enableRotation" : "disableRotation"]();
+    for (const handler of [map.touchZoomRotate, map.keyboard])
+      handler[isTilted ? "enableRotation" : "disableRotation"]();
     // A tap and then a drag would zoom, which is how a corner is placed and then adjusted.
     toggle(map.touchZoomRotate._tapDragZoom, !isFlat);
   }
@@ -53,7 +54,8 @@ export function createGlMap(maplibre, container, { camera, scene: firstScene, on
   map.on("webglcontextlost", onLost);
   // A tile that fails leaves its ground blank, and is asked for again when the connection returns.
   map.on("error", () => {});
-  const refreshTiles = () => Object.keys(scene.style.sources).forEach((id) => map.getSource(id) && map.refreshTiles(id));
+  const refreshTiles = () =>
+    Object.keys(scene.style.sources).forEach((id) => map.getSource(id) && map.refreshTiles(id));
   window.addEventListener("online", refreshTiles);
 
   return {

@@ -52,7 +52,13 @@ export function createWebMap(firstCamera) {
     const nextHost = createLayer(element);
     let next;
     try {
-      next = create(nextHost, { camera, scene: currentScene(), onMove: handleMove, onIdle: handleIdle, onLost: loseGl });
+      next = create(nextHost, {
+        camera,
+        scene: currentScene(),
+        onMove: handleMove,
+        onIdle: handleIdle,
+        onLost: loseGl,
+      });
     } catch (error) {
       nextHost.remove();
       throw error;

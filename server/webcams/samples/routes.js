@@ -1,0 +1,23 @@
+import fs from "node:fs";
+import { httpError } from "../../http/parameters.js";
+import { SAMPLE_CAMERAS, sampleFile } from "./cameras.js";
+import { newestSegmentAt, openRollingStream } from "./rollingStream.js";
+
+export default async function sampleRoutes(app) {
+  for (const { id, scene } of SAMPLE_CAMERAS) {
+    let stream;
+    app.get(`/v1/webcams/${id}/thumbnail.jpg`, async (_request, reply) =>
+      reply
+        .type("image/jpeg")
+        .header("cache-control", "max-age=86400")
+        .send(await fs.promises.readFile(sampleFile(scene, "jpg"))),
+    );
+    app.get(`/v1/webcams/${id}/hls/:file`, { compress: false }, async ({ params: { file } }, reply) => {
+      stream ??= openRollingStream(scene);
+      const answer = stream(file, newestSegmentAt(Date.now()));
+      if (!answer) throw httpError(404, "The stream has no such file");
+      const caching = file.endsWith(".m3u8") ? "no-store" : "max-age=60";
+      return reply.type(answer.type).header("cache-control", caching).send(answer.body);
+    });
+  }
+}

@@ -1,0 +1,15 @@
+/**
+ * A request that gave nothing usable. `kind` is "refused" (by our own guard), "connection" (no answer, or half of one),
+ * "status" (an HTTP error, with `statusCode` and perhaps `retryAt`) or "content".
+ */
+export class OutgoingError extends Error {
+  constructor(kind, message, details) {
+    super(message);
+    Object.assign(this, { kind }, details);
+  }
+
+  static from(error) {
+    if (error instanceof OutgoingError) return error;
+    return new OutgoingError("connection", error.message || error.code, { code: error.code });
+  }
+}

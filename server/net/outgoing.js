@@ -1,0 +1,65 @@
+// Every request that leaves the backend goes through here, so the address rules hold after redirects and DNS too.
+import dns from "node:dns";
+import { Agent, request } from "undici";
+import { isAllowedAddress, isAllowedHost } from "./addresses.js";
+import { OutgoingError } from "./OutgoingError.js";
+
+const MAX_REDIRECTS = 5;
+const REDIRECTS = new Set([301, 302, 303, 307, 308]);
+const SILENCE_MS = 30_000;
+const HEADERS = { "user-agent": "MapExplorer/1.0 (webcam catalogue)" };
+
+const refusal = (hostname, isLocalOnly) =>
+  new OutgoingError(
+    "refused",
+    isLocalOnly ? `LOCAL_ONLY allows only loopback addresses, not ${hostname}` : `${hostname} is not a public address`,
+  );
+
+/** A `lookup` for sockets. The socket connects to the very addresses judged here, so DNS cannot change its answer. */
+export const guardedLookup =
+  (isLocalOnly, lookup = dns.lookup) =>
+  (hostname, options, done) =>
+    lookup(hostname, { ...options, all: true }, (error, found) => {
+      if (error) return done(error);
+      if (!found.every(({ address }) => isAllowedAddress(address, isLocalOnly)))
+        return done(refusal(hostname, isLocalOnly));
+      return options.all ? done(null, found) : done(null, found[0].address, found[0].family);
+    });
+
+/** The URL for `address`, if it may be requested. It throws otherwise. */
+export function allowedUrl(address, base, isLocalOnly) {
+  const url = URL.parse(address, base);
+  if (!url || !/^https?:$/.test(url.protocol)) throw new OutgoingError("refused", "not an http or https address");
+  if (url.username || url.password) throw new OutgoingError("refused", "the address holds a user name or password");
+  if (!isAllowedHost(url.hostname, isLocalOnly)) throw refusal(url.hostname, isLocalOnly);
+  return url;
+}
+
+function statusError(statusCode, retryAfter = "") {
+  const retryAt = /^\d+$/.test(retryAfter) ? Date.now() + retryAfter * 1000 : Date.parse(retryAfter);
+  return new OutgoingError("status", `HTTP ${statusCode}`, { statusCode, retryAt: retryAt || null });
+}
+
+export function createOutgoing({ isLocalOnly }) {
+  const dispatcher = new Agent({
+    connect: { lookup: guardedLookup(isLocalOnly) },
+    headersTimeout: SILENCE_MS,
+    bodyTimeout: SILENCE_MS,
+  });
+
+  /** Resolves to `{ url, headers, body }` of a successful answer, `url` being the one reached after redirects. */
+  async function open(address, { headers, signal } = {}) {
+    let url = allowedUrl(address, undefined, isLocalOnly);
+    for (let hops = 0; hops <= MAX_REDIRECTS; hops++) {
+      const answer = await request(url, { dispatcher, signal, headers: { ...HEADERS, ...headers } });
+      if (answer.statusCode < 300) return { url: url.href, headers: answer.headers, body: answer.body };
+      await answer.body.dump();
+      const { location, "retry-after": retryAfter } = answer.headers;
+      if (!REDIRECTS.has(answer.statusCode) || !location) throw statusError(answer.statusCode, retryAfter);
+      url = allowedUrl(location, url.href, isLocalOnly);
+    }
+    throw new OutgoingError("content", "too many redirects");
+  }
+
+  return { open, close: () => dispatcher.destroy() };
+}

@@ -1,0 +1,35 @@
+import fs from "node:fs";
+import { pipeline } from "node:stream/promises";
+import { createOutgoing } from "../net/outgoing.js";
+import { UserError } from "../UserError.js";
+
+const MAX_GIGABYTES = 20;
+const megabytes = (bytes) => (bytes / 1e6).toFixed(1);
+
+function refuseIfTooLarge(bytes) {
+  if (bytes > MAX_GIGABYTES * 1e9) throw new Error(`it is larger than ${MAX_GIGABYTES} GB`);
+}
+
+/** Saves `url` as `file`, through the address guard. A failure leaves no file. */
+export async function download(config, url, file, progress = () => {}) {
+  const outgoing = createOutgoing(config);
+  try {
+    const { headers, body } = await outgoing.open(url);
+    const total = Number(headers["content-length"] ?? 0);
+    async function* counted(chunks) {
+      let received = 0;
+      for await (const chunk of chunks) {
+        received += chunk.length;
+        refuseIfTooLarge(Math.max(total, received));
+        progress(`Downloading: ${megabytes(received)}${total ? ` of ${megabytes(total)}` : ""} MB`);
+        yield chunk;
+      }
+    }
+    await pipeline(body, counted, fs.createWriteStream(file));
+  } catch (error) {
+    fs.rmSync(file, { force: true });
+    throw new UserError(`Could not download ${url}: ${error.message || error.code}.`);
+  } finally {
+    await outgoing.close();
+  }
+}

@@ -1,0 +1,42 @@
+import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
+import { httpError, SEARCH_TEXT } from "../http/parameters.js";
+
+const SWITCH = { type: "string", enum: ["0", "1"] };
+const listOf = (item) => ({ type: "string", maxLength: 8000, pattern: `^((${item})(,(${item}))*)?$` });
+
+export const FILTER_PARAMETERS = {
+  country: listOf("[A-Za-z]{2}"),
+  category: listOf(WEBCAM_CATEGORIES.join("|")),
+  text: SEARCH_TEXT,
+  media: { type: "string", enum: ["video", "still"] },
+  status: { type: "string", enum: ["live", "offline"] },
+  daylight: SWITCH,
+  roads: SWITCH,
+};
+
+export const PAGE_PARAMETERS = {
+  limit: { type: "integer", minimum: 1, maximum: 1000, default: 100 },
+  offset: { type: "integer", minimum: 0, default: 0 },
+  ids: listOf("[\\w-]+"),
+  near: { type: "string" },
+  box: { type: "string" },
+  shuffle: { type: "string", maxLength: 40 },
+};
+
+function degreesIn(name, text, form, limits) {
+  const numbers = text.split(",").map((part) => (part.trim() ? Number(part) : NaN));
+  if (numbers.length === limits.length && numbers.every((value, at) => Math.abs(value) <= limits[at])) return numbers;
+  throw httpError(400, `Parameter "${name}" must be ${form} in degrees`);
+}
+
+export function parseNear(text) {
+  const [lat, lng] = degreesIn("near", text, "LAT,LNG", [90, 180]);
+  return { lat, lng };
+}
+
+/** A box crosses the antimeridian if east is below west, or if either passes ±180. */
+export function parseBox(text) {
+  const [south, west, north, east] = degreesIn("box", text, "SOUTH,WEST,NORTH,EAST", [91, 540, 91, 540]);
+  if (south > north) throw httpError(400, 'Parameter "box" has its south above its north');
+  return { south, north, west, width: east < west ? east - west + 360 : east - west };
+}

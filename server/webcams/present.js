@@ -1,0 +1,42 @@
+import { isLive } from "./filters.js";
+
+// Phones cache a picture by its address alone, so the address changes when the picture is due to.
+const THUMBNAIL_PERIOD_MS = 10 * 60_000;
+
+const isoOf = (time) => (time ? new Date(time).toISOString() : null);
+
+// A live result that has grown too old says nothing about the camera now, so it reads as not checked.
+function checkedAtOf(camera, now) {
+  if (camera.isSample) return now;
+  return camera.check?.isLive && !isLive(camera, now) ? null : camera.check?.checkedAt;
+}
+
+function streamUrlOf({ isSample, isVideo, record, check }, base) {
+  if (isSample) return `${base}/hls/live.m3u8`;
+  return isVideo ? record.url : `${base}/still.jpg?v=${check?.changedAt ?? 0}`;
+}
+
+/** A catalogue entry as the API's Webcam record. `origin` is the address that the client reached us by. */
+export function presentCamera(camera, origin, now) {
+  const { id, title, countryCode, category, lat, lng, media, tags, credit, place, timeZone } = camera.record;
+  const base = `${origin}/v1/webcams/${id}`;
+  const period = Math.floor((camera.check?.checkedAt ?? 0) / THUMBNAIL_PERIOD_MS);
+  return {
+    id,
+    title,
+    countryCode,
+    category,
+    lat,
+    lng,
+    streamUrl: streamUrlOf(camera, base),
+    thumbnailUrl: `${base}/thumbnail.jpg?v=${period}`,
+    status: isLive(camera, now) ? "live" : "offline",
+    media,
+    checkedAt: isoOf(checkedAtOf(camera, now)),
+    changedAt: isoOf(camera.check?.changedAt),
+    tags,
+    credit,
+    place,
+    timeZone,
+  };
+}

@@ -8,8 +8,10 @@ const UNTRANSPILED = [
   "uuid",
   "flatbush",
   "flatqueue",
-  "supercluster",
-  "kdbush",
+  "htmlparser2",
+  "dom(handler|utils|elementtype|-serializer)",
+  "entities",
+  "@exodus",
   "suncalc",
   "make-plural",
 ];

@@ -1,5 +1,58 @@
+import { useState } from "react";
+import Button from "../components/common/Button";
 import Page from "../components/common/Page";
+import RoundButton from "../components/common/RoundButton";
+import SegmentedControl from "../components/common/SegmentedControl";
+import ImportButton from "../components/files/ImportButton";
+import FavoriteList from "../components/saved/FavoriteList";
+import MeasurementList from "../components/saved/MeasurementList";
+import UnreadableNotice from "../components/saved/UnreadableNotice";
+import { useSelection } from "../components/saved/useSelection";
+import { useFavoritesStore } from "../state/favoritesStore";
+import { useTranslation } from "../state/languageStore";
+import { useMeasurementsStore } from "../state/measurementsStore";
+import { COLORS } from "../theme/tokens";
+
+const LISTS = ["measurements", "favorites"];
 
 export default function SavedScreen() {
-  return <Page title="Saved" />;
+  const { t } = useTranslation();
+  const hasMeasurements = useMeasurementsStore((state) => state.measurements.length > 0);
+  const hasFavorites = useFavoritesStore((state) => state.favorites.length > 0);
+  const [chosenList, setChosenList] = useState(null);
+  const selection = useSelection();
+  // Until the user chooses, the list with something in it shows.
+  const list = chosenList ?? (hasFavorites && !hasMeasurements ? "favorites" : "measurements");
+
+  const actions = selection.isActive ? (
+    <Button title={t("common.cancel")} tone="quiet" onPress={selection.end} />
+  ) : (
+    <>
+      {list === "measurements" && hasMeasurements && (
+        <RoundButton
+          icon="checkmark-circle-outline"
+          color={COLORS.action}
+          label={t("saved.select")}
+          onPress={() => selection.add([])}
+        />
+      )}
+      <ImportButton />
+    </>
+  );
+
+  return (
+    <Page isTab title={t("common.tabs.Saved")} actions={actions}>
+      {!selection.isActive && (
+        <SegmentedControl
+          label={t("common.tabs.Saved")}
+          className="mx-4 mb-2"
+          options={LISTS.map((value) => ({ value, title: t(`saved.${value}`) }))}
+          value={list}
+          onChange={setChosenList}
+        />
+      )}
+      <UnreadableNotice />
+      {list === "measurements" ? <MeasurementList selection={selection} /> : <FavoriteList />}
+    </Page>
+  );
 }

@@ -1,5 +1,21 @@
+import Card from "../components/common/Card";
 import Page from "../components/common/Page";
+import BackupRows from "../components/files/BackupRows";
+import AboutCards from "../components/settings/AboutCards";
+import PreferenceCards from "../components/settings/PreferenceCards";
+import SubscriptionCard from "../components/settings/SubscriptionCard";
+import { useTranslation } from "../state/languageStore";
 
 export default function SettingsScreen() {
-  return <Page title="Settings" />;
+  const { t } = useTranslation();
+  return (
+    <Page isScrolling title={t("settings.title")}>
+      <SubscriptionCard />
+      <PreferenceCards />
+      <Card title={t("settings.backup")}>
+        <BackupRows />
+      </Card>
+      <AboutCards />
+    </Page>
+  );
 }

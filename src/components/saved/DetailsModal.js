@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "../../state/languageStore";
 import { useSettingsStore } from "../../state/settingsStore";
 import { coordinateText } from "../../utils/geo/coordinateText";
+import { findShapeProblems } from "../../utils/geo/shapeProblems";
 import { listSizes, sizeTitleKey } from "../../utils/measurements/sizes";
 import { AREA_UNITS, LENGTH_UNITS } from "../../utils/units/units";
 import AppText from "../common/AppText";
@@ -17,6 +18,7 @@ function OpenDetails({ measurement, onDismiss }) {
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
   const coordFormat = useSettingsStore((state) => state.coordFormat);
   const sizes = useMemo(() => listSizes(measurement), [measurement]);
+  const { problems } = useMemo(() => findShapeProblems(measurement), [measurement]);
   const [copy, outcome] = useCopy();
 
   function inEveryUnit({ value, isArea }) {
@@ -37,6 +39,9 @@ function OpenDetails({ measurement, onDismiss }) {
   return (
     <CardModal isVisible title={measurement.name || t("saved.details.title")} footer={footer} onDismiss={onDismiss}>
       {Boolean(measurement.notes) && <AppText selectable>{measurement.notes}</AppText>}
+      {problems.map((problem) => (
+        <HintStrip key={problem} tone="caution" icon="warning" text={t(`measure.problems.${problem}`)} />
+      ))}
       {sizes.map((size) => (
         <ValueTiles key={size.name} title={t(sizeTitleKey(size.name))} texts={inEveryUnit(size)} onCopy={copy} />
       ))}

@@ -1,0 +1,12 @@
+import { ScrollView } from "react-native";
+import { useTranslation } from "../../state/languageStore";
+import StatusMessage from "../common/StatusMessage";
+
+export default function NothingSaved(status) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <StatusMessage title={t("saved.empty")} {...status} />
+    </ScrollView>
+  );
+}

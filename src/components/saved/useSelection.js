@@ -1,0 +1,31 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** `ids` is null outside a selection, and a Set within one. Android's back button ends it. */
+export function useSelection() {
+  const [ids, setIds] = useState(null);
+  const isActive = ids !== null;
+  const end = useCallback(() => setIds(null), []);
+  const add = (items) => setIds(new Set([...(ids ?? []), ...items.map(({ id }) => id)]));
+
+  const toggle = useCallback((id) => {
+    setIds((current) => {
+      const next = new Set(current);
+      if (!next.delete(id)) next.add(id);
+      return next;
+    });
+  }, []);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive || Platform.OS !== "android") return undefined;
+      return BackHandler.addEventListener("hardwareBackPress", () => {
+        end();
+        return true;
+      }).remove;
+    }, [isActive, end]),
+  );
+
+  return { ids, isActive, add, toggle, end };
+}

@@ -1,0 +1,31 @@
+import { version } from "../../../package.json";
+import { useTranslation } from "../../state/languageStore";
+import Card from "../common/Card";
+import ListRow from "../common/ListRow";
+
+// Each source is named as its licence asks, and so is not translated.
+const CREDITS = {
+  streets: "© OpenStreetMap contributors · ODbL · openstreetmap.org/copyright",
+  world: "Natural Earth · naturalearthdata.com",
+  cities: "GeoNames · CC BY 4.0 · geonames.org",
+  earth: "NASA Earth Observatory: Blue Marble, Earth at Night · three-globe",
+  cameras: "WebcamMap (© OpenStreetMap contributors, ODbL) · OpenTrafficCamMap (MIT)",
+  typeface: "Inter © The Inter Project Authors · SIL Open Font License 1.1",
+};
+
+export default function AboutCards() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card title={t("settings.about")}>
+        <ListRow icon="shield-checkmark-outline" title={t("settings.noAds")} detail={t("settings.noAdsDetail")} />
+        <ListRow icon="information-circle-outline" title="Map Explorer" detail={t("settings.version", { version })} />
+      </Card>
+      <Card title={t("settings.credits")} className="py-1">
+        {Object.entries(CREDITS).map(([part, credit]) => (
+          <ListRow key={part} title={t(`settings.credit.${part}`)} detail={credit} />
+        ))}
+      </Card>
+    </>
+  );
+}

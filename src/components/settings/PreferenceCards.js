@@ -1,0 +1,47 @@
+import { useTranslation } from "../../state/languageStore";
+import { updateSettings, useSettingsStore } from "../../state/settingsStore";
+import { coordinateText } from "../../utils/geo/coordinateText";
+import { LANGUAGES } from "../../utils/languages";
+import { AREA_UNITS, LENGTH_UNITS, SPEED_UNITS } from "../../utils/units/units";
+import Card from "../common/Card";
+import SwitchRow from "../common/SwitchRow";
+import ChoiceRow from "./ChoiceRow";
+
+const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, title]) => ({ value, title }));
+const EXAMPLE_POINT = { lat: 48.858222, lng: 2.2945 };
+
+export default function PreferenceCards() {
+  const { t } = useTranslation();
+  const isVoiceOn = useSettingsStore((state) => state.voiceOn);
+
+  const unitOptions = (units) =>
+    Object.keys(units).map((value) => ({
+      value,
+      title: `${t(`units.name.${value}`)} (${t(`units.symbol.${value}`)})`,
+    }));
+  const coordinateOptions = ["decimal", "dms"].map((value) => ({
+    value,
+    title: t(`settings.coordinates.${value}`),
+    detail: coordinateText(EXAMPLE_POINT, value),
+  }));
+
+  return (
+    <>
+      <Card title={t("settings.general")}>
+        <ChoiceRow setting="language" icon="language-outline" options={LANGUAGE_OPTIONS} />
+        <SwitchRow
+          icon="volume-high-outline"
+          title={t("settings.voice")}
+          isOn={isVoiceOn}
+          onChange={(voiceOn) => updateSettings({ voiceOn })}
+        />
+      </Card>
+      <Card title={t("settings.units")}>
+        <ChoiceRow setting="areaUnit" icon="shapes-outline" options={unitOptions(AREA_UNITS)} />
+        <ChoiceRow setting="lengthUnit" icon="analytics-outline" options={unitOptions(LENGTH_UNITS)} />
+        <ChoiceRow setting="speedUnit" icon="speedometer-outline" options={unitOptions(SPEED_UNITS)} />
+        <ChoiceRow setting="coordFormat" icon="location-outline" options={coordinateOptions} />
+      </Card>
+    </>
+  );
+}

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 const MIN_POINTS = { area: 3, distance: 2, circle: 1 };
-const MAX_RADIUS_M = 100_000;
+export const MAX_RADIUS_M = 100_000;
 
 const isPoint = (point) =>
   Number.isFinite(point?.lat) && Number.isFinite(point.lng) && Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 360;

@@ -3,7 +3,7 @@ import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import rateLimit from "@fastify/rate-limit";
 import serveStatic from "@fastify/static";
-import Fastify from "fastify";
+import Fastify, { LogController } from "fastify";
 import panoramas from "../panoramas/routes.js";
 import regions from "../regions/routes.js";
 import webcams from "../webcams/routes.js";
@@ -28,7 +28,7 @@ function answerError(error, request, reply) {
 export async function createApp(config) {
   const app = Fastify({
     logger: { level: "warn" },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: 1024,
     requestTimeout: 10_000,
     trustProxy: config.proxyCount > 0 && ((_address, hop) => hop < config.proxyCount),

@@ -4,6 +4,7 @@ import { COUNTRY_NAMES, TRANSLATIONS } from "../locales";
 import english from "../locales/en";
 import { baseLanguage } from "../utils/languages";
 import { createFormatter } from "../utils/units/formatter";
+import { deviceLanguageTags } from "./device";
 
 const i18n = new I18n({ en: english }, { enableFallback: true });
 
@@ -14,7 +15,9 @@ const everydayName = (names) =>
 function createTranslator(language, countries) {
   // Hermes has no Intl.PluralRules.
   i18n.pluralization.register(language, (_i18n, count) => [pluralRules[baseLanguage(language)](count), "other"]);
-  const format = createFormatter(language, (unit) => t(`units.symbol.${unit}`));
+  // The device's own variety of the language decides between 3:45 PM and 15:45, or 1.000,5 and 1’000.5.
+  const locale = deviceLanguageTags().find((tag) => baseLanguage(tag) === baseLanguage(language)) ?? language;
+  const format = createFormatter(locale, (unit) => t(`units.symbol.${unit}`));
 
   // Values are filled in here because i18n-js fills them one after another, and so would read "%{…}" in users' text.
   function t(key, values = {}) {

@@ -4,6 +4,7 @@ import { isImperial, LENGTH_UNITS, SMALLER_UNITS, UNIT_SIZES } from "./units.js"
 export function createFormatter(locale, symbolOf) {
   const formats = [];
   const symbols = {};
+  const clocks = {};
 
   function number(value, decimals = 0) {
     formats[decimals] ??= new Intl.NumberFormat(locale, {
@@ -32,5 +33,11 @@ export function createFormatter(locale, symbolOf) {
     return inUnit(meters, large, meters < 100 * UNIT_SIZES[large] ? 1 : 0);
   }
 
-  return { number, inUnit, quantity, travel };
+  /** The time of day, here or in `timeZone`. */
+  function clock(date, timeZone) {
+    clocks[timeZone] ??= new Intl.DateTimeFormat(locale, { hour: "numeric", minute: "2-digit", timeZone });
+    return clocks[timeZone].format(date);
+  }
+
+  return { number, inUnit, quantity, travel, clock };
 }

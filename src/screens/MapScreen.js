@@ -1,12 +1,78 @@
-import { View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import LocateButton from "../components/map/LocateButton";
+import MapHeader from "../components/map/MapHeader";
 import MapSurface from "../components/map/MapSurface";
-import { rememberCamera, useCameraStore } from "../state/cameraStore";
+import MeasurementSheet from "../components/map/MeasurementSheet";
+import ScaleBar from "../components/map/ScaleBar";
+import ShapeLegend from "../components/map/ShapeLegend";
+import { useLayers } from "../components/map/useLayers";
+import { useMapSelection } from "../components/map/useMapSelection";
+import { usePins } from "../components/map/usePins";
+import { useSavedShapes } from "../components/map/useSavedShapes";
+import { useSharedCamera } from "../components/map/useSharedCamera";
+import PlaceSheet from "../components/places/PlaceSheet";
+import { useLocationStore, useLocationUpdates } from "../state/locationStore";
 
-export default function MapScreen() {
-  const camera = useCameraStore((state) => state.camera);
+const STREET_ZOOM = 16;
+
+export default function MapScreen({ route }) {
+  const map = useRef(null);
+  const { top, left, right } = useSafeAreaInsets();
+  const [size, setSize] = useState(useWindowDimensions());
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const { camera, cameraProps } = useSharedCamera(map);
+  const selection = useMapSelection(map, { request: route.params, camera, size, topInset: top });
+  const { place, measurement } = selection;
+  const { shapes, inView } = useSavedShapes(camera, size, measurement?.id);
+  const pins = usePins(camera, size, place);
+  const layers = useLayers();
+  const fix = useLocationStore((state) => state.fix);
+  useLocationUpdates(useIsFocused());
+  const hasSheet = Boolean(place || measurement);
+
   return (
-    <View className="flex-1">
-      <MapSurface initialCamera={camera} onCameraIdle={rememberCamera} />
+    <View className="flex-1 bg-page" onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
+      <MapSurface
+        ref={map}
+        {...cameraProps}
+        {...layers}
+        shapes={shapes}
+        pins={pins}
+        userFix={fix}
+        creditInset={hasSheet ? sheetHeight : 0}
+        onPress={selection.close}
+        onLongPress={selection.dropPin}
+        onPinPress={(id) => selection.followPin(pins.find((pin) => pin.id === id))}
+      />
+      <View
+        pointerEvents="box-none"
+        className="flex-1"
+        style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+      >
+        <MapHeader />
+        <View pointerEvents="box-none" className="mb-11 mt-2 grow flex-row items-end gap-2 px-3">
+          <View pointerEvents="box-none" className="flex-1 items-start gap-2">
+            {!hasSheet && <ShapeLegend measurements={inView} onPick={selection.openMeasurement} />}
+            <ScaleBar camera={camera} />
+          </View>
+          <LocateButton
+            onLocate={({ lat, lng }) => map.current.flyTo({ lat, lng, zoom: Math.max(camera.zoom, STREET_ZOOM) })}
+          />
+        </View>
+        {hasSheet && (
+          <View
+            pointerEvents="box-none"
+            className="shrink"
+            onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
+          >
+            {place && <PlaceSheet place={place} onClose={selection.close} />}
+            {measurement && <MeasurementSheet measurement={measurement} onClose={selection.close} />}
+          </View>
+        )}
+      </View>
     </View>
   );
 }

@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { haptics } from "../../services/haptics";
 import { useIsPremium } from "../../state/entitlementStore";
 import { useTranslation } from "../../state/languageStore";
-import { updateSettings, useSettingsStore } from "../../state/settingsStore";
-import { useMapType } from "../../state/useMapType";
+import { updateSettings } from "../../state/settingsStore";
 import CardModal from "../common/CardModal";
 import HintStrip from "../common/HintStrip";
 import SwitchRow from "../common/SwitchRow";
 import MapTypeTile from "./MapTypeTile";
+import { useLayers } from "./useLayers";
 
 const MAP_TYPES = ["standard", "satellite", "hybrid"];
 
@@ -16,9 +16,7 @@ export default function LayersModal({ isVisible, onDismiss }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPremium = useIsPremium();
-  const mapType = useMapType();
-  const traffic = useSettingsStore((state) => state.traffic);
-  const buildings3d = useSettingsStore((state) => state.buildings3d);
+  const { mapType, traffic, buildings3d } = useLayers();
   const isLocked = (type) => type !== "standard" && !isPremium;
 
   // A locked choice is kept too: it takes effect if the user comes back from the Paywall with premium.

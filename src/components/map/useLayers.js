@@ -1,0 +1,10 @@
+import { useSettingsStore } from "../../state/settingsStore";
+import { useMapType } from "../../state/useMapType";
+
+/** The user's choice of layers, as props for MapSurface. */
+export function useLayers() {
+  const mapType = useMapType();
+  const traffic = useSettingsStore((state) => state.traffic);
+  const buildings3d = useSettingsStore((state) => state.buildings3d);
+  return { mapType, traffic, buildings3d };
+}

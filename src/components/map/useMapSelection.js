@@ -1,0 +1,63 @@
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { haptics } from "../../services/haptics";
+import { useMeasurementsStore } from "../../state/measurementsStore";
+import { scaled } from "../../theme/scale";
+import { outlineOf } from "../../utils/geo/bounds";
+import { createViewport, shiftCamera } from "../../utils/geo/viewport";
+
+// Roughly what the search bar and the sheets cover.
+const COVERED = { top: scaled(130), side: scaled(32), placeSheet: scaled(260), measurementSheet: scaled(190) };
+const ZOOM_BY_KIND = { town: 12.5, street: 16 };
+const PLACE_ZOOM = 17;
+
+const findMeasurement = (state, id) => (id ? state.measurements.find((each) => each.id === id) : undefined);
+const aboveSheet = ({ lat, lng }, zoom) => shiftCamera({ lat, lng, zoom }, 0, (COVERED.placeSheet - COVERED.top) / 2);
+
+function flyToTarget(map, { place, measurementId }, topInset) {
+  const measurement = findMeasurement(useMeasurementsStore.getState(), measurementId);
+  const { top, side, measurementSheet } = COVERED;
+  const padding = { top: top + topInset, left: side, right: side, bottom: measurementSheet + side };
+  if (measurement) map.fitPoints(outlineOf(measurement), padding);
+  else if (place) map.flyTo(aboveSheet(place, ZOOM_BY_KIND[place.kind] ?? PLACE_ZOOM));
+}
+
+/** What the Map screen's sheet shows: a `place`, a `measurement` or neither. `request` comes from other screens. */
+export function useMapSelection(map, { request, camera, size, topInset }) {
+  const [selection, setSelection] = useState({ request, target: request });
+  if (selection.request !== request) setSelection({ request, target: request ?? selection.target });
+  const select = useCallback((target) => setSelection((current) => ({ ...current, target })), []);
+  const { place, measurementId } = selection.target ?? {};
+  const measurement = useMeasurementsStore((state) => findMeasurement(state, measurementId));
+
+  const flyToRequest = useEffectEvent(() => flyToTarget(map.current, request, topInset));
+  useEffect(() => {
+    if (request) flyToRequest();
+  }, [request]);
+
+  function openPlace(spot) {
+    select({ place: spot });
+    const { y } = createViewport({ ...camera, ...size }).project(spot);
+    if (y > size.height - COVERED.placeSheet) map.current.flyTo(aboveSheet(spot, camera.zoom));
+  }
+
+  function openMeasurement(id) {
+    select({ measurementId: id });
+    flyToTarget(map.current, { measurementId: id }, topInset);
+  }
+
+  return {
+    place,
+    measurement,
+    openMeasurement,
+    close: useCallback(() => select(null), [select]),
+    dropPin(point) {
+      haptics.medium();
+      openPlace(point);
+    },
+    followPin({ target }) {
+      if (target.camera) map.current.flyTo(target.camera);
+      else if (target.place) openPlace(target.place);
+      else openMeasurement(target.measurementId);
+    },
+  };
+}

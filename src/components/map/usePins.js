@@ -1,0 +1,26 @@
+import { useMemo } from "react";
+import { findFavorite, useFavoritesStore } from "../../state/favoritesStore";
+import { useTranslation } from "../../state/languageStore";
+import { useMeasurementsStore } from "../../state/measurementsStore";
+import { COLORS } from "../../theme/tokens";
+import { indexSavedPins } from "./savedPins";
+
+/** The pins of the measurements and favorites in view, and one for the open `place` unless it is a favorite. */
+export function usePins(camera, size, place) {
+  const { t } = useTranslation();
+  const measurements = useMeasurementsStore((state) => state.measurements);
+  const favorites = useFavoritesStore((state) => state.favorites);
+  const pinsInView = useMemo(
+    () => indexSavedPins(measurements, favorites, (count) => t("map.savedItems", { count })),
+    [measurements, favorites, t],
+  );
+  return useMemo(() => {
+    const pins = pinsInView(camera, size);
+    if (!place || findFavorite(favorites, place)) return pins;
+    const label = place.name || t("places.droppedPin");
+    return [
+      ...pins,
+      { id: "place", lat: place.lat, lng: place.lng, color: COLORS.dangerBright, label, target: { place } },
+    ];
+  }, [pinsInView, camera, size, place, favorites, t]);
+}

@@ -1,0 +1,53 @@
+import { useMemo } from "react";
+import { useMeasurementsStore } from "../../state/measurementsStore";
+import { shapeColor } from "../../theme/shapeColor";
+import { footprintOf, isFewPoints, shapesInView, thinForZoom } from "../../utils/geo/footprint";
+import { createViewport } from "../../utils/geo/viewport";
+
+// Outlines reach past the edges, so that a pan finds them already drawn.
+const OVERSCAN = 1.6;
+// An outline smaller than this would hide under its own pin.
+const SMALLEST_OUTLINE = 14;
+const MOST_OUTLINES = 200;
+
+const drawings = new WeakMap();
+
+// The same object comes back for as long as it looks the same, which spares the map from drawing it again.
+function drawingOf(measurement, zoom, isGlowing) {
+  const { id, kind, points, holes, radiusM } = measurement;
+  const level = isFewPoints(points) ? 0 : Math.ceil(zoom);
+  const known = drawings.get(measurement);
+  if (known?.level === level && known.isGlowing === isGlowing) return known;
+  const color = shapeColor(measurement);
+  const drawing = { id, kind, points: thinForZoom(points, level), holes, radiusM, color, isGlowing, level };
+  drawings.set(measurement, drawing);
+  return drawing;
+}
+
+function nearestToCenter(measurements, camera) {
+  if (measurements.length <= MOST_OUTLINES) return measurements;
+  const { project, worldSize } = createViewport({ ...camera, width: 0, height: 0 });
+  const gapOf = (measurement) => {
+    const { middle, extent } = footprintOf(measurement);
+    const { x, y } = project(middle);
+    return Math.hypot(x, y) - (extent * worldSize) / 2;
+  };
+  return measurements
+    .map((measurement) => ({ measurement, gap: gapOf(measurement) }))
+    .sort((a, b) => a.gap - b.gap)
+    .slice(0, MOST_OUTLINES)
+    .map(({ measurement }) => measurement);
+}
+
+/** The saved measurements to draw on a map of `size`: `shapes` for MapSurface, and the records that are `inView`. */
+export function useSavedShapes(camera, { width, height }, glowingId) {
+  const measurements = useMeasurementsStore((state) => state.measurements);
+  return useMemo(() => {
+    const around = { width: width * OVERSCAN, height: height * OVERSCAN };
+    const drawn = nearestToCenter(shapesInView(measurements, camera, around, SMALLEST_OUTLINE), camera);
+    return {
+      shapes: drawn.map((measurement) => drawingOf(measurement, camera.zoom, measurement.id === glowingId)),
+      inView: shapesInView(measurements, camera, { width, height }),
+    };
+  }, [measurements, camera, width, height, glowingId]);
+}

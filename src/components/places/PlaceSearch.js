@@ -1,0 +1,87 @@
+import { Keyboard, View } from "react-native";
+import { useTranslation } from "../../state/languageStore";
+import { useLocationStore } from "../../state/locationStore";
+import { useSettingsStore } from "../../state/settingsStore";
+import { coordinateText } from "../../utils/geo/coordinateText";
+import Chip from "../common/Chip";
+import ChipRow from "../common/ChipRow";
+import ListRow from "../common/ListRow";
+import LocationNeeded from "../common/LocationNeeded";
+import SegmentedControl from "../common/SegmentedControl";
+import StatusMessage from "../common/StatusMessage";
+import TextField from "../common/TextField";
+import NearbyResults from "./NearbyResults";
+import { CATEGORY_ICONS } from "./placeKinds";
+import SearchStart from "./SearchStart";
+import SearchStatus from "./SearchStatus";
+import { usePlaceSearch } from "./usePlaceSearch";
+
+const LONGEST_SEARCH = 100;
+
+/** Finds a place by name, category or coordinates, near the user or near `origin`. It fills its parent. */
+export default function PlaceSearch({ origin, onPick }) {
+  const { t } = useTranslation();
+  const search = usePlaceSearch(origin);
+  const coordFormat = useSettingsStore((state) => state.coordFormat);
+  const isGranted = useLocationStore((state) => state.permission === "granted");
+  const typed = search.point &&
+    !search.category && { ...search.point, name: coordinateText(search.point, coordFormat) };
+
+  function handleCategory(category) {
+    Keyboard.dismiss();
+    search.toggleCategory(category);
+  }
+
+  function renderResults() {
+    if (typed) {
+      return <ListRow icon="locate" title={typed.name} detail={t("places.goToPoint")} onPress={() => onPick(typed)} />;
+    }
+    if (!search.wanted) return <SearchStart onPick={onPick} />;
+    if (search.origin) return <NearbyResults origin={search.origin} wanted={search.wanted} onPick={onPick} />;
+    return (
+      <SearchStatus>
+        {isGranted ? <StatusMessage icon="navigate-outline" title={t("places.locating")} /> : <LocationNeeded />}
+      </SearchStatus>
+    );
+  }
+
+  return (
+    <View className="flex-1 gap-1">
+      <TextField
+        label={t("places.search")}
+        showLabel={false}
+        placeholder={t("places.search")}
+        icon="search"
+        className="px-4"
+        autoFocus
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={LONGEST_SEARCH}
+        value={search.text}
+        onChangeText={search.type}
+        onSubmitEditing={() => typed && onPick(typed)}
+      />
+      <ChipRow>
+        {Object.entries(CATEGORY_ICONS).map(([category, icon]) => (
+          <Chip
+            key={category}
+            icon={icon}
+            title={t(`places.category.${category}`)}
+            isChosen={category === search.category}
+            onPress={() => handleCategory(category)}
+          />
+        ))}
+      </ChipRow>
+      {search.hasScope && (
+        <SegmentedControl
+          label={t("places.scope.title")}
+          options={["me", "map"].map((value) => ({ value, title: t(`places.scope.${value}`) }))}
+          value={search.scope}
+          onChange={search.setScope}
+          className="mx-4"
+        />
+      )}
+      {renderResults()}
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+export const CATEGORY_ICONS = {
+  restaurant: "restaurant",
+  hotel: "bed",
+  gas_station: "car",
+  attraction: "camera",
+  park: "leaf",
+};
+
+const KIND_ICONS = { ...CATEGORY_ICONS, town: "business", street: "trail-sign", address: "home", favorite: "heart" };
+
+export const iconOfKind = (kind) => KIND_ICONS[kind] ?? "location";

@@ -1,0 +1,46 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useLocationStore, useLocationUpdates } from "../../state/locationStore";
+import { parseCoordinates } from "../../utils/geo/parseCoordinates";
+
+const TYPING_PAUSE_MS = 200;
+
+/**
+ * A search by text or by category, round the user (`scope` "me") or round `mapOrigin` ("map").
+ * `wanted` is null until there is something to ask, and `origin` is null while a category waits for the position.
+ */
+export function usePlaceSearch(mapOrigin) {
+  const [text, setText] = useState("");
+  const [settledText, setSettledText] = useState("");
+  const [category, setCategory] = useState(null);
+  const [scope, setScope] = useState("me");
+
+  // The first fix stands, so that the list does not shuffle under a finger as the user walks.
+  const [here, setHere] = useState(null);
+  const fix = useLocationStore((state) => (here ? null : state.fix));
+  if (fix) setHere({ lat: fix.lat, lng: fix.lng });
+  useLocationUpdates(useIsFocused() && !here);
+
+  const point = parseCoordinates(text);
+  const words = point ? "" : text.trim();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledText(words), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [words]);
+
+  return {
+    text,
+    point,
+    category,
+    scope,
+    setScope,
+    hasScope: Boolean(category || (words && here)),
+    wanted: category ? { category } : words && settledText ? { text: settledText } : null,
+    origin: scope === "map" ? mapOrigin : (here ?? (category ? null : mapOrigin)),
+    type(next) {
+      setText(next);
+      setCategory(null);
+    },
+    toggleCategory: (chosen) => setCategory(chosen === category ? null : chosen),
+  };
+}

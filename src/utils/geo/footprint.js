@@ -1,0 +1,76 @@
+// Where saved shapes lie on the map. Each shape is worked out once, as long as the same object is passed.
+import { boundsOf, outlineOf } from "./bounds.js";
+import { boxOfCamera, createViewport, mercatorY, wrapLng } from "./viewport.js";
+
+// A ring or path with fewer points is drawn whole at any zoom.
+const FEW_POINTS = 200;
+const FINEST_STEP = 0.5;
+
+/** The middle of the widest stretch of an area along the parallel `lat`, which lies inside it whatever its form. */
+function middleOfWidestStretch({ points, holes = [] }, { lat, lng }) {
+  const crossings = [];
+  for (const ring of [points, ...holes]) {
+    ring.forEach((a, index) => {
+      const b = ring[(index + 1) % ring.length];
+      if (a.lat > lat === b.lat > lat) return;
+      crossings.push(wrapLng(a.lng - lng) + (wrapLng(b.lng - a.lng) * (lat - a.lat)) / (b.lat - a.lat));
+    });
+  }
+  crossings.sort((a, b) => a - b);
+  let [from, to] = [0, 0];
+  for (let index = 1; index < crossings.length; index += 2) {
+    if (crossings[index] - crossings[index - 1] > to - from) [from, to] = [crossings[index - 1], crossings[index]];
+  }
+  return { lat, lng: wrapLng(lng + (from + to) / 2) };
+}
+
+function pinPointOf(shape, middle) {
+  if (shape.kind === "area") return middleOfWidestStretch(shape, middle);
+  return shape.points[shape.kind === "circle" ? 0 : Math.floor(shape.points.length / 2)];
+}
+
+const footprints = new WeakMap();
+
+/** A shape's box, its longer side as a share of the world (`extent`), and the spot for its pin. */
+export function footprintOf(shape) {
+  if (!footprints.has(shape)) {
+    const { south, north, west, east } = boundsOf(outlineOf(shape));
+    const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
+    const extent = Math.max((east - west) / 360, mercatorY(south) - mercatorY(north));
+    footprints.set(shape, {
+      south,
+      north,
+      middle,
+      halfSpan: (east - west) / 2,
+      extent,
+      pin: pinPointOf(shape, middle),
+    });
+  }
+  return footprints.get(shape);
+}
+
+/** Those of `shapes` whose box meets the view and is at least `smallest` points across. */
+export function shapesInView(shapes, camera, size, smallest = 0) {
+  const view = boxOfCamera(camera, size);
+  const leastExtent = smallest / createViewport({ ...camera, ...size }).worldSize;
+  return shapes.filter((shape) => {
+    const { south, north, middle, halfSpan, extent } = footprintOf(shape);
+    if (extent < leastExtent || south > view.north || north < view.south) return false;
+    return Math.abs(wrapLng(middle.lng - camera.lng)) <= halfSpan + (view.east - view.west) / 2;
+  });
+}
+
+export const isFewPoints = (points) => points.length <= FEW_POINTS;
+
+/** `points` without those that lie within half a screen point of the one before at `zoom`. Both ends stay. */
+export function thinForZoom(points, zoom) {
+  if (isFewPoints(points)) return points;
+  const { project } = createViewport({ ...points[0], zoom, width: 0, height: 0 });
+  let last;
+  return points.filter((point, index) => {
+    const at = project(point);
+    if (last && index < points.length - 1 && Math.hypot(at.x - last.x, at.y - last.y) < FINEST_STEP) return false;
+    last = at;
+    return true;
+  });
+}

@@ -42,7 +42,7 @@ async function bundle(entry) {
     minify: true,
     write: false,
     target: ["safari16.4", "chrome100"],
-    loader: { ".jpg": "binary", ".png": "binary", ".bin": "binary", ".glsl": "text" },
+    loader: { ".jpg": "binary", ".png": "binary", ".glsl": "text" },
   });
   return outputFiles[0].text;
 }

@@ -2,10 +2,13 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "../../state/languageStore";
 import { useIsInForeground } from "../../state/useIsInForeground";
 import { COLORS, WEBCAM_COLORS } from "../../theme/tokens";
+import { WEBCAM_CATEGORIES } from "../../utils/webcams/categories";
 import LocalPage from "../pages/LocalPage";
 
+const PAGE_COLORS = { space: COLORS.space, categories: WEBCAM_CATEGORIES.map((category) => WEBCAM_COLORS[category]) };
+
 /**
- * The Earth with its cameras. It flies to each new `focus` object ({ lat, lng, spanDeg? }), rings `selected`, and
+ * The Earth with its cameras. It flies to each new `focus` object and frames the markers around it, rings `selected`, and
  * centres itself between the `insets`. `onPick` gets { lat, lng, count, box }, or null for a tap on no camera.
  */
 export default function Globe({ markers, focus, selected, isActive = true, insets, onPick, onUnavailable }) {
@@ -20,7 +23,7 @@ export default function Globe({ markers, focus, selected, isActive = true, inset
   const { lat, lng } = selected ?? {};
 
   function start() {
-    page.current.post({ type: "start", colors: { ...WEBCAM_COLORS, space: COLORS.space }, view: lastView.current });
+    page.current.post({ type: "start", colors: PAGE_COLORS, view: lastView.current });
     setStarts((count) => count + 1);
   }
 
@@ -36,7 +39,7 @@ export default function Globe({ markers, focus, selected, isActive = true, inset
   useEffect(() => {
     if (starts === 0 || focus === shownFocus.current) return;
     shownFocus.current = focus;
-    if (focus) post({ type: "focus", lat: focus.lat, lng: focus.lng, spanDeg: focus.spanDeg });
+    post({ type: "focus", point: focus ? { lat: focus.lat, lng: focus.lng } : null });
   }, [starts, focus]);
 
   return (

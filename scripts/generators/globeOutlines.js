@@ -1,0 +1,96 @@
+// Natural Earth's borders and coasts for the globe, as encoded polylines: the whole world's borders at two scales, and
+// the finest borders and land cut into tiles, so that a phone decodes only what it shows.
+import fs from "node:fs";
+import path from "node:path";
+import polyline from "@googlemaps/polyline-codec";
+import { geoArea, geoEquirectangular } from "d3-geo";
+import { geoProject } from "d3-geo-projection";
+import { feature, mesh } from "topojson-client";
+import { clipRing, isTileEdge, OUTLINE_PRECISION, TILE_DEGREES } from "../../src/utils/globe/outlineTiles.js";
+import { ROOT } from "../lib/run.js";
+
+export const inputs = ["src/utils/globe/outlineTiles.js"];
+
+// A straight step is drawn as a chord. Steps this short follow a parallel to well within a pixel.
+const STEP_DEGREES = 0.125;
+
+const readAtlas = (name) => JSON.parse(fs.readFileSync(path.join(ROOT, `node_modules/world-atlas/${name}.json`)));
+const encode = (points) => polyline.encode(points, OUTLINE_PRECISION);
+const cornersFrom = (start, end) =>
+  Array.from({ length: (end - start) / TILE_DEGREES }, (_, at) => start + at * TILE_DEGREES);
+const tileStart = (degrees) => Math.floor(degrees / TILE_DEGREES) * TILE_DEGREES;
+
+function bordersAt(scale) {
+  const atlas = readAtlas(`countries-${scale}`);
+  const { coordinates } = mesh(atlas, atlas.objects.countries, (a, b) => a !== b);
+  return coordinates.map((line) => line.map(([lng, lat]) => [lat, lng]));
+}
+
+/** Rings of [lat, lng], cut at the antimeridian and closed around the South Pole. */
+function landRings() {
+  const atlas = readAtlas("land-10m");
+  const polygons = feature(atlas, atlas.objects.land).features.flatMap(({ geometry }) => geometry.coordinates);
+  const degrees = geoEquirectangular()
+    .scale(180 / Math.PI)
+    .translate([0, 0])
+    .precision(0);
+  return (
+    polygons
+      .map((coordinates) => ({ type: "Polygon", coordinates }))
+      // A few specks are wound inside out, and would stand for all the rest of the world.
+      .filter((polygon) => geoArea(polygon) < 2 * Math.PI)
+      .map((polygon) => geoProject(polygon, degrees))
+      .flatMap((flat) => (flat?.type === "MultiPolygon" ? flat.coordinates.flat() : (flat?.coordinates ?? [])))
+      .map((ring) => ring.map(([x, y]) => [-y, x].map((value) => Number(value.toFixed(OUTLINE_PRECISION)))))
+  );
+}
+
+/** Adds points on a fixed grid along a tile's edges, so that neighbours share them and no crack opens. */
+function followTileEdges(ring) {
+  return ring.flatMap((to, index) => {
+    const from = ring.at(index - 1);
+    if (!isTileEdge(from, to)) return [to];
+    const axis = from[0] === to[0] ? 1 : 0;
+    const [low, high] = [Math.min(from[axis], to[axis]), Math.max(from[axis], to[axis])];
+    const steps = [];
+    for (let at = Math.floor(low / STEP_DEGREES) + 1; at * STEP_DEGREES < high; at++)
+      steps.push(to.with(axis, at * STEP_DEGREES));
+    return [...(from[axis] < to[axis] ? steps : steps.reverse()), to];
+  });
+}
+
+function cutTiles() {
+  const tiles = new Map();
+  function tileAt(south, west) {
+    const key = `${south},${west}`;
+    if (!tiles.has(key)) tiles.set(key, { south, west, land: [], borders: [] });
+    return tiles.get(key);
+  }
+  const cut = (rings, axis, start) =>
+    rings.map((ring) => clipRing(ring, axis, start, start + TILE_DEGREES)).filter((ring) => ring.length > 2);
+
+  const rings = landRings();
+  for (const south of cornersFrom(-90, 90)) {
+    const band = cut(rings, 0, south);
+    for (const west of cornersFrom(-180, 180))
+      for (const ring of cut(band, 1, west)) tileAt(south, west).land.push(encode(followTileEdges(ring)));
+  }
+
+  // A border is cut at its first point in the next tile.
+  for (const line of bordersAt("10m")) {
+    let first = 0;
+    line.forEach((point, index) => {
+      const corner = line[first].map(tileStart);
+      if (index < line.length - 1 && point.every((value, axis) => tileStart(value) === corner[axis])) return;
+      tileAt(...corner).borders.push(encode(line.slice(first, index + 1)));
+      first = index;
+    });
+  }
+  return [...tiles.values()];
+}
+
+export default function globeOutlines() {
+  const outlines = { far: bordersAt("110m").map(encode), middle: bordersAt("50m").map(encode), tiles: cutTiles() };
+  fs.mkdirSync(path.join(ROOT, "generated/globe"), { recursive: true });
+  fs.writeFileSync(path.join(ROOT, "generated/globe/outlines.json"), JSON.stringify(outlines));
+}

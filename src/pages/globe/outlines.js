@@ -1,0 +1,105 @@
+import { decode } from "@googlemaps/polyline-codec";
+import { Group, InvertStencilOp } from "three";
+import OUTLINES from "../../../generated/globe/outlines.json";
+import { isTileEdge, OUTLINE_PRECISION, ringTriangles, tilesInView } from "../../utils/globe/outlineTiles.js";
+import { clamp, vectorOf } from "../../utils/globe/projection.js";
+import { createGeometry, createLayer, createMaterial, ORDER, quadIndices, viewUniforms } from "./layer.js";
+import landFragment from "./shaders/land.frag.glsl";
+import landVertex from "./shaders/land.vert.glsl";
+import lineFragment from "./shaders/line.frag.glsl";
+import lineVertex from "./shaders/line.vert.glsl";
+
+// The globe's radius from which the coarsest borders look angular.
+const MIDDLE_RADIUS = 450;
+const SPARE_PARTS = 24;
+
+const decodeAll = (lines) => lines.map((line) => decode(line, OUTLINE_PRECISION));
+const vectorsOf = (line) => line.map(([lat, lng]) => vectorOf({ lat, lng }));
+
+const lineMaterial = (tint, width) =>
+  createMaterial({
+    vertex: lineVertex,
+    fragment: lineFragment,
+    uniforms: { tint: { value: tint }, width: { value: width }, opacity: { value: 0 } },
+  });
+
+function createLines(lines, material, isHidden) {
+  const [position, heading, side] = [[], [], []];
+  for (const line of lines) {
+    const vectors = vectorsOf(line);
+    for (let at = 1; at < line.length; at++) {
+      if (isHidden?.(line[at - 1], line[at])) continue;
+      const [from, to] = [vectors[at - 1], vectors[at]];
+      for (const { x, y, z } of [from, from, to, to]) {
+        position.push(x, y, z);
+        heading.push(to.x - from.x, to.y - from.y, to.z - from.z);
+      }
+      side.push(-1, 1, -1, 1);
+    }
+  }
+  const attributes = { position: [position, 3], heading: [heading, 3], side: [side, 1] };
+  return createLayer(createGeometry(attributes, quadIndices(side.length / 4)), material, ORDER.lines);
+}
+
+function createLandMask(rings, material) {
+  const [position, indices] = [[], []];
+  for (const ring of rings) {
+    for (const index of ringTriangles(ring.length)) indices.push(position.length / 3 + index);
+    for (const { x, y, z } of vectorsOf(ring)) position.push(x, y, z);
+  }
+  return createLayer(createGeometry({ position: [position, 3] }, indices), material, ORDER.landMask);
+}
+
+/** Borders at the detail that the zoom needs and, close up, the coasts. Each part is built when first seen. */
+export function createOutlines() {
+  const border = lineMaterial([1, 0.98, 0.92], 1);
+  const coast = lineMaterial([0.62, 0.8, 0.92], 1.3);
+  const mask = createMaterial({
+    vertex: landVertex,
+    fragment: landFragment,
+    colorWrite: false,
+    stencilWrite: true,
+    stencilZPass: InvertStencilOp,
+  });
+  const object = new Group();
+  const built = new Map();
+
+  function build(part) {
+    if (!part.land) return [createLines(decodeAll(part), border)];
+    const rings = decodeAll(part.land);
+    const shores = rings.map((ring) => [...ring, ring[0]]);
+    return [
+      createLandMask(rings, mask),
+      createLines(shores, coast, isTileEdge),
+      createLines(decodeAll(part.borders), border),
+    ];
+  }
+
+  function show(parts) {
+    for (const part of parts) {
+      const layers = built.get(part) ?? build(part);
+      built.delete(part);
+      built.set(part, layers);
+    }
+    // A long journey must not fill the graphics memory, so the parts seen longest ago are dropped.
+    for (const [part, layers] of [...built].slice(0, -(parts.length + SPARE_PARTS))) {
+      for (const layer of layers) layer.geometry.dispose();
+      built.delete(part);
+    }
+    object.clear();
+    for (const part of parts) object.add(...built.get(part));
+  }
+
+  return {
+    object,
+    update(projection) {
+      const closeness = viewUniforms.closeness.value;
+      const zoom = clamp(Math.log2(projection.radius / 180) / 4, 0, 1);
+      border.uniforms.opacity.value = 0.3 + 0.45 * zoom;
+      border.uniforms.width.value = 0.7 + 0.6 * zoom;
+      coast.uniforms.opacity.value = 0.5 * closeness;
+      if (closeness > 0) show(tilesInView(OUTLINES.tiles, projection));
+      else show([projection.radius < MIDDLE_RADIUS ? OUTLINES.far : OUTLINES.middle]);
+    },
+  };
+}

@@ -1,0 +1,88 @@
+// The sphere is worked out for each pixel, so its rim is smooth without multisampling and it is exact at any size.
+uniform sampler2D dayPicture;
+uniform sampler2D lightsPicture;
+uniform vec3 sun; // In the viewer's axes.
+uniform float halo;
+out vec4 color;
+
+const float PI = 3.14159265;
+const vec2 PICTURE = vec2(4096.0, 2048.0);
+const vec3 SKY = vec3(0.33, 0.62, 1.0);
+const vec3 DEEP_SEA = vec3(0.03, 0.13, 0.31);
+const vec3 MAP_LAND = vec3(0.33, 0.41, 0.27);
+const vec3 MAP_SEA = vec3(0.08, 0.27, 0.52);
+const vec3 DUSK = vec3(1.0, 0.62, 0.42);
+const vec3 MOONLIGHT = vec3(0.19, 0.26, 0.41);
+
+float seaShare(vec3 ground) {
+  return smoothstep(0.0, 0.2, (ground.b - max(ground.r, ground.g * 0.9)) / (ground.b + 0.12));
+}
+
+#ifdef COAST_SIDE
+// The picture blurs land into sea. This takes only the texels on this side of the true coast.
+vec3 groundBesideCoast(vec2 uv) {
+  vec4 sum = vec4(COAST_SIDE == 1 ? vec3(0.24, 0.27, 0.13) : vec3(0.11, 0.27, 0.52), 1.0) * 0.08;
+  for (int tap = 0; tap < 4; tap++) {
+    vec2 offset = tap < 2 ? vec2(0.55, 0.2) : vec2(-0.2, 0.55);
+    vec3 ground = textureLod(dayPicture, uv + offset * (tap % 2 == 0 ? 1.0 : -1.0) / PICTURE, 0.0).rgb;
+    float blue = ground.b - ground.r;
+    float weight = COAST_SIDE == 1 ? 1.0 - smoothstep(-0.03, 0.12, blue) : smoothstep(0.45, 0.75, blue / (ground.b + 0.004));
+    sum += vec4(ground, 1.0) * weight;
+  }
+  return sum.rgb / sum.a;
+}
+#endif
+
+vec3 surface(vec3 normal) {
+  vec3 point = normal * axes;
+  vec2 uv = vec2(0.5 + atan(point.x, point.z) / (2.0 * PI), 0.5 - atan(point.y, length(point.xz)) / PI);
+  // Worked out, since the hardware's own choice would draw a seam where the longitude wraps.
+  float blur = log2(PICTURE.x / (2.0 * PI * radius * sqrt(normal.z + 0.02))) - 0.2;
+  vec3 ground = textureLod(dayPicture, uv, blur).rgb;
+  float sea = seaShare(ground);
+#ifdef COAST_SIDE
+  ground = mix(ground, groundBesideCoast(uv), closeness);
+  sea = mix(sea, float(1 - COAST_SIDE), closeness);
+#endif
+  // Lakes are black in the picture.
+  sea = max(sea, 1.0 - smoothstep(0.02, 0.07, max(ground.r, ground.g)));
+  ground = mix(ground * (1.55 - 0.55 * ground) + 0.02, DEEP_SEA + ground * vec3(0.55, 0.85, 0.68), sea);
+
+  // Very close, the picture is only a blur, so it gives way to the calm colours of a map.
+  float calm = smoothstep(3000.0, 14000.0, radius / pixelRatio);
+  ground = mix(ground, mix(MAP_LAND, MAP_SEA, sea), 0.62 * calm);
+
+  float height = dot(normal, sun);
+  float daylight = smoothstep(-0.13, 0.1, height);
+  vec3 lit = ground * (0.72 + 0.34 * sqrt(max(height, 0.0)));
+  lit *= mix(vec3(1.0), DUSK * 1.2, (1.0 - smoothstep(-0.05, 0.17, height)) * (0.7 - 0.45 * sea));
+  float glint = max(dot(normal, normalize(sun + vec3(0.0, 0.0, 1.001))), 0.0);
+  lit += vec3(0.2, 0.22, 0.21) * sea * (1.0 - closeness) * pow(glint, 60.0);
+
+  if (daylight < 1.0) {
+    float grey = dot(ground, vec3(0.35, 0.55, 0.1));
+    vec3 dark = mix(MOONLIGHT * (0.3 + 0.75 * grey), ground * 0.3, sea) * (1.0 + 0.1 * closeness);
+    float lights = textureLod(lightsPicture, uv, blur).r;
+    lights = mix(sqrt(lights) * 0.55 + lights * 0.6, lights * (1.0 - sea) * mix(0.95, 0.45, calm), closeness);
+    lit = mix(dark, lit, daylight);
+    lit += mix(vec3(1.0, 0.62, 0.05), vec3(0.95, 0.76, 0.36), lights) * lights * (1.0 - smoothstep(-0.13, 0.0, height));
+  }
+  return lit;
+}
+
+void main() {
+  vec2 offset = (gl_FragCoord.xy - center) / radius;
+  float reach = length(offset);
+  float fade = max(1.0 - (reach - 1.0) / halo, 0.0);
+  vec3 normal = reach < 1.0 ? vec3(offset, sqrt(1.0 - reach * reach)) : vec3(offset / reach, 0.0);
+  float airLight = 0.3 + 0.7 * smoothstep(-0.35, 0.35, dot(normal, sun));
+
+  float glow = fade * fade * fade;
+  color = vec4(SKY, 1.0) * airLight * (0.36 * glow + 0.42 * glow * glow * glow * glow);
+  float cover = clamp((1.0 - reach) * radius + 0.5, 0.0, 1.0);
+  if (cover > 0.0) {
+    float haze = (1.0 - normal.z) * (1.0 - normal.z);
+    vec3 ground = mix(surface(normal), (SKY + 0.3 * haze * haze) * airLight, 0.9 * haze * (1.0 - 0.5 * normal.z));
+    color = cover < 1.0 ? mix(color, vec4(ground, 1.0), cover) : vec4(ground, 1.0);
+  }
+}

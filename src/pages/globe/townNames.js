@@ -1,0 +1,38 @@
+import TOWN_ROWS from "../../../generated/globe/towns.txt";
+import { vectorOf } from "../../utils/globe/projection.js";
+import { layOutTowns, TOWNS } from "../../utils/globe/townLayout.js";
+
+const STYLE = `position: absolute; left: 0; top: 0; pointer-events: none; white-space: nowrap; will-change: transform;
+  font: 600 12px/16px system-ui, sans-serif; color: #fff; text-shadow: 0 0 2px #000, 0 1px 3px #000c`;
+const FADE_IN = [{ opacity: [0, 1] }, 200];
+
+function readTown(row) {
+  const [name, lat, lng, fromRadius] = row.split("\t");
+  return { name, fromRadius: Number(fromRadius), ...vectorOf({ lat: Number(lat), lng: Number(lng) }) };
+}
+
+/** Names of towns, so that a close view has bearings. They are the page's own text, which stays sharp. */
+export function createTownNames() {
+  let towns = null;
+  let shown = new Map();
+
+  function createLabel({ name }) {
+    const label = Object.assign(document.createElement("span"), { textContent: name, style: STYLE });
+    document.body.appendChild(label).animate(...FADE_IN);
+    return label;
+  }
+
+  return {
+    update(projection, markers) {
+      if (projection.radius >= TOWNS.fromRadius) towns ??= TOWN_ROWS.split("\n").map(readTown);
+      const next = new Map();
+      for (const { town, x, y } of layOutTowns(towns ?? [], markers, projection)) {
+        const label = shown.get(town) ?? createLabel(town);
+        label.style.transform = `translate(${x}px, ${y}px) translate(-50%, -50%)`;
+        next.set(town, label);
+      }
+      for (const [town, label] of shown) if (!next.has(town)) label.remove();
+      shown = next;
+    },
+  };
+}

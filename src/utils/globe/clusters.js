@@ -1,0 +1,64 @@
+// Cameras are clustered once for each halving of the globe's size. Level 0 is the closest view.
+// A cluster is a unit vector with { count, live, tally, members, parent }. It stands on one of its own cameras, so it
+// is never out at sea. `tally` counts by category, and `members` are clusters of the level below, or cameras.
+import { groupVectors } from "./grouping.js";
+import { clamp, MAX_RADIUS, vectorOf } from "./projection.js";
+
+// The least distance between markers on screen, in points: a thumb's width.
+export const MARKER_SPACING = 44;
+const TOP_LEVEL = 8;
+const UNITS_PER_DEGREE = 1e4;
+const LIVE_FLAG = 4;
+
+export const radiusOfLevel = (level) => MAX_RADIUS / 2 ** level;
+export const levelAt = (radius) => clamp(Math.ceil(Math.log2(MAX_RADIUS / radius) - 1e-6), 0, TOP_LEVEL);
+
+function cameraAt(markers, index) {
+  const [lat, lng] = [markers.lat[index] / UNITS_PER_DEGREE, markers.lng[index] / UNITS_PER_DEGREE];
+  const { x, y, z } = vectorOf({ lat, lng });
+  const flags = markers.flags[index];
+  return { x, y, z, lat, lng, category: flags % LIVE_FLAG, live: flags >= LIVE_FLAG ? 1 : 0, parent: null };
+}
+
+function clusterOf(members) {
+  const { x, y, z } = members[0];
+  const cluster = { x, y, z, count: 0, live: 0, tally: [0, 0, 0, 0], members, parent: null };
+  for (const member of members) {
+    member.parent = cluster;
+    cluster.count += member.count ?? 1;
+    cluster.live += member.live;
+    if (!member.tally) cluster.tally[member.category]++;
+    else
+      for (let category = 0; category < cluster.tally.length; category++)
+        cluster.tally[category] += member.tally[category];
+  }
+  return cluster;
+}
+
+/** `{ cameras, levels }` for the backend's columns of `{ lat, lng, flags }`. */
+export function clusterMarkers(markers) {
+  const cameras = markers.flags.map((_flags, index) => cameraAt(markers, index));
+  const levels = [];
+  for (let level = 0; level <= TOP_LEVEL; level++) {
+    const groups = groupVectors(levels.at(-1) ?? cameras, MARKER_SPACING / radiusOfLevel(level));
+    // The largest lead at the next level, which keeps a marker where most of its cameras are.
+    levels.push(groups.map(clusterOf).sort((a, b) => b.count - a.count));
+  }
+  return { cameras, levels };
+}
+
+export const camerasOf = (cluster) => (cluster.members ? cluster.members.flatMap(camerasOf) : [cluster]);
+
+/** The clusters that hold the camera nearest to `point`, from level 0 up; none if no camera is at that spot. */
+export function clustersAt({ cameras }, point) {
+  const { x, y, z } = vectorOf(point);
+  let nearest = null;
+  let least = MARKER_SPACING / MAX_RADIUS;
+  for (const camera of cameras) {
+    const distance = Math.hypot(camera.x - x, camera.y - y, camera.z - z);
+    if (distance < least) [nearest, least] = [camera, distance];
+  }
+  const chain = [];
+  for (let cluster = nearest?.parent; cluster; cluster = cluster.parent) chain.push(cluster);
+  return chain;
+}

@@ -1,12 +1,13 @@
-import Supercluster from "supercluster";
+import Flatbush from "flatbush";
 import { shapeColor } from "../../theme/shapeColor";
 import { COLORS } from "../../theme/tokens";
 import { footprintOf } from "../../utils/geo/footprint";
-import { boxOfCamera, MAX_ZOOM, MIN_ZOOM, wrapLng } from "../../utils/geo/viewport";
+import { createViewport, MAX_ZOOM, mercatorY } from "../../utils/geo/viewport";
 
 const KIND_ICONS = { area: "shapes", distance: "analytics", circle: "radio-button-on" };
-const CLUSTERING = { radius: 64, extent: 256, minZoom: MIN_ZOOM, maxZoom: MAX_ZOOM - 2 };
-const OVERSCAN = 1.25;
+// Pins closer than this many points, at the nearest whole zoom, become one.
+const SPACING = 56;
+const MARGIN = 80;
 
 const measurementPin = (measurement) => ({
   id: `measurement:${measurement.id}`,
@@ -27,40 +28,45 @@ const favoritePin = (favorite) => ({
   target: { place: favorite },
 });
 
+/** Each pin in turn gathers those within `reach` (a share of the world) that no earlier one has. */
+function gather(pins, reach) {
+  if (pins.length === 0) return [];
+  const spots = pins.map(({ lat, lng }) => [lng / 360, mercatorY(lat)]);
+  const index = new Flatbush(pins.length);
+  spots.forEach(([x, y]) => index.add(x, y));
+  index.finish();
+  const isTaken = new Uint8Array(pins.length);
+  return spots.flatMap(([x, y], leader) => {
+    if (isTaken[leader]) return [];
+    isTaken[leader] = 1;
+    const others = index.search(x - reach, y - reach, x + reach, y + reach, (other) => !isTaken[other]);
+    others.forEach((other) => (isTaken[other] = 1));
+    return [[leader, ...others].map((member) => pins[member])];
+  });
+}
+
 /**
  * Gives `pinsInView(camera, size)`, in which pins that would crowd each other are one pin with a `count`.
- * A pin's `target` is what a tap leads to: { measurementId }, { place }, or the { camera } that parts a crowd.
+ * A pin's `target` is what a tap leads to: { measurementId }, { place }, or the pins of a { crowd }.
  */
 export function indexSavedPins(measurements, favorites, describeCrowd) {
-  const index = new Supercluster(CLUSTERING).load(
-    [...measurements.map(measurementPin), ...favorites.map(favoritePin)].map((pin) => ({
-      type: "Feature",
-      properties: pin,
-      geometry: { type: "Point", coordinates: [pin.lng, pin.lat] },
-    })),
-  );
-  const crowds = new Map();
+  const pins = [...measurements.map(measurementPin), ...favorites.map(favoritePin)];
+  const pinsByLevel = [];
 
-  function crowdPin({ id, geometry, properties: { point_count: count } }) {
-    if (!crowds.has(id)) {
-      const center = { lat: geometry.coordinates[1], lng: wrapLng(geometry.coordinates[0]) };
-      const target = { camera: { ...center, zoom: index.getClusterExpansionZoom(id) + 0.5 } };
-      crowds.set(id, {
-        id: `crowd:${id}`,
-        ...center,
-        color: COLORS.action,
-        count,
-        label: describeCrowd(count),
-        target,
-      });
-    }
-    return crowds.get(id);
+  function pinOf(crowd) {
+    if (crowd.length === 1) return crowd[0];
+    const [{ id, lat, lng }, count] = [crowd[0], crowd.length];
+    return { id: `crowd:${id}`, lat, lng, color: COLORS.action, count, label: describeCrowd(count), target: { crowd } };
   }
 
   return (camera, { width, height }) => {
-    const { west, south, east, north } = boxOfCamera(camera, { width: width * OVERSCAN, height: height * OVERSCAN });
-    return index
-      .getClusters([west, south, east, north], Math.round(camera.zoom))
-      .map((feature) => (feature.properties.cluster ? crowdPin(feature) : feature.properties));
+    const level = Math.round(camera.zoom);
+    const { worldSize, project } = createViewport({ ...camera, width: 0, height: 0 });
+    const reach = (SPACING / worldSize) * 2 ** (camera.zoom - level);
+    pinsByLevel[level] ??= level >= MAX_ZOOM ? pins : gather(pins, reach).map(pinOf);
+    return pinsByLevel[level].filter((pin) => {
+      const { x, y } = project(pin);
+      return Math.abs(x) < width / 2 + MARGIN && Math.abs(y) < height / 2 + MARGIN;
+    });
   };
 }

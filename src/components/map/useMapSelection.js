@@ -9,6 +9,7 @@ import { createViewport, shiftCamera } from "../../utils/geo/viewport";
 const COVERED = { top: scaled(130), side: scaled(32), placeSheet: scaled(260), measurementSheet: scaled(190) };
 const ZOOM_BY_KIND = { town: 12.5, street: 16 };
 const PLACE_ZOOM = 17;
+const CROWD_PADDING = { top: scaled(190), bottom: scaled(110), left: scaled(48), right: scaled(48) };
 
 const findMeasurement = (state, id) => (id ? state.measurements.find((each) => each.id === id) : undefined);
 const aboveSheet = ({ lat, lng }, zoom) => shiftCamera({ lat, lng, zoom }, 0, (COVERED.placeSheet - COVERED.top) / 2);
@@ -55,7 +56,7 @@ export function useMapSelection(map, { request, camera, size, topInset }) {
       openPlace(point);
     },
     followPin({ target }) {
-      if (target.camera) map.current.flyTo(target.camera);
+      if (target.crowd) map.current.fitPoints(target.crowd, CROWD_PADDING);
       else if (target.place) openPlace(target.place);
       else openMeasurement(target.measurementId);
     },

@@ -12,8 +12,8 @@ const seamless = (color) => ({ paint: { "fill-color": color, "fill-antialias": f
 export const groundLayers = (colors) => [
   { id: "sea", type: "background", paint: { "background-color": colors.water } },
   tileLayer("land", "fill", "land", seamless(colors.land)),
-  tileLayer("shore-land", "fill", "shore", { filter: kindIn("land"), ...seamless(colors.land) }),
   tileLayer("shore-sea", "fill", "shore", { filter: kindIn("sea"), ...seamless(colors.water) }),
+  tileLayer("shore-land", "fill", "shore", { filter: kindIn("land"), ...seamless(colors.land) }),
   tileLayer("ground", "fill", "ground", {
     layout: { "fill-sort-key": ["get", "order"] },
     paint: { "fill-color": byKind(colors.ground, colors.land), "fill-opacity": byZoom({ 7: 0, 10: 1 }) },

@@ -1,0 +1,16 @@
+// The thread that draws tiles, for one set of regions.
+import { parentPort, workerData } from "node:worker_threads";
+import { gzipSync } from "node:zlib";
+import { openCoverage } from "../regions/coverage.js";
+import { openToRead } from "../world/cachedDatabase.js";
+import { openTowns } from "../world/towns.js";
+import { openFeatures } from "./featureTable.js";
+import { openWorldMap, renderTile } from "./renderTile.js";
+
+const worldMap = openWorldMap(workerData.dataDir);
+const towns = openTowns(workerData.dataDir);
+const regions = workerData.files
+  .map(openToRead)
+  .map((db) => ({ featuresIn: openFeatures(db), covers: openCoverage(db) }));
+
+parentPort.on("message", (tile) => parentPort.postMessage(gzipSync(renderTile(tile, { worldMap, towns, regions }))));

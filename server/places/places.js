@@ -1,0 +1,68 @@
+// Searching the places of one region.
+import { CATEGORY_TAGS } from "../regions/tags.js";
+import { findNearest, IN_BOX, NEAREST_FIRST, withDistance } from "../world/nearest.js";
+import { prefixTerms, WORD_INDEX } from "../world/words.js";
+
+export const CATEGORIES = Object.keys(CATEGORY_TAGS);
+export const NEARBY_M = 50_000;
+
+// Places are stored from south to north, so a band of latitude is a range of ids, which the word index can skip to.
+export const PLACE_SCHEMA = `
+  CREATE TABLE places (id INTEGER PRIMARY KEY, placeId, kind, name, address, countryCode, lat, lng);
+  CREATE INDEX places_by_lat ON places (lat);
+  CREATE VIRTUAL TABLE place_words USING fts5(name, town, number, area, ${WORD_INDEX});
+  ${CATEGORIES.map((category) => `CREATE VIRTUAL TABLE ${category}_boxes USING rtree(id, west, east, south, north);`).join("\n")}`;
+
+const COLUMNS = "placeId, kind, places.name, address, countryCode, lat, lng";
+const REACH = { startM: 600, maxM: NEARBY_M };
+// A name that so few places bear is meant exactly, and is found from anywhere.
+const RARE = 10;
+const SORTED_AT_ONCE = 500;
+
+export function openPlaces(db) {
+  const nearestFirst = (from) => db.prepare(`SELECT ${COLUMNS} FROM ${from} ${NEAREST_FIRST} LIMIT @count`);
+  const byCategory = Object.fromEntries(
+    CATEGORIES.map((category) => [
+      category,
+      nearestFirst(`${category}_boxes CROSS JOIN places USING (id) WHERE ${IN_BOX}`),
+    ]),
+  );
+  const matching = "place_words CROSS JOIN places ON id = place_words.rowid WHERE place_words MATCH @match";
+  const anywhere = nearestFirst(matching);
+  const inBox = nearestFirst(`${matching} AND lng BETWEEN @west AND @east AND place_words.rowid
+    BETWEEN (SELECT id FROM places WHERE lat >= @south ORDER BY lat, id LIMIT 1)
+    AND (SELECT id FROM places WHERE lat <= @north ORDER BY lat DESC, id DESC LIMIT 1)`);
+  const countMatches = db
+    .prepare(`SELECT count(*) FROM (SELECT 1 FROM place_words WHERE place_words MATCH ? LIMIT ${SORTED_AT_ONCE})`)
+    .pluck();
+
+  function nearestMatches(origin, match, count) {
+    const matches = countMatches.get(match);
+    if (matches === 0) return undefined;
+    const query = { ...origin, match, count };
+    if (matches >= SORTED_AT_ONCE)
+      return findNearest(origin, { ...REACH, count }, (box) => inBox.all({ ...query, ...box }));
+    return withDistance(origin, anywhere.all(query)).filter((place) => matches <= RARE || place.distanceM <= NEARBY_M);
+  }
+
+  return {
+    inCategory: (origin, category, count) =>
+      findNearest(origin, { ...REACH, count }, (box) => byCategory[category].all({ ...origin, ...box, count })),
+
+    /** Places whose names hold every word. Failing that, the words may also be those of an address. */
+    matching(origin, text, count) {
+      const terms = prefixTerms(text);
+      if (terms.length === 0) return [];
+      const all = terms.join(" AND ");
+      const numbers = terms.filter((term) => /^"\d/.test(term)).map((term) => `number: ${term.slice(0, -1)}`);
+      const asAddress = `(${[`name: ${terms[0]}`, ...numbers].join(" OR ")}) AND ${all}`;
+      return nearestMatches(origin, `name: (${all})`, count) ?? nearestMatches(origin, asAddress, count) ?? [];
+    },
+
+    /** Towns and districts, however far away. */
+    townsMatching(origin, text, count) {
+      const all = prefixTerms(text).join(" AND ");
+      return all ? withDistance(origin, anywhere.all({ ...origin, match: `town: (${all})`, count })) : [];
+    },
+  };
+}

@@ -1,5 +1,6 @@
 // Distances and directions along true WGS84 geodesics. Points are { lat, lng } in degrees.
 import geographiclib from "geographiclib-geodesic";
+import { measureShortEdges } from "./shortEdges.js";
 
 const { Geodesic } = geographiclib;
 const { WGS84 } = Geodesic;
@@ -20,24 +21,26 @@ export function pointBetween(a, b, share) {
   return pointAt(a, azi1, s12 * share);
 }
 
-function polygonOf(points, isClosed) {
-  const polygon = WGS84.Polygon(!isClosed);
+function polygonOf(points) {
+  const polygon = WGS84.Polygon(false);
   for (const { lat, lng } of points) polygon.AddPoint(lat, lng);
   return polygon;
 }
 
-/**
- * The area (whatever the winding) and length of a closed ring, or the length of an open path.
- * `signedM2` is positive for a counter-clockwise ring.
- */
+/** The area (whatever the winding) and length of a closed ring, or the length of an open path. */
 export function measureOutline(points, isClosed) {
-  const { area = 0, perimeter } = polygonOf(points, isClosed).Compute(false, true);
-  return { areaM2: Math.abs(area), signedM2: area, lengthM: perimeter };
+  const bySeries = measureShortEdges(points, isClosed, metersBetween);
+  if (bySeries) return bySeries;
+  const { area, perimeter } = polygonOf(points).Compute(false, true);
+  return { areaM2: Math.abs(area), lengthM: perimeter };
 }
+
+/** Positive for a counter-clockwise ring. */
+export const signedArea = (ring) => polygonOf(ring).Compute(false, true).area;
 
 /** Gives a function from `b` to the signed area of the triangle `a`, `b`, `c`, which costs two edges. */
 export function triangleOn(a, c) {
-  const base = polygonOf([c, a], true);
+  const base = polygonOf([c, a]);
   return (b) => base.TestPoint(b.lat, b.lng, false, true).area;
 }
 

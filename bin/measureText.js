@@ -1,0 +1,69 @@
+// What `measure` prints. The app words the same causes for a phone, in src/locales.
+import { MAX_SHAPE_POINTS } from "../src/utils/files/refusal.js";
+import { createFormatter } from "../src/utils/units/formatter.js";
+
+const format = createFormatter("en", (unit) => (unit === "m2" ? "m²" : unit));
+const POINT_LIMIT = `more than ${format.number(MAX_SHAPE_POINTS)} points`;
+const toDegrees = (option) => `Convert it to WGS84 first: ogr2ogr ${option}-t_srs EPSG:4326 out.geojson FILE`;
+
+export const REFUSALS = {
+  tooLarge: ({ limit }) => `it is larger than the limit of ${limit} MB, zipped or unzipped. Split it into smaller files.`,
+  tooManyPoints: () => `its shape has ${POINT_LIMIT}, which is the limit. Simplify or split it.`,
+  empty: () => "the file is empty.",
+  damaged: () => "the file is damaged or cut short: it is not well-formed XML, JSON, CSV or ZIP. Export it again.",
+  encoding: () => "its text is not in the encoding that it states, or in UTF-8 if it states none. Save it as UTF-8.",
+  unknownFormat: () => "this is not GeoJSON, KML, KMZ, GPX, or CSV with a WKT column. Export it as one of those.",
+  isBackup: () => "this is a backup of the app, not a map file. Restore it in the app's Settings.",
+  projected: () => `its coordinates are projected (meters or feet), not degrees. ${toDegrees("-s_srs EPSG:CODE ")}`,
+  projectedSystem: ({ system }) => `it uses ${system}, a projected or unknown coordinate system. ${toDegrees("")}`,
+  swapped: () => "its latitudes pass 90°, so latitude and longitude seem swapped. Export it with the axes in order.",
+  unreadable: () => "its coordinates are missing or are not numbers with a decimal point. Export it again.",
+  onlyLinks: () => "it only links to another file (NetworkLink), which is never fetched. Download that file instead.",
+  onlyPoints: () => "it has only points (waypoints or markers). Export a line, track or polygon instead.",
+  noShapes: () => "it has no line or polygon to measure. Export a line, track or polygon.",
+};
+
+export const SKIPS = {
+  point: "a point has no length or area",
+  noGeometry: "it has no geometry",
+  tooFewPoints: "too few points for a line or polygon",
+  tooManyPoints: `${POINT_LIMIT}, which is the limit`,
+  unreadable: "its coordinates or geometry are unreadable",
+  projected: "its coordinates are outside the range of degrees",
+  swapped: "its latitude and longitude seem swapped",
+  link: "a link to another file is never fetched",
+};
+
+export const TRIMS = {
+  overlays: "image overlays left out",
+  markers: "points beside a line or polygon left out",
+  holes: "holes of under 3 corners left out",
+  texts: "long names or notes cut short",
+};
+
+export const PROBLEMS = {
+  crossing: "edges cross; area may be wrong",
+  holeOutside: "a hole leaves the outline; area may be wrong",
+  holesOverlap: "holes overlap; area may be wrong",
+};
+
+// A name must not send control codes to the terminal.
+const printable = (text) => text.replace(/\p{Cc}+/gu, " ");
+const listed = (title, entries) =>
+  entries.length > 0 ? ["", title, ...entries.map(({ name, reason }) => `  ${printable(name)}: ${reason}`)] : [];
+
+export function measureTable({ measurements, skipped, warnings }) {
+  const rows = [
+    ["Kind", "Area", "", "Length", "Name"],
+    ...measurements.map(({ kind, areaM2, lengthM, name }) => [
+      kind,
+      ...["m2", "ha"].map((unit) => (areaM2 === null ? "" : format.inUnit(areaM2, unit))),
+      format.inUnit(lengthM, "m"),
+      printable(name),
+    ]),
+  ];
+  const widths = rows[0].map((_, column) => rows.reduce((width, row) => Math.max(width, row[column].length), 0));
+  const lineOf = ([kind, ...cells]) =>
+    [kind.padEnd(widths[0]), ...cells.slice(0, -1).map((cell, i) => cell.padStart(widths[i + 1])), cells.at(-1)].join("  ");
+  return [...rows.map(lineOf), ...listed("Skipped:", skipped), ...listed("Warnings:", warnings)].join("\n");
+}

@@ -1,0 +1,2 @@
+export const BACKUP_FORMAT = "map-explorer-backup";
+export const BACKUP_VERSION = 1;

@@ -1,0 +1,18 @@
+import { fieldsOf } from "../fields.js";
+import { linesOf, withRightHandRule } from "./rings.js";
+
+const positionsOf = (line) => line.map(({ lat, lng }) => [lng, lat]);
+
+const geometryOf = (shape) =>
+  shape.kind === "distance"
+    ? { type: "LineString", coordinates: positionsOf(shape.points) }
+    : { type: "Polygon", coordinates: withRightHandRule(linesOf(shape)).map(positionsOf) };
+
+const featureOf = (measurement) => ({
+  type: "Feature",
+  properties: { name: measurement.name, notes: measurement.notes, ...fieldsOf(measurement) },
+  geometry: geometryOf(measurement),
+});
+
+export const writeGeoJson = (measurements) =>
+  `${JSON.stringify({ type: "FeatureCollection", features: measurements.map(featureOf) })}\n`;

@@ -7,7 +7,8 @@ const POINT_LIMIT = `more than ${format.number(MAX_SHAPE_POINTS)} points`;
 const toDegrees = (option) => `Convert it to WGS84 first: ogr2ogr ${option}-t_srs EPSG:4326 out.geojson FILE`;
 
 export const REFUSALS = {
-  tooLarge: ({ limit }) => `it is larger than the limit of ${limit} MB, zipped or unzipped. Split it into smaller files.`,
+  tooLarge: ({ limit }) =>
+    `it is larger than the limit of ${limit} MB, zipped or unzipped. Split it into smaller files.`,
   tooManyPoints: () => `its shape has ${POINT_LIMIT}, which is the limit. Simplify or split it.`,
   empty: () => "the file is empty.",
   damaged: () => "the file is damaged or cut short: it is not well-formed XML, JSON, CSV or ZIP. Export it again.",
@@ -64,6 +65,8 @@ export function measureTable({ measurements, skipped, warnings }) {
   ];
   const widths = rows[0].map((_, column) => rows.reduce((width, row) => Math.max(width, row[column].length), 0));
   const lineOf = ([kind, ...cells]) =>
-    [kind.padEnd(widths[0]), ...cells.slice(0, -1).map((cell, i) => cell.padStart(widths[i + 1])), cells.at(-1)].join("  ");
+    [kind.padEnd(widths[0]), ...cells.slice(0, -1).map((cell, i) => cell.padStart(widths[i + 1])), cells.at(-1)].join(
+      "  ",
+    );
   return [...rows.map(lineOf), ...listed("Skipped:", skipped), ...listed("Warnings:", warnings)].join("\n");
 }

@@ -3,8 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { buffer } from "node:stream/consumers";
 import { UserError } from "../../server/UserError.js";
-import { checkShapes } from "../../src/utils/files/read/checkShapes.js";
-import { readMapFile } from "../../src/utils/files/read/readMapFile.js";
+import { inspectMapFile } from "../../src/utils/files/importer.js";
 import { FileRefusal, MAX_FILE_MB } from "../../src/utils/files/refusal.js";
 import { measureTable, PROBLEMS, REFUSALS, SKIPS, TRIMS } from "../measureText.js";
 
@@ -13,19 +12,21 @@ async function read(file) {
   // One byte past the limit is enough to refuse a file of any size.
   const bytes = await buffer(fs.createReadStream(file, { end: MAX_FILE_MB * 2 ** 20, highWaterMark: 2 ** 20 }));
   try {
-    return await readMapFile(bytes, { fileName: path.basename(file), createId: randomUUID });
+    return await inspectMapFile(bytes, { fileName: path.basename(file), createId: randomUUID });
   } catch (error) {
     throw error instanceof FileRefusal ? new UserError(`${file}: ${REFUSALS[error.reason](error.details)}`) : error;
   }
 }
 
 export default async function measure(file, { json }) {
-  const { measurements, skipped: skips, trimmed } = await read(file);
+  const { measurements, skipped: skips, trimmed, problems } = await read(file);
   const skipped = skips.map(({ name, reason }) => ({ name, reason: SKIPS[reason] }));
-  const problems = await checkShapes(measurements);
   const warnings = [
     ...measurements.flatMap(({ id, name }) => (problems.get(id) ?? []).map((key) => ({ name, reason: PROBLEMS[key] }))),
-    ...Object.entries(trimmed).map(([key, count]) => ({ name: path.basename(file), reason: `${TRIMS[key]}: ${count}` })),
+    ...Object.entries(trimmed).map(([key, count]) => ({
+      name: path.basename(file),
+      reason: `${TRIMS[key]}: ${count}`,
+    })),
   ];
   const result = { measurements, skipped, warnings };
   console.log(json ? JSON.stringify(result) : measureTable(result));

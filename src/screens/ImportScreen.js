@@ -1,5 +1,28 @@
+import { useState } from "react";
 import Page from "../components/common/Page";
+import ImportPreview from "../components/files/ImportPreview";
+import ImportRefusal from "../components/files/ImportRefusal";
+import ReadingProgress from "../components/files/ReadingProgress";
+import { useTranslation } from "../state/languageStore";
+import { useMapFile } from "../state/useMapFile";
 
-export default function ImportScreen() {
-  return <Page title="Import" />;
+export default function ImportScreen({ route }) {
+  const { t } = useTranslation();
+  const { file } = route.params;
+  const [closedLinesAsAreas, setClosedLinesAsAreas] = useState(false);
+  const { progress, found, error } = useMapFile(file, closedLinesAsAreas);
+  return (
+    <Page title={t("files.import.title")} isScrolling={!found}>
+      {progress !== undefined && <ReadingProgress fileName={file.name} progress={progress} />}
+      {error && <ImportRefusal fileName={file.name} error={error} />}
+      {found && (
+        <ImportPreview
+          fileName={file.name}
+          found={found}
+          closedLinesAsAreas={closedLinesAsAreas}
+          onClosedLinesChange={setClosedLinesAsAreas}
+        />
+      )}
+    </Page>
+  );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { pickFile } from "../../services/filePicker";
 import { useTranslation } from "../../state/languageStore";
+import { postNotice } from "../../state/noticeStore";
 import { COLORS } from "../../theme/tokens";
 import Button from "../common/Button";
 import RoundButton from "../common/RoundButton";
@@ -11,11 +12,11 @@ export default function ImportButton({ hasTitle = false, ...props }) {
   const navigation = useNavigation();
 
   async function handlePress() {
-    const file = await pickFile();
+    const file = await pickFile().catch(() => postNotice(t("files.refused.notOpened")));
     if (file) navigation.navigate("Import", { file });
   }
 
   const shared = { icon: "download-outline", onPress: handlePress, ...props };
-  if (hasTitle) return <Button title={t("files.importFile")} tone="neutral" {...shared} />;
-  return <RoundButton label={t("files.importFile")} color={COLORS.action} {...shared} />;
+  if (hasTitle) return <Button title={t("files.import.pick")} tone="neutral" {...shared} />;
+  return <RoundButton label={t("files.import.pick")} color={COLORS.action} {...shared} />;
 }

@@ -4,4 +4,5 @@ const NOT_PLAIN_TEXT = /^(?:\s*[=+\-@＝＋－＠]|['\t\r\n]|\s*\d[\d\s.,/:%e-]*
 
 export const guardCell = (text) => (NOT_PLAIN_TEXT.test(text) ? `'${text}` : text);
 
-export const unguardCell = (cell) => (cell.startsWith("'") && NOT_PLAIN_TEXT.test(cell.slice(1)) ? cell.slice(1) : cell);
+export const unguardCell = (cell) =>
+  cell.startsWith("'") && NOT_PLAIN_TEXT.test(cell.slice(1)) ? cell.slice(1) : cell;

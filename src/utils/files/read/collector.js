@@ -2,7 +2,7 @@ import { createMeasurement } from "../../measurements/measurement.js";
 import { findTextProblems, fitName, MAX_NAME_LENGTH } from "../../measurements/names.js";
 import { FileRefusal } from "../refusal.js";
 import { labelsOf } from "./labels.js";
-import { asOwnCircle, toShape } from "./parts.js";
+import { asOwnCircle, isClosedLine, toShape } from "./parts.js";
 
 // When nothing could be measured, the first of these that occurred is the cause: skip reason, then refusal.
 const CAUSES = [
@@ -13,13 +13,14 @@ const CAUSES = [
 ];
 
 /** Turns features into one measurement for each line or polygon part, and keeps account of all that it leaves out. */
-export function createCollector(fileName, createId) {
+export function createCollector({ fileName, createId, closedLinesAsAreas }) {
   const measurements = [];
   const skipped = [];
   const trimmed = {};
   const createdAt = new Date().toISOString();
   const stem = fitName(fileName.replace(/\.\w+$/, ""), MAX_NAME_LENGTH - 7);
   let featureCount = 0;
+  let hasClosedLines = false;
 
   const skip = (name, reason) => skipped.push({ name, reason });
   const countOf = (reason) => skipped.filter((entry) => entry.reason === reason).length;
@@ -31,6 +32,8 @@ export function createCollector(fileName, createId) {
   function addPart(part, { name, notes, values }) {
     const { shape, reason, droppedHoleCount } = toShape(part);
     if (reason) return skip(name, reason);
+    hasClosedLines ||= isClosedLine(shape);
+    if (closedLinesAsAreas && isClosedLine(shape)) return addPart({ ...shape, kind: "area" }, { name, notes, values });
     const problems = findTextProblems({ name, notes });
     if (problems.name || problems.notes) trim("texts");
     trim("holes", droppedHoleCount);
@@ -57,7 +60,7 @@ export function createCollector(fileName, createId) {
     if (measurements.length === 0) {
       throw new FileRefusal(CAUSES.find(([reason]) => countOf(reason) > 0)?.[1] ?? "noShapes");
     }
-    return { measurements, skipped, trimmed };
+    return { measurements, skipped, trimmed, hasClosedLines };
   }
 
   return { skip, trim, stepsFor, finish };

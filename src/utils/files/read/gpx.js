@@ -33,7 +33,8 @@ export function createGpxReader(emit) {
       else if (FEATURES.has(name) && !feature) {
         feature = { parts: name === "wpt" ? [{ kind: "point" }] : [], attributes: [] };
         points = null;
-      } else if (feature) return parent === "extensions" ? FIELDS.includes(name) : FEATURES.has(parent) && TEXTS.has(name);
+      } else if (feature)
+        return parent === "extensions" ? FIELDS.includes(name) : FEATURES.has(parent) && TEXTS.has(name);
       return false;
     },
     close(name, text, parent) {

@@ -30,6 +30,9 @@ function findBadPoint(points) {
   return null;
 }
 
+/** Drawing programs and GPS units often give a boundary as a line that ends where it began. */
+export const isClosedLine = ({ kind, points }) => kind === "distance" && isClosed(points) && hasDistinct(points, 3);
+
 /** `{ shape, droppedHoleCount }`, or `{ reason }` where the part cannot be measured. */
 export function toShape({ kind, points, holes = [], isRing }) {
   if (!points) return { reason: kind };

@@ -11,12 +11,13 @@ import { isZip, readZip } from "./zip.js";
 
 /**
  * Reads and measures the bytes of a map file, pausing often enough for a screen to stay responsive.
- * Resolves to `{ measurements, skipped: [{ name, reason }], trimmed: { reason: count } }`, or rejects with a FileRefusal.
- * `onProgress` gets a share from 0 to 1, and `signal` stops the work.
+ * Resolves to `{ measurements, skipped: [{ name, reason }], trimmed: { reason: count }, hasClosedLines }`, or rejects
+ * with a FileRefusal. `onProgress` gets a share from 0 to 1, and `signal` stops the work. The other options are
+ * `fileName`, `createId()` and `closedLinesAsAreas`.
  */
-export async function readMapFile(bytes, { fileName, createId, onProgress, signal }) {
+export async function readMapFile(bytes, { onProgress, signal, ...options }) {
   refuseAbove(MAX_FILE_MB, bytes.length);
-  const collector = createCollector(fileName, createId);
+  const collector = createCollector(options);
   const pacer = createPacer(onProgress, signal);
   let progress = 0;
   for (const item of isZip(bytes) ? readZip(bytes) : readDocument(bytes)) {

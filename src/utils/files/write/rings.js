@@ -21,7 +21,8 @@ export const withRightHandRule = (rings) =>
   rings.map((ring, index) => (isClockwise(ring) === index > 0 ? ring : [...ring].reverse()));
 
 // Every digit of an angle, and never "1e-7", which is no decimal to GPX.
-export const degreesText = (degrees) => (degrees !== 0 && Math.abs(degrees) < 1e-6 ? degrees.toFixed(24) : `${degrees}`);
+export const degreesText = (degrees) =>
+  degrees !== 0 && Math.abs(degrees) < 1e-6 ? degrees.toFixed(24) : `${degrees}`;
 
 /** "longitude latitude" pairs, with the separators of KML or of well-known text. */
 export const pairsText = (line, within, between) =>

@@ -1,0 +1,47 @@
+import { View } from "react-native";
+import { useTranslation } from "../../state/languageStore";
+import { shapeColor } from "../../theme/shapeColor";
+import { COLORS } from "../../theme/tokens";
+import HintStrip from "../common/HintStrip";
+import ListRow from "../common/ListRow";
+import RoundButton from "../common/RoundButton";
+import ShapeThumbnail from "../saved/ShapeThumbnail";
+import { useSizeText } from "../saved/useSizeText";
+
+/** One shape of a file. The row opens its details, and its tick chooses whether it is saved. */
+export default function ImportRow({ measurement, problems = [], isChosen, onToggle, onOpen }) {
+  const { t } = useTranslation();
+  const { summary } = useSizeText();
+  const { name, holes } = measurement;
+  const cutOuts = holes && t("files.import.holes", { count: holes.length });
+  return (
+    <View className="mx-4 mb-2 rounded-button border border-divider bg-white">
+      <View className="flex-row items-center pr-1">
+        <ListRow
+          className="flex-1 pl-2 pr-0"
+          leading={<ShapeThumbnail shape={measurement} color={shapeColor(measurement)} />}
+          title={name}
+          detail={[summary(measurement), cutOuts].filter(Boolean).join(" · ")}
+          onPress={onOpen}
+        />
+        <RoundButton
+          role="checkbox"
+          aria-checked={isChosen}
+          label={name}
+          icon={isChosen ? "checkmark-circle" : "ellipse-outline"}
+          color={isChosen ? COLORS.action : COLORS.subtle}
+          onPress={onToggle}
+        />
+      </View>
+      {problems.map((problem) => (
+        <HintStrip
+          key={problem}
+          tone="caution"
+          icon="warning"
+          text={t(`measure.problems.${problem}`)}
+          className="mx-2 mb-2"
+        />
+      ))}
+    </View>
+  );
+}

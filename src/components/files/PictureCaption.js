@@ -1,0 +1,29 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+import { listSizes, listTotals } from "../../utils/measurements/sizes";
+import AppText from "../common/AppText";
+import { useShareWords } from "./useShareWords";
+
+/** The name and totals under a shared picture. */
+export default function PictureCaption({ shapes, title }) {
+  const { sizeTitle, sizeText, warningsOf } = useShareWords();
+  const sizes = useMemo(() => (shapes.length === 1 ? listSizes(shapes[0]) : listTotals(shapes)), [shapes]);
+  return (
+    <View className="gap-1.5 bg-white px-4 py-3">
+      <AppText variant="section">{title}</AppText>
+      <View className="flex-row flex-wrap gap-x-5 gap-y-1">
+        {sizes.map((size) => (
+          <View key={size.name}>
+            <AppText variant="caption">{sizeTitle(size)}</AppText>
+            <AppText variant="strong">{sizeText(size)}</AppText>
+          </View>
+        ))}
+      </View>
+      {[...new Set(shapes.flatMap(warningsOf))].map((warning) => (
+        <AppText key={warning} variant="caption" className="text-caution">
+          {warning}
+        </AppText>
+      ))}
+    </View>
+  );
+}

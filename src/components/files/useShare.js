@@ -1,0 +1,60 @@
+import { useMemo, useState } from "react";
+import { shareFile, shareText } from "../../services/sharing";
+import { useTranslation } from "../../state/languageStore";
+import { useSettingsStore } from "../../state/settingsStore";
+import { useSingleAction } from "../../state/useSingleAction";
+import { shapeColor } from "../../theme/shapeColor";
+import { safeFileName } from "../../utils/files/fileName";
+import { writeSummary } from "../../utils/files/summary";
+import { measureShape } from "../../utils/geo/shape";
+import { useShareWords } from "./useShareWords";
+
+/** Sends `measurements` out, and then calls `onShared`. An unsaved shape goes under the name of its kind. */
+export function useShare(measurements, onShared) {
+  const { t } = useTranslation();
+  const words = useShareWords();
+  const coordFormat = useSettingsStore((state) => state.coordFormat);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const items = useMemo(
+    () =>
+      measurements.map((item) => ({
+        id: "unsaved",
+        ...item,
+        ...(!item.updatedAt && measureShape(item)),
+        name: item.name || t(`units.kind.${item.kind}`),
+        notes: item.notes ?? "",
+        color: shapeColor(item),
+      })),
+    [measurements, t],
+  );
+  const title = items.length === 1 ? items[0].name : t("files.measurementCount", { count: items.length });
+
+  const [run, isBusy] = useSingleAction(async (send) => {
+    setHasFailed(false);
+    try {
+      await send();
+      onShared();
+    } catch {
+      setHasFailed(true);
+    }
+  });
+
+  async function sendFile(extension) {
+    const { mimeType, write } = (await import("../../utils/files/write/formats")).FORMATS[extension];
+    await shareFile({ name: safeFileName(title, extension), mimeType, text: write(items) });
+  }
+
+  const sendPicture = async (capture) =>
+    shareFile({ name: safeFileName(title, "jpg"), mimeType: "image/jpeg", base64: await capture() });
+
+  return {
+    items,
+    title,
+    isBusy,
+    hasFailed,
+    asFile: (extension) => run(() => sendFile(extension)),
+    asText: () => run(() => shareText({ title, text: writeSummary(items, words, coordFormat) })),
+    asPicture: (capture) => run(() => sendPicture(capture)),
+  };
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from "../../state/languageStore";
+import { findShapeProblems } from "../../utils/geo/shapeProblems";
+import { sizeTitleKey } from "../../utils/measurements/sizes";
+import { useSizeText } from "../saved/useSizeText";
+
+/** The wording that the shared text and the shared picture have in common. */
+export function useShareWords() {
+  const { t } = useTranslation();
+  const { area, length } = useSizeText();
+  const sizeTitle = ({ name }) => t(sizeTitleKey(name));
+  const sizeText = ({ value, isArea }) => (isArea ? area(value) : length(value));
+  return {
+    length,
+    sizeTitle,
+    sizeText,
+    sizeLine: (size) => `${sizeTitle(size)}: ${sizeText(size)}`,
+    warningsOf: (shape) => findShapeProblems(shape).problems.map((problem) => t(`measure.problems.${problem}`)),
+    placeLine: (coordinates) => t("files.share.place", { coordinates }),
+    totalTitle: t("files.share.total"),
+  };
+}

@@ -1,0 +1,14 @@
+// On the web, sharing is a download.
+import { safeFileName } from "../utils/files/fileName";
+
+const KEEP_LINK_MS = 60_000;
+
+export async function shareFile({ name, mimeType, text, base64 }) {
+  const content = text ?? Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), KEEP_LINK_MS);
+}
+
+export const shareText = ({ title, text }) =>
+  shareFile({ name: safeFileName(title, "txt"), mimeType: "text/plain", text });

@@ -1,4 +1,4 @@
-import { format } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
 import { safeParse } from "valibot";
 import { readFileBytes } from "../services/fileBytes";
 import { shareFile } from "../services/sharing";
@@ -18,7 +18,7 @@ export async function shareBackup() {
   const { favorites } = useFavoritesStore.getState();
   const now = new Date();
   await shareFile({
-    name: `map-explorer-backup-${format(now, "yyyy-MM-dd")}.json`,
+    name: `map-explorer-backup-${lightFormat(now, "yyyy-MM-dd")}.json`,
     mimeType: "application/json",
     text: writeBackup({ measurements, favorites, settings: useSettingsStore.getState() }, now.toISOString()),
   });

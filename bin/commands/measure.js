@@ -3,7 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { buffer } from "node:stream/consumers";
 import { UserError } from "../../server/UserError.js";
-import { inspectMapFile } from "../../src/utils/files/importer.js";
+import { inspectMapFile } from "../../src/utils/files/read/inspectMapFile.js";
 import { FileRefusal, MAX_FILE_MB } from "../../src/utils/files/refusal.js";
 import { measureTable, PROBLEMS, REFUSALS, SKIPS, TRIMS } from "../measureText.js";
 

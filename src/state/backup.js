@@ -10,7 +10,7 @@ import { FavoriteSchema, restoreFavorites, useFavoritesStore } from "./favorites
 import { restoreMeasurements, useMeasurementsStore } from "./measurementsStore";
 import { updateSettings, useSettingsStore } from "./settingsStore";
 
-const loadCodec = () => import("../utils/files/backup");
+const loadCodec = () => import("../utils/files/codecs");
 
 export async function shareBackup() {
   const { writeBackup } = await loadCodec();

@@ -7,7 +7,7 @@ const STARTING = { progress: 0 };
 async function inspect(file, options) {
   const [bytes, { inspectMapFile }] = await Promise.all([
     readFileBytes(file, MAX_FILE_MB),
-    import("../utils/files/importer"),
+    import("../utils/files/codecs"),
   ]);
   // Real ids are given on saving.
   let count = 0;

@@ -11,8 +11,8 @@ import { useSizeText } from "../saved/useSizeText";
 /** One shape of a file. The row opens its details, and its tick chooses whether it is saved. */
 export default function ImportRow({ measurement, problems = [], isChosen, onToggle, onOpen }) {
   const { t } = useTranslation();
-  const { summary } = useSizeText();
-  const { name, holes } = measurement;
+  const { area, length } = useSizeText();
+  const { name, holes, areaM2, lengthM } = measurement;
   const cutOuts = holes && t("files.import.holes", { count: holes.length });
   return (
     <View className="mx-4 mb-2 rounded-button border border-divider bg-white">
@@ -21,7 +21,7 @@ export default function ImportRow({ measurement, problems = [], isChosen, onTogg
           className="flex-1 pl-2 pr-0"
           leading={<ShapeThumbnail shape={measurement} color={shapeColor(measurement)} />}
           title={name}
-          detail={[summary(measurement), cutOuts].filter(Boolean).join(" · ")}
+          detail={[areaM2 !== null && area(areaM2), length(lengthM), cutOuts].filter(Boolean).join(" · ")}
           onPress={onOpen}
         />
         <RoundButton

@@ -41,7 +41,7 @@ export function useShare(measurements, onShared) {
   });
 
   async function sendFile(extension) {
-    const { mimeType, write } = (await import("../../utils/files/write/formats")).FORMATS[extension];
+    const { mimeType, write } = (await import("../../utils/files/codecs")).FORMATS[extension];
     await shareFile({ name: safeFileName(title, extension), mimeType, text: write(items) });
   }
 

@@ -1,5 +1,5 @@
-import { checkShapes } from "./read/checkShapes.js";
-import { readMapFile } from "./read/readMapFile.js";
+import { checkShapes } from "./checkShapes.js";
+import { readMapFile } from "./readMapFile.js";
 
 const READING_SHARE = 0.7;
 

@@ -26,8 +26,14 @@ const IN_DEGREES = geoEquirectangular()
   .translate([0, 0])
   .reflectY(true)
   .precision(0);
-const flattened = (geoJson) => geoProject(geoJson, IN_DEGREES);
 const polygonsOf = ({ type, coordinates }) => (type === "Polygon" ? [coordinates] : coordinates);
+const wrapsRound = ([ring]) => ring.some(([lng], index) => index > 0 && Math.abs(lng - ring[index - 1][0]) > 180);
+
+// Only the few polygons that need it are projected, as that takes seconds for all of them at once.
+const flatPolygons = (geometry) =>
+  polygonsOf(geometry).flatMap((coordinates) =>
+    wrapsRound(coordinates) ? polygonsOf(geoProject({ type: "Polygon", coordinates }, IN_DEGREES)) : [coordinates],
+  );
 
 /** Yields the lines or rings of each feature in each tile, in degrees. */
 function* cutUp(geoJson, zoom) {
@@ -57,10 +63,10 @@ function asPolygons(rings) {
 function countryLabel({ id, properties, geometry }) {
   const code = iso1A2Code(id ?? properties.name, { level: "territory" });
   const areaOf = ([ring]) => Math.abs(signedArea(ring)) / Math.cos((ring[0][1] * Math.PI) / 180) ** 0.5;
-  const mainland = polygonsOf(geometry).reduce((largest, next) => (areaOf(next) > areaOf(largest) ? next : largest));
+  const mainland = flatPolygons(geometry).reduce((largest, next) => (areaOf(next) > areaOf(largest) ? next : largest));
   const [, lat] = geoCentroid({ type: "Polygon", coordinates: mainland });
   const area = areaOf(mainland);
-  const minZoom = Math.max(0, Math.min(6, Math.round(4.4 - Math.log2(area) / 2.2)));
+  const minZoom = Math.max(0, Math.min(6, Math.round(3.8 - Math.log2(area) / 2.2)));
   return { properties: { code, rank: -Math.round(area) }, lines: [[positionInside(mainland, lat)]], minZoom };
 }
 
@@ -68,17 +74,21 @@ writeCachedDatabase((db) => {
   const write = createFeatureWriter(db);
   for (const { name, cutZoom, minZoom, maxZoom } of SCALES) {
     const topology = topologyOf(name);
-    for (const rings of cutUp(flattened(feature(topology, topology.objects.land)), cutZoom)) {
+    const land = flatPolygons(feature(topology, topology.objects.land).features[0].geometry);
+    for (const rings of cutUp({ type: "MultiPolygon", coordinates: land }, cutZoom)) {
       for (const lines of asPolygons(rings)) write({ layer: "land", type: "Polygon", lines, minZoom, maxZoom });
     }
-    for (const lines of cutUp(flattened(mesh(topology, topology.objects.countries, (a, b) => a !== b)), cutZoom)) {
+    for (const lines of cutUp(
+      mesh(topology, topology.objects.countries, (a, b) => a !== b),
+      cutZoom,
+    )) {
       const zooms = { minZoom, maxZoom: maxZoom ?? LAST_BORDER_ZOOM };
       for (const line of lines) write({ layer: "borders", type: "LineString", lines: [line], ...zooms });
     }
   }
 
   const topology = topologyOf("50m");
-  const labels = flattened(feature(topology, topology.objects.countries)).features.map(countryLabel);
+  const labels = feature(topology, topology.objects.countries).features.map(countryLabel);
   // Some small islands bear their country's code, and the label belongs on its largest part.
   const largestLast = labels.sort((a, b) => b.properties.rank - a.properties.rank);
   for (const [code, label] of new Map(largestLast.map((label) => [label.properties.code, label]))) {

@@ -107,7 +107,8 @@ function labelOf({ tags, position, polygons }) {
     };
   }
   if (tags.name && kind) {
-    const isLarge = polygons.length > 0 ? Math.max(11, Math.ceil(zoomToFill(polygons[0][0], 30))) : Infinity;
+    const isLarge =
+      polygons.length > 0 ? Math.max(11, Math.ceil(zoomToFill(polygons[0][0], kind === "place" ? 80 : 30))) : Infinity;
     const minZoom = Math.min(PLACE_ZOOMS[kind], isLarge);
     // Among peaks, the highest is named first.
     const rank = minZoom * 1e4 - (kind === "peak" ? parseInt(tags.ele, 10) || 0 : 0);

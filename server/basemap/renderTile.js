@@ -15,7 +15,7 @@ const TOWN_POPULATION = 8000;
 
 // The number rises with each change to what buildWorldMap.js writes.
 export const openWorldMap = (dataDir) =>
-  openFeatures(openCachedDatabase(dataDir, "world-map-1.sqlite", path.join(import.meta.dirname, "buildWorldMap.js")));
+  openFeatures(openCachedDatabase(dataDir, "world-map-2.sqlite", path.join(import.meta.dirname, "buildWorldMap.js")));
 
 function boxOfTile({ z, x, y }) {
   const [from, to] = [-BUFFER / EXTENT, 1 + BUFFER / EXTENT];

@@ -35,14 +35,31 @@ export function labelLayers(colors, language) {
     "text-anchor": "top",
     "text-offset": [0, -0.55],
     "text-line-height": 1.15,
-    "text-padding": 8,
+    "text-padding": 12,
     "symbol-sort-key": RANK,
   });
   const ranked = { "symbol-sort-key": RANK, "text-padding": 8 };
+  // From afar a dot shows where a town is; close by, the town is all around its name.
+  const untilClose = (far, close) => ["step", ["zoom"], far, 9, close];
+  const town = {
+    ...ranked,
+    "text-field": untilClose(["format", name, {}, "\n", {}, "•", {}], ["format", name, {}]),
+    "text-anchor": untilClose("bottom", "center"),
+    "text-offset": untilClose(["literal", [0, 0.5]], ["literal", [0, 0]]),
+    "text-line-height": untilClose(1, 1.2),
+    "text-max-width": untilClose(20, 8),
+    "text-padding": 4,
+  };
 
   return [
     label("house-numbers", "numbers", { minzoom: 17.5, size: 11 }),
     label("waterway-names", "waterways", { minzoom: 13, color: water, size: 12, layout: alongLine }),
+    label("road-names", "roads", {
+      minzoom: 13,
+      filter: ["all", ["!", kindIn("rail")], ["!=", ["get", "level"], "tunnel"]],
+      size: byZoom({ 13: 11, 18: 13.5 }),
+      layout: alongLine,
+    }),
     label("lake-names", "places", { filter: kindIn("water"), color: water, size: 12 }),
     label("peak-names", "places", { filter: kindIn("peak"), size: 11, layout: marked("▲") }),
     label("place-names", "places", {
@@ -51,7 +68,6 @@ export function labelLayers(colors, language) {
       size: byZoom({ 15: 11, 18: 12.5 }),
       layout: marked("●"),
     }),
-    label("road-names", "roads", { minzoom: 13, size: byZoom({ 13: 11, 18: 13.5 }), layout: alongLine }),
     label("district-names", "towns", {
       filter: kindIn("district", "hamlet"),
       maxzoom: 16.5,
@@ -63,7 +79,23 @@ export function labelLayers(colors, language) {
       maxzoom: 16,
       color: strong,
       size: byZoom({ 6: 11, 10: byKind({ town: 13.5 }, 11.5), 14: byKind({ town: 17 }, 15) }),
-      layout: ranked,
+      layout: town,
+    }),
+    label("country-names", "countries", {
+      maxzoom: 7,
+      color: country,
+      font: FONTS.semibold,
+      size: byZoom({ 1: 11, 3: 11.5, 6: 15 }),
+      layout: {
+        ...ranked,
+        "text-field": countryName(language),
+        "text-transform": "uppercase",
+        "text-letter-spacing": 0.08,
+        "text-max-width": 7,
+        "text-padding": 2,
+        "text-variable-anchor": ["center", "top", "bottom"],
+        "text-radial-offset": 0.5,
+      },
     }),
     label("city-names", "towns", {
       filter: kindIn("city", "capital"),
@@ -71,21 +103,7 @@ export function labelLayers(colors, language) {
       color: strong,
       font: FONTS.semibold,
       size: byZoom({ 2: 11, 6: byKind({ capital: 14.5 }, 13), 12: 19 }),
-      layout: ranked,
-    }),
-    label("country-names", "countries", {
-      maxzoom: 7,
-      color: country,
-      font: FONTS.semibold,
-      size: byZoom({ 1: 11, 6: 15 }),
-      layout: {
-        ...ranked,
-        "text-field": countryName(language),
-        "text-transform": "uppercase",
-        "text-letter-spacing": 0.08,
-        "text-max-width": 7,
-        "text-padding": 3,
-      },
+      layout: town,
     }),
   ];
 }

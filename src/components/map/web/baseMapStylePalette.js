@@ -58,7 +58,7 @@ export const PALETTES = {
     barrier: "#8C9186",
     building: "#69717A",
     buildingEdge: "#D5DCE3",
-    road: { motorway: "#8C7B55", primary: "#736B55", other: "#4B5257" },
+    road: { motorway: "#786A4B", primary: "#625D4C", other: "#41484C" },
     roadEdge: { motorway: "#171C1B", primary: "#171C1B", other: "#1A201F" },
     path: "#7C7F72",
     rail: "#6D7278",

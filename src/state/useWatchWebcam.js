@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { listWebcams } from "../services/backend/webcams";
+import { translate } from "./languageStore";
+import { postNotice } from "./noticeStore";
+import { useFilterQuery } from "./webcamBrowserStore";
+
+/** `watch(camera, { cameras, next })` opens the player on one camera of a list. */
+export function useWatchWebcam() {
+  const navigation = useNavigation();
+  return (camera, { cameras, next }) => navigation.navigate("WebcamPlayer", { cameras, next, startId: camera.id });
+}
+
+/** Opens the player on the live cameras that pass the filters, in a new random order each time. */
+export function useSurprise() {
+  const watch = useWatchWebcam();
+  const query = useFilterQuery();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => listWebcams({ ...query, status: "live", shuffle: Math.ceil(Math.random() * 1e6) }),
+    onSuccess: (page) => (page.cameras[0] ? watch(page.cameras[0], page) : postNotice(translate("webcams.noneLive"))),
+    onError: ({ reason }) => postNotice(translate(`common.${reason}`)),
+    networkMode: "always",
+    gcTime: 0,
+  });
+  return { surprise: () => mutate(), isPending };
+}

@@ -1,0 +1,69 @@
+import { useIsFocused } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { getWebcam, getWebcamMarkers, listWebcamCountries, listWebcams } from "../services/backend/webcams";
+import { nearQuery, withoutRepeats } from "../utils/webcams/queries";
+import { useIsInForeground } from "./useIsInForeground";
+
+const LIST_REFRESH_MS = 20_000;
+const MARKER_REFRESH_MS = 60_000;
+const WATCH_REFRESH_MS = 4000;
+
+// Statuses go out of date, so they are asked for again while, and only while, somebody can see them.
+function useFreshWhileSeen(isEnabled = true) {
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  return { enabled: isEnabled && isFocused && isInForeground, staleTime: WATCH_REFRESH_MS };
+}
+
+const joinPages = ({ pages }) => ({
+  cameras: withoutRepeats(pages.flatMap((page) => page.cameras)),
+  next: pages.at(-1).next,
+});
+
+/** A paged query whose data is `{ cameras, next }`. A null `query` asks for nothing. */
+export const useWebcamList = (query) =>
+  useInfiniteQuery({
+    ...useFreshWhileSeen(query !== null),
+    queryKey: ["webcams", "list", query],
+    queryFn: ({ pageParam, signal }) => listWebcams(pageParam, signal),
+    initialPageParam: query,
+    getNextPageParam: (page) => page.next,
+    select: joinPages,
+    // A refresh fetches every loaded page again.
+    refetchInterval: ({ state }) => LIST_REFRESH_MS * (state.data?.pages.length ?? 1),
+  });
+
+export const useWebcamCountries = (query) =>
+  useQuery({
+    ...useFreshWhileSeen(),
+    queryKey: ["webcams", "countries", query],
+    queryFn: ({ signal }) => listWebcamCountries(query, signal),
+    refetchInterval: LIST_REFRESH_MS,
+  });
+
+export const useWebcamMarkers = (query, isEnabled) =>
+  useQuery({
+    ...useFreshWhileSeen(isEnabled),
+    queryKey: ["webcams", "markers", query],
+    queryFn: ({ signal }) => getWebcamMarkers(query, signal),
+    placeholderData: keepPreviousData,
+    refetchInterval: MARKER_REFRESH_MS,
+  });
+
+/** `camera` with its latest status and picture, followed closely while `isWatched`. */
+export function useFreshWebcam(camera, isWatched) {
+  const { data } = useQuery({
+    ...useFreshWhileSeen(isWatched),
+    queryKey: ["webcams", "one", camera.id],
+    queryFn: ({ signal }) => getWebcam(camera.id, signal),
+    refetchInterval: WATCH_REFRESH_MS,
+    gcTime: 0,
+  });
+  return data ?? camera;
+}
+
+/** The live camera nearest to `camera`, or undefined. A road camera is offered only in place of another. */
+export function useNearestLiveWebcam(camera) {
+  const query = { ...nearQuery(camera), status: "live", roads: camera.tags.includes("road") ? null : 0 };
+  return useWebcamList(query).data?.cameras.find(({ id }) => id !== camera.id);
+}

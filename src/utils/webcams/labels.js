@@ -1,0 +1,38 @@
+const MINUTE_MS = 60_000;
+const AGE_UNITS = [
+  ["days", 24 * 60 * MINUTE_MS],
+  ["hours", 60 * MINUTE_MS],
+  ["minutes", MINUTE_MS],
+];
+
+/** What the backend knows of a camera: "unchecked", "offline", "still" or "live". A still is never called live. */
+export function standingOf({ checkedAt, status, media }) {
+  if (checkedAt === null) return "unchecked";
+  if (status !== "live") return "offline";
+  return media === "still" ? "still" : "live";
+}
+
+/** `{ unit, count }` in the largest whole unit, or null under a minute. */
+export function ageOf(isoTime, now) {
+  const elapsed = now - Date.parse(isoTime);
+  const [unit, size] = AGE_UNITS.find(([, ms]) => elapsed >= ms) ?? [];
+  return unit ? { unit, count: Math.floor(elapsed / size) } : null;
+}
+
+// Making a formatter takes milliseconds on a phone, and a list needs the same few again and again.
+const clocks = new Map();
+
+function createClock(language, timeZone) {
+  try {
+    return new Intl.DateTimeFormat(language, { hour: "numeric", minute: "2-digit", timeZone });
+  } catch {
+    return null;
+  }
+}
+
+/** The time of day in `timeZone`, or null for a zone that is newer than the device. */
+export function clockTime(now, timeZone, language) {
+  const key = `${language} ${timeZone}`;
+  if (!clocks.has(key)) clocks.set(key, createClock(language, timeZone));
+  return clocks.get(key)?.format(now) ?? null;
+}

@@ -1,0 +1,87 @@
+export const STALL_MS = 1500;
+export const GIVE_UP_MS = 10_000;
+// A frozen playlist replays its last three segments to each new player. Unbroken play beyond this outlasts them.
+export const PROOF_S = 45;
+// A larger step between two reports is a jump to the live edge.
+const LONGEST_STEP_S = 2;
+
+/**
+ * `phase` is "connecting", "live", "checking" (moving, but perhaps a replay), "recording", "buffering", "paused" or
+ * "offline". `attempt` numbers the player that should exist, and is null when none should.
+ */
+export const BEFORE_PLAYBACK = { phase: "connecting", attempt: null, hasFrame: false };
+
+/** Decides what a stream's viewer may be told, from its player's reports and the backend's verdicts. */
+export function createPlayback(onChange) {
+  let state = BEFORE_PLAYBACK;
+  let attempts = 0;
+  let lastTime;
+  let playedS = 0;
+  let lastCheck = null;
+  let isDoubted = false;
+  let stallTimer;
+  let giveUpTimer;
+
+  function set(changes) {
+    if (Object.keys(changes).every((name) => changes[name] === state[name])) return;
+    state = { ...state, ...changes };
+    onChange(state);
+  }
+
+  function stop() {
+    clearTimeout(stallTimer);
+    clearTimeout(giveUpTimer);
+  }
+
+  function fail() {
+    stop();
+    isDoubted = true;
+    playedS = 0;
+    set({ phase: "offline", attempt: null, hasFrame: false });
+  }
+
+  function connect(phase) {
+    stop();
+    lastTime = undefined;
+    playedS = 0;
+    giveUpTimer = setTimeout(fail, GIVE_UP_MS);
+    set({ phase, attempt: ++attempts, hasFrame: false });
+  }
+
+  function reportTime(time, isLive) {
+    // Android counts from the start of the sliding window, so time also steps back, even while nothing plays.
+    const step = time - lastTime;
+    lastTime = time;
+    if (state.attempt === null || state.phase === "paused" || !(step > 0 && step < LONGEST_STEP_S)) return;
+    playedS += step;
+    stop();
+    stallTimer = setTimeout(() => set({ phase: "buffering" }), STALL_MS);
+    giveUpTimer = setTimeout(fail, GIVE_UP_MS);
+    const phase = isDoubted && playedS < PROOF_S ? "checking" : "live";
+    set({ phase: isLive ? phase : "recording", hasFrame: true });
+  }
+
+  function reportVerdict({ status, checkedAt }) {
+    if (checkedAt === lastCheck) return;
+    lastCheck = checkedAt;
+    isDoubted = status !== "live";
+    // The offline message stays until the picture moves, so that a failed try does not make it flicker.
+    if (!isDoubted && state.phase === "offline" && state.attempt === null) connect("offline");
+  }
+
+  function pause() {
+    stop();
+    set({ phase: "paused" });
+  }
+
+  return {
+    /** Asks for a new player, which starts at the live edge. */
+    open: () => connect("connecting"),
+    reportFrame: () => set({ hasFrame: state.attempt !== null }),
+    reportError: () => state.phase !== "paused" && fail(),
+    reportTime,
+    reportVerdict,
+    pause,
+    stop,
+  };
+}

@@ -1,0 +1,30 @@
+import { foldText } from "../text/foldText.js";
+
+export const DEFAULT_FILTERS = { categories: [], isVideoOnly: false, isDaylightOnly: false, hasRoads: false };
+
+/** The backend's parameters for the filters that the globe and the lists share. */
+export const filterQuery = ({ categories, isVideoOnly, isDaylightOnly, hasRoads }) => ({
+  category: [...categories].sort().join(),
+  media: isVideoOnly ? "video" : null,
+  daylight: isDaylightOnly ? 1 : null,
+  roads: hasRoads ? null : 0,
+});
+
+export const isNarrowed = ({ categories, isVideoOnly, isDaylightOnly }) =>
+  categories.length > 0 || isVideoOnly || isDaylightOnly;
+
+/** A point as a parameter. A kilometre is close enough, so that no exact position leaves the device. */
+export const nearQuery = ({ lat, lng }) => ({ near: `${lat.toFixed(2)},${lng.toFixed(2)}` });
+
+/** Pages overlap when cameras change status between two requests. The first of each id keeps its place. */
+export const withoutRepeats = (cameras) => [...new Map(cameras.map((camera) => [camera.id, camera])).values()];
+
+/** Names `countries`, keeps those that match `text`, and sorts them as `language` does. */
+export function findCountries(countries, text, { language, countryName }) {
+  const wanted = foldText(text);
+  const { compare } = new Intl.Collator(language);
+  return countries
+    .map((country) => ({ ...country, name: countryName(country.countryCode) }))
+    .filter(({ name, countryCode }) => foldText(name).includes(wanted) || countryCode.toLowerCase() === wanted)
+    .sort((a, b) => compare(a.name, b.name));
+}

@@ -1,5 +1,6 @@
-import Page from "../components/common/Page";
+import Player from "../components/webcams/player/Player";
+import { useWebcamQueue } from "../state/useWebcamQueue";
 
-export default function WebcamPlayerScreen() {
-  return <Page title="WebcamPlayer" />;
+export default function WebcamPlayerScreen({ route }) {
+  return <Player queue={useWebcamQueue(route.params)} />;
 }

@@ -1,5 +1,5 @@
-import Page from "../components/common/Page";
+import WebcamBrowser from "../components/webcams/browser/WebcamBrowser";
 
 export default function WebcamsScreen() {
-  return <Page title="Webcams" />;
+  return <WebcamBrowser />;
 }

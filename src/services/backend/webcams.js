@@ -53,7 +53,8 @@ export async function listWebcams(query, signal) {
     return { cameras, next: cameras.length === PAGE_SIZE ? next : null };
   }
   const wanted = ids.slice(offset, next.offset);
-  const cameras = wanted.length > 0 ? await getWebcams({ ...params, ids: wanted.join(), limit: PAGE_SIZE }, signal) : [];
+  const cameras =
+    wanted.length > 0 ? await getWebcams({ ...params, ids: wanted.join(), limit: PAGE_SIZE }, signal) : [];
   cameras.sort((a, b) => wanted.indexOf(a.id) - wanted.indexOf(b.id));
   return { cameras, next: next.offset < ids.length ? next : null };
 }

@@ -1,0 +1,23 @@
+import { View } from "react-native";
+import { useTranslation } from "../../state/languageStore";
+import AppText from "../common/AppText";
+import LocalTime from "./LocalTime";
+import { useWebcamLabels } from "./useWebcamLabels";
+
+/** A camera's title, place and local time. */
+export default function WebcamFacts({ camera, titleVariant = "strong", children }) {
+  const { t } = useTranslation();
+  const { place, time, timeIcon } = useWebcamLabels(camera);
+  return (
+    <View className="flex-1 gap-0.5">
+      <AppText variant={titleVariant} numberOfLines={2}>
+        {camera.title}
+      </AppText>
+      <AppText variant="caption" numberOfLines={2}>
+        {place}
+      </AppText>
+      {time && <LocalTime text={t("webcams.localTime", { time })} icon={timeIcon} />}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { FlatList, View } from "react-native";
+import { useTranslation } from "../../../state/languageStore";
+import { useSearchText } from "../../../state/useWebcamSection";
+import { useFilterQuery } from "../../../state/webcamBrowserStore";
+import { useWebcamCountries } from "../../../state/webcamQueries";
+import { findCountries } from "../../../utils/webcams/queries";
+import AppText from "../../common/AppText";
+import QueryStatus from "../../common/QueryStatus";
+import CountryRow from "./CountryRow";
+import NoCameras from "./NoCameras";
+import Shortcuts from "./Shortcuts";
+import WebcamGrid from "./WebcamGrid";
+
+const COUNTRIES_ABOVE_RESULTS = 5;
+
+const rowOf = (country, index, { length }) => (
+  <CountryRow key={country.countryCode} country={country} isFirst={index === 0} isLast={index === length - 1} />
+);
+
+/** The shortcuts and every country or, while searching, the countries and cameras that match. */
+export default function CountryList() {
+  const translator = useTranslation();
+  const query = useFilterQuery();
+  const text = useSearchText();
+  const answer = useWebcamCountries(query);
+  const countries = findCountries(answer.data ?? [], text, translator);
+
+  if (text) {
+    return (
+      <WebcamGrid
+        query={{ ...query, text }}
+        header={<View className="pt-1">{countries.slice(0, COUNTRIES_ABOVE_RESULTS).map(rowOf)}</View>}
+        empty={countries.length > 0 ? null : undefined}
+      />
+    );
+  }
+  return (
+    <FlatList
+      data={countries}
+      keyExtractor={({ countryCode }) => countryCode}
+      renderItem={({ item, index }) => rowOf(item, index, countries)}
+      initialNumToRender={14}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ flexGrow: 1 }}
+      ListHeaderComponent={
+        <>
+          <Shortcuts />
+          <AppText variant="section" role="heading" className="px-4 pb-2 pt-3">
+            {translator.t("webcams.countries")}
+          </AppText>
+        </>
+      }
+      ListEmptyComponent={answer.data ? <NoCameras /> : <QueryStatus query={answer} />}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from "../../../state/languageStore";
+import { chooseCountry } from "../../../state/webcamBrowserStore";
+import { COLORS } from "../../../theme/tokens";
+import { flagOf } from "../../../utils/text/countries";
+import AppText from "../../common/AppText";
+import Icon from "../../common/Icon";
+import ListRow from "../../common/ListRow";
+
+export default function CountryRow({ country, isFirst, isLast }) {
+  const { t } = useTranslation();
+  const total = t("webcams.cameras", { count: country.total });
+  const live = t("webcams.liveCount", { count: country.live });
+  return (
+    <ListRow
+      label={`${country.name}, ${total}, ${live}`}
+      title={country.name}
+      detail={total}
+      leading={
+        <AppText variant="page" aria-hidden>
+          {flagOf(country.countryCode)}
+        </AppText>
+      }
+      trailing={
+        <>
+          {country.live > 0 && (
+            <AppText variant="label" className="text-success">
+              {live}
+            </AppText>
+          )}
+          <Icon name="chevron-forward" size={16} color={COLORS.subtle} />
+        </>
+      }
+      onPress={() => chooseCountry(country)}
+      className={[
+        "mx-4 border-x border-b border-divider bg-white py-2.5",
+        isFirst && "rounded-t-panel border-t",
+        isLast && "mb-3 rounded-b-panel",
+      ]}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { View } from "react-native";
+import { useTranslation } from "../../../state/languageStore";
+import { useSurprise } from "../../../state/useWatchWebcam";
+import { openSection, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import { COLORS } from "../../../theme/tokens";
+import Button from "../../common/Button";
+import GlassPanel from "../../common/GlassPanel";
+import QueryStatus from "../../common/QueryStatus";
+import RoundButton from "../../common/RoundButton";
+import NoCameras from "./NoCameras";
+import PickPanel from "./PickPanel";
+
+/** What floats below the globe: the picked camera, why there are no markers, or the ways to start wandering. */
+export default function GlobeFooter({ markers }) {
+  const { t } = useTranslation();
+  const pick = useWebcamBrowserStore((state) => state.pick);
+  const { surprise, isPending } = useSurprise();
+
+  if (pick) return <PickPanel pick={pick} />;
+  if (markers.isPaused || markers.isError || markers.data?.lat.length === 0) {
+    const hasFailed = markers.isPaused || markers.isError;
+    return <GlassPanel>{hasFailed ? <QueryStatus query={markers} /> : <NoCameras isCompact />}</GlassPanel>;
+  }
+
+  const shortcut = (kind, icon, color) => (
+    <RoundButton
+      icon={icon}
+      color={color}
+      look="glass"
+      label={t(`webcams.section.${kind}`)}
+      onPress={() => openSection(kind)}
+    />
+  );
+  return (
+    <View pointerEvents="box-none" className="flex-row items-center justify-between gap-3">
+      {shortcut("favorites", "heart", COLORS.dangerBright)}
+      <GlassPanel radius={44} shadow="control" style={{ flexShrink: 1 }}>
+        <Button
+          title={t("webcams.surprise")}
+          icon="shuffle"
+          tone="quiet"
+          isBusy={isPending || markers.isPending}
+          onPress={surprise}
+          className="px-5"
+        />
+      </GlassPanel>
+      {shortcut("nearest", "navigate", COLORS.action)}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+import { BackHandler, Platform, View } from "react-native";
+import { useTranslation } from "../../../state/languageStore";
+import { closeSection, searchWebcams, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import RoundButton from "../../common/RoundButton";
+import TextField from "../../common/TextField";
+import CountryList from "./CountryList";
+import SectionList from "./SectionList";
+
+const LONGEST_SEARCH = 100;
+
+/** "By country": the search field above the countries or the open list. */
+export default function ListView() {
+  const { t } = useTranslation();
+  const section = useWebcamBrowserStore((state) => state.section);
+  const text = useWebcamBrowserStore((state) => state.text);
+  const searchLabel = t(section ? "webcams.searchList" : "webcams.search");
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!section || Platform.OS !== "android") return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        closeSection();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [section]),
+  );
+
+  return (
+    <View className="w-full max-w-2xl flex-1 self-center">
+      <View className="flex-row items-center gap-2 px-4 pb-2">
+        {section && <RoundButton icon="chevron-back" look="filled" label={t("common.back")} onPress={closeSection} />}
+        <TextField
+          label={searchLabel}
+          placeholder={searchLabel}
+          showLabel={false}
+          icon="search"
+          value={text}
+          onChangeText={searchWebcams}
+          maxLength={LONGEST_SEARCH}
+          autoCorrect={false}
+          returnKeyType="search"
+          className="flex-1"
+        />
+      </View>
+      {section ? <SectionList section={section} /> : <CountryList />}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { useWindowDimensions, View } from "react-native";
+import { useTranslation } from "../../../state/languageStore";
+import { useWatchWebcam } from "../../../state/useWatchWebcam";
+import { pickMarker, useFilterQuery } from "../../../state/webcamBrowserStore";
+import { useWebcamList } from "../../../state/webcamQueries";
+import { nearQuery } from "../../../utils/webcams/queries";
+import AppText from "../../common/AppText";
+import Button from "../../common/Button";
+import GlassPanel from "../../common/GlassPanel";
+import RoundButton from "../../common/RoundButton";
+import Tappable from "../../common/Tappable";
+import NoCameras from "./NoCameras";
+import PagedList from "./PagedList";
+import WebcamRow from "./WebcamRow";
+
+const LIST_SHARE_OF_WINDOW = 0.38;
+
+/** The card of the camera tapped on the globe, or the list of those at that spot. */
+export default function PickPanel({ pick }) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const query = useFilterQuery();
+  const list = useWebcamList({ ...query, box: pick.box.join() });
+  const watch = useWatchWebcam();
+  const { cameras = [], next } = list.data ?? {};
+  // After the cameras of this spot, swiping goes on to its live neighbours.
+  const open = (camera) => watch(camera, { cameras, next: next ?? { ...query, ...nearQuery(pick), status: "live" } });
+  const close = <RoundButton icon="close" label={t("common.close")} onPress={() => pickMarker(null)} />;
+
+  if (cameras.length === 1) {
+    return (
+      <GlassPanel className="gap-2.5 p-3">
+        <View className="flex-row">
+          <WebcamRow camera={cameras[0]} />
+          <View className="-mr-2 -mt-2">{close}</View>
+        </View>
+        <Button title={t("webcams.watch")} icon="play" onPress={() => open(cameras[0])} />
+      </GlassPanel>
+    );
+  }
+  return (
+    <GlassPanel>
+      <View className="flex-row items-center border-b border-divider pl-4 pr-1">
+        <AppText variant="section" role="heading" className="flex-1">
+          {t("webcams.cameras", { count: list.data && !next ? cameras.length : pick.count })}
+        </AppText>
+        {close}
+      </View>
+      <PagedList
+        list={list}
+        empty={<NoCameras isCompact />}
+        style={{ maxHeight: height * LIST_SHARE_OF_WINDOW }}
+        renderItem={({ item }) => (
+          <Tappable onPress={() => open(item)} className="flex-row px-3 py-1.5">
+            <WebcamRow camera={item} />
+          </Tappable>
+        )}
+      />
+    </GlassPanel>
+  );
+}

@@ -1,0 +1,49 @@
+import { ScrollView, View } from "react-native";
+import { useTranslation } from "../../../state/languageStore";
+import { useLocationStore } from "../../../state/locationStore";
+import { useSectionQuery } from "../../../state/useWebcamSection";
+import { showFocusOnGlobe, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import { COLORS } from "../../../theme/tokens";
+import { flagOf } from "../../../utils/text/countries";
+import AppText from "../../common/AppText";
+import LocationNeeded from "../../common/LocationNeeded";
+import RoundButton from "../../common/RoundButton";
+import StatusMessage from "../../common/StatusMessage";
+import WebcamGrid from "./WebcamGrid";
+
+const SHELF_ICONS = { favorites: "heart-outline", recent: "time-outline" };
+
+/** The cameras of one country, or the nearest, favorite or recently watched ones. */
+export default function SectionList({ section }) {
+  const { t, countryName } = useTranslation();
+  const { kind, countryCode } = section;
+  const query = useSectionQuery(section);
+  const hasGlobe = useWebcamBrowserStore((state) => state.hasGlobe);
+  const origin = useLocationStore((state) => (kind === "nearest" ? state.fix : null));
+  const isLocationMissing = useLocationStore(({ permission }) => kind === "nearest" && permission !== "granted");
+
+  const header = (
+    <View className="min-h-11 flex-row items-center gap-2 px-4">
+      <AppText variant="title" role="heading" className="flex-1">
+        {countryCode ? `${flagOf(countryCode)} ${countryName(countryCode)}` : t(`webcams.section.${kind}`)}
+      </AppText>
+      {countryCode && hasGlobe && (
+        <RoundButton icon="earth" color={COLORS.action} label={t("webcams.showOnGlobe")} onPress={showFocusOnGlobe} />
+      )}
+    </View>
+  );
+
+  if (isLocationMissing || query?.ids?.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+        {header}
+        {isLocationMissing ? (
+          <LocationNeeded />
+        ) : (
+          <StatusMessage icon={SHELF_ICONS[kind]} title={t("webcams.none")} message={t(`webcams.emptyShelf.${kind}`)} />
+        )}
+      </ScrollView>
+    );
+  }
+  return <WebcamGrid query={query} origin={origin} header={header} />;
+}

@@ -1,0 +1,45 @@
+import { ActivityIndicator, View } from "react-native";
+import { useTranslation } from "../../../state/languageStore";
+import { useSurprise } from "../../../state/useWatchWebcam";
+import { openSection } from "../../../state/webcamBrowserStore";
+import { COLORS } from "../../../theme/tokens";
+import AppText from "../../common/AppText";
+import Icon from "../../common/Icon";
+import Tappable from "../../common/Tappable";
+
+const SECTIONS = [
+  { kind: "nearest", icon: "navigate", color: COLORS.actionBright },
+  { kind: "favorites", icon: "heart", color: COLORS.dangerBright },
+  { kind: "recent", icon: "time", color: COLORS.success },
+];
+
+function Tile({ title, icon, color, isBusy = false, onPress }) {
+  return (
+    <View className="w-1/2 p-1">
+      <Tappable
+        label={title}
+        isDisabled={isBusy}
+        onPress={onPress}
+        className="min-h-12 grow flex-row items-center gap-2 rounded-button border border-divider bg-white px-3 py-1.5"
+      >
+        {isBusy ? <ActivityIndicator color={color} /> : <Icon name={icon} color={color} />}
+        <AppText variant="label" className="flex-1 text-ink">
+          {title}
+        </AppText>
+      </Tappable>
+    </View>
+  );
+}
+
+export default function Shortcuts() {
+  const { t } = useTranslation();
+  const { surprise, isPending } = useSurprise();
+  return (
+    <View className="flex-row flex-wrap px-3">
+      <Tile title={t("webcams.surprise")} icon="shuffle" color={COLORS.premium} isBusy={isPending} onPress={surprise} />
+      {SECTIONS.map(({ kind, ...look }) => (
+        <Tile key={kind} title={t(`webcams.section.${kind}`)} {...look} onPress={() => openSection(kind)} />
+      ))}
+    </View>
+  );
+}

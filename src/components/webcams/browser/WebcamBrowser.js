@@ -1,0 +1,60 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { View } from "react-native";
+import { useIsInForeground } from "../../../state/useIsInForeground";
+import { giveUpGlobe, pickMarker, useFilterQuery, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import { useWebcamMarkers } from "../../../state/webcamQueries";
+import { classes } from "../../../theme/classes";
+import { scaled } from "../../../theme/scale";
+import Globe from "../Globe";
+import BrowserHeader from "./BrowserHeader";
+import GlobeFooter from "./GlobeFooter";
+import ListView from "./ListView";
+
+const NO_MARKERS = { lat: [], lng: [], flags: [] };
+const FOOTER_HEIGHT = 76;
+
+/** The globe, with the lists laid over it so that it keeps its place while they are open. */
+export default function WebcamBrowser() {
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  const showsGlobe = useWebcamBrowserStore((state) => state.view === "globe");
+  const hasGlobe = useWebcamBrowserStore((state) => state.hasGlobe);
+  const focus = useWebcamBrowserStore((state) => state.focus);
+  const pick = useWebcamBrowserStore((state) => state.pick);
+  const markers = useWebcamMarkers(useFilterQuery(), showsGlobe);
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  return (
+    <View className="flex-1 bg-space">
+      {isFocused && showsGlobe && <StatusBar style="light" />}
+      {hasGlobe && (
+        <View aria-hidden={!showsGlobe} className="absolute inset-0">
+          <Globe
+            markers={markers.data ?? NO_MARKERS}
+            focus={focus}
+            selected={pick}
+            isActive={isFocused && isInForeground && showsGlobe}
+            insets={{ top: headerHeight, bottom: scaled(FOOTER_HEIGHT) }}
+            onPick={pickMarker}
+            onUnavailable={giveUpGlobe}
+          />
+        </View>
+      )}
+      <View
+        pointerEvents={showsGlobe ? "box-none" : "auto"}
+        className={classes("flex-1", showsGlobe ? "bg-transparent" : "bg-page")}
+      >
+        <BrowserHeader onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} />
+        {showsGlobe ? (
+          <View pointerEvents="box-none" className="w-full max-w-lg flex-1 justify-end self-center p-4">
+            <GlobeFooter markers={markers} />
+          </View>
+        ) : (
+          <ListView />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from "react-native";
+import { useTranslation } from "../../../state/languageStore";
+import { useSettingsStore } from "../../../state/settingsStore";
+import { metersBetween } from "../../../utils/geo/geodesic";
+import AppText from "../../common/AppText";
+import Tappable from "../../common/Tappable";
+import BadgeRow from "../BadgeRow";
+import LocalTime from "../LocalTime";
+import Thumbnail from "../Thumbnail";
+import { useWebcamLabels } from "../useWebcamLabels";
+
+/** A camera in the grid. With an `origin`, it tells how far away the camera is. */
+export default function WebcamCard({ camera, origin, onPress }) {
+  const { format } = useTranslation();
+  const lengthUnit = useSettingsStore((state) => state.lengthUnit);
+  const { badges, town, time, timeIcon } = useWebcamLabels(camera);
+  const distance = origin && format.travel(metersBetween(origin, camera), lengthUnit);
+  return (
+    <Tappable
+      label={[camera.title, ...badges.map(({ text }) => text), town, distance].filter(Boolean).join(", ")}
+      onPress={onPress}
+      className="grow justify-start overflow-hidden rounded-button border border-divider bg-white"
+    >
+      <Thumbnail camera={camera} className="aspect-[3/2] w-full">
+        <BadgeRow badges={badges} className="p-1.5" />
+      </Thumbnail>
+      <View className="grow gap-0.5 px-2.5 py-2">
+        <AppText variant="label" numberOfLines={2} className="grow text-ink">
+          {camera.title}
+        </AppText>
+        <AppText variant="caption" numberOfLines={1}>
+          {town}
+        </AppText>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          {time && <LocalTime text={time} icon={timeIcon} />}
+          {distance && <AppText variant="caption">{distance}</AppText>}
+        </View>
+      </View>
+    </Tappable>
+  );
+}

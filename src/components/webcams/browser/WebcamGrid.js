@@ -1,0 +1,31 @@
+import { useWindowDimensions, View } from "react-native";
+import { useWatchWebcam } from "../../../state/useWatchWebcam";
+import { useWebcamList } from "../../../state/webcamQueries";
+import { scaled } from "../../../theme/scale";
+import { TABLET } from "../../../theme/tokens";
+import NoCameras from "./NoCameras";
+import PagedList from "./PagedList";
+import WebcamCard from "./WebcamCard";
+
+export default function WebcamGrid({ query, origin, header, empty = <NoCameras /> }) {
+  const list = useWebcamList(query);
+  const watch = useWatchWebcam();
+  const columns = useWindowDimensions().width >= TABLET.shortSide ? 3 : 2;
+  return (
+    <PagedList
+      key={columns}
+      testID="webcam-grid"
+      list={list}
+      empty={empty}
+      numColumns={columns}
+      columnWrapperStyle={{ paddingHorizontal: scaled(10) }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: scaled(10) }}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => (
+        <View className="p-1.5" style={{ width: `${100 / columns}%` }}>
+          <WebcamCard camera={item} origin={origin} onPress={() => watch(item, list.data)} />
+        </View>
+      )}
+    />
+  );
+}

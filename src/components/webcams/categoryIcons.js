@@ -1,0 +1,1 @@
+export const CATEGORY_ICONS = { city: "business", beach: "umbrella", mountain: "triangle", landmark: "flag" };

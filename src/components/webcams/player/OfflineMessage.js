@@ -1,0 +1,47 @@
+import { ScrollView, View } from "react-native";
+import { useTranslation } from "../../../state/languageStore";
+import { useNetworkStore } from "../../../state/networkStore";
+import { useSettingsStore } from "../../../state/settingsStore";
+import { useNearestLiveWebcam } from "../../../state/webcamQueries";
+import { scaled } from "../../../theme/scale";
+import { COLORS } from "../../../theme/tokens";
+import { metersBetween } from "../../../utils/geo/geodesic";
+import AppText from "../../common/AppText";
+import Button from "../../common/Button";
+import GlassPanel from "../../common/GlassPanel";
+import Icon from "../../common/Icon";
+import ListRow from "../../common/ListRow";
+import Thumbnail from "../Thumbnail";
+
+/** Blames the camera only while the device itself is online. */
+export default function OfflineMessage({ camera, onRetry, onWatch }) {
+  const { t, format } = useTranslation();
+  const isOnline = useNetworkStore((state) => state.isOnline);
+  const lengthUnit = useSettingsStore((state) => state.lengthUnit);
+  const nearest = useNearestLiveWebcam(camera);
+  return (
+    <GlassPanel style={{ width: "100%", maxWidth: scaled(340), flexShrink: 1 }}>
+      <ScrollView style={{ flexGrow: 0 }}>
+        <View className="gap-3 p-4">
+          <View role="alert" className="flex-row items-center justify-center gap-2">
+            <Icon name={isOnline ? "videocam-off" : "cloud-offline"} color={COLORS.subtle} />
+            <AppText variant="section" className="shrink">
+              {t(isOnline ? "webcams.offline" : "common.offline")}
+            </AppText>
+          </View>
+          <Button title={t("common.retry")} icon="refresh" onPress={onRetry} />
+        </View>
+        {isOnline && nearest && (
+          <ListRow
+            title={nearest.title}
+            detail={`${t("webcams.nearestLive")} · ${format.travel(metersBetween(camera, nearest), lengthUnit)}`}
+            leading={<Thumbnail camera={nearest} className="h-12 w-16 rounded-segment" />}
+            trailing={<Icon name="play" size={16} color={COLORS.action} />}
+            onPress={() => onWatch(nearest)}
+            className="border-t border-divider py-3"
+          />
+        )}
+      </ScrollView>
+    </GlassPanel>
+  );
+}

@@ -1,0 +1,72 @@
+import { useLayoutEffect, useRef } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import { MOTION } from "../../../theme/tokens";
+
+const SWIPE_START = 16;
+const SWIPE_SHARE = 0.2;
+const FLICK_SPEED = 600;
+const END_RESISTANCE = 0.25;
+const SETTLE = { ...MOTION.spring, overshootClamping: true };
+
+/** Slides between `items`, keeping only the current one and its two neighbours mounted. */
+export default function Pager({ items, index, width, onMove, onDragStart, onTap, renderItem }) {
+  // How far the current page is from its resting place.
+  const shift = useSharedValue(0);
+  const position = useSharedValue(index);
+  const lastIndex = useRef(index);
+
+  useLayoutEffect(() => {
+    const step = index - lastIndex.current;
+    lastIndex.current = index;
+    position.set(index);
+    if (step === 0) return;
+    shift.set(shift.get() + Math.sign(step) * width);
+    shift.set(withSpring(0, SETTLE));
+  }, [index, width, position, shift]);
+
+  const stepFor = (travel) => (items[index - Math.sign(travel)] ? -Math.sign(travel) : 0);
+
+  const pan = Gesture.Pan()
+    .withTestId("camera-swipe")
+    .runOnJS(true)
+    .maxPointers(1)
+    .activeOffsetX([-SWIPE_START, SWIPE_START])
+    .onStart(({ translationX, velocityX }) => onDragStart(stepFor(translationX || velocityX)))
+    .onUpdate(({ translationX }) => shift.set(translationX * (stepFor(translationX) ? 1 : END_RESISTANCE)))
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      const isFlick = velocityX * Math.sign(translationX) > FLICK_SPEED;
+      const step = isCompleted && (isFlick || Math.abs(translationX) > width * SWIPE_SHARE) && stepFor(translationX);
+      if (step) onMove(step);
+      else shift.set(withSpring(0, SETTLE));
+    });
+  const tap = Gesture.Tap().withTestId("camera-tap").runOnJS(true).maxDistance(SWIPE_START).enabled(Boolean(onTap));
+
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() - position.get() * width }] }));
+  const first = Math.max(0, index - 1);
+  return (
+    <GestureDetector
+      gesture={Gesture.Race(
+        pan,
+        tap.onStart(() => onTap()),
+      )}
+    >
+      <View collapsable={false} className="absolute inset-0 overflow-hidden">
+        <Animated.View style={[{ width: items.length * width, height: "100%" }, slide]}>
+          {items.slice(first, index + 2).map((item, offset) => (
+            <View
+              key={item.id}
+              testID={first + offset === index ? "current-camera" : undefined}
+              aria-hidden={first + offset !== index}
+              className="absolute inset-y-0"
+              style={{ left: (first + offset) * width, width }}
+            >
+              {renderItem(item, first + offset - index)}
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

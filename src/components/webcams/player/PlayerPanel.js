@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { useTranslation } from "../../../state/languageStore";
+import { toggleFavoriteWebcam, useWebcamShelfStore } from "../../../state/webcamShelfStore";
+import { classes } from "../../../theme/classes";
+import { COLORS } from "../../../theme/tokens";
+import AppText from "../../common/AppText";
+import GlassPanel from "../../common/GlassPanel";
+import RoundButton from "../../common/RoundButton";
+import WebcamFacts from "../WebcamFacts";
+
+/** What is playing, and its controls: in two rows, or side by side when `isWide`. */
+export default function PlayerPanel({ queue, isWide, isMuted, isPaused, onToggleMuted, onTogglePaused }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { cameras, index, move } = queue;
+  const camera = cameras[index];
+  const isFavorite = useWebcamShelfStore((state) => state.favoriteIds.includes(camera.id));
+  const isVideo = camera.media === "video";
+  const place = { name: camera.title, lat: camera.lat, lng: camera.lng };
+
+  const stepButton = (step, icon, label) => (
+    <RoundButton icon={icon} label={t(label)} isDisabled={!cameras[index + step]} onPress={() => move(step)} />
+  );
+  return (
+    <GlassPanel className={isWide ? "flex-row items-center gap-2 pr-2" : undefined}>
+      <View className={classes("flex-row items-start py-3 pl-4 pr-1", isWide && "flex-1 items-center py-2")}>
+        <WebcamFacts camera={camera} titleVariant={isWide ? "strong" : "section"}>
+          {Boolean(camera.credit) && (
+            <AppText variant="tiny" className="font-regular">
+              {t("webcams.credit", { credit: camera.credit })}
+            </AppText>
+          )}
+        </WebcamFacts>
+        <RoundButton
+          icon={isFavorite ? "heart" : "heart-outline"}
+          color={isFavorite ? COLORS.dangerBright : COLORS.ink}
+          role="checkbox"
+          aria-checked={isFavorite}
+          label={t("webcams.favorite")}
+          onPress={() => toggleFavoriteWebcam(camera.id)}
+          className={!isWide && "-mt-2"}
+        />
+      </View>
+      <View
+        className={classes("flex-row items-center justify-between", !isWide && "border-t border-divider px-1 py-1.5")}
+      >
+        <RoundButton
+          icon={isMuted ? "volume-mute-outline" : "volume-high"}
+          label={t(isMuted ? "webcams.unmute" : "webcams.mute")}
+          isDisabled={!isVideo}
+          onPress={onToggleMuted}
+        />
+        {stepButton(-1, "play-skip-back", "webcams.previous")}
+        <RoundButton
+          icon={isPaused ? "play" : "pause"}
+          look="filled"
+          label={t(isPaused ? "webcams.play" : "webcams.pause")}
+          isDisabled={!isVideo}
+          onPress={onTogglePaused}
+        />
+        {stepButton(1, "play-skip-forward", "webcams.next")}
+        <RoundButton
+          icon="map-outline"
+          label={t("webcams.showOnMap")}
+          onPress={() => navigation.popTo("Tabs", { screen: "Map", params: { place } })}
+        />
+      </View>
+    </GlassPanel>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from "../../state/languageStore";
+import { useMinuteClock } from "../../state/useMinuteClock";
+import { isDaylight, subsolarPoint } from "../../utils/geo/sun";
+import { flagOf } from "../../utils/text/countries";
+import { ageOf, clockTime, standingOf } from "../../utils/webcams/labels";
+
+const BADGE_ICONS = { still: "image", offline: "videocam-off", unchecked: "time-outline", paused: "pause" };
+
+/** The words for a camera. `standing` replaces the backend's verdict with what a player sees. */
+export function useWebcamLabels(camera, standing = standingOf(camera)) {
+  const { t, language, countryName } = useTranslation();
+  const now = useMinuteClock();
+
+  function badgeText() {
+    const text = t(`webcams.badge.${standing}`);
+    if (standing !== "still" || !camera.changedAt) return text;
+    const age = ageOf(camera.changedAt, now);
+    return `${text} · ${t(`webcams.age.${age?.unit ?? "now"}`, { count: age?.count })}`;
+  }
+
+  const country = countryName(camera.countryCode);
+  const flag = flagOf(camera.countryCode);
+  return {
+    badges: [
+      { text: badgeText(), icon: BADGE_ICONS[standing], isLive: standing === "live" },
+      ...(camera.tags.includes("sample") ? [{ text: t("webcams.badge.sample") }] : []),
+    ],
+    town: `${flag} ${camera.place ?? country}`,
+    place: `${flag} ${camera.place && camera.place !== country ? `${camera.place}, ${country}` : country}`,
+    time: clockTime(now, camera.timeZone, language),
+    timeIcon: isDaylight(camera, subsolarPoint(new Date(now))) ? "sunny" : "moon",
+  };
+}

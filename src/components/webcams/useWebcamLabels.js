@@ -2,13 +2,13 @@ import { useTranslation } from "../../state/languageStore";
 import { useMinuteClock } from "../../state/useMinuteClock";
 import { isDaylight, subsolarPoint } from "../../utils/geo/sun";
 import { flagOf } from "../../utils/text/countries";
-import { ageOf, clockTime, standingOf } from "../../utils/webcams/labels";
+import { ageOf, standingOf } from "../../utils/webcams/labels";
 
 const BADGE_ICONS = { still: "image", offline: "videocam-off", unchecked: "time-outline", paused: "pause" };
 
 /** The words for a camera. `standing` replaces the backend's verdict with what a player sees. */
 export function useWebcamLabels(camera, standing = standingOf(camera)) {
-  const { t, language, countryName } = useTranslation();
+  const { t, format, countryName } = useTranslation();
   const now = useMinuteClock();
 
   function badgeText() {
@@ -16,6 +16,15 @@ export function useWebcamLabels(camera, standing = standingOf(camera)) {
     if (standing !== "still" || !camera.changedAt) return text;
     const age = ageOf(camera.changedAt, now);
     return `${text} · ${t(`webcams.age.${age?.unit ?? "now"}`, { count: age?.count })}`;
+  }
+
+  function localTime() {
+    try {
+      return format.clock(now, camera.timeZone);
+    } catch {
+      // The zone is newer than the device's list of them.
+      return null;
+    }
   }
 
   const country = countryName(camera.countryCode);
@@ -27,7 +36,7 @@ export function useWebcamLabels(camera, standing = standingOf(camera)) {
     ],
     town: `${flag} ${camera.place ?? country}`,
     place: `${flag} ${camera.place && camera.place !== country ? `${camera.place}, ${country}` : country}`,
-    time: clockTime(now, camera.timeZone, language),
+    time: localTime(),
     timeIcon: isDaylight(camera, subsolarPoint(new Date(now))) ? "sunny" : "moon",
   };
 }

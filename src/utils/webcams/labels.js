@@ -18,21 +18,3 @@ export function ageOf(isoTime, now) {
   const [unit, size] = AGE_UNITS.find(([, ms]) => elapsed >= ms) ?? [];
   return unit ? { unit, count: Math.floor(elapsed / size) } : null;
 }
-
-// Making a formatter takes milliseconds on a phone, and a list needs the same few again and again.
-const clocks = new Map();
-
-function createClock(language, timeZone) {
-  try {
-    return new Intl.DateTimeFormat(language, { hour: "numeric", minute: "2-digit", timeZone });
-  } catch {
-    return null;
-  }
-}
-
-/** The time of day in `timeZone`, or null for a zone that is newer than the device. */
-export function clockTime(now, timeZone, language) {
-  const key = `${language} ${timeZone}`;
-  if (!clocks.has(key)) clocks.set(key, createClock(language, timeZone));
-  return clocks.get(key)?.format(now) ?? null;
-}

@@ -1,11 +1,74 @@
+// The build's settings come from the environment; docs/phone-builds.md lists them.
+import { COLORS } from "./src/theme/tokens.js";
+import { LANGUAGES } from "./src/utils/languages.js";
+
+const { APP_VARIANT, BACKEND_URL = "", GOOGLE_MAPS_KEY = "", GOOGLE_TILES_URL = "" } = process.env;
+const isDevelopment = APP_VARIANT === "development";
+
+// Requests hold the user's position, so outside development they never cross a network in the clear.
+const SAFE_ADDRESS = /^(https:\/\/.|http:\/\/(127\.0\.0\.1|localhost)(:\d+)?(\/|$))/;
+if (BACKEND_URL && !(isDevelopment ? /^https?:\/\/./ : SAFE_ADDRESS).test(BACKEND_URL)) {
+  throw new Error(
+    `BACKEND_URL is "${BACKEND_URL}". It must start with https://, or http:// with APP_VARIANT=development.`,
+  );
+}
+
+const LOCATION_USE = "Your position shows on the map, and is used for GPS readings, directions and places nearby.";
+const MOTION_USE = "The compass uses the motion sensors to find north.";
+
+// Libraries ask for these, for features that the app does not use.
+const UNUSED_PERMISSIONS = [
+  "ACTIVITY_RECOGNITION",
+  "READ_EXTERNAL_STORAGE",
+  "WRITE_EXTERNAL_STORAGE",
+  "SYSTEM_ALERT_WINDOW",
+].map((name) => `android.permission.${name}`);
+
+const icon = (name) => `./generated/icons/${name}.png`;
+
 export default {
   name: "Map Explorer",
   slug: "map-explorer",
   version: "1.0.0",
   platforms: ["ios", "android", "web"],
-  userInterfaceStyle: "light",
-  ios: { bundleIdentifier: "app.mapexplorer", supportsTablet: true },
-  android: { package: "app.mapexplorer" },
+  // The webcam player lifts this lock while it is open.
+  orientation: "portrait",
+  icon: icon("app"),
+  ios: {
+    bundleIdentifier: "app.mapexplorer",
+    supportsTablet: true,
+    userInterfaceStyle: "light",
+    infoPlist: {
+      CFBundleLocalizations: Object.keys(LANGUAGES),
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isDevelopment },
+    },
+  },
+  android: {
+    package: "app.mapexplorer",
+    // Personal records stay on the device, out of Google's cloud backup too.
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
+    adaptiveIcon: {
+      backgroundImage: icon("background"),
+      foregroundImage: icon("foreground"),
+      monochromeImage: icon("monochrome"),
+    },
+  },
   web: { output: "single" },
-  extra: { backendUrl: process.env.BACKEND_URL ?? "", googleMapsKey: process.env.GOOGLE_MAPS_KEY ?? "" },
+  plugins: [
+    ["react-native-maps", { iosGoogleMapsApiKey: GOOGLE_MAPS_KEY, androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_USE,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: MOTION_USE,
+      },
+    ],
+    ["expo-sensors", { motionPermission: MOTION_USE }],
+    ["expo-splash-screen", { image: icon("splash"), imageWidth: 120, backgroundColor: COLORS.page }],
+    ["./plugins/withStorageSize.cjs", { megabytes: 256 }],
+  ],
+  extra: { backendUrl: BACKEND_URL, googleMapsKey: GOOGLE_MAPS_KEY, googleTilesUrl: GOOGLE_TILES_URL },
 };

@@ -8,6 +8,7 @@
     />
     <meta name="theme-color" content="#F2F2F7" />
     <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <link rel="modulepreload" href="/maplibre/maplibre-gl.mjs" />
     <style>
       html,

@@ -1,11 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from "react";
-import { View } from "react-native";
+import { useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../state/languageStore";
-import { mapCredit } from "./mapCredit";
-import { baseMapStyle } from "./web/baseMapStyle";
 import GroundAnchors from "./web/GroundAnchors";
 import MapCaption from "./web/MapCaption";
+import { useGround } from "./web/useGround";
 import { createWebMap } from "./web/webMap";
 
 const NONE = [];
@@ -15,6 +14,7 @@ export default function MapSurface({
   ref,
   initialCamera,
   mapType = "standard",
+  traffic = false,
   buildings3d = false,
   isFlat = false,
   isPanEnabled = true,
@@ -25,26 +25,25 @@ export default function MapSurface({
   testID = "map",
   ...listeners
 }) {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const frame = useRef(null);
   const [hasGround, setHasGround] = useState(true);
   const [map] = useState(() => createWebMap(initialCamera));
   const isTilted = buildings3d && !isFlat;
-  const isDark = mapType !== "standard";
-  const style = useMemo(
-    () =>
-      baseMapStyle({
-        theme: isDark ? "dark" : "light",
-        hasLabels: mapType !== "satellite",
-        buildings3d: isTilted,
-        language,
-      }),
-    [isDark, mapType, isTilted, language],
-  );
+  const size = useWindowDimensions();
+  const [restingCamera, setRestingCamera] = useState(initialCamera);
+  const view = { camera: restingCamera, size };
+  const { style, credit, note, isDark } = useGround({ mapType, traffic, isTilted, view, isActive: isFocused });
   const label = t("common.tabs.Map");
 
-  useLayoutEffect(() => map.listen({ ...listeners, onGroundChange: setHasGround }), [map, listeners]);
+  useLayoutEffect(() => {
+    function onCameraIdle(camera) {
+      setRestingCamera(camera);
+      listeners.onCameraIdle?.(camera);
+    }
+    map.listen({ ...listeners, onCameraIdle, onGroundChange: setHasGround });
+  }, [map, listeners]);
   useLayoutEffect(() => map.mount(frame.current), [map]);
   // A hidden map is told nothing, so it draws nothing.
   useLayoutEffect(() => {
@@ -53,11 +52,10 @@ export default function MapSurface({
   useImperativeHandle(ref, () => map.controls, [map]);
   const handlePinPress = useCallback((id) => map.emit("onPinPress", id), [map]);
 
-  const note = hasGround ? isDark && t("map.satelliteNeedsKey") : t("map.noWebGl");
   return (
     <View ref={frame} testID={testID} className="absolute inset-0">
       <GroundAnchors map={map} pins={pins} userFix={userFix} onPinPress={listeners.onPinPress && handlePinPress} />
-      <MapCaption credit={mapCredit(mapType)} note={note} inset={creditInset} />
+      <MapCaption credit={hasGround && credit} note={hasGround ? note : t("map.noWebGl")} inset={creditInset} />
     </View>
   );
 }

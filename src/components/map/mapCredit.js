@@ -1,19 +1,18 @@
 import { Platform } from "react-native";
-import { buildSettings } from "../../services/device";
 
-export const OPEN_MAP_CREDIT = "© OpenStreetMap contributors · Natural Earth · GeoNames";
+const OPEN_MAP_CREDIT = "© OpenStreetMap contributors · Natural Earth · GeoNames";
 
-let googleCopyright = "";
+export const googleCredit = (copyright) => ["Google Maps", copyright].filter(Boolean).join(" · ");
 
-/** Google names the owners of the imagery in view; the web map passes on the latest. */
-export function noteGoogleCopyright(text) {
-  googleCopyright = text;
+/** The credit of the backend's own map, whose stand-in for satellite imagery has NASA's picture of the Earth. */
+export const openMapCredit = (mapType) => (mapType === "standard" ? OPEN_MAP_CREDIT : `${OPEN_MAP_CREDIT} · NASA`);
+
+let shownGoogleCredit = Platform.OS === "web" ? null : googleCredit();
+
+/** The web map passes on Google's credit for the ground in view, or null while it draws the backend's map. */
+export function noteGoogleCredit(credit) {
+  shownGoogleCredit = credit;
 }
 
 /** Whom to credit on a picture of the map. */
-export function mapCredit(mapType) {
-  if (Platform.OS !== "web" || buildSettings().googleMapsKey) {
-    return ["Google Maps", googleCopyright].filter(Boolean).join(" · ");
-  }
-  return mapType === "standard" ? OPEN_MAP_CREDIT : `${OPEN_MAP_CREDIT} · NASA`;
-}
+export const mapCredit = (mapType) => shownGoogleCredit ?? openMapCredit(mapType);

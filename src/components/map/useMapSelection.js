@@ -2,8 +2,8 @@ import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { haptics } from "../../services/haptics";
 import { useMeasurementsStore } from "../../state/measurementsStore";
 import { scaled } from "../../theme/scale";
-import { outlineOf } from "../../utils/geo/bounds";
-import { createViewport, shiftCamera } from "../../utils/geo/viewport";
+import { cameraFitting, outlineOf } from "../../utils/geo/bounds";
+import { createViewport, MAX_ZOOM, shiftCamera } from "../../utils/geo/viewport";
 
 // Roughly what the search bar and the sheets cover.
 const COVERED = { top: scaled(130), side: scaled(32), placeSheet: scaled(260), measurementSheet: scaled(190) };
@@ -46,6 +46,12 @@ export function useMapSelection(map, { request, camera, size, topInset }) {
     flyToTarget(map.current, { measurementId: id }, topInset);
   }
 
+  // Pins on one spot fit the view long before they part, so each tap goes closer.
+  function partCrowd(pins) {
+    const fitting = cameraFitting(pins, size, CROWD_PADDING);
+    map.current.flyTo({ ...fitting, zoom: Math.min(MAX_ZOOM, Math.max(fitting.zoom, camera.zoom + 1)) });
+  }
+
   return {
     place,
     measurement,
@@ -56,7 +62,7 @@ export function useMapSelection(map, { request, camera, size, topInset }) {
       openPlace(point);
     },
     followPin({ target }) {
-      if (target.crowd) map.current.fitPoints(target.crowd, CROWD_PADDING);
+      if (target.crowd) partCrowd(target.crowd);
       else if (target.place) openPlace(target.place);
       else openMeasurement(target.measurementId);
     },

@@ -11,6 +11,7 @@ const PLACES = array(
     rating: nullable(number()),
     kind: optional(string(), "place"),
     address: nullish(string(), null),
+    population: nullish(number(), null),
     countryCode: nullish(string(), null),
   }),
 );

@@ -1,28 +1,23 @@
 import { memo } from "react";
 import { Polygon, Polyline } from "react-native-maps";
 import { SHAPE_FILL_OPACITY } from "../../../theme/tokens";
-import { outlineOf } from "../../../utils/geo/bounds";
+import { drawnOutline } from "../../../utils/geo/drawnOutline";
+import { wrapLng } from "../../../utils/geo/viewport";
 import { strokesOf, withOpacity } from "../mapStyling";
-import { toLatLng } from "./googleCamera";
 
+const toPath = (line) => line.map(([lng, lat]) => ({ latitude: lat, longitude: wrapLng(lng) }));
+
+// On iOS a polygon ignores `geodesic`, so long edges come already curved.
 export default memo(function GoogleShape({ shape }) {
-  const outline = shape.points.length > 0 ? outlineOf(shape).map(toLatLng) : [];
-  if (outline.length < 2) return null;
-  const isClosed = shape.kind !== "distance" && outline.length > 2;
-  const holes = (shape.holes ?? []).filter((hole) => hole.length > 2).map((hole) => hole.map(toLatLng));
+  const { lines, fill } = drawnOutline(shape);
+  if (lines.length === 0) return null;
+  const [coordinates, ...inner] = lines.map(toPath);
+  const holes = inner.filter((ring) => ring.length > 3);
 
   return strokesOf(shape).map(({ width, opacity }, index) => {
-    const stroke = {
-      coordinates: outline,
-      geodesic: true,
-      tappable: false,
-      strokeWidth: width,
-      strokeColor: withOpacity(shape.color, opacity),
-      zIndex: index,
-    };
-    if (!isClosed) return <Polyline key={width} {...stroke} lineCap="round" lineJoin="round" />;
+    const stroke = { coordinates, tappable: false, strokeWidth: width, strokeColor: withOpacity(shape.color, opacity) };
+    if (fill.length === 0) return <Polyline key={width} {...stroke} lineCap="round" lineJoin="round" />;
     const fillColor = withOpacity(shape.color, index === 0 ? SHAPE_FILL_OPACITY : 0);
-    // The native polygon ignores an empty list of holes, so it is replaced when their number changes.
-    return <Polygon key={`${width}:${holes.length}`} {...stroke} holes={holes} fillColor={fillColor} />;
+    return <Polygon key={width} {...stroke} holes={holes} fillColor={fillColor} />;
   });
 });

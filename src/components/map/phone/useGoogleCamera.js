@@ -9,7 +9,9 @@ import { cameraOfRegion, centerDrop, fromGoogleCamera, paddingFor, toGoogleCamer
 export function useGoogleCamera(view, { initialCamera, creditInset, isTilted, onCameraChange, onCameraIdle }) {
   const window = useWindowDimensions();
   const [size, setSize] = useState(window);
-  const [isReady, setIsReady] = useState(false);
+  // Android builds the map anew, and says so again, each time its screen returns.
+  const [readyCount, setReadyCount] = useState(0);
+  const isReady = readyCount > 0;
   const [isHeld, setIsHeld] = useState(false);
   const mapPadding = useMemo(() => paddingFor(creditInset, size.height), [creditInset, size.height]);
   const [drop, pitch] = [centerDrop(mapPadding), isTilted ? TILT_DEGREES : 0];
@@ -42,8 +44,8 @@ export function useGoogleCamera(view, { initialCamera, creditInset, isTilted, on
 
   // The map drops commands until it is ready, and new padding or tilt needs a new target for the same view.
   useEffect(() => {
-    if (isReady) controls[aim.current.isFlying ? "flyTo" : "jumpTo"](aim.current.camera);
-  }, [isReady, drop, pitch, controls]);
+    if (readyCount > 0) controls[aim.current.isFlying ? "flyTo" : "jumpTo"](aim.current.camera);
+  }, [readyCount, drop, pitch, controls]);
 
   function handleRegionChange(region, { isGesture }) {
     if (!isReady || isTilted) return;
@@ -70,7 +72,7 @@ export function useGoogleCamera(view, { initialCamera, creditInset, isTilted, on
     // The zoom is read from the span of longitudes in view, so that must stay under a whole turn.
     minZoomLevel: Math.max(MIN_ZOOM, zoomSpanning(0.9, size.width)),
     onLayout: ({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout),
-    onMapReady: () => setIsReady(true),
+    onMapReady: () => setReadyCount((count) => count + 1),
     onRegionChange: handleRegionChange,
     onRegionChangeComplete: handleRegionChangeComplete,
   };

@@ -6,8 +6,8 @@ import LocationDot from "../LocationDot";
 import MapPin from "../MapPin";
 import { ACCURACY_FILL } from "../mapStyling";
 
-const ANCHOR = { position: "absolute", left: 0, top: 0, willChange: "transform" };
-const ACCURACY = { position: "absolute", left: 0, top: 0, borderRadius: "50%", background: ACCURACY_FILL };
+const ANCHOR = { position: "absolute", left: 0, top: 0 };
+const ACCURACY = { ...ANCHOR, borderRadius: "50%", background: ACCURACY_FILL };
 
 const anchorAt = ({ lat, lng }, rise) => ({ "data-lat": lat, "data-lng": lng, "data-rise": rise });
 

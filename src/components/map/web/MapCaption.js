@@ -10,9 +10,11 @@ export default function MapCaption({ credit, note, inset }) {
           {note}
         </AppText>
       )}
-      <AppText variant="tiny" className="rounded-pill bg-glass px-1.5 font-regular">
-        {credit}
-      </AppText>
+      {Boolean(credit) && (
+        <AppText variant="tiny" className="rounded-pill bg-glass px-1 font-regular">
+          {credit}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -10,6 +10,7 @@ const SNAPSHOT_WAIT_MS = 5000;
 export const loadMapLibre = () => import(/* @metro-ignore */ `${location.origin}/maplibre/maplibre-gl.mjs`);
 
 const placeOf = ({ lat, lng, zoom }) => ({ center: [lng, lat], zoom: zoom - ZOOM_OFFSET });
+const isSameList = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 const toggle = (handler, isOn) => (isOn ? handler.enable() : handler.disable());
 
 /** The map drawn by MapLibre, with the methods of plainMap.js. Throws where there is no WebGL. */
@@ -64,6 +65,7 @@ export function createGlMap(maplibre, container, { camera, scene: firstScene, on
       const { lat, lng } = map.getCenter();
       return { lat, lng: wrapLng(lng), zoom: map.getZoom() + ZOOM_OFFSET };
     },
+    isTilted: () => map.getPitch() !== 0 || map.getBearing() !== 0,
     project({ lat, lng }) {
       const centerLng = map.getCenter().lng;
       return map.project([centerLng + wrapLng(lng - centerLng), lat]);
@@ -81,7 +83,7 @@ export function createGlMap(maplibre, container, { camera, scene: firstScene, on
       const previous = scene;
       scene = next;
       if (next.style !== previous.style) map.setStyle(withShapes(next.style, next.shapes), { validate: false });
-      else if (next.shapes !== previous.shapes) drawShapes();
+      else if (!isSameList(next.shapes, previous.shapes)) drawShapes();
       if (next.isTilted !== previous.isTilted) map.easeTo({ pitch: pitch(), bearing: 0 });
       if (["isTilted", "isFlat", "isPanEnabled"].some((name) => next[name] !== previous[name])) applyGestures();
     },

@@ -71,6 +71,7 @@ export function createPlainMap(container, { camera: firstCamera, scene: firstSce
   return {
     overlayParent: container,
     getCamera: () => camera,
+    isTilted: () => false,
     project: (point) => viewport().project(point),
     unproject: (position) => viewport().unproject(position),
     moveTo(target) {

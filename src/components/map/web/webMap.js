@@ -5,6 +5,7 @@ import { createPlainMap } from "./plainMap";
 import { followPresses } from "./presses";
 
 const WIDEST_ANCHOR = 4000;
+const LONGEST_SLIDE = 400;
 
 function createLayer(parent, css = "") {
   const element = document.createElement("div");
@@ -19,9 +20,9 @@ function createLayer(parent, css = "") {
  */
 export function createWebMap(firstCamera) {
   const element = createLayer(null, "overflow:hidden;touch-action:none;user-select:none;-webkit-user-select:none");
-  const overlay = createLayer(null, "pointer-events:none");
+  const overlay = createLayer(null, "pointer-events:none;will-change:transform");
   let camera = firstCamera;
-  let scene, engine, host;
+  let scene, engine, host, placedAt;
   let size = { width: 0, height: 0 };
   let [isHeld, isGlWanted, isGl] = [false, false, false];
 
@@ -32,6 +33,8 @@ export function createWebMap(firstCamera) {
 
   function placeAnchors() {
     if (!engine) return;
+    placedAt = camera;
+    overlay.style.transform = "";
     for (const { dataset, style } of overlay.children) {
       const { x, y } = engine.project({ lat: Number(dataset.lat), lng: Number(dataset.lng) });
       style.transform = `translate(${x}px, ${y}px) translate(-50%, ${dataset.rise})`;
@@ -40,13 +43,27 @@ export function createWebMap(firstCamera) {
     }
   }
 
+  // A flat pan moves every anchor alike, so their layer slides as one, however many they are.
+  function slideAnchors() {
+    if (!placedAt || engine.isTilted() || Math.abs(camera.zoom - placedAt.zoom) > 1e-6) return false;
+    const { x, y } = engine.project(placedAt);
+    const [right, down] = [x - size.width / 2, y - size.height / 2];
+    if (Math.hypot(right, down) > LONGEST_SLIDE) return false;
+    overlay.style.transform = `translate(${right}px, ${down}px)`;
+    return true;
+  }
+
   function handleMove() {
     camera = engine.getCamera();
-    placeAnchors();
+    if (!slideAnchors()) placeAnchors();
     emit("onCameraChange", camera);
   }
 
-  const handleIdle = () => emit("onCameraIdle", engine.getCamera());
+  function handleIdle() {
+    camera = engine.getCamera();
+    placeAnchors();
+    emit("onCameraIdle", camera);
+  }
 
   function switchEngine(create) {
     const nextHost = createLayer(element);

@@ -1,0 +1,39 @@
+import { useEffect, useMemo } from "react";
+import { useTranslation } from "../../../state/languageStore";
+import { useGoogleTiles } from "../../../state/useGoogleTiles";
+import { COLORS } from "../../../theme/tokens";
+import { MAX_ZOOM } from "../../../utils/geo/viewport";
+import { googleCredit, noteGoogleCredit, openMapCredit } from "../mapCredit";
+import { baseMapStyle } from "./baseMapStyle";
+
+function googleStyle(template, isDark) {
+  const blank = { id: "blank", type: "background", paint: { "background-color": isDark ? COLORS.ink : COLORS.page } };
+  if (!template) return { version: 8, sources: {}, layers: [blank] };
+  return {
+    version: 8,
+    sources: { google: { type: "raster", tiles: [template], tileSize: 256, maxzoom: MAX_ZOOM } },
+    layers: [blank, { id: "google", type: "raster", source: "google" }],
+  };
+}
+
+/** The web map's `style` with its `credit` and `note`: Google's where a key works, and otherwise the backend's. */
+export function useGround({ mapType, traffic, isTilted, view, isActive }) {
+  const { t, language } = useTranslation();
+  const { status, template, copyright } = useGoogleTiles({ mapType, traffic, language }, view, isActive);
+  const isGoogle = status === "loading" || status === "ready";
+  const isDark = mapType !== "standard";
+
+  const style = useMemo(() => {
+    if (isGoogle) return googleStyle(template, isDark);
+    const theme = isDark ? "dark" : "light";
+    return baseMapStyle({ theme, hasLabels: mapType !== "satellite", buildings3d: isTilted, language });
+  }, [isGoogle, template, isDark, mapType, isTilted, language]);
+
+  const credit = isGoogle ? googleCredit(copyright) : openMapCredit(mapType);
+  useEffect(() => {
+    if (isActive) noteGoogleCredit(isGoogle ? credit : null);
+  }, [isActive, isGoogle, credit]);
+
+  const note = status === "failed" ? t("map.googleFailed") : status === "off" && isDark && t("map.satelliteNeedsKey");
+  return { style, credit, note, isDark };
+}

@@ -2,8 +2,10 @@
 import { COLORS } from "./src/theme/tokens.js";
 import { LANGUAGES } from "./src/utils/languages.js";
 
-const { APP_VARIANT, BACKEND_URL = "", GOOGLE_MAPS_KEY = "", GOOGLE_TILES_URL = "" } = process.env;
-const isDevelopment = APP_VARIANT === "development";
+const BACKEND_URL = process.env.BACKEND_URL ?? "";
+const GOOGLE_MAPS_KEY = process.env.GOOGLE_MAPS_KEY ?? "";
+const GOOGLE_TILES_URL = process.env.GOOGLE_TILES_URL ?? "";
+const isDevelopment = process.env.APP_VARIANT === "development";
 
 // Requests hold the user's position, so outside development they never cross a network in the clear.
 const SAFE_ADDRESS = /^(https:\/\/.|http:\/\/(127\.0\.0\.1|localhost)(:\d+)?(\/|$))/;

@@ -6,14 +6,14 @@ import AppText from "../common/AppText";
 import ShareModal from "../files/ShareModal";
 import DetailsModal from "../saved/DetailsModal";
 import ShapeThumbnail from "../saved/ShapeThumbnail";
-import { useSizeText } from "../saved/useSizeText";
 import MapSheet from "./MapSheet";
 import SheetAction from "./SheetAction";
+import { useSizeSummary } from "./useSizeSummary";
 
 export default function MeasurementSheet({ measurement, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { summary } = useSizeText();
+  const summary = useSizeSummary();
   const [dialog, setDialog] = useState(null);
   const dismiss = () => setDialog(null);
 

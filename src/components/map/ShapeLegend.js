@@ -6,14 +6,14 @@ import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Tappable from "../common/Tappable";
-import { useSizeText } from "../saved/useSizeText";
+import { useSizeSummary } from "./useSizeSummary";
 
 const TALLEST_SHARE = 0.3;
 
 /** The saved `measurements` in view, folded to their number until asked for. A tap on one calls `onPick(id)`. */
 export default function ShapeLegend({ measurements, onPick }) {
   const { t } = useTranslation();
-  const { summary } = useSizeText();
+  const summary = useSizeSummary();
   const { height } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   if (measurements.length === 0) return null;

@@ -1,16 +1,16 @@
 const CREDIT_SEPARATOR = " · ";
-const union = (a, b) => [...new Set([...a, ...b])];
+
+export const joinCredits = (credits) =>
+  [...new Set(credits.flatMap((credit) => credit.split(CREDIT_SEPARATOR)))].filter(Boolean).join(CREDIT_SEPARATOR);
 
 function mergePair(earlier, later) {
   const [best, other] = later.detail > earlier.detail ? [later, earlier] : [earlier, later];
-  const credits = union(best.credit.split(CREDIT_SEPARATOR), other.credit.split(CREDIT_SEPARATOR));
   return {
     ...best,
-    // A web build served over https, and a phone, can use only the secure one of two spellings.
     url: other.url.startsWith("https:") && !best.url.startsWith("https:") ? other.url : best.url,
     posterUrl: best.posterUrl ?? other.posterUrl,
-    tags: union(best.tags, other.tags),
-    credit: credits.join(CREDIT_SEPARATOR),
+    tags: [...new Set([...best.tags, ...other.tags])],
+    credit: joinCredits([best.credit, other.credit]),
   };
 }
 

@@ -1,0 +1,51 @@
+import { listSources } from "../sources/store.js";
+import { UserError } from "../UserError.js";
+import { openTowns } from "../world/towns.js";
+import { readRows } from "./importing/readRows.js";
+import { toCamera } from "./importing/toCamera.js";
+import { mergeCameras } from "./merge.js";
+import { readCameras, SOURCE_KIND, writeCameras } from "./sourceFile.js";
+
+const MAX_ROWS = 200_000;
+
+function convert(rows, config, progress) {
+  const towns = openTowns(config.dataDir);
+  const cameras = [];
+  const skipped = {};
+  try {
+    rows.forEach((row, index) => {
+      if (index % 500 === 0) progress(`Placing cameras: ${index} of ${rows.length}`);
+      const { camera, skipped: reason } = toCamera(row, { towns, isLocalOnly: config.isLocalOnly });
+      if (camera) cameras.push(camera);
+      else skipped[reason] = (skipped[reason] ?? 0) + 1;
+    });
+  } finally {
+    towns.close();
+  }
+  return { cameras, skipped };
+}
+
+// A list whose every row is skipped is reported like any other, but must not wipe out the cameras of its last version.
+function refuseToEmpty(name, skipped, { dataDir }) {
+  const earlier = listSources(dataDir).find((source) => source.name === name);
+  if (!earlier || (earlier.kind === SOURCE_KIND && readCameras(earlier).length === 0)) return;
+  const reasons = Object.entries(skipped).map(([reason, count]) => `${count} ${reason}`);
+  throw new UserError(`The file has no usable camera (${reasons.join(", ")}), so ${name} stays as it was.`);
+}
+
+async function build({ input, name, directory, config, progress }) {
+  const rows = await readRows(input);
+  if (rows.length > MAX_ROWS) throw new UserError(`A list may have ${MAX_ROWS} rows, and this has ${rows.length}.`);
+  if (!rows.some((row) => row.url)) {
+    throw new UserError('The file lists no camera address. Each camera needs one, as "streamUrl" or "url".');
+  }
+  const { cameras: found, skipped } = convert(rows, config, progress);
+  const cameras = mergeCameras(found);
+  if (cameras.length === 0) refuseToEmpty(name, skipped, config);
+  if (found.length > cameras.length) skipped["duplicates, merged"] = found.length - cameras.length;
+  writeCameras(directory, cameras);
+  const videos = cameras.filter((camera) => camera.media === "video").length;
+  return { kept: { "video cameras": videos, "still cameras": cameras.length - videos }, skipped };
+}
+
+export default { kind: SOURCE_KIND, build };

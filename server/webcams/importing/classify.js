@@ -1,0 +1,54 @@
+// A camera's category, and whether it watches a road: by the list's own field, then the name, then the place.
+import { foldText } from "../../../src/utils/text/foldText.js";
+import { WEBCAM_CATEGORIES } from "../../../src/utils/webcams/categories.js";
+
+const MOUNTAIN_FROM_M = 1000;
+
+/** Matches any of the space-separated patterns as a whole word. */
+const anyWord = (patterns) => new RegExp(`\\b(${patterns.trim().split(/\s+/).join("|")})\\b`);
+
+const WORDS = {
+  beach:
+    anyWord(`beach(es)? coast(al)? surf(ing)? seaside seafront bay pier harbou?r marina port \\w*strand\\w* \\w*hafen
+    plage playa praia spiaggia plaza.morska plaj lido porto puerto mer mar mare`),
+  mountain:
+    anyWord(`mountains? mount mt peak summit glacier volcano ski(ing)? piste alpine alps? \\w*gipfel \\w*gletscher
+    \\w+spitze? \\w+horn \\w+kogel \\w+joch \\w*alm \\w*hutte \\w+kopf berg(station|bahn)? \\w*lift mont monte col pic passo
+    rifugio refuge cima sierra`),
+  landmark:
+    anyWord(`landmarks? attraction monument historic castle palace cathedral church abbey temple shrine tower bridge
+    lighthouse statue museum falls waterfall geyser schloss burg dom \\w*kirche \\w*turm chateau castello castillo duomo basilica`),
+  city: anyWord(`city cities urban town downtown skyline square street \\w*platz markt rathaus \\w*stadt piazza plaza rynek
+    ville centre center centro`),
+};
+const ROAD_KIND = anyWord("traffic roads? highways? motorway");
+const ROAD_NAME =
+  anyWord(`traffic highway hwy motorway freeway interstate interchange junction roundabout autobahn autoroute
+  autostrada autopista (i|us|sr|sh)[-\\s]?\\d+ [abm]\\d{1,3}\\s.*km [nsew]b`);
+const ROAD_HOST =
+  /traffic|travelwise|verkehr|movilidad|inforoute|vegvesen|asfinag|(^|\D)511\D|(^|\.)(\w{0,3}dot|eot|dgt|mto|mtocdn|informo)\./;
+const MOUNTAIN_ROAD = anyWord("pass summit col passo");
+
+const categoryIn = (text) => Object.keys(WORDS).find((category) => WORDS[category].test(text));
+const wordsOf = (text = "") => foldText(text).replaceAll("_", " ");
+
+// A town of 10,000 reaches about 3 km from its centre, and one of a million about 12.
+const isInTown = (town) => town.distanceM < 2000 + 10 * Math.sqrt(town.population);
+
+export function classify({ row, url, town }) {
+  const [kind, title] = [wordsOf(row.category), wordsOf(row.title)];
+  const { hostname, pathname } = new URL(url);
+  const stated = kind.split(/\s*;\s*/).find((word) => WEBCAM_CATEGORIES.includes(word));
+  const isMarkedRoad = ROAD_KIND.test(`${kind} ${wordsOf(row.tags)}`);
+  const isRoad = isMarkedRoad || (!stated && (ROAD_NAME.test(title) || ROAD_HOST.test(hostname)));
+  const isHigh = parseFloat(row.elevation) >= MOUNTAIN_FROM_M && !(isInTown(town) && town.population > 20_000);
+  // Roads are named after beaches, bridges and castles that their cameras do not show.
+  if (isRoad) return { isRoad, category: stated ?? (isHigh || MOUNTAIN_ROAD.test(title) ? "mountain" : "city") };
+
+  const byPlace = () => {
+    if (isHigh) return "mountain";
+    if (!isInTown(town)) return categoryIn(wordsOf(pathname)) ?? "landmark";
+    return /\b(beach|plage|playa|praia|sur.mer|on.sea)\b/.test(wordsOf(town.name)) ? "beach" : "city";
+  };
+  return { isRoad, category: stated ?? categoryIn(kind) ?? categoryIn(title) ?? byPlace() };
+}

@@ -1,0 +1,39 @@
+import { bearingBetween } from "../../../src/utils/geo/geodesic.js";
+
+const MAX_LENGTH = 120;
+const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
+const SAYS_NOTHING = /^((live|traffic) ?)?(web ?)?([ck]am([eé]ra)?|cctv)?[\s\d#_.-]*$|^https?:/i;
+// Road authorities' own numbering, as in "TV118 -- ", "FULT-0033: ", "(86) " and "1-069-141-7-1 ".
+const INVENTORY_CODE = /^\w+ -- |^[A-Z]{3,}-[\w-]*\d{3,}: |\(C?\d+\) |\b\d+(-\w+){4} /g;
+const SHOUTED_WORD = /\b([A-Z]{4,}|AT|OF|ST|RD|DR|AVE|OFF|ON|THE|AND)\b(?!-\d)/g;
+
+/** Text on one line, without control characters, and short enough to show. */
+export const tidyText = (text = "") =>
+  [
+    ...text
+      .slice(0, MAX_LENGTH * 4)
+      .replace(/[\p{Cc}\s]+/gu, " ")
+      .trim(),
+  ]
+    .slice(0, MAX_LENGTH)
+    .join("");
+
+const tidyRoadName = (name) =>
+  name
+    .replace(INVENTORY_CODE, "")
+    .replace(/^(\S+) \1 /, "$1 ")
+    .replaceAll(" : ", ": ")
+    .replace(SHOUTED_WORD, (word) => word[0] + word.slice(1).toLowerCase());
+
+/** The list's own name for a camera, or "" where that would tell a viewer nothing. */
+export function readableTitle(text, isRoad) {
+  const title = isRoad ? tidyRoadName(tidyText(text)) : tidyText(text);
+  return SAYS_NOTHING.test(title) ? "" : title;
+}
+
+/** "Zermatt", or "Zermatt, 4 km SW". */
+export function titleFromPosition(point, town) {
+  const kilometers = Math.round(town.distanceM / 1000);
+  if (kilometers < 1) return town.name;
+  return `${town.name}, ${kilometers} km ${COMPASS_POINTS[Math.round(bearingBetween(town, point) / 45) % 8]}`;
+}

@@ -1,0 +1,64 @@
+import timeZoneAt from "@photostructure/tz-lookup";
+import countries from "i18n-iso-countries";
+import { parseCoordinates } from "../../../src/utils/geo/parseCoordinates.js";
+import { parseDecimal, plainName } from "../../tables/readTable.js";
+import { countryAt } from "../../world/countries.js";
+import { joinCredits } from "../merge.js";
+import { classify } from "./classify.js";
+import { judgeAddress } from "./streamAddress.js";
+import { readableTitle, tidyText, titleFromPosition } from "./titles.js";
+
+const NEARBY_TOWN_M = 100_000;
+const DECLARED_MEDIA = new Map([
+  ...["video", "hls", "m3u8"].map((word) => [word, "video"]),
+  ...["still", "image", "imagestream", "jpeg"].map((word) => [word, "still"]),
+]);
+
+function positionOf({ lat = "", lng = "", position = "" }) {
+  if (!lat && !lng && !position) return { skipped: "rows with no position" };
+  const decimal = { lat: parseDecimal(lat), lng: parseDecimal(lng) };
+  const point = Number.isNaN(decimal.lat + decimal.lng) ? parseCoordinates(position || `${lat}; ${lng}`) : decimal;
+  if (!point || Math.abs(point.lat) > 90 || Math.abs(point.lng) > 180) {
+    return { skipped: "rows whose position is not a latitude and longitude" };
+  }
+  // Lists write 0, 0 for a position that they do not know.
+  return point.lat === 0 && point.lng === 0 ? { skipped: "rows with no position" } : { point };
+}
+
+function statedCountry(text = "") {
+  const code = text.toUpperCase();
+  return /^[A-Z]{2}$/.test(code) && countries.isValid(code) ? code : null;
+}
+
+/** `{ camera }` as it is stored, or `{ skipped: reason }`. */
+export function toCamera(row, { towns, isLocalOnly }) {
+  const address = judgeAddress(row.url, DECLARED_MEDIA.get(plainName(row.media ?? "")), isLocalOnly);
+  if (address.skipped) return address;
+  const { point, skipped } = positionOf(row);
+  if (skipped) return { skipped };
+
+  const { id, url, media } = address;
+  const town = towns.nearest(point);
+  const { category, isRoad } = classify({ row, url, town });
+  const title = readableTitle(row.title, isRoad);
+  const poster = judgeAddress(row.poster, "still", isLocalOnly);
+  const camera = {
+    id,
+    url,
+    media,
+    title: title || titleFromPosition(point, town),
+    countryCode: statedCountry(row.country) ?? countryAt(point) ?? town.countryCode,
+    category,
+    ...point,
+    place: tidyText(row.place) || (town.distanceM <= NEARBY_TOWN_M ? town.name : null),
+    timeZone: timeZoneAt(point.lat, point.lng),
+    tags: isRoad ? ["road"] : [],
+    posterUrl: poster.media === "still" ? poster.url : null,
+    credit: joinCredits([
+      tidyText(row.credit) || new URL(url).hostname.replace(/^www\./, ""),
+      tidyText(row.listCredit),
+    ]),
+    detail: (title ? 2 : 0) + (row.category ? 1 : 0),
+  };
+  return { camera };
+}

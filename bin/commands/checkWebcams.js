@@ -1,0 +1,19 @@
+import { readConfig } from "../../server/config.js";
+import { checkAll } from "../../server/webcams/checkAll.js";
+import { withProgress } from "../report.js";
+
+const number = (count) => count.toLocaleString("en");
+
+function printGroup(label, reasons) {
+  const rows = Object.entries(reasons).sort(([, a], [, b]) => b - a);
+  console.log(`${number(rows.reduce((sum, [, count]) => sum + count, 0))} ${label}`);
+  for (const [reason, count] of rows) console.log(`  ${number(count)}: ${reason}`);
+}
+
+export default async function checkWebcams() {
+  const { total, live, offline, unchecked } = await withProgress((progress) => checkAll(readConfig(), progress));
+  if (total === 0) return console.log('There are no cameras to check. Add a list with "map-explorer add".');
+  console.log(`${number(live)} live`);
+  printGroup("offline", offline);
+  if (Object.keys(unchecked).length > 0) printGroup("with no new result", unchecked);
+}

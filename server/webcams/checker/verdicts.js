@@ -1,0 +1,53 @@
+// How one attempt changes what we hold about a camera. Times are in milliseconds since 1970.
+const MINUTE = 60_000;
+const RECHECK_MS = 20 * MINUTE;
+const TRUST_MS = 45 * MINUTE;
+const SECOND_CHANCE_MS = 10_000;
+const NO_VERDICT_MS = MINUTE;
+const MAX_BACK_OFF_MS = 12 * 60 * MINUTE;
+
+export const NEVER_CHECKED = {
+  isLive: false,
+  // When `isLive` was last confirmed, and when the camera was last asked at all.
+  checkedAt: null,
+  triedAt: 0,
+  nextAt: 0,
+  // From Retry-After: the camera is not asked before this, even for someone who is looking at it.
+  holdUntil: 0,
+  failures: 0,
+  reason: null,
+  // For a still: when it last gave a picture, when that picture changed, and the latest fingerprints.
+  seenAt: null,
+  changedAt: null,
+  pictures: null,
+};
+
+/** Until when a result may be shown as live. */
+export const liveUntil = (check) => (check.isLive ? check.checkedAt + TRUST_MS : -Infinity);
+
+/** `outcome.isLive` is null for an attempt that says nothing about the camera. `chance`, 0 to 1, spreads the load. */
+export function nextCheck(previous, outcome, now, chance = Math.random()) {
+  const { isLive, reason = null, retryAt, picture, isNews } = outcome;
+  const tried = {
+    ...previous,
+    ...(picture && { ...picture, seenAt: now }),
+    reason,
+    triedAt: now,
+    holdUntil: retryAt ?? 0,
+  };
+  const after = (delayMs) => Math.max(tried.holdUntil, now + Math.round(delayMs * (1 + chance / 5)));
+  if (isLive === null) return { ...tried, nextAt: after(NO_VERDICT_MS) };
+  if (isLive) return { ...tried, isLive, failures: 0, checkedAt: now, nextAt: after(RECHECK_MS) };
+
+  // A still with a picture that we have not seen may be coming back, so its back-off starts again.
+  const failures = isNews ? 1 : previous.failures + 1;
+  if (previous.failures === 0 && liveUntil(previous) > now)
+    return { ...tried, failures, nextAt: after(SECOND_CHANCE_MS) };
+  return {
+    ...tried,
+    isLive,
+    failures,
+    checkedAt: now,
+    nextAt: after(Math.min(MINUTE * 2 ** failures, MAX_BACK_OFF_MS)),
+  };
+}

@@ -1,0 +1,36 @@
+// One frame of a stream, by ffmpeg where it is installed. It may open nothing but its pipes and is told the container,
+// so that a segment cannot pose as a playlist and make it fetch something.
+import { execFile } from "node:child_process";
+import PQueue from "p-queue";
+import { loadPlaylist, loadSegment } from "../hls.js";
+
+const SEGMENT_START_BYTES = 1.5e6;
+const decoders = new PQueue({ concurrency: 2 });
+let isInstalled;
+
+/** Resolves to its output, or to null if it fails. */
+const runFfmpeg = (args, input) =>
+  new Promise((resolve) => {
+    const options = { encoding: "buffer", timeout: 10_000, killSignal: "SIGKILL", maxBuffer: 16e6 };
+    const child = execFile("ffmpeg", args, options, (error, output) => resolve(error ? null : output));
+    // It stops reading once it has a frame.
+    child.stdin?.on("error", () => {}).end(input);
+  });
+
+export function firstFrame(bytes, container) {
+  const args = `-v quiet -protocol_whitelist pipe -threads 1 -max_pixels 9000000 -f ${container} -i pipe:0
+    -an -frames:v 1 -q:v 3 -f mjpeg pipe:1`;
+  return decoders.add(() => runFfmpeg(args.split(/\s+/), bytes));
+}
+
+export const hasFfmpeg = () => (isInstalled ??= runFfmpeg(["-version"]).then(Boolean));
+
+/** A JPEG from the stream's newest segment, or null. */
+export async function loadVideoFrame(client, url, priority) {
+  if (!(await hasFfmpeg())) return null;
+  const { init, segment } = await loadPlaylist(client, url, priority);
+  const pieces = [init, segment]
+    .filter(Boolean)
+    .map((piece) => loadSegment(client, piece, SEGMENT_START_BYTES, priority));
+  return firstFrame(Buffer.concat(await Promise.all(pieces)), init ? "mp4" : "mpegts");
+}

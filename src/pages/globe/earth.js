@@ -37,7 +37,7 @@ async function loadPicture(renderer, bytes, format) {
 }
 
 /** The ground and the air, lit by the sun of this moment. It can be drawn once `loading` has resolved. */
-export function createEarth(renderer) {
+export function createEarth({ renderer, requestDraw }) {
   const uniforms = {
     dayPicture: { value: null },
     lightsPicture: { value: null },
@@ -60,16 +60,18 @@ export function createEarth(renderer) {
     }),
   );
 
+  // The city lights follow a moment after the first frame, which then has one picture less to wait for.
+  let lightsLoading = null;
+  async function switchLightsOn() {
+    uniforms.lightsPicture.value = await loadPicture(renderer, lightsJpeg, RedFormat);
+    requestDraw();
+  }
+
   return {
     object: new Group().add(whole, ...sides),
-    loading: Promise.all([
-      loadPicture(renderer, dayJpeg, RGBAFormat),
-      loadPicture(renderer, lightsJpeg, RedFormat),
-    ]).then(([day, lights]) => {
-      uniforms.dayPicture.value = day;
-      uniforms.lightsPicture.value = lights;
-    }),
+    loading: loadPicture(renderer, dayJpeg, RGBAFormat).then((texture) => (uniforms.dayPicture.value = texture)),
     update() {
+      lightsLoading ??= switchLightsOn();
       uniforms.sun.value.copy(vectorOf(subsolarPoint(new Date()))).applyMatrix3(viewUniforms.axes.value);
       whole.visible = viewUniforms.closeness.value === 0;
       for (const side of sides) side.visible = !whole.visible;

@@ -20,7 +20,7 @@ const lineMaterial = (tint, width) =>
   createMaterial({
     vertex: lineVertex,
     fragment: lineFragment,
-    uniforms: { tint: { value: tint }, width: { value: width }, opacity: { value: 0 } },
+    uniforms: { tint: { value: tint }, width: { value: width }, opacity: { value: 0 }, shade: { value: 0 } },
   });
 
 function createLines(lines, material, isHidden) {
@@ -97,6 +97,7 @@ export function createOutlines() {
       const zoom = clamp(Math.log2(projection.radius / 180) / 4, 0, 1);
       border.uniforms.opacity.value = 0.3 + 0.45 * zoom;
       border.uniforms.width.value = 0.7 + 0.6 * zoom;
+      border.uniforms.shade.value = zoom;
       coast.uniforms.opacity.value = 0.5 * closeness;
       if (closeness > 0) show(tilesInView(OUTLINES.tiles, projection));
       else show([projection.radius < MIDDLE_RADIUS ? OUTLINES.far : OUTLINES.middle]);

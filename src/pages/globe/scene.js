@@ -20,7 +20,7 @@ function setViewUniforms({ right, up, front, radius }, frame, pixelRatio) {
 
 /** All that is seen. It can be drawn once `loading` has resolved. */
 export function createScene(stage) {
-  const earth = createEarth(stage.renderer);
+  const earth = createEarth(stage);
   const [outlines, markers, townNames] = [createOutlines(), createMarkers(), createTownNames()];
   const scene = new Scene().add(createStars(), earth.object, outlines.object, markers.object);
   // The shaders project by themselves.

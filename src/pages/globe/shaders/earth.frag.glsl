@@ -19,17 +19,28 @@ float seaShare(vec3 ground) {
 }
 
 #ifdef COAST_SIDE
+// Four of these, averaged, hide the square corners of enlarged texels.
+vec2 tapAround(vec2 uv, int tap) {
+  return uv + (tap < 2 ? vec2(0.55, 0.2) : vec2(-0.2, 0.55)) * (tap % 2 == 0 ? 1.0 : -1.0) / PICTURE;
+}
+
 // The picture blurs land into sea. This takes only the texels on this side of the true coast.
 vec3 groundBesideCoast(vec2 uv) {
-  vec4 sum = vec4(COAST_SIDE == 1 ? vec3(0.24, 0.27, 0.13) : vec3(0.11, 0.27, 0.52), 1.0) * 0.08;
+  vec3 plainLand = mix(vec3(0.22, 0.26, 0.13), vec3(0.75), smoothstep(0.345, 0.375, abs(uv.y - 0.5)));
+  vec4 sum = vec4(COAST_SIDE == 1 ? plainLand : vec3(0.11, 0.27, 0.52), 1.0) * 0.08;
   for (int tap = 0; tap < 4; tap++) {
-    vec2 offset = tap < 2 ? vec2(0.55, 0.2) : vec2(-0.2, 0.55);
-    vec3 ground = textureLod(dayPicture, uv + offset * (tap % 2 == 0 ? 1.0 : -1.0) / PICTURE, 0.0).rgb;
+    vec3 ground = textureLod(dayPicture, tapAround(uv, tap), 0.0).rgb;
     float blue = ground.b - ground.r;
     float weight = COAST_SIDE == 1 ? 1.0 - smoothstep(-0.03, 0.12, blue) : smoothstep(0.45, 0.75, blue / (ground.b + 0.004));
     sum += vec4(ground, 1.0) * weight;
   }
   return sum.rgb / sum.a;
+}
+
+float softLights(vec2 uv, float blur) {
+  float sum = 0.0;
+  for (int tap = 0; tap < 4; tap++) sum += textureLod(lightsPicture, tapAround(uv, tap), blur).r;
+  return sum / 4.0;
 }
 #endif
 
@@ -45,7 +56,7 @@ vec3 surface(vec3 normal) {
   sea = mix(sea, float(1 - COAST_SIDE), closeness);
 #endif
   // Lakes are black in the picture.
-  sea = max(sea, 1.0 - smoothstep(0.02, 0.07, max(ground.r, ground.g)));
+  sea = max(sea, 1.0 - smoothstep(0.03, 0.115, max(ground.r, ground.g) + 2.0 * max(ground.g - ground.b - 0.04, 0.0)));
   ground = mix(ground * (1.55 - 0.55 * ground) + 0.02, DEEP_SEA + ground * vec3(0.55, 0.85, 0.68), sea);
 
   // Very close, the picture is only a blur, so it gives way to the calm colours of a map.
@@ -53,9 +64,9 @@ vec3 surface(vec3 normal) {
   ground = mix(ground, mix(MAP_LAND, MAP_SEA, sea), 0.62 * calm);
 
   float height = dot(normal, sun);
-  float daylight = smoothstep(-0.13, 0.1, height);
+  float daylight = smoothstep(-0.16, 0.14, height);
   vec3 lit = ground * (0.72 + 0.34 * sqrt(max(height, 0.0)));
-  lit *= mix(vec3(1.0), DUSK * 1.2, (1.0 - smoothstep(-0.05, 0.17, height)) * (0.7 - 0.45 * sea));
+  lit *= mix(vec3(1.0), DUSK * 1.2, (1.0 - smoothstep(-0.08, 0.24, height)) * (0.6 - 0.4 * sea));
   float glint = max(dot(normal, normalize(sun + vec3(0.0, 0.0, 1.001))), 0.0);
   lit += vec3(0.2, 0.22, 0.21) * sea * (1.0 - closeness) * pow(glint, 60.0);
 
@@ -63,7 +74,10 @@ vec3 surface(vec3 normal) {
     float grey = dot(ground, vec3(0.35, 0.55, 0.1));
     vec3 dark = mix(MOONLIGHT * (0.3 + 0.75 * grey), ground * 0.3, sea) * (1.0 + 0.1 * closeness);
     float lights = textureLod(lightsPicture, uv, blur).r;
-    lights = mix(sqrt(lights) * 0.55 + lights * 0.6, lights * (1.0 - sea) * mix(0.95, 0.45, calm), closeness);
+    lights = sqrt(lights) * 0.55 + lights * 0.6;
+#ifdef COAST_SIDE
+    lights = mix(lights, softLights(uv, calm) * (1.0 - sea) * mix(1.0, 0.36, sqrt(calm)), closeness);
+#endif
     lit = mix(dark, lit, daylight);
     lit += mix(vec3(1.0, 0.62, 0.05), vec3(0.95, 0.76, 0.36), lights) * lights * (1.0 - smoothstep(-0.13, 0.0, height));
   }

@@ -3,13 +3,14 @@ in vec3 position;
 in vec3 heading;
 in float side;
 uniform float width;
+uniform float shade;
 out float across;
 out float depth;
 
 void main() {
   vec3 seen = axes * position;
   vec2 along = normalize((axes * heading).xy + 1e-9);
-  across = side * (width * pixelRatio * 0.5 + 0.5);
+  across = side * ((width * 0.5 + shade) * pixelRatio + 0.5);
   depth = seen.z;
   // Steps on the far side have no width, and cost no pixels.
   gl_Position = clipOf(pixelOf(seen) + vec2(-along.y, along.x) * across * step(0.0, depth));

@@ -1,5 +1,20 @@
-import Page from "../components/common/Page";
+import { useRef } from "react";
+import { View } from "react-native";
+import MeasureCanvas from "../components/measure/MeasureCanvas";
+import MeasureControls from "../components/measure/MeasureControls";
+import SimplifyModal from "../components/measure/SimplifyModal";
+import { useNeighbors } from "../components/measure/useNeighbors";
+import { useReopening } from "../components/measure/useReopening";
 
 export default function MeasureScreen() {
-  return <Page title="Measure" />;
+  const mapRef = useRef(null);
+  const saved = useNeighbors();
+  const { crowded, choose, dismiss } = useReopening(mapRef);
+  return (
+    <View className="flex-1 bg-page">
+      <MeasureCanvas mapRef={mapRef} saved={saved} />
+      <MeasureControls mapRef={mapRef} saved={saved} />
+      {crowded && <SimplifyModal measurement={crowded} onChoose={choose} onDismiss={dismiss} />}
+    </View>
+  );
 }

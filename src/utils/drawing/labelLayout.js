@@ -17,6 +17,8 @@ export function labelSize(text, scale = 1) {
   return { width: (ems * LABEL.fontSize + 2 * LABEL.padding) * scale, height: LABEL.height * scale };
 }
 
+export const edgeKey = ({ ring = 0, index }) => `${ring}:${index}`;
+
 /** Boxes are { x, y, width, height }, with x and y at their centre. */
 export const doBoxesOverlap = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 + SPACING && Math.abs(a.y - b.y) < (a.height + b.height) / 2 + SPACING;
@@ -56,7 +58,7 @@ export function labelEdges(edges, viewport, { textOf, avoid = [], scale = 1 }) {
       return isWithin(box, viewport) && !labels.some(overlaps) && !avoid.some(overlaps);
     };
     const place = placesFor(edge, labelSize(text, scale), viewport, scale).find(isFree);
-    if (place) labels.push({ key: `${edge.ring}:${edge.index}`, text, ...place });
+    if (place) labels.push({ key: edgeKey(edge), text, ...place });
   }
   return labels;
 }

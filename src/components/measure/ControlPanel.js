@@ -1,0 +1,61 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { editDrawing, useDrawingStore } from "../../state/drawingStore";
+import { useTranslation } from "../../state/languageStore";
+import { setMeasureOptions, useMeasureOptionsStore } from "../../state/measureOptionsStore";
+import { useIsWalking } from "../../state/walkStore";
+import { endCutOut } from "../../utils/drawing/drawing";
+import GlassPanel from "../common/GlassPanel";
+import ActionRow from "./ActionRow";
+import PositionRows from "./PositionRows";
+import TaskRow from "./TaskRow";
+import ToolRows from "./ToolRows";
+import WalkRows from "./WalkRows";
+
+const SWIPE = 28;
+
+const swipeToFold = () =>
+  Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY([-SWIPE, SWIPE])
+    .onStart(({ velocityY }) => setMeasureOptions({ isFolded: velocityY > 0 }));
+
+export default function ControlPanel({ mapRef, isMoreOpen, onMore }) {
+  const { t } = useTranslation();
+  const task = useMeasureOptionsStore((state) => state.task);
+  const isFolded = useMeasureOptionsStore((state) => state.isFolded);
+  const isCuttingOut = useDrawingStore((state) => state.present.activeRing > 0);
+  const isWalking = useIsWalking();
+  const swipe = useMemo(() => swipeToFold(), []);
+
+  function renderTop() {
+    if (task === "position") return <PositionRows mapRef={mapRef} />;
+    if (task === "trace") {
+      const stop = () => setMeasureOptions({ task: null });
+      return <TaskRow icon="brush" hint={t("measure.hint.trace")} actionTitle={t("common.cancel")} onAction={stop} />;
+    }
+    if (isCuttingOut) {
+      const stop = () => editDrawing(endCutOut);
+      return <TaskRow icon="cut" hint={t("measure.hint.cutOut")} actionTitle={t("measure.done")} onAction={stop} />;
+    }
+    return isFolded ? null : <ToolRows mapRef={mapRef} />;
+  }
+
+  return (
+    <GestureDetector gesture={swipe}>
+      <View collapsable={false} testID="control-panel">
+        <GlassPanel className="gap-1 p-1.5">
+          {isWalking ? (
+            <WalkRows mapRef={mapRef} />
+          ) : (
+            <>
+              {renderTop()}
+              <ActionRow isFolded={isFolded} isMoreOpen={isMoreOpen} onMore={onMore} />
+            </>
+          )}
+        </GlassPanel>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,54 @@
+import { Pressable, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { setMeasureView } from "../../state/measureViewStore";
+import ControlPanel from "./ControlPanel";
+import MapKey from "./MapKey";
+import MeasureHeader from "./MeasureHeader";
+import ProblemStrip from "./ProblemStrip";
+import SideButtons from "./SideButtons";
+import ToolMenu from "./ToolMenu";
+import ToolModals from "./ToolModals";
+import { useTools } from "./useTools";
+
+const COLUMN = "w-full max-w-md self-center px-2";
+
+const reportHeight =
+  (name) =>
+  ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setMeasureView({ [name]: layout.height });
+
+/** All that floats over the canvas. It lies beside the canvas, not in it, so a tap on a control never adds a point. */
+export default function MeasureControls({ mapRef, saved }) {
+  const insets = useSafeAreaInsets();
+  const tools = useTools();
+  const isMenuOpen = tools.open === "menu";
+
+  return (
+    <View pointerEvents="box-none" className="absolute inset-0">
+      <View pointerEvents="box-none" className={COLUMN} style={{ paddingTop: insets.top + 6 }} onLayout={reportHeight("top")}>
+        <MeasureHeader />
+      </View>
+      <View pointerEvents="box-none" className="flex-1">
+        <View pointerEvents="box-none" className="absolute inset-2 flex-row items-start gap-2">
+          <View pointerEvents="box-none" className="max-h-full flex-1 items-start gap-1">
+            <ProblemStrip />
+            <MapKey mapRef={mapRef} measurements={saved.inView} />
+          </View>
+          <SideButtons mapRef={mapRef} />
+        </View>
+        {isMenuOpen && (
+          <>
+            <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={tools.close} />
+            <View pointerEvents="box-none" className={`${COLUMN} flex-1 justify-end py-1.5`}>
+              <ToolMenu onPick={tools.pick} />
+            </View>
+          </>
+        )}
+      </View>
+      <View pointerEvents="box-none" className={`${COLUMN} pb-1.5`} onLayout={reportHeight("bottom")}>
+        <ControlPanel mapRef={mapRef} isMoreOpen={isMenuOpen} onMore={tools.toggleMenu} />
+      </View>
+      <ToolModals open={tools.open} mapRef={mapRef} onDismiss={tools.close} />
+    </View>
+  );
+}

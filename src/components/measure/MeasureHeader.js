@@ -1,0 +1,46 @@
+import { useWindowDimensions, View } from "react-native";
+import { useDrawing } from "../../state/drawingStore";
+import { useTranslation } from "../../state/languageStore";
+import { shapeOf } from "../../utils/drawing/drawing";
+import AppText from "../common/AppText";
+import GlassPanel from "../common/GlassPanel";
+import Figure from "./Figure";
+import FinerFigure from "./FinerFigure";
+import { useReopened } from "./useReopened";
+
+const LENGTH_NAMES = { area: "perimeter", circle: "circumference", distance: "distance" };
+const WIDEST = 420;
+// The screen's and the card's margins, and each figure's chevron and gap.
+const [MARGINS, BESIDE_FIGURE] = [44, 22];
+
+/** The live figures, above a line that says what the drawing holds. */
+export default function MeasureHeader() {
+  const { t } = useTranslation();
+  const drawing = useDrawing();
+  const reopened = useReopened();
+  const { width } = useWindowDimensions();
+  const { kind, points, holes } = shapeOf(drawing);
+  const hasArea = kind !== "distance";
+  const room = (Math.min(width, WIDEST) - MARGINS) / (hasArea ? 2 : 1) - BESIDE_FIGURE;
+  const contents = [
+    kind !== "circle" && t(hasArea ? "measure.corners" : "measure.points", { count: points.length }),
+    holes.length > 0 && t("measure.cutOuts", { count: holes.length }),
+    reopened?.name,
+  ];
+
+  return (
+    <GlassPanel className="px-3.5 py-1">
+      <View className="flex-row gap-2">
+        {hasArea && <Figure name={holes.length > 0 ? "net" : "area"} field="areaM2" room={room} />}
+        <Figure name={LENGTH_NAMES[kind]} field="lengthM" room={room} />
+      </View>
+      <View className="-mt-0.5 min-h-4 flex-row gap-2">
+        <FinerFigure field="areaM2" setting="areaUnit" />
+        <FinerFigure field="lengthM" setting="lengthUnit" />
+        <AppText variant="tiny" numberOfLines={1} className="flex-1 font-regular">
+          {contents.filter(Boolean).join(" · ")}
+        </AppText>
+      </View>
+    </GlassPanel>
+  );
+}

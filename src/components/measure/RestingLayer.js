@@ -1,0 +1,42 @@
+import { useMemo } from "react";
+import { Path } from "react-native-svg";
+import { useMeasureOptionsStore } from "../../state/measureOptionsStore";
+import { useMeasureViewStore, viewportOf } from "../../state/measureViewStore";
+import { useIsWalking } from "../../state/walkStore";
+import { faultyLines, figuresOf } from "../../utils/drawing/figures";
+import { layOutDrawing } from "../../utils/drawing/handles";
+import { linesPath } from "../../utils/drawing/svgPaths";
+import FaultLines from "./FaultLines";
+import FollowMap from "./FollowMap";
+import Handles from "./Handles";
+import RestingLabels from "./RestingLabels";
+import Sheet from "./Sheet";
+import { NEEDS_SHIELDS } from "./touchProps";
+import TouchShields from "./TouchShields";
+
+/** The handles, labels and warnings of the drawing at rest. The map itself draws its lines. */
+export default function RestingLayer({ drawing, color, labelOptions }) {
+  const camera = useMeasureViewStore((state) => state.restingCamera);
+  const size = useMeasureViewStore((state) => state.size);
+  const showLabels = useMeasureOptionsStore((state) => state.showLabels);
+  const isWalking = useIsWalking();
+  const viewport = useMemo(() => viewportOf(camera, size), [camera, size]);
+  const { handles, labels, radius } = useMemo(
+    () => layOutDrawing(drawing, viewport, labelOptions),
+    [drawing, viewport, labelOptions],
+  );
+
+  return (
+    <FollowMap>
+      <Sheet viewport={viewport} testID="resting-layer">
+        {radius && (
+          <Path d={linesPath([[radius.from, radius.to]], viewport)} stroke={color} strokeWidth={2} strokeDasharray="5 5" />
+        )}
+        <FaultLines lines={faultyLines(drawing, figuresOf(drawing).edges)} viewport={viewport} />
+        {!isWalking && <Handles handles={handles} color={color} />}
+        {showLabels && <RestingLabels labels={labels} camera={camera} />}
+      </Sheet>
+      {NEEDS_SHIELDS && !isWalking && <TouchShields handles={handles} />}
+    </FollowMap>
+  );
+}

@@ -1,0 +1,41 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useKeepAwake } from "expo-keep-awake";
+import { useEffect } from "react";
+import { View } from "react-native";
+import { useTranslation } from "../../state/languageStore";
+import { finishWalk, pauseWalk, recordFix, resumeWalk, useWalkStore } from "../../state/walkStore";
+import Button from "../common/Button";
+import HintStrip from "../common/HintStrip";
+import { keepInSight } from "./framing";
+import { useGpsSignal } from "./useGpsSignal";
+
+/** The whole panel during a walk. Fixes stop when the screen locks, so it is kept awake. */
+export default function WalkRows({ mapRef }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const isPaused = useWalkStore((state) => state.status === "paused");
+  const { fix, hint } = useGpsSignal("measure.gps.walking");
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  useEffect(() => {
+    if (!fix || isPaused) return;
+    recordFix(fix);
+    if (isFocused) keepInSight(mapRef.current, fix);
+  }, [fix, isPaused, isFocused, mapRef]);
+
+  return (
+    <>
+      <HintStrip icon="walk" className="rounded-button py-1" {...(isPaused ? { text: t("measure.gps.paused") } : hint)} />
+      <View className="flex-row gap-1.5">
+        <Button
+          title={t(isPaused ? "measure.gps.resume" : "measure.gps.pause")}
+          icon={isPaused ? "play" : "pause"}
+          tone="neutral"
+          className="flex-1"
+          onPress={isPaused ? resumeWalk : pauseWalk}
+        />
+        <Button title={t("measure.gps.finish")} icon="checkmark" className="flex-1" onPress={finishWalk} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+// Moves Measure's map so that things show between the header and the panel.
+import { currentViewport, useMeasureViewStore } from "../../state/measureViewStore";
+import { cameraFitting, outlineOf } from "../../utils/geo/bounds";
+
+const MARGIN = 44;
+const FIELD_ZOOM = 17;
+
+export function cameraFor(drawing) {
+  const { size, top, bottom } = useMeasureViewStore.getState();
+  const padding = { top: top + MARGIN, bottom: bottom + MARGIN, left: MARGIN, right: MARGIN };
+  return cameraFitting(outlineOf(drawing), size, padding);
+}
+
+/** Keeps the zoom, unless it is too far out to see a field. */
+export const cameraAt = ({ lat, lng }) => ({
+  lat,
+  lng,
+  zoom: Math.max(FIELD_ZOOM, useMeasureViewStore.getState().camera.zoom),
+});
+
+/** Brings the map to a walker who is out of sight, or too small to see. */
+export function keepInSight(map, point) {
+  const { camera, size, top, bottom } = useMeasureViewStore.getState();
+  const { x, y } = currentViewport().project(point);
+  const isInSight = x > MARGIN && x < size.width - MARGIN && y > top && y < size.height - bottom;
+  if (!isInSight || camera.zoom < FIELD_ZOOM - 4) map.flyTo(cameraAt(point));
+}

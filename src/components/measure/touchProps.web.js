@@ -1,0 +1,19 @@
+// Pointer events cover fingers and the mouse alike.
+
+/** The web's map stops panning the moment it is told to. */
+export const NEEDS_SHIELDS = false;
+
+const spotOf = ({ clientX, clientY, pointerType }) => ({ x: clientX, y: clientY, isMouse: pointerType !== "touch" });
+
+export const touchProps = (reader) => ({
+  onPointerDown(event) {
+    if (event.button !== 0) return;
+    // A drag goes on over the panel and beyond the window.
+    event.target.setPointerCapture(event.pointerId);
+    reader.down(spotOf(event), event.isPrimary ? 1 : 2);
+  },
+  onPointerMove: (event) => reader.move(spotOf(event)),
+  onPointerUp: reader.up,
+  onPointerCancel: reader.cancel,
+  onContextMenu: (event) => event.preventDefault(),
+});

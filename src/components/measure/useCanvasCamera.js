@@ -1,0 +1,25 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useLayoutEffect, useState } from "react";
+import { isSameCamera, useCameraStore } from "../../state/cameraStore";
+import { setMeasureView, settleCamera, useMeasureViewStore } from "../../state/measureViewStore";
+import { usePreviewStore } from "../../state/previewStore";
+
+const onCameraChange = (camera) => setMeasureView({ camera });
+
+// A drag that scrolls the map settles it on the lift. Until then the touched handle must stay as it is.
+const onCameraIdle = (camera) => usePreviewStore.getState().preview || settleCamera(camera);
+
+/** MapSurface's camera props, for a map that opens wherever the Map screen was left. */
+export function useCanvasCamera(mapRef) {
+  const isFocused = useIsFocused();
+  const [initialCamera] = useState(() => useCameraStore.getState().camera);
+
+  useLayoutEffect(() => {
+    const { camera } = useCameraStore.getState();
+    if (!isFocused || isSameCamera(camera, useMeasureViewStore.getState().camera)) return;
+    settleCamera(camera);
+    mapRef.current.jumpTo(camera);
+  }, [isFocused, mapRef]);
+
+  return isFocused ? { initialCamera, onCameraChange, onCameraIdle } : { initialCamera };
+}

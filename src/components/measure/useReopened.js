@@ -1,0 +1,8 @@
+import { useDrawingStore } from "../../state/drawingStore";
+import { useMeasurementsStore } from "../../state/measurementsStore";
+
+/** The saved measurement that the drawing was reopened from, unless it has been deleted since. */
+export function useReopened() {
+  const id = useDrawingStore((state) => state.present.measurementId);
+  return useMeasurementsStore((state) => (id ? state.measurements.find((own) => own.id === id) : undefined));
+}

@@ -1,0 +1,31 @@
+// SVG path text. Many handles or edges share one path, since each element is a native view on a phone.
+import { clipToScreen, joinEnds } from "./screenEdges.js";
+
+const OVERHANG = 20;
+
+const at = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+
+export const discsPath = (spots, radius) =>
+  spots
+    .map(({ x, y }) => `M${at({ x: x - radius, y })}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`)
+    .join("");
+
+export const plusesPath = (spots, arm) =>
+  spots.map(({ x, y }) => `M${at({ x: x - arm, y })}h${2 * arm}M${at({ x, y: y - arm })}v${2 * arm}`).join("");
+
+/** The parts in view of `lines`, each a list of points on the ground. */
+export function linesPath(lines, viewport) {
+  let path = "";
+  let pen = null;
+  for (const line of lines) {
+    const spots = line.map(viewport.project);
+    for (let index = 1; index < spots.length; index++) {
+      const part = clipToScreen(...joinEnds(spots[index - 1], spots[index], viewport), viewport, OVERHANG);
+      if (!part) continue;
+      const [start, end] = part.map(at);
+      path += start === pen ? `L${end}` : `M${start}L${end}`;
+      pen = end;
+    }
+  }
+  return path;
+}

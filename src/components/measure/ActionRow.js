@@ -25,7 +25,11 @@ export default function ActionRow({ isFolded, isMoreOpen, onMore }) {
         onPress={clearDrawing}
       />
       {isFolded ? (
-        <RoundButton icon="chevron-up" label={t("measure.unfold")} onPress={() => setMeasureOptions({ isFolded: false })} />
+        <RoundButton
+          icon="chevron-up"
+          label={t("measure.unfold")}
+          onPress={() => setMeasureOptions({ isFolded: false })}
+        />
       ) : (
         <RoundButton
           icon="ellipsis-horizontal"

@@ -30,7 +30,10 @@ export default function MeasureCanvas({ mapRef, saved }) {
   useLocationUpdates(isFocused);
 
   const color = shapeColor({ kind: drawing.kind });
-  const own = useMemo(() => mapShapesOf(drawing).map((shape) => ({ ...shape, color, isGlowing: true })), [drawing, color]);
+  const own = useMemo(
+    () => mapShapesOf(drawing).map((shape) => ({ ...shape, color, isGlowing: true })),
+    [drawing, color],
+  );
   const shapes = useMemo(() => [...saved.shapes, ...own], [saved.shapes, own]);
   // Area shows satellite imagery to everyone.
   const mapType = drawing.kind === "area" && chosenType === "standard" ? "satellite" : chosenType;

@@ -25,7 +25,12 @@ export default function MeasureControls({ mapRef, saved }) {
 
   return (
     <View pointerEvents="box-none" className="absolute inset-0">
-      <View pointerEvents="box-none" className={COLUMN} style={{ paddingTop: insets.top + 6 }} onLayout={reportHeight("top")}>
+      <View
+        pointerEvents="box-none"
+        className={COLUMN}
+        style={{ paddingTop: insets.top + 6 }}
+        onLayout={reportHeight("top")}
+      >
         <MeasureHeader />
       </View>
       <View pointerEvents="box-none" className="flex-1">

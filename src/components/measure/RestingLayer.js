@@ -30,7 +30,12 @@ export default function RestingLayer({ drawing, color, labelOptions }) {
     <FollowMap>
       <Sheet viewport={viewport} testID="resting-layer">
         {radius && (
-          <Path d={linesPath([[radius.from, radius.to]], viewport)} stroke={color} strokeWidth={2} strokeDasharray="5 5" />
+          <Path
+            d={linesPath([[radius.from, radius.to]], viewport)}
+            stroke={color}
+            strokeWidth={2}
+            strokeDasharray="5 5"
+          />
         )}
         <FaultLines lines={faultyLines(drawing, figuresOf(drawing).edges)} viewport={viewport} />
         {!isWalking && <Handles handles={handles} color={color} />}

@@ -31,7 +31,12 @@ export default function SaveButton() {
 
   return (
     <>
-      <Button title={t("common.save")} className="ml-1 flex-1 px-1" isDisabled={!isComplete(drawing)} onPress={handlePress} />
+      <Button
+        title={t("common.save")}
+        className="ml-1 flex-1 px-1"
+        isDisabled={!isComplete(drawing)}
+        onPress={handlePress}
+      />
       <SaveMeasurementModal
         isVisible={shape !== null}
         shape={shape}

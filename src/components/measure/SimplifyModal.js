@@ -21,12 +21,17 @@ export default function SimplifyModal({ measurement, onChoose, onDismiss }) {
   const changeM2 = Math.abs(areaM2 - measurement.areaM2);
   const sign = areaM2 < measurement.areaM2 ? "−" : "+";
   const percent = format.number((100 * changeM2) / (measurement.areaM2 || 1), 2);
-  const describe = ({ points }, size) => `${format.quantity(size, unit)} · ${t("measure.corners", { count: points.length })}`;
+  const describe = ({ points }, size) =>
+    `${format.quantity(size, unit)} · ${t("measure.corners", { count: points.length })}`;
 
   const footer = (
     <View className="mt-2 flex-1 gap-1">
       <Button title={t("measure.simplify.editCopy")} onPress={() => onChoose(copy)} />
-      <Button title={t("measure.simplify.editOriginal")} tone="quiet" onPress={() => onChoose(drawingOf(measurement))} />
+      <Button
+        title={t("measure.simplify.editOriginal")}
+        tone="quiet"
+        onPress={() => onChoose(drawingOf(measurement))}
+      />
     </View>
   );
 

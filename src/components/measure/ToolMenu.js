@@ -17,7 +17,7 @@ const TOOLS = [
   { name: "position", icon: "location-outline", canUse: hasRoom },
   { name: "walk", icon: "walk-outline", kinds: LINES, canUse: hasRoom },
   { name: "details", icon: "list-outline", titleKey: "saved.details.title", canUse: isComplete },
-  { name: "share", icon: "share-outline", titleKey: "files.share", canUse: isComplete },
+  { name: "share", icon: "share-outline", titleKey: "saved.share", canUse: isComplete },
 ];
 
 /** The tools behind "More". It is an overlay, since iOS cannot open one dialog while another is closing. */
@@ -32,7 +32,13 @@ export default function ToolMenu({ onPick }) {
       <ScrollView>
         <View className="flex-row flex-wrap p-1">
           {tools.map(({ name, icon, titleKey = `measure.tools.${name}`, canUse }) => (
-            <ToolTile key={name} icon={icon} title={t(titleKey)} isDisabled={!canUse(drawing)} onPress={() => onPick(name)} />
+            <ToolTile
+              key={name}
+              icon={icon}
+              title={t(titleKey)}
+              isDisabled={!canUse(drawing)}
+              onPress={() => onPick(name)}
+            />
           ))}
         </View>
         <SwitchRow

@@ -38,7 +38,11 @@ export default function ToolRows({ mapRef }) {
           value={drawing.kind}
           onChange={chooseKind}
         />
-        <RoundButton icon="chevron-down" label={t("measure.fold")} onPress={() => setMeasureOptions({ isFolded: true })} />
+        <RoundButton
+          icon="chevron-down"
+          label={t("measure.fold")}
+          onPress={() => setMeasureOptions({ isFolded: true })}
+        />
       </View>
     </>
   );

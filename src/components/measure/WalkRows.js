@@ -25,7 +25,11 @@ export default function WalkRows({ mapRef }) {
 
   return (
     <>
-      <HintStrip icon="walk" className="rounded-button py-1" {...(isPaused ? { text: t("measure.gps.paused") } : hint)} />
+      <HintStrip
+        icon="walk"
+        className="rounded-button py-1"
+        {...(isPaused ? { text: t("measure.gps.paused") } : hint)}
+      />
       <View className="flex-row gap-1.5">
         <Button
           title={t(isPaused ? "measure.gps.resume" : "measure.gps.pause")}

@@ -38,7 +38,10 @@ function watchArea(drawing, corner, neighbors) {
   }
   const sizes = rings.map((ring) => measureOutline(ring, true));
   const signOf = (ring) => (ring === 0 ? 1 : -1);
-  const othersM2 = sizes.reduce((sum, { areaM2 }, ring) => (ring === corner.ring ? sum : sum + signOf(ring) * areaM2), 0);
+  const othersM2 = sizes.reduce(
+    (sum, { areaM2 }, ring) => (ring === corner.ring ? sum : sum + signOf(ring) * areaM2),
+    0,
+  );
   const triangleTo = triangleOn(...neighbors);
   const restM2 = signedArea(rings[corner.ring]) - triangleTo(pointOf(drawing, corner));
   return (point) => Math.max(0, othersM2 + signOf(corner.ring) * enclosedArea(restM2 + triangleTo(point)));

@@ -18,7 +18,10 @@ function parseNumber(digits, decimalMark) {
  * "notANumber", "ambiguous" or "outOfRange". `decimalMark` is the one of the user's language.
  */
 export function parseRadius(text, unit, decimalMark) {
-  const plain = text.normalize("NFKC").toLowerCase().replace(/[\s'’]/g, "");
+  const plain = text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[\s'’]/g, "");
   const [, digits, typedUnit = unit] = plain.match(/^(.*?)(km|mi|m|ft|yd)?$/);
   const number = parseNumber(digits, decimalMark);
   if (number === null) return { error: "ambiguous" };

@@ -10,7 +10,8 @@ const HOLD_FACTOR = 1.4;
 
 function indexOf(edges) {
   const index = new Flatbush(edges.length);
-  for (const { a, b } of edges) index.add(Math.min(a.x, b.x), Math.min(a.y, b.y), Math.max(a.x, b.x), Math.max(a.y, b.y));
+  for (const { a, b } of edges)
+    index.add(Math.min(a.x, b.x), Math.min(a.y, b.y), Math.max(a.x, b.x), Math.max(a.y, b.y));
   index.finish();
   return index;
 }

@@ -7,7 +7,10 @@ const at = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
 export const discsPath = (spots, radius) =>
   spots
-    .map(({ x, y }) => `M${at({ x: x - radius, y })}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`)
+    .map(
+      ({ x, y }) =>
+        `M${at({ x: x - radius, y })}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`,
+    )
     .join("");
 
 export const plusesPath = (spots, arm) =>

@@ -35,6 +35,7 @@ export const hasTooManyCorners = ({ kind, points }) => kind === "area" && points
 
 /** A new, unsaved drawing whose rings are within the limit on corners. */
 export function simplifiedCopy(drawing) {
-  const thin = (ring) => (ring.length > MAX_CORNERS ? thinPoints(ring, { toleranceM: 0, maxCount: MAX_CORNERS }) : ring);
+  const thin = (ring) =>
+    ring.length > MAX_CORNERS ? thinPoints(ring, { toleranceM: 0, maxCount: MAX_CORNERS }) : ring;
   return { ...drawing, points: thin(drawing.points), holes: drawing.holes.map(thin), measurementId: null };
 }

@@ -83,3 +83,48 @@ export async function openBareGlobe(context, { view, cameras = [], insets = { to
   );
   return page;
 }
+
+/** For `addInitScript`: keeps `window.usage` of draw calls, waiting timers and WebGL contexts, in every frame. */
+export function recordUsage() {
+  const usage = (window.usage = { draws: 0, timers: new Set(), contexts: [] });
+  const wrap = (owner, name, wrapper) => {
+    const original = owner[name];
+    owner[name] = function (...values) {
+      return wrapper((...given) => original.apply(this, given), ...values);
+    };
+  };
+  wrap(WebGL2RenderingContext.prototype, "drawElements", (draw, ...values) => (usage.draws++, draw(...values)));
+  wrap(HTMLCanvasElement.prototype, "getContext", (get, kind, options) => {
+    const context = get(kind, options);
+    if (kind === "webgl2" && window !== window.top) window.top.usage.contexts.push(context);
+    return context;
+  });
+  for (const [start, stop] of [
+    ["setTimeout", "clearTimeout"],
+    ["setInterval", "clearInterval"],
+    ["requestAnimationFrame", "cancelAnimationFrame"],
+  ]) {
+    wrap(window, start, (begin, callback, ...rest) => {
+      const id = begin(
+        (...values) => {
+          if (start !== "setInterval") usage.timers.delete(start + id);
+          callback(...values);
+        },
+        ...rest,
+      );
+      usage.timers.add(start + id);
+      return id;
+    });
+    wrap(window, stop, (end, id) => (usage.timers.delete(start + id), end(id)));
+  }
+}
+
+/** Waits until a page or frame has no timer waiting and has drawn nothing for a second, and gives its draw count. */
+export const drawsWhenQuiet = (frame) =>
+  eventually(async () => {
+    const read = () => frame.evaluate(() => ({ draws: window.usage.draws, timers: window.usage.timers.size }));
+    const { draws } = await read();
+    await frame.waitForTimeout(1000);
+    assert.deepEqual(await read(), { draws, timers: 0 });
+    return draws;
+  });

@@ -1,0 +1,85 @@
+// The globe inside the app, with the backend's sample cameras.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { drawsWhenQuiet, recordUsage, restingGlobe, tapGlobeAt, turnGlobeTo } from "./support/globe.js";
+import { control, eventually, openTab, seeText, setUpSuite } from "./support/suite.js";
+
+const suite = setUpSuite();
+const globeFrame = (page) => page.frames().find((frame) => frame.url().includes("/globe."));
+const liveContexts = (page) => page.evaluate(() => window.usage.contexts.filter((gl) => !gl.isContextLost()).length);
+
+async function openGlobe() {
+  const page = await suite.open({ prepare: (blank) => blank.addInitScript(recordUsage) });
+  await openTab(page, "Webcams");
+  await restingGlobe(page);
+  return page;
+}
+
+async function tapSampleCamera(page) {
+  const camera = await (await fetch(`${suite.backend.url}/v1/webcams/sample-sunrise`)).json();
+  await eventually(async () => {
+    await tapGlobeAt(page, camera);
+    await page.getByText(camera.title).filter({ visible: true }).first().waitFor({ timeout: 10_000 });
+  });
+}
+
+test("start-up loads none of the globe", async () => {
+  const requests = [];
+  const page = await suite.open({ prepare: (blank) => blank.on("request", (request) => requests.push(request.url())) });
+  await control(page, "Measure", "tab").waitFor();
+  assert.deepEqual(
+    requests.filter((url) => url.includes("globe")),
+    [],
+  );
+  await openTab(page, "Webcams");
+  await restingGlobe(page);
+  assert.equal(requests.filter((url) => url.includes("/globe.")).length, 1);
+});
+
+test("after losing its WebGL context the globe comes back where it was, with its cameras", async () => {
+  const page = await openGlobe();
+  await turnGlobeTo(page, { lat: -10, lng: -40 });
+  const { view } = await restingGlobe(page);
+  await page.evaluate(() => window.usage.contexts[0].getExtension("WEBGL_lose_context").loseContext());
+  await page.waitForFunction(() => window.usage.contexts.length === 2);
+  assert.deepEqual((await restingGlobe(page)).view, view);
+  assert.equal(await liveContexts(page), 1);
+  await tapSampleCamera(page);
+});
+
+for (const [trouble, prepare] of [
+  [
+    "without WebGL",
+    (page) => page.addInitScript(() => window !== window.top && (HTMLCanvasElement.prototype.getContext = () => null)),
+  ],
+  ["when the page cannot be fetched", (page) => page.route("**/globe.*.html", (route) => route.abort())],
+]) {
+  test(`${trouble} the list opens instead`, async () => {
+    const page = await suite.open({ prepare });
+    await openTab(page, "Webcams");
+    await seeText(page, "Brazil");
+    assert.equal(await page.getByTestId("globe-page").count(), 0);
+  });
+}
+
+test("50 visits leave no WebGL context or timer behind", async () => {
+  const page = await openGlobe();
+  const timers = () => page.evaluate(() => window.usage.timers.size);
+  await openTab(page, "Saved");
+  await drawsWhenQuiet(globeFrame(page));
+  const timersBefore = await timers();
+  for (let visit = 0; visit < 50; visit++) {
+    await openTab(page, "Webcams");
+    await restingGlobe(page);
+    await openTab(page, "Saved");
+  }
+  await drawsWhenQuiet(globeFrame(page));
+  assert.equal(await liveContexts(page), 1);
+  await eventually(async () => assert.ok((await timers()) <= timersBefore));
+});
+
+test("a page that is taken away gives its context back", async () => {
+  const page = await openGlobe();
+  await page.getByTestId("globe-page").evaluate((frame) => frame.remove());
+  await eventually(async () => assert.equal(await liveContexts(page), 0));
+});

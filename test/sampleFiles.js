@@ -12,7 +12,11 @@ const kmlRing = (ring) =>
 export const wavyRing = (center, radiusM, count) =>
   Array.from({ length: count }, (_, step) => {
     const turn = step / count;
-    return pointAt(center, 360 * turn, radiusM * (1 + 0.12 * Math.sin(6 * Math.PI * turn) + 0.02 * Math.sin(80 * turn)));
+    return pointAt(
+      center,
+      360 * turn,
+      radiusM * (1 + 0.12 * Math.sin(6 * Math.PI * turn) + 0.02 * Math.sin(80 * turn)),
+    );
   });
 
 export const kmlParcel = ({ name, points, holes = [], declaredM2 }) => `<Placemark><name>${name}</name>

@@ -1,5 +1,4 @@
-/** Resolves to a JPEG of a mounted view, in base64. The library is large on the web, so it loads only when used. */
-export async function captureView(view) {
-  const { captureRef } = await import("react-native-view-shot");
-  return captureRef(view, { format: "jpg", quality: 0.92, result: "base64" });
-}
+import { captureRef } from "react-native-view-shot";
+
+/** Resolves to a JPEG of a mounted view, in base64. */
+export const captureView = (view) => captureRef(view, { format: "jpg", quality: 0.92, result: "base64" });

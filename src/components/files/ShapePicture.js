@@ -1,5 +1,6 @@
+import { Image } from "expo-image";
 import { useImperativeHandle, useMemo, useRef, useState } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { captureView } from "../../services/viewPicture";
 import { useMapType } from "../../state/useMapType";
 import { scaled } from "../../theme/scale";
@@ -7,18 +8,18 @@ import { cameraOnShapes, drawableShapes, pictureLabels } from "../../utils/files
 import { createViewport } from "../../utils/geo/viewport";
 import AppText from "../common/AppText";
 import { mapCredit } from "../map/mapCredit";
-import PictureCaption from "./PictureCaption";
 import PictureLabels from "./PictureLabels";
+import SizesCaption from "./SizesCaption";
 import StillMap from "./StillMap";
 import { useShareWords } from "./useShareWords";
 
 // Room for the labels beside the outermost edges, and for the credit.
-const MARGIN = 56;
+const PADDING = { top: scaled(40), right: scaled(76), bottom: scaled(64), left: scaled(76) };
 const CREDIT_HEIGHT = 30;
 
 function layOut(shapes, side, textOf) {
   const size = { width: side, height: side };
-  const camera = cameraOnShapes(shapes, size, scaled(MARGIN));
+  const camera = cameraOnShapes(shapes, size, PADDING);
   const credit = { x: side / 2, y: side, width: side, height: 2 * scaled(CREDIT_HEIGHT) };
   const options = { textOf, avoid: [credit], scale: scaled(100) / 100 };
   return { camera, labels: pictureLabels(shapes, createViewport({ ...camera, ...size }), options) };
@@ -31,7 +32,7 @@ function layOut(shapes, side, textOf) {
 export default function ShapePicture({ ref, shapes, title, mapType: wantedType }) {
   const ownType = useMapType();
   const mapType = wantedType ?? ownType;
-  const { length } = useShareWords();
+  const { length, warningsOf } = useShareWords();
   const map = useRef(null);
   const card = useRef(null);
   const [side, setSide] = useState(0);
@@ -43,7 +44,7 @@ export default function ShapePicture({ ref, shapes, title, mapType: wantedType }
     async capture() {
       const uri = await map.current.snapshot();
       try {
-        await new Promise((onLoad, onError) => setGround({ source: { uri }, onLoad, onError }));
+        await new Promise((onDisplay, onError) => setGround({ source: { uri }, onDisplay, onError }));
         await new Promise((resolve) => requestAnimationFrame(resolve));
         return await captureView(card.current);
       } finally {
@@ -59,7 +60,7 @@ export default function ShapePicture({ ref, shapes, title, mapType: wantedType }
       </View>
       <View ref={card} collapsable={false}>
         <View className="aspect-square items-end justify-end p-1">
-          {ground && <Image testID="picture-ground" {...ground} fadeDuration={0} style={StyleSheet.absoluteFill} />}
+          {ground && <Image testID="picture-ground" {...ground} cachePolicy="none" style={StyleSheet.absoluteFill} />}
           {layout && <PictureLabels labels={layout.labels} />}
           {ground && (
             <View className="rounded-pill bg-glass px-1.5">
@@ -69,7 +70,7 @@ export default function ShapePicture({ ref, shapes, title, mapType: wantedType }
             </View>
           )}
         </View>
-        <PictureCaption shapes={shapes} title={title} />
+        <SizesCaption shapes={shapes} title={title} warnings={warningsOf(shapes)} />
       </View>
     </View>
   );

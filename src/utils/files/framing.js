@@ -1,11 +1,15 @@
 // Lays out a still picture of some shapes.
 import { doBoxesOverlap, labelSize, layOutLabels } from "../drawing/labelLayout.js";
 import { boundsOf, cameraFitting, outlineOf } from "../geo/bounds.js";
+import { gapBetween } from "../geo/plane.js";
+import { wrapLng } from "../geo/viewport.js";
 import { fitName } from "../measurements/names.js";
 
 const MAX_DRAWN_SHAPES = 300;
 const MAX_DRAWN_POINTS = 100_000;
 const MAX_LABEL_LENGTH = 20;
+const SPECK_SIZE = 3;
+const PIN_SPACING = 40;
 
 /** The first of `shapes`, as many as a map draws without a stall. */
 export function drawableShapes(shapes) {
@@ -22,12 +26,24 @@ function cornersOf(shape) {
   ];
 }
 
-export const cameraOnShapes = (shapes, size, margin) =>
-  cameraFitting(shapes.flatMap(cornersOf), size, { top: margin, right: margin, bottom: margin, left: margin });
+export const cameraOnShapes = (shapes, size, padding) => cameraFitting(shapes.flatMap(cornersOf), size, padding);
 
-/** One shape gets its edges' lengths, and several get their names. `options` are those of `layOutLabels`. */
+/** A pin for each spot where shapes are too small to see. */
+export function pinsOnSpecks(shapes, viewport) {
+  const pins = new Map();
+  for (const shape of shapes) {
+    const [low, middle, high] = cornersOf(shape);
+    const { x, y } = viewport.project(middle);
+    const cell = [x, y].map((position) => Math.round(position / PIN_SPACING)).join();
+    if (gapBetween(viewport.project(low), viewport.project(high)) >= SPECK_SIZE || pins.has(cell)) continue;
+    pins.set(cell, { id: shape.id, ...middle, lng: wrapLng(middle.lng), color: shape.color, label: shape.name });
+  }
+  return [...pins.values()];
+}
+
+/** One shape gets its outer edges' lengths, and several get their names. `options` are those of `layOutLabels`. */
 export function pictureLabels(shapes, viewport, options) {
-  if (shapes.length === 1) return layOutLabels(shapes[0], viewport, options);
+  if (shapes.length === 1) return layOutLabels({ ...shapes[0], holes: [] }, viewport, options);
   const labels = [];
   for (const shape of shapes) {
     const short = fitName(shape.name, MAX_LABEL_LENGTH);

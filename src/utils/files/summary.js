@@ -2,7 +2,7 @@ import { coordinateText } from "../geo/coordinateText.js";
 import { listSizes, listTotals } from "../measurements/sizes.js";
 
 /**
- * A numbered report for a message. `words` has `sizeLine(size)`, `warningsOf(measurement)`, `placeLine(text)` and
+ * A numbered report for a message. `words` has `sizeLine(size)`, `warningsOf(shapes)`, `placeLine(text)` and
  * `totalTitle`, in the user's language and units.
  */
 export function writeSummary(measurements, words, coordFormat) {
@@ -10,7 +10,7 @@ export function writeSummary(measurements, words, coordFormat) {
   const blocks = measurements.map((measurement, index) => [
     isList ? `${index + 1}. ${measurement.name}` : measurement.name,
     ...listSizes(measurement).map(words.sizeLine),
-    ...words.warningsOf(measurement),
+    ...words.warningsOf([measurement]),
     words.placeLine(coordinateText(measurement.points[0], coordFormat)),
     measurement.notes,
   ]);

@@ -32,17 +32,21 @@ export function partsOf(geometry, depth = 0) {
   return listOf(geometry.geometries).flatMap((member) => partsOf(member, depth + 1));
 }
 
-function parse(text) {
+// QGIS and ogr2ogr also write one feature a line, with or without a record separator before each.
+function parseLines(text) {
   try {
-    // QGIS and ogr2ogr also write one feature a line, with or without a record separator before each.
-    const isSequence = /^[^\n]*\}\s*\n[\s\x1e]*\{/.test(text.slice(0, 2 ** 22).trimStart());
-    const records = isSequence ? text.split("\n") : [text];
-    return records.flatMap((record) => {
-      const json = record.replace("\x1e", "").trim();
-      return json === "" ? [] : JSON.parse(json);
-    });
+    const lines = text.split("\n").map((line) => line.replace("\x1e", "").trim());
+    return lines.filter(Boolean).map((line) => JSON.parse(line));
   } catch {
     throw new FileRefusal("damaged");
+  }
+}
+
+function parse(text) {
+  try {
+    return [JSON.parse(text)].flat();
+  } catch {
+    return parseLines(text);
   }
 }
 

@@ -4,9 +4,9 @@ import { listSizes, listTotals } from "../../utils/measurements/sizes";
 import AppText from "../common/AppText";
 import { useShareWords } from "./useShareWords";
 
-/** The name and totals under a shared picture. */
-export default function PictureCaption({ shapes, title }) {
-  const { sizeTitle, sizeText, warningsOf } = useShareWords();
+/** The name and sizes under a map: those of one shape, or the totals of several. */
+export default function SizesCaption({ shapes, title, warnings = [] }) {
+  const { sizeTitle, sizeText } = useShareWords();
   const sizes = useMemo(() => (shapes.length === 1 ? listSizes(shapes[0]) : listTotals(shapes)), [shapes]);
   return (
     <View className="gap-1.5 bg-white px-4 py-3">
@@ -19,7 +19,7 @@ export default function PictureCaption({ shapes, title }) {
           </View>
         ))}
       </View>
-      {[...new Set(shapes.flatMap(warningsOf))].map((warning) => (
+      {warnings.map((warning) => (
         <AppText key={warning} variant="caption" className="text-caution">
           {warning}
         </AppText>

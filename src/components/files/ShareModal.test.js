@@ -1,0 +1,78 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { disk } from "expo-file-system";
+import { sharedFiles } from "expo-sharing";
+import { Share } from "react-native";
+import { press } from "../../../test/launchApp";
+import { SAMPLE_ORIGIN, sampleMeasurement, squareAt } from "../../../test/sampleMeasurements";
+import { pointAt } from "../../utils/geo/geodesic";
+import ShareModal from "./ShareModal";
+
+const holes = [squareAt(pointAt(SAMPLE_ORIGIN, 45, 30), 50)];
+const FIELD = sampleMeasurement({ name: "Parcel 12/3", notes: "Oats %{name}", holes });
+const FENCE = sampleMeasurement({ id: "fence", name: "Fence", kind: "distance" });
+
+function open(measurements) {
+  const onDismiss = jest.fn();
+  render(<ShareModal isVisible measurements={measurements} onDismiss={onDismiss} />, { wrapper: NavigationContainer });
+  return () => waitFor(() => expect(onDismiss).toHaveBeenCalledTimes(1));
+}
+
+test.each([
+  ["KML", "Parcel 12-3.kml", "application/vnd.google-earth.kml+xml"],
+  ["GeoJSON", "Parcel 12-3.geojson", "application/geo+json"],
+  ["GPX", "Parcel 12-3.gpx", "application/gpx+xml"],
+  ["CSV", "Parcel 12-3.csv", "text/csv"],
+])("%s reaches the share sheet as %s", async (title, name, mimeType) => {
+  const closed = open([FIELD]);
+  await press(new RegExp(`^${title}`));
+  await closed();
+  expect(sharedFiles).toMatchObject([{ name, mimeType }]);
+  expect(sharedFiles[0].content.toString()).toContain("Parcel 12/3");
+});
+
+test("an unsaved shape is shared under the name of its kind", async () => {
+  const closed = open([{ kind: "circle", points: [SAMPLE_ORIGIN], radiusM: 10 }]);
+  await press(/^GeoJSON/);
+  await closed();
+  expect(JSON.parse(sharedFiles[0].content).features[0].properties).toMatchObject({ name: "Circle", area_m2: 314.159 });
+});
+
+test("the text summary numbers each measurement and adds them up", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: Share.sharedAction });
+  const closed = open([FIELD, FENCE]);
+  await press(/^Text summary/);
+  await closed();
+  expect(share.mock.calls[0][0].message.replaceAll("\u00a0", " ").split("\n\n")).toEqual([
+    "1. Parcel 12/3\nNet area: 0.75 ha\nGross area: 1.00 ha\nCut-outs: 0.25 ha\nPerimeter: 400.00 m\n" +
+      "Location: 42.500000, 1.520000\nOats %{name}",
+    "2. Fence\nDistance: 300.00 m\nLocation: 42.500000, 1.520000",
+    "Total\nArea: 0.75 ha\nPerimeter: 400.00 m\nDistance: 300.00 m\n",
+  ]);
+});
+
+test("the picture is captured once the map's snapshot and credit are on it", async () => {
+  const closed = open([FIELD]);
+  await press(/^Picture/);
+  fireEvent(screen.getByTestId("picture"), "layout", { nativeEvent: { layout: { width: 360, height: 440 } } });
+  expect(await screen.findAllByText("100.00 m")).toHaveLength(4);
+  await press("Share picture");
+  const ground = await screen.findByTestId("picture-ground");
+  expect(screen.getByText("Google Maps")).toBeOnTheScreen();
+  expect(sharedFiles).toEqual([]);
+  fireEvent(ground, "display");
+  await closed();
+  expect(sharedFiles).toMatchObject([{ name: "Parcel 12-3.jpg", mimeType: "image/jpeg" }]);
+  expect(sharedFiles[0].content.readUInt16BE()).toBe(0xffd8);
+});
+
+test("a failure is shown, and sharing can be tried again", async () => {
+  const closed = open([FIELD]);
+  disk.isFull = true;
+  await press(/^KML/);
+  await screen.findByText(/Could not share/);
+  disk.isFull = false;
+  await press(/^KML/);
+  await closed();
+  expect(sharedFiles).toHaveLength(1);
+});

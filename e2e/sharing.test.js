@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
-import { shapeColor } from "../src/theme/shapeColor.js";
+import { SHAPE_COLORS } from "../src/theme/tokens.js";
 import { PREMIUM_RECORDS } from "../test/premiumRecords.js";
 import { measurementRecords, sampleMeasurement } from "../test/sampleMeasurements.js";
 import { chooseFile, download, importFile, openShare } from "./support/files.js";
@@ -34,8 +34,8 @@ test("the picture shows the shape, its labels and its caption", async () => {
   const caption = await sharp(content)
     .extract({ left: 0, top: width, width, height: height - width })
     .toBuffer();
-  const lineColor = [...Buffer.from(shapeColor(FIELD).slice(1), "hex")];
-  assert.ok((await countPixels(map, lineColor)) > 1000, "the outline");
+  const lines = await Promise.all(SHAPE_COLORS.area.map((hex) => countPixels(map, Buffer.from(hex.slice(1), "hex"))));
+  assert.ok(Math.max(...lines) > 1000, "the outline");
   assert.ok((await countPixels(map, [54, 54, 52])) > 2000, "the labels");
   assert.ok((await countPixels(caption, [28, 28, 30])) > 200, "the caption");
 });

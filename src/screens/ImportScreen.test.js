@@ -22,7 +22,7 @@ const savedNames = () =>
 const SQUARE = squareAt(SAMPLE_ORIGIN, 100);
 
 async function openPreview(records, name, content) {
-  await storeRecords(records);
+  if (records) await storeRecords(records);
   await launchApp();
   await openTab("Saved");
   offerFile(name, content);
@@ -30,7 +30,7 @@ async function openPreview(records, name, content) {
 }
 
 test("a free user previews a file, stores nothing, and finds the same choice after a purchase", async () => {
-  await openPreview({}, "registry.kml", SAMPLE_REGISTRY_KML);
+  await openPreview(null, "registry.kml", SAMPLE_REGISTRY_KML);
   await screen.findByRole("button", { name: "Parcel 12/3, 3.75 ha · 799.99 m · 1 cut-out" });
   expect(screen.getByText("Points, which have no size (1)")).toBeOnTheScreen();
   expect(screen.getByText("Boundary stone")).toBeOnTheScreen();
@@ -56,13 +56,13 @@ test("a search narrows a long file to what is saved", async () => {
 });
 
 test("a walked boundary can be measured as an area", async () => {
-  await openPreview({}, "walk.gpx", gpxDocument([{ name: "Walk", points: [...SQUARE, SQUARE[0]] }]));
+  await openPreview(null, "walk.gpx", gpxDocument([{ name: "Walk", points: [...SQUARE, SQUARE[0]] }]));
   await press("Measure closed lines as areas", "switch");
   expect(await screen.findByRole("button", { name: /^Walk, 1\.00 ha/ })).toBeOnTheScreen();
 });
 
 test("a refusal says why and what to do, and another file can follow", async () => {
-  await openPreview({}, "huge.gpx", Buffer.alloc(26 * 2 ** 20));
+  await openPreview(null, "huge.gpx", Buffer.alloc(26 * 2 ** 20));
   await screen.findByText(/larger than 25 MB.*Split it/);
   offerFile("registry.kml", SAMPLE_REGISTRY_KML);
   await press("Choose another file");

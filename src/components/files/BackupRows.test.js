@@ -21,8 +21,8 @@ const names = () =>
     .sort();
 const ALL_NAMES = ["Field A", "Sample fence", "Sample field", "Sample pivot"];
 
-async function openSettings(records = {}) {
-  await storeRecords(records);
+async function openSettings(records) {
+  if (records) await storeRecords(records);
   await launchApp();
   await press("Settings");
 }
@@ -81,6 +81,7 @@ test("a free user restores the rest, and the measurements after a purchase", asy
   await pick();
   await press("Get Premium");
   await press("Continue");
+  await screen.findByText(/^Backup of May \d, 2025/);
   await restore(3);
   expect(names()).toEqual(ALL_NAMES.slice(1));
 });

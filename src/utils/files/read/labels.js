@@ -30,15 +30,16 @@ function htmlToText(html) {
   return lines.filter(Boolean).join("\n");
 }
 
+const plainKey = (key) => key.toLowerCase().replaceAll(" ", "_");
 const isShown = (value) => typeof value !== "object" && String(value).trim() !== "";
 
 // GDAL writes 397415.98 as 397415.979999999981374.
 const tidyValue = (value) => (/^-?\d+\.\d{12,}$/.test(value) ? Number(value) : value);
 
-/** `{ name, notes, values }`, where `name` may be empty and `values` maps each attribute's lower-case key. */
+/** `{ name, notes, values }`, where `name` may be empty and `values` maps each attribute's key, written like "field_name". */
 export function labelsOf({ name = "", description = "", html = "", attributes }) {
   const shown = attributes.filter(([, value]) => isShown(value));
-  const values = new Map(shown.map(([key, value]) => [key.toLowerCase(), String(value)]));
+  const values = new Map(shown.map(([key, value]) => [plainKey(key), String(value).trim()]));
   const nameKey = name.trim() === "" ? NAME_KEYS.find((key) => values.has(key)) : "name";
   const notesKey = NOTES_KEYS.find((key) => values.has(key));
   const isOwnExport = values.has("kind") && values.has("length_m");
@@ -46,9 +47,9 @@ export function labelsOf({ name = "", description = "", html = "", attributes })
     key !== nameKey && key !== notesKey && !STYLE_KEY.test(key) && !(isOwnExport && FIELDS.includes(key));
 
   const text = isOwnExport && notesKey ? [values.get(notesKey)] : [description, htmlToText(html), values.get(notesKey)];
-  const lines = shown.filter(([key]) => isListed(key.toLowerCase())).map(([key, v]) => `${key}: ${tidyValue(v)}`);
+  const lines = shown.filter(([key]) => isListed(plainKey(key))).map(([key, v]) => `${key}: ${tidyValue(v)}`);
   return {
-    name: name.trim() || (values.get(nameKey) ?? "").trim(),
+    name: name.trim() || (values.get(nameKey) ?? ""),
     notes: [...new Set(text), ...lines].filter(Boolean).join("\n").trim(),
     values,
   };

@@ -1,5 +1,7 @@
 // The globe's page by itself, loaded from a file as on a phone.
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import http from "node:http";
 import { after, afterEach, before, test } from "node:test";
 import sharp from "sharp";
 import { generateAssets } from "../scripts/lib/build.js";
@@ -179,4 +181,28 @@ test("messages that mean nothing are ignored", async () => {
   const { page } = await open();
   await page.post(null, "text", { type: "constructor" }, { type: "</script><script>throw 1</script>" });
   assert.deepEqual((await restingGlobe(page)).view, HOME);
+});
+
+test("a page may give WebGL a picture from a backend that allows every origin, but runs no other script", async (t) => {
+  const picture = await sharp({ create: { width: 2, height: 2, channels: 3, background: "red" } })
+    .png()
+    .toBuffer();
+  const server = http.createServer((_request, response) =>
+    response.setHeader("access-control-allow-origin", "*").end(picture),
+  );
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  t.after(() => server.close());
+  const url = `http://127.0.0.1:${server.address().port}/tile.png`;
+  const { page } = await open();
+  await page.evaluate(async (src) => {
+    const image = Object.assign(new Image(), { crossOrigin: "anonymous", src });
+    await image.decode();
+    const gl = document.createElement("canvas").getContext("webgl2");
+    gl.bindTexture(gl.TEXTURE_2D, gl.createTexture());
+    gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA, gl.RGBA, gl.UNSIGNED_BYTE, image);
+    document.body.append(Object.assign(document.createElement("script"), { text: "window.hasRun = true" }));
+  }, url);
+  assert.equal(await page.evaluate(() => window.hasRun), undefined);
+  await eventually(() => assert.equal(problems.length, 2));
+  assert.match(problems.splice(0).join(), /tile\.png.*Content Security Policy/s);
 });

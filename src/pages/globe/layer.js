@@ -47,13 +47,15 @@ export function createGeometry(attributes, indices) {
     geometry.setAttribute(name, new BufferAttribute(new Float32Array(numbers), size));
   // The shaders place the vertices, so three.js need not measure them.
   geometry.boundingSphere = new Sphere();
-  return geometry.setIndex(indices ?? null);
+  return geometry.setIndex(indices ? new BufferAttribute(new Uint32Array(indices), 1) : null);
 }
+
+const QUAD = [0, 1, 2, 2, 1, 3];
 
 /** The two triangles of each four vertices. */
 export function quadIndices(count) {
-  const indices = [];
-  for (let at = 0; at < 4 * count; at += 4) indices.push(at, at + 1, at + 2, at + 2, at + 1, at + 3);
+  const indices = new Uint32Array(6 * count);
+  for (let at = 0; at < indices.length; at++) indices[at] = 4 * Math.floor(at / 6) + QUAD[at % 6];
   return indices;
 }
 

@@ -16,6 +16,12 @@ const SPARE_PARTS = 24;
 const decodeAll = (lines) => lines.map((line) => decode(line, OUTLINE_PRECISION));
 const vectorsOf = (line) => line.map(([lat, lng]) => vectorOf({ lat, lng }));
 
+function put(numbers, vertex, x, y, z) {
+  numbers[3 * vertex] = x;
+  numbers[3 * vertex + 1] = y;
+  numbers[3 * vertex + 2] = z;
+}
+
 const lineMaterial = (tint, width) =>
   createMaterial({
     vertex: lineVertex,
@@ -23,22 +29,27 @@ const lineMaterial = (tint, width) =>
     uniforms: { tint: { value: tint }, width: { value: width }, opacity: { value: 0 }, shade: { value: 0 } },
   });
 
+// A close view of Europe brings in tens of thousands of steps within one frame, so they go straight into typed arrays.
 function createLines(lines, material, isHidden) {
-  const [position, heading, side] = [[], [], []];
+  const room = 4 * lines.reduce((sum, line) => sum + line.length, 0);
+  const [position, heading, side] = [3, 3, 1].map((size) => new Float32Array(room * size));
+  let vertex = 0;
   for (const line of lines) {
     const vectors = vectorsOf(line);
     for (let at = 1; at < line.length; at++) {
       if (isHidden?.(line[at - 1], line[at])) continue;
-      const [from, to] = [vectors[at - 1], vectors[at]];
-      for (const { x, y, z } of [from, from, to, to]) {
-        position.push(x, y, z);
-        heading.push(to.x - from.x, to.y - from.y, to.z - from.z);
+      const from = vectors[at - 1];
+      const to = vectors[at];
+      for (let corner = 0; corner < 4; corner++, vertex++) {
+        const end = corner < 2 ? from : to;
+        put(position, vertex, end.x, end.y, end.z);
+        put(heading, vertex, to.x - from.x, to.y - from.y, to.z - from.z);
+        side[vertex] = corner % 2 ? 1 : -1;
       }
-      side.push(-1, 1, -1, 1);
     }
   }
   const attributes = { position: [position, 3], heading: [heading, 3], side: [side, 1] };
-  return createLayer(createGeometry(attributes, quadIndices(side.length / 4)), material, ORDER.lines);
+  return createLayer(createGeometry(attributes, quadIndices(vertex / 4)), material, ORDER.lines);
 }
 
 function createLandMask(rings, material) {

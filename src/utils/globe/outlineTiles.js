@@ -20,7 +20,8 @@ export function tilesInView(tiles, projection) {
 }
 
 /** Whether a ring's step only follows the cut between two tiles. */
-export const isTileEdge = (a, b) => [0, 1].some((axis) => a[axis] === b[axis] && a[axis] % TILE_DEGREES === 0);
+export const isTileEdge = (a, b) =>
+  (a[0] === b[0] && a[0] % TILE_DEGREES === 0) || (a[1] === b[1] && a[1] % TILE_DEGREES === 0);
 
 /**
  * Corner indices of triangles that cover a ring's inside an odd number of times and its outside an even number,

@@ -1,12 +1,12 @@
 import { boundsOf } from "../geo/bounds.js";
 import { wrapLng } from "../geo/viewport.js";
 import { camerasOf, radiusOfLevel } from "./clusters.js";
-import { angleBetween, clamp, MAX_RADIUS, vectorOf } from "./projection.js";
+import { angleBetween, clamp, MAX_RADIUS, RADIANS, vectorOf } from "./projection.js";
 
 // The share of the home view's radius that cameras are fitted into.
 const FIT = 0.85;
 // A country's far islands would otherwise shrink its mainland to a speck.
-const FOCUS = { share: 0.9, maxRadius: 4000 };
+const FOCUS = { reach: 30 * RADIANS, share: 0.9, maxRadius: 4000 };
 
 const radiusToFit = (angle, homeRadius) => (FIT * homeRadius) / Math.sin(clamp(angle, 1e-6, Math.PI / 2));
 
@@ -38,11 +38,13 @@ export function openCluster(cluster, { cameras, homeRadius }) {
   };
 }
 
-/** The view of `point` that holds most of `cameras`. */
+/** The view of `point` that holds most of the `cameras` in its part of the world. */
 export function viewAround(point, { cameras, homeRadius }) {
   const axis = vectorOf(point);
-  const angles = Float64Array.from(cameras, (camera) => angleBetween(axis, camera)).sort();
-  const spread = angles[Math.ceil(angles.length * FOCUS.share) - 1] ?? Math.PI;
+  const angles = Float64Array.from(cameras, (camera) => angleBetween(axis, camera))
+    .filter((angle) => angle < FOCUS.reach)
+    .sort();
+  const spread = angles[Math.ceil(angles.length * FOCUS.share) - 1] ?? FOCUS.reach;
   return {
     lat: point.lat,
     lng: point.lng,

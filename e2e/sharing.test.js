@@ -44,7 +44,7 @@ test("a free user shares a summary, and a file that imports again", async () => 
   const page = await suite.open({ records });
   await openShare(page, FIELD.name);
   assert.match((await download(page, "Text summary")).content.toString(), /^Große <Wiese>\nArea: 1\.00\sha\n/);
-  await openShare(page, FIELD.name);
+  await tapControl(page, "Share");
   const { name, content } = await download(page, "KML");
   await importFile(page, name, content);
   await tapControl(page, "Große <Wiese>, 1.00 ha · 400.00 m");

@@ -1,6 +1,10 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
+import { textFile } from "../utils/files/fileName";
+
+// Android cannot hand a message of some hundred kilobytes to another app.
+const MAX_MESSAGE_LENGTH = 50_000;
 
 /** Offers a file, given as `text` or as `base64`, through the system's share sheet. */
 export async function shareFile({ name, mimeType, text, base64 }) {
@@ -12,5 +16,6 @@ export async function shareFile({ name, mimeType, text, base64 }) {
 }
 
 export async function shareText({ title, text }) {
-  await Share.share({ title, message: text }, { subject: title });
+  if (text.length > MAX_MESSAGE_LENGTH) await shareFile(textFile(title, text));
+  else await Share.share({ title, message: text }, { subject: title });
 }

@@ -1,5 +1,5 @@
 // On the web, sharing is a download.
-import { safeFileName } from "../utils/files/fileName";
+import { textFile } from "../utils/files/fileName";
 
 const KEEP_LINK_MS = 60_000;
 
@@ -10,5 +10,4 @@ export async function shareFile({ name, mimeType, text, base64 }) {
   setTimeout(() => URL.revokeObjectURL(href), KEEP_LINK_MS);
 }
 
-export const shareText = ({ title, text }) =>
-  shareFile({ name: safeFileName(title, "txt"), mimeType: "text/plain", text });
+export const shareText = ({ title, text }) => shareFile(textFile(title, text));

@@ -9,7 +9,7 @@ import Card from "../common/Card";
 import SizesCaption from "./SizesCaption";
 import StillMap from "./StillMap";
 
-const PADDING = { top: scaled(32), right: scaled(24), bottom: scaled(40), left: scaled(24) };
+const PADDING = { top: scaled(40), right: scaled(24), bottom: scaled(40), left: scaled(24) };
 
 /** Where a file's shapes lie, and what they add up to. */
 export default function ImportOverview({ fileName, measurements }) {
@@ -33,7 +33,7 @@ export default function ImportOverview({ fileName, measurements }) {
       <View className="aspect-[16/9] bg-track" onLayout={handleLayout}>
         {scene && <StillMap testID="import-map" {...scene} mapType={mapType} shapes={shapes} />}
       </View>
-      <SizesCaption shapes={measurements} title={fileName} />
+      <SizesCaption shapes={measurements} drawnCount={shapes.length} title={fileName} />
     </Card>
   );
 }

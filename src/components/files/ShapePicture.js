@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { captureView } from "../../services/viewPicture";
 import { useMapType } from "../../state/useMapType";
 import { scaled } from "../../theme/scale";
-import { cameraOnShapes, drawableShapes, pictureLabels } from "../../utils/files/framing";
+import { cameraOnShapes, drawableShapes, pictureLabels, pictureShapes } from "../../utils/files/framing";
 import { createViewport } from "../../utils/geo/viewport";
 import AppText from "../common/AppText";
 import { mapCredit } from "../map/mapCredit";
@@ -37,7 +37,8 @@ export default function ShapePicture({ ref, shapes, title, mapType: wantedType }
   const card = useRef(null);
   const [side, setSide] = useState(0);
   const [ground, setGround] = useState(null);
-  const drawn = useMemo(() => drawableShapes(shapes).map((shape) => ({ ...shape, isGlowing: true })), [shapes]);
+  const drawn = useMemo(() => drawableShapes(shapes), [shapes]);
+  const onMap = useMemo(() => pictureShapes(drawn), [drawn]);
   const layout = side > 0 && layOut(drawn, side, length);
 
   useImperativeHandle(ref, () => ({
@@ -56,7 +57,7 @@ export default function ShapePicture({ ref, shapes, title, mapType: wantedType }
   return (
     <View testID="picture" className="-m-4" onLayout={({ nativeEvent }) => setSide(nativeEvent.layout.width)}>
       <View className="absolute inset-x-0 top-0 aspect-square">
-        {layout && <StillMap ref={map} testID="picture-map" camera={layout.camera} mapType={mapType} shapes={drawn} />}
+        {layout && <StillMap ref={map} testID="picture-map" camera={layout.camera} mapType={mapType} shapes={onMap} />}
       </View>
       <View ref={card} collapsable={false}>
         <View className="aspect-square items-end justify-end p-1">
@@ -70,7 +71,7 @@ export default function ShapePicture({ ref, shapes, title, mapType: wantedType }
             </View>
           )}
         </View>
-        <SizesCaption shapes={shapes} title={title} warnings={warningsOf(shapes)} />
+        <SizesCaption shapes={shapes} drawnCount={drawn.length} title={title} warnings={warningsOf(shapes)} />
       </View>
     </View>
   );

@@ -51,6 +51,13 @@ test("the text summary numbers each measurement and adds them up", async () => {
   ]);
 });
 
+test("a summary too long for a message goes as a file", async () => {
+  const closed = open(Array.from({ length: 100 }, () => ({ ...FENCE, notes: "x".repeat(1000) })));
+  await press(/^Text summary/);
+  await closed();
+  expect(sharedFiles).toMatchObject([{ name: "100 measurements.txt", mimeType: "text/plain" }]);
+});
+
 test("the picture is captured once the map's snapshot and credit are on it", async () => {
   const closed = open([FIELD]);
   await press(/^Picture/);

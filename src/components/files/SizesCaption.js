@@ -1,11 +1,13 @@
 import { useMemo } from "react";
 import { View } from "react-native";
+import { useTranslation } from "../../state/languageStore";
 import { listSizes, listTotals } from "../../utils/measurements/sizes";
 import AppText from "../common/AppText";
 import { useShareWords } from "./useShareWords";
 
 /** The name and sizes under a map: those of one shape, or the totals of several. */
-export default function SizesCaption({ shapes, title, warnings = [] }) {
+export default function SizesCaption({ shapes, drawnCount, title, warnings = [] }) {
+  const { t } = useTranslation();
   const { sizeTitle, sizeText } = useShareWords();
   const sizes = useMemo(() => (shapes.length === 1 ? listSizes(shapes[0]) : listTotals(shapes)), [shapes]);
   return (
@@ -19,6 +21,9 @@ export default function SizesCaption({ shapes, title, warnings = [] }) {
           </View>
         ))}
       </View>
+      {drawnCount < shapes.length && (
+        <AppText variant="caption">{t("files.partlyDrawn", { count: drawnCount })}</AppText>
+      )}
       {warnings.map((warning) => (
         <AppText key={warning} variant="caption" className="text-caution">
           {warning}

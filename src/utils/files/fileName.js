@@ -10,3 +10,5 @@ export function safeFileName(title, extension) {
     .replace(/^[\s.-]+|[\s.-]+$/g, "");
   return `${stem || "map-explorer"}.${extension}`;
 }
+
+export const textFile = (title, text) => ({ name: safeFileName(title, "txt"), mimeType: "text/plain", text });

@@ -1,6 +1,7 @@
 // Lays out a still picture of some shapes.
 import { doBoxesOverlap, labelSize, layOutLabels } from "../drawing/labelLayout.js";
 import { boundsOf, cameraFitting, outlineOf } from "../geo/bounds.js";
+import { pointAt } from "../geo/geodesic.js";
 import { gapBetween } from "../geo/plane.js";
 import { wrapLng } from "../geo/viewport.js";
 import { fitName } from "../measurements/names.js";
@@ -39,6 +40,19 @@ export function pinsOnSpecks(shapes, viewport) {
     pins.set(cell, { id: shape.id, ...middle, lng: wrapLng(middle.lng), color: shape.color, label: shape.name });
   }
   return [...pins.values()];
+}
+
+/** On a picture, a lone shape glows, and a lone circle gets the radius that its label measures. */
+export function pictureShapes(shapes) {
+  const [{ kind, points, radiusM, color }] = shapes;
+  if (shapes.length > 1) return shapes;
+  const radius = kind === "circle" && {
+    id: "radius",
+    kind: "distance",
+    points: [points[0], pointAt(points[0], 90, radiusM)],
+    color,
+  };
+  return [{ ...shapes[0], isGlowing: true }, radius].filter(Boolean);
 }
 
 /** One shape gets its outer edges' lengths, and several get their names. `options` are those of `layOutLabels`. */

@@ -1,14 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { listWebcams } from "../services/backend/webcams";
+import { nearQuery } from "../utils/webcams/queries";
 import { translate } from "./languageStore";
 import { postNotice } from "./noticeStore";
 import { useFilterQuery } from "./webcamBrowserStore";
 
-/** `watch(camera, { cameras, next })` opens the player on one camera of a list. */
+/** `watch(camera, { cameras, next })` opens the player on one camera of a list, after whose end come live ones nearby. */
 export function useWatchWebcam() {
   const navigation = useNavigation();
-  return (camera, { cameras, next }) => navigation.navigate("WebcamPlayer", { cameras, next, startId: camera.id });
+  const query = useFilterQuery();
+  return (camera, { cameras, next }) =>
+    navigation.navigate("WebcamPlayer", {
+      cameras,
+      next: next ?? { ...query, ...nearQuery(cameras.at(-1)), status: "live" },
+      startId: camera.id,
+    });
 }
 
 /** Opens the player on the live cameras that pass the filters, in a new random order each time. */

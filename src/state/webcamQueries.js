@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { getWebcam, getWebcamMarkers, listWebcamCountries, listWebcams } from "../services/backend/webcams";
 import { nearQuery, withoutRepeats } from "../utils/webcams/queries";
+import { useNetworkStore } from "./networkStore";
 import { useIsInForeground } from "./useIsInForeground";
 
 const LIST_REFRESH_MS = 20_000;
@@ -15,6 +16,12 @@ function useFreshWhileSeen(isEnabled = true) {
   return { enabled: isEnabled && isFocused && isInForeground, staleTime: WATCH_REFRESH_MS };
 }
 
+// An answer that could not be renewed is withdrawn, or its LIVE badges would outlast their truth.
+function useWithoutOldAnswer(query) {
+  const isOnline = useNetworkStore((state) => state.isOnline);
+  return isOnline && !query.isRefetchError ? query : { ...query, data: undefined, isPaused: !isOnline };
+}
+
 const joinPages = ({ pages }) => ({
   cameras: withoutRepeats(pages.flatMap((page) => page.cameras)),
   next: pages.at(-1).next,
@@ -22,33 +29,39 @@ const joinPages = ({ pages }) => ({
 
 /** A paged query whose data is `{ cameras, next }`. A null `query` asks for nothing. */
 export const useWebcamList = (query) =>
-  useInfiniteQuery({
-    ...useFreshWhileSeen(query !== null),
-    queryKey: ["webcams", "list", query],
-    queryFn: ({ pageParam, signal }) => listWebcams(pageParam, signal),
-    initialPageParam: query,
-    getNextPageParam: (page) => page.next,
-    select: joinPages,
-    // A refresh fetches every loaded page again.
-    refetchInterval: ({ state }) => LIST_REFRESH_MS * (state.data?.pages.length ?? 1),
-  });
+  useWithoutOldAnswer(
+    useInfiniteQuery({
+      ...useFreshWhileSeen(query !== null),
+      queryKey: ["webcams", "list", query],
+      queryFn: ({ pageParam, signal }) => listWebcams(pageParam, signal),
+      initialPageParam: query,
+      getNextPageParam: (page) => page.next,
+      select: joinPages,
+      // A refresh fetches every loaded page again.
+      refetchInterval: ({ state }) => LIST_REFRESH_MS * (state.data?.pages.length ?? 1),
+    }),
+  );
 
 export const useWebcamCountries = (query) =>
-  useQuery({
-    ...useFreshWhileSeen(),
-    queryKey: ["webcams", "countries", query],
-    queryFn: ({ signal }) => listWebcamCountries(query, signal),
-    refetchInterval: LIST_REFRESH_MS,
-  });
+  useWithoutOldAnswer(
+    useQuery({
+      ...useFreshWhileSeen(),
+      queryKey: ["webcams", "countries", query],
+      queryFn: ({ signal }) => listWebcamCountries(query, signal),
+      refetchInterval: LIST_REFRESH_MS,
+    }),
+  );
 
 export const useWebcamMarkers = (query, isEnabled) =>
-  useQuery({
-    ...useFreshWhileSeen(isEnabled),
-    queryKey: ["webcams", "markers", query],
-    queryFn: ({ signal }) => getWebcamMarkers(query, signal),
-    placeholderData: keepPreviousData,
-    refetchInterval: MARKER_REFRESH_MS,
-  });
+  useWithoutOldAnswer(
+    useQuery({
+      ...useFreshWhileSeen(isEnabled),
+      queryKey: ["webcams", "markers", query],
+      queryFn: ({ signal }) => getWebcamMarkers(query, signal),
+      placeholderData: keepPreviousData,
+      refetchInterval: MARKER_REFRESH_MS,
+    }),
+  );
 
 /** `camera` with its latest status and picture, followed closely while `isWatched`. */
 export function useFreshWebcam(camera, isWatched) {

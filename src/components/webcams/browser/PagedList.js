@@ -15,7 +15,7 @@ export default function PagedList({ list, empty, ...props }) {
       onEndReachedThreshold={2}
       onEndReached={() => hasNextPage && !isFetching && !isFetchNextPageError && fetchNextPage()}
       ListEmptyComponent={data ? empty : <QueryStatus query={list} />}
-      ListFooterComponent={hasNextPage ? <QueryStatus query={{ ...list, refetch: fetchNextPage }} /> : null}
+      ListFooterComponent={data && hasNextPage ? <QueryStatus query={{ ...list, refetch: fetchNextPage }} /> : null}
       {...props}
     />
   );

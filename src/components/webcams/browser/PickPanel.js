@@ -3,7 +3,6 @@ import { useTranslation } from "../../../state/languageStore";
 import { useWatchWebcam } from "../../../state/useWatchWebcam";
 import { pickMarker, useFilterQuery } from "../../../state/webcamBrowserStore";
 import { useWebcamList } from "../../../state/webcamQueries";
-import { nearQuery } from "../../../utils/webcams/queries";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
 import GlassPanel from "../../common/GlassPanel";
@@ -23,8 +22,7 @@ export default function PickPanel({ pick }) {
   const list = useWebcamList({ ...query, box: pick.box.join() });
   const watch = useWatchWebcam();
   const { cameras = [], next } = list.data ?? {};
-  // After the cameras of this spot, swiping goes on to its live neighbours.
-  const open = (camera) => watch(camera, { cameras, next: next ?? { ...query, ...nearQuery(pick), status: "live" } });
+  const open = (camera) => watch(camera, list.data);
   const close = <RoundButton icon="close" label={t("common.close")} onPress={() => pickMarker(null)} />;
 
   if (cameras.length === 1) {

@@ -11,7 +11,7 @@ const END_RESISTANCE = 0.25;
 const SETTLE = { ...MOTION.spring, overshootClamping: true };
 
 /** Slides between `items`, keeping only the current one and its two neighbours mounted. */
-export default function Pager({ items, index, width, onMove, onDragStart, onTap, renderItem }) {
+export default function Pager({ items, index, width, onMove, onDragToward, onTap, renderItem }) {
   // How far the current page is from its resting place.
   const shift = useSharedValue(0);
   const position = useSharedValue(index);
@@ -33,8 +33,11 @@ export default function Pager({ items, index, width, onMove, onDragStart, onTap,
     .runOnJS(true)
     .maxPointers(1)
     .activeOffsetX([-SWIPE_START, SWIPE_START])
-    .onStart(({ translationX, velocityX }) => onDragStart(stepFor(translationX || velocityX)))
-    .onUpdate(({ translationX }) => shift.set(translationX * (stepFor(translationX) ? 1 : END_RESISTANCE)))
+    .onUpdate(({ translationX }) => {
+      const step = stepFor(translationX);
+      shift.set(translationX * (step ? 1 : END_RESISTANCE));
+      if (step) onDragToward(step);
+    })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const isFlick = velocityX * Math.sign(translationX) > FLICK_SPEED;
       const step = isCompleted && (isFlick || Math.abs(translationX) > width * SWIPE_SHARE) && stepFor(translationX);

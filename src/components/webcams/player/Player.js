@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslation } from "../../../state/languageStore";
 import { useIsInForeground } from "../../../state/useIsInForeground";
 import { scaled } from "../../../theme/scale";
@@ -18,7 +18,7 @@ import { usePreload } from "./usePreload";
 export default function Player({ queue }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isSeen = useIsInForeground() && isFocused;
@@ -57,7 +57,7 @@ export default function Player({ queue }) {
           index={queue.index}
           width={width}
           onMove={queue.move}
-          onDragStart={preloadToward}
+          onDragToward={preloadToward}
           onTap={isFilling ? () => setIsPanelCalled(!isPanelCalled) : undefined}
           renderItem={renderCamera}
         />

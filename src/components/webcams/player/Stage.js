@@ -23,7 +23,7 @@ export default function Stage({ camera, standing, hasPicture = false, message, c
         cachePolicy="memory"
         transition={MOTION.fadeMs}
         alt=""
-        style={[StyleSheet.absoluteFill, { opacity: 0.45 }]}
+        style={[StyleSheet.absoluteFill, { opacity: 0.45, transform: [{ scale: 1.4 }] }]}
       />
       <View pointerEvents="none" className="absolute items-center justify-center bg-black" style={frame}>
         {children}

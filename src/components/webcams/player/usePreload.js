@@ -16,9 +16,10 @@ export function usePreload(currentId, direction) {
     return () => clearTimeout(timer);
   }, [preload]);
 
+  const preloadStep = preload?.fromId === currentId ? preload.step : 0;
   return {
-    preloadStep: preload?.fromId === currentId ? preload.step : 0,
+    preloadStep,
     preloadAhead: useCallback(() => setPreload({ fromId: currentId, step: direction }), [currentId, direction]),
-    preloadToward: (step) => setPreload({ fromId: currentId, step }),
+    preloadToward: (step) => step !== preloadStep && setPreload({ fromId: currentId, step }),
   };
 }

@@ -1,0 +1,143 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { startCameraServer, writeCameraList } from "../server/testing/cameraServer.js";
+import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
+import { fingersOn } from "./support/touch.js";
+import { cameraRecord, currentCamera, swipe, waitForLive, watchByCountry } from "./support/webcams.js";
+
+const ODD_TITLE = `"Pier" & 'Q' %{credit} 🏖️ شاطئ 1 < 2`;
+const cameras = await startCameraServer();
+after(() => cameras.close());
+
+const RECORDS = [
+  ["Steady bay", cameras.masterUrl("steady")],
+  ["Dying bay", cameras.streamUrl("dying")],
+  ["Freezing bay", cameras.streamUrl("freezing")],
+  ["Still bay", cameras.stillUrl("still")],
+  [ODD_TITLE, cameras.streamUrl("odd")],
+].map(([title, url], n) => cameraRecord(title, url, n));
+
+const suite = setUpSuite({ add: [writeCameraList(RECORDS)] });
+
+async function watch(title, options) {
+  await waitForLive(suite.backend, RECORDS.length);
+  const page = await suite.open(options);
+  await watchByCountry(page, title);
+  return page;
+}
+
+const onStage = (page, text) => currentCamera(page).getByText(text, { exact: true });
+
+async function seeLiveVideo(page) {
+  await onStage(page, "LIVE").waitFor();
+  const video = currentCamera(page).locator("video");
+  const framesShown = () => video.evaluate((element) => element.getVideoPlaybackQuality().totalVideoFrames);
+  const before = await framesShown();
+  await eventually(async () => assert.ok((await framesShown()) > before + 10));
+}
+
+test("acceptance check 11: a camera chosen by country plays, and stops on leaving", async () => {
+  const scripts = [];
+  const page = await watch("Steady bay", { prepare: (tab) => tab.on("request", (sent) => scripts.push(sent.url())) });
+  await seeLiveVideo(page);
+  const video = await currentCamera(page).locator("video").elementHandle();
+  assert.equal(await video.evaluate((element) => element.muted), true);
+  const hasOwnHls = await video.evaluate((element) => element.canPlayType("application/vnd.apple.mpegurl") !== "");
+  assert.equal(
+    scripts.some((url) => /\/hls[^/]*\.js$/.test(url)),
+    !hasOwnHls,
+  );
+
+  await tapControl(page, "Pause");
+  await onStage(page, "Paused").waitFor();
+  await tapControl(page, "Play");
+  await seeLiveVideo(page);
+  const resumed = await currentCamera(page).locator("video").elementHandle();
+  await tapControl(page, "Back");
+  await eventually(async () => assert.equal(await page.locator("video").count(), 0));
+  for (const old of [video, resumed]) assert.equal(await old.evaluate((element) => element.readyState), 0);
+});
+
+test("a stream that dies while watched is offline, and the nearest live camera plays", async (t) => {
+  t.after(() => cameras.revive("dying"));
+  const page = await watch("Dying bay");
+  await seeLiveVideo(page);
+  cameras.kill("dying");
+  await onStage(page, "Camera is offline").waitFor();
+  await tapControl(page, "Retry");
+  await control(page, /^(Steady|Freezing) bay, Nearest live camera/).tap();
+  await seeLiveVideo(page);
+});
+
+test("a stream that freezes is offline, is not LIVE on Retry, and comes back by itself", async (t) => {
+  t.after(() => cameras.revive("freezing"));
+  const page = await watch("Freezing bay");
+  await seeLiveVideo(page);
+  cameras.freeze("freezing");
+  await onStage(page, "Camera is offline").waitFor();
+  await tapControl(page, "Retry");
+  await onStage(page, /^(LIVE|Checking…)$/).waitFor();
+  assert.equal(await onStage(page, "LIVE").count(), 0);
+  await onStage(page, "Camera is offline").waitFor();
+  cameras.revive("freezing");
+  await seeLiveVideo(page);
+});
+
+test("a browser without HLS of its own plays through hls.js", async () => {
+  const prepare = (page) => page.addInitScript(() => (HTMLMediaElement.prototype.canPlayType = () => ""));
+  const page = await watch("Steady bay", { prepare });
+  await seeLiveVideo(page);
+  assert.match(await currentCamera(page).locator("video").getAttribute("src"), /^blob:/);
+});
+
+test("a still refreshes, and shows its age instead of LIVE", async () => {
+  const page = await watch("Still bay");
+  await onStage(page, /^Still · /).waitFor();
+  const address = () => currentCamera(page).getByAltText("Still bay").last().getAttribute("src");
+  const first = await address();
+  await eventually(async () => assert.notEqual(await address(), first), 90_000);
+  assert.equal(await onStage(page, "LIVE").count(), 0);
+});
+
+test("a title with quotes, emoji and right-to-left text stays text", async () => {
+  const page = await watch(ODD_TITLE);
+  await control(page, "Show on map").waitFor();
+  await seeText(page, ODD_TITLE);
+});
+
+test("swiping back and forth leaves no video and no timer behind", async () => {
+  const countIntervals = () => {
+    const running = (window.runningIntervals = new Set());
+    const { setInterval: start, clearInterval: stop } = window;
+    window.setInterval = (...args) => {
+      const id = start(...args);
+      return (running.add(id), id);
+    };
+    window.clearInterval = (id) => (running.delete(id), stop(id));
+  };
+  const page = await watch("LIVE", { prepare: (tab) => tab.addInitScript(countIntervals) });
+  const intervals = () => page.evaluate(() => window.runningIntervals.size);
+  await tapControl(page, "Back");
+  await control(page, "Show on globe").waitFor();
+  const before = await intervals();
+
+  await page.getByRole("button", { name: "LIVE" }).first().tap();
+  const fingers = await fingersOn(page);
+  for (let turn = 0; turn < 10; turn++) {
+    await control(page, "Previous camera")
+      .and(page.locator(turn % 2 ? ":enabled" : ":disabled"))
+      .waitFor();
+    await swipe(page, fingers, turn % 2 ? -1 : 1);
+    assert.ok((await page.locator("video").count()) <= 2);
+  }
+  await tapControl(page, "Back");
+  await eventually(async () => assert.deepEqual([await page.locator("video").count(), await intervals()], [0, before]));
+});
+
+test("without WebGL the list opens instead of the globe", async () => {
+  const page = await suite.open();
+  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  await openTab(page, "Webcams");
+  await seeText(page, "This device cannot draw the globe.");
+  await control(page, /^Australia,/).waitFor();
+});

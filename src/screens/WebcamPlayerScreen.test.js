@@ -1,0 +1,192 @@
+import { setConnected } from "@react-native-community/netinfo";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { getOrientationLockAsync, OrientationLock } from "expo-screen-orientation";
+import { livePlayers } from "expo-video";
+import { AppState } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { press } from "../../test/launchApp";
+import { openCamera, openCountries, pass, serveCameras } from "../../test/webcamScreens";
+import { PRELOAD_MS } from "../components/webcams/player/usePreload";
+import { localWebcam } from "../services/backend/local/webcams";
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse("2026-01-01T12:07:10Z") }));
+afterEach(() => jest.useRealTimers());
+
+const playerOf = (id) => livePlayers().find(({ source }) => source.uri.includes(`/${id}/`));
+const stage = () => within(screen.getByTestId("current-camera"));
+const expectOnStage = (text) => expect(stage().getByText(text)).toBeOnTheScreen();
+
+async function flow(id) {
+  await act(async () => playerOf(id).stream.flow());
+  await pass(1000);
+}
+
+async function watchBeach() {
+  await openCamera("Australia", "Test beach");
+  await flow("w1");
+}
+
+const swipe = (translationX) =>
+  act(async () =>
+    fireGestureHandler(getByGestureTestId("camera-swipe"), [{ translationX: 0 }, { translationX }, { translationX }]),
+  );
+
+test("acceptance check 11: a camera chosen by country plays, muted, and is LIVE only once it moves", async () => {
+  await openCamera("Australia", "Test beach");
+  await pass(1000);
+  expectOnStage("Connecting…");
+  expect(playerOf("w1").source.contentType).toBe("hls");
+  await flow("w1");
+  expectOnStage("LIVE");
+  expect(screen.getByText("Source: Local test list")).toBeOnTheScreen();
+  expect(playerOf("w1").muted).toBe(true);
+  await press("Turn sound on");
+  expect([playerOf("w1").muted, playerOf("w2").muted]).toEqual([false, true]);
+});
+
+test("acceptance check 11: an error says that the camera is offline, and offers the nearest live one", async () => {
+  await openCamera("Australia", "Test beach");
+  await act(async () => playerOf("w1").stream.fail());
+  expectOnStage("Camera is offline");
+  expect(playerOf("w1")).toBeUndefined();
+  await press("Test harbour, Nearest live camera · 6.5 km");
+  await flow("w2");
+  expectOnStage("LIVE");
+});
+
+test("a frozen stream goes offline, its replay is not LIVE, and it returns by itself", async () => {
+  const [beach] = serveCameras();
+  await watchBeach();
+  await act(async () => playerOf("w1").stream.freeze());
+  await pass(2000);
+  expectOnStage("Buffering…");
+  await pass(8500);
+  expectOnStage("Camera is offline");
+
+  await press("Retry");
+  await flow("w1");
+  expectOnStage("Checking…");
+  await act(async () => playerOf("w1").stream.freeze());
+  await pass(15_000);
+  expectOnStage("Camera is offline");
+
+  beach.checkedAt = new Date().toISOString();
+  await pass(5000);
+  await flow("w1");
+  expectOnStage("LIVE");
+});
+
+test("it rejoins the live edge after a pause, and after a dropped connection", async () => {
+  await watchBeach();
+  await press("Pause");
+  await pass(15_000);
+  expectOnStage("Paused");
+  expect(playerOf("w1").playing).toBe(false);
+  await press("Play");
+  expect(playerOf("w1").currentTime).toBe(0);
+  await flow("w1");
+
+  await act(async () => setConnected(false));
+  await act(async () => playerOf("w1").stream.fail());
+  expectOnStage("You're offline");
+  await act(async () => setConnected(true));
+  expect(playerOf("w1").playing).toBe(true);
+});
+
+test("a swipe lands on the preloaded camera, and a short one springs back", async () => {
+  await watchBeach();
+  await flow("w2");
+  const preloaded = playerOf("w2");
+  await swipe(-30);
+  expect(playerOf("w1")).toBeDefined();
+  await swipe(-300);
+  expectOnStage("LIVE");
+  expect(playerOf("w2") === preloaded).toBe(true);
+  expect(playerOf("w1")).toBeUndefined();
+  await swipe(300);
+  expect(screen.getByText("Test beach")).toBeOnTheScreen();
+});
+
+test("someone who stays stops paying for the second stream", async () => {
+  await watchBeach();
+  expect(livePlayers()).toHaveLength(2);
+  await pass(PRELOAD_MS);
+  expect(livePlayers()).toHaveLength(1);
+});
+
+test("nothing plays in the background, or after Show on map", async () => {
+  await watchBeach();
+  const becomes = (state) =>
+    act(async () => {
+      AppState.currentState = state;
+      AppState.addEventListener.mock.calls.forEach(([name, listener]) => name === "change" && listener(state));
+    });
+  await becomes("background");
+  expect(livePlayers()).toHaveLength(0);
+  await becomes("active");
+  expect(playerOf("w1").playing).toBe(true);
+  await press("Show on map");
+  expect(screen.getByRole("tab", { name: "Map" })).toBeSelected();
+  expect(livePlayers()).toHaveLength(0);
+});
+
+test("only the player leaves portrait", async () => {
+  await watchBeach();
+  expect(await getOrientationLockAsync()).toBe(OrientationLock.DEFAULT);
+  await press("Full screen");
+  expect(await getOrientationLockAsync()).toBe(OrientationLock.LANDSCAPE);
+  await press("Back");
+  expect(await getOrientationLockAsync()).toBe(OrientationLock.PORTRAIT_UP);
+});
+
+test("a still shows its age, refreshes, and never says LIVE", async () => {
+  const summit = serveCameras().find(({ id }) => id === "w5");
+  await openCamera("Switzerland", "Test summit");
+  const picture = () => stage().getByTestId("webcam-still");
+  fireEvent(picture(), "load", { nativeEvent: {} });
+  expectOnStage("Still · 7 min ago");
+  Object.assign(summit, { changedAt: new Date().toISOString(), streamUrl: `${summit.streamUrl}?v=2` });
+  await pass(5000);
+  expectOnStage("Still · just now");
+  expect(picture().props.source).toEqual([{ uri: summit.streamUrl }]);
+  fireEvent(picture(), "error", { nativeEvent: {} });
+  expectOnStage("Camera is offline");
+});
+
+test.each(["disconnect", "hang", "answer"])("video plays on through the backend's %s", async (fault) => {
+  await watchBeach();
+  fetch.backend[fault]("/v1/webcams/w1", { nonsense: true });
+  await pass(15_000);
+  expectOnStage("LIVE");
+});
+
+test("titles stay text, and an unknown time zone only hides the time", async () => {
+  const title = `<img src=x> "q" 'q' %{credit} 🏖️ شاطئ`;
+  serveCameras([localWebcam("odd", title, { credit: "%{count} <b>", timeZone: "Mars/Olympus" })]);
+  await openCountries();
+  await press(/^Australia/);
+  await press(/^<img/);
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(screen.getByText("Source: %{count} <b>")).toBeOnTheScreen();
+  expect(screen.queryByText(/local time/)).toBeNull();
+});
+
+test("200 switches keep at most two players, and leave no player or timer behind", async () => {
+  serveCameras(Array.from({ length: 201 }, (_, n) => localWebcam(`c${n}`, `Test ${n}`)));
+  await openCountries();
+  await press(/^Australia/);
+  await pass(1000);
+  const timersBefore = jest.getTimerCount();
+  await press(/^Test 0,/);
+  const next = screen.getByRole("button", { name: "Next camera" });
+  for (let n = 0; n < 200; n++) {
+    await act(async () => playerOf(`c${n}`).stream.flow());
+    expect(livePlayers()).toHaveLength(2);
+    await act(async () => fireEvent.press(next));
+  }
+  expect(screen.getByText("Test 200")).toBeOnTheScreen();
+  await press("Back");
+  await pass(1000);
+  expect(livePlayers()).toHaveLength(0);
+  expect(jest.getTimerCount()).toBeLessThanOrEqual(timersBefore + 1);
+}, 240_000);

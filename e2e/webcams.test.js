@@ -19,8 +19,10 @@ const RECORDS = [
 
 const suite = setUpSuite({ add: [writeCameraList(RECORDS)] });
 
+let firstCheck;
+
 async function watch(title, options) {
-  await waitForLive(suite.backend, RECORDS.length);
+  await (firstCheck ??= waitForLive(suite.backend, RECORDS.length));
   const page = await suite.open(options);
   await watchByCountry(page, title);
   return page;

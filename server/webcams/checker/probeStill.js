@@ -32,12 +32,16 @@ function verdict(changedAt, fingerprints, isNews) {
 export async function probeStill({ client, url, priority, wait, previous }) {
   const known = previous?.pictures?.split(" ") ?? [];
   const first = await look(client, url, priority);
-  if (known.includes(first.fingerprint)) return verdict(previous.changedAt, known, false);
+  if (known.includes(first.fingerprint)) {
+    // A date that moves on while the only picture ever seen does not, as on an "offline" card, was worth nothing.
+    const wasMisdated = known.length === 1 && first.modifiedAt > previous.changedAt;
+    return verdict(wasMisdated ? null : previous.changedAt, known, false);
+  }
   if (first.seenAt - previous?.seenAt < MAX_AGE_MS) {
     return verdict(changeTime(previous, first), [first.fingerprint, ...known], true);
   }
 
-  // With nothing recent to compare, look again. A date that moves while the picture does not is worth nothing.
+  // With nothing recent to compare, look again. The server's date counts only if it holds still.
   await wait(SECOND_LOOK_MS);
   const second = await look(client, url, priority + 1);
   const statedAt = second.modifiedAt === first.modifiedAt ? first.modifiedAt : null;

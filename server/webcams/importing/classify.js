@@ -9,11 +9,11 @@ const anyWord = (patterns) => new RegExp(`\\b(${patterns.trim().split(/\s+/).joi
 
 const WORDS = {
   beach:
-    anyWord(`beach(es)? coast(al)? surf(ing)? seaside seafront bay pier harbou?r marina port \\w*strand\\w* \\w*hafen
-    plage playa praia spiaggia plaza.morska plaj lido porto puerto mer mar mare`),
+    anyWord(`beach(es)? coast(al)? surf(ing)? seaside seafront bay pier harbou?r marina port \\w*strand\\w* (?!flug)\\w*hafen
+    plage playa praia spiaggia plaj lido puerto mer mar mare`),
   mountain:
     anyWord(`mountains? mount mt peak summit glacier volcano ski(ing)? piste alpine alps? \\w*gipfel \\w*gletscher
-    \\w+spitze? \\w+horn \\w+kogel \\w+joch \\w*alm \\w*hutte \\w+kopf berg(station|bahn)? \\w*lift mont monte col pic passo
+    \\w+spitze? \\w+horn \\w+kogel \\w+joch (\\w{3,})?alm \\w*hutte \\w+kopf berg(station|bahn)? \\w*lift mont monte col pic passo
     rifugio refuge cima sierra`),
   landmark:
     anyWord(`landmarks? attraction monument historic castle palace cathedral church abbey temple shrine tower bridge
@@ -24,7 +24,7 @@ const WORDS = {
 const ROAD_KIND = anyWord("traffic roads? highways? motorway");
 const ROAD_NAME =
   anyWord(`traffic highway hwy motorway freeway interstate interchange junction roundabout autobahn autoroute
-  autostrada autopista (i|us|sr|sh)[-\\s]?\\d+ [abm]\\d{1,3}\\s.*km [nsew]b`);
+  autostrada autopista rchtg (i|us|sr|sh)[-\\s]?\\d+ [abm]\\d{1,3}\\s.*km [nsew]b`);
 const ROAD_HOST =
   /traffic|travelwise|verkehr|movilidad|inforoute|vegvesen|asfinag|(^|\D)511\D|(^|\.)(\w{0,3}dot|eot|dgt|mto|mtocdn|informo)\./;
 const MOUNTAIN_ROAD = anyWord("pass summit col passo");
@@ -45,10 +45,13 @@ export function classify({ row, url, town }) {
   // Roads are named after beaches, bridges and castles that their cameras do not show.
   if (isRoad) return { isRoad, category: stated ?? (isHigh || MOUNTAIN_ROAD.test(title) ? "mountain" : "city") };
 
+  const byHeight = isHigh ? "mountain" : null;
   const byPlace = () => {
-    if (isHigh) return "mountain";
-    if (!isInTown(town)) return categoryIn(wordsOf(pathname)) ?? "landmark";
+    if (!isInTown(town)) return "landmark";
     return /\b(beach|plage|playa|praia|sur.mer|on.sea)\b/.test(wordsOf(town.name)) ? "beach" : "city";
   };
-  return { isRoad, category: stated ?? categoryIn(kind) ?? categoryIn(title) ?? byPlace() };
+  return {
+    isRoad,
+    category: stated ?? categoryIn(kind) ?? categoryIn(title) ?? byHeight ?? categoryIn(wordsOf(pathname)) ?? byPlace(),
+  };
 }

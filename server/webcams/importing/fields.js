@@ -1,4 +1,5 @@
-// A row is what every format is read into: text under the keys of FIELDS, and perhaps `listCredit`.
+// A row is what every format is read into: text under the keys of FIELDS, and perhaps `listCredit` and
+// `isOpenList`.
 import { plainName } from "../../tables/readTable.js";
 
 /** The names that each field may have as a column, property or attribute, best first. */

@@ -14,11 +14,11 @@ function osmRows(element) {
     name: tags.name,
     description: tags.description,
     ele: tags.ele,
-    city: element.address?.city,
+    country: element.address?.country,
     category: [...KIND_TAGS.map((key) => tags[key]), tags.historic && "landmark", tags.aerialway && "mountain"],
   });
   const addresses = textOf(element.url ?? tags["contact:webcam"] ?? tags.webcam).split(/\s*;\s*(?=https?:)/);
-  return addresses.map((url) => ({ ...row, url, listCredit: OSM_CREDIT }));
+  return addresses.map((url) => ({ ...row, url, listCredit: OSM_CREDIT, isOpenList: true }));
 }
 
 function featureRows({ geometry, properties }) {
@@ -38,7 +38,9 @@ function recordRows(record) {
 function trafficRows(states) {
   const counties = Object.values(states).flatMap((state) => (isObject(state) ? Object.values(state) : [null]));
   if (counties.length === 0 || !counties.every(Array.isArray)) return null;
-  return counties.flat().map((camera) => ({ ...rowOf(camera), category: "traffic", listCredit: TRAFFIC_CREDIT }));
+  return counties
+    .flat()
+    .map((camera) => ({ ...rowOf(camera), category: "traffic", listCredit: TRAFFIC_CREDIT, isOpenList: true }));
 }
 
 function parseJson(text) {

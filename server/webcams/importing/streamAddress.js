@@ -64,7 +64,7 @@ export function judgeAddress(text, declared, isLocalOnly) {
 
   const parameters = url.search.slice(1).split("&");
   const lasting = parameters.filter((pair) => pair && !(PICTURE.test(url.pathname) && CACHE_BUSTER.test(pair)));
-  url.search = lasting.join("&");
+  url.search = lasting.length > 0 ? `?${lasting.join("&")}` : "";
   url.hash = "";
   // People's favorites hold these ids, so what goes into one must never change.
   const identity = `${url.host.replace(/^www\./, "")}${url.pathname}?${lasting.sort().join("&")}`;

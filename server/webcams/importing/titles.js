@@ -4,7 +4,7 @@ const MAX_LENGTH = 120;
 const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
 const SAYS_NOTHING = /^((live|traffic) ?)?(web ?)?([ck]am([eé]ra)?|cctv)?[\s\d#_.-]*$|^https?:/i;
 // Road authorities' own numbering, as in "TV118 -- ", "FULT-0033: ", "(86) " and "1-069-141-7-1 ".
-const INVENTORY_CODE = /^\w+ -- |^[A-Z]{3,}-[\w-]*\d{3,}: |\(C?\d+\) |\b\d+(-\w+){4} /g;
+const INVENTORY_CODE = /^\w+ -- |^[A-Z]{3,}-[\w-]*\d{3,}: |\((C ?)?\d+\) |\b\d+(-\w+){4} /g;
 const SHOUTED_WORD = /\b([A-Z]{4,}|AT|OF|ST|RD|DR|AVE|OFF|ON|THE|AND)\b(?!-\d)/g;
 
 /** Text on one line, without control characters, and short enough to show. */
@@ -20,14 +20,17 @@ export const tidyText = (text = "") =>
 
 const tidyRoadName = (name) =>
   name
+    .replace(/^.* \| /, "")
     .replace(INVENTORY_CODE, "")
     .replace(/^(\S+) \1 /, "$1 ")
     .replaceAll(" : ", ": ")
     .replace(SHOUTED_WORD, (word) => word[0] + word.slice(1).toLowerCase());
 
-/** The list's own name for a camera, or "" where that would tell a viewer nothing. */
-export function readableTitle(text, isRoad) {
-  const title = isRoad ? tidyRoadName(tidyText(text)) : tidyText(text);
+/** A row's name for its camera. An operator's own stays as written; one from an open list that says nothing is "". */
+export function readableTitle(row, isRoad) {
+  const written = tidyText(row.title);
+  if (!row.isOpenList) return written;
+  const title = isRoad ? tidyRoadName(written) : written;
   return SAYS_NOTHING.test(title) ? "" : title;
 }
 

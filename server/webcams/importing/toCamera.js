@@ -25,10 +25,12 @@ function positionOf({ lat = "", lng = "", position = "" }) {
   return point.lat === 0 && point.lng === 0 ? { skipped: "rows with no position" } : { point };
 }
 
-function statedCountry(text = "") {
-  const code = text.toUpperCase();
-  return /^[A-Z]{2}$/.test(code) && countries.isValid(code) ? code : null;
-}
+// Lists give a country by its code or its English name.
+const COUNTRY_CODES = new Map(
+  Object.entries(countries.getNames("en", { select: "all" })).flatMap(([code, names]) =>
+    [code, ...names].map((name) => [plainName(name), code]),
+  ),
+);
 
 /** `{ camera }` as it is stored, or `{ skipped: reason }`. */
 export function toCamera(row, { towns, isLocalOnly }) {
@@ -40,17 +42,20 @@ export function toCamera(row, { towns, isLocalOnly }) {
   const { id, url, media } = address;
   const town = towns.nearest(point);
   const { category, isRoad } = classify({ row, url, town });
-  const title = readableTitle(row.title, isRoad);
+  const title = readableTitle(row, isRoad);
   const poster = judgeAddress(row.poster, "still", isLocalOnly);
+  const countryCode = COUNTRY_CODES.get(plainName(row.country ?? "")) ?? countryAt(point) ?? town.countryCode;
+  // The app writes the place beside the country, so a town across the border would read as a mistake.
+  const isNearTown = town.distanceM <= NEARBY_TOWN_M && town.countryCode === countryCode;
   const camera = {
     id,
     url,
     media,
     title: title || titleFromPosition(point, town),
-    countryCode: statedCountry(row.country) ?? countryAt(point) ?? town.countryCode,
+    countryCode,
     category,
     ...point,
-    place: tidyText(row.place) || (town.distanceM <= NEARBY_TOWN_M ? town.name : null),
+    place: tidyText(row.place) || (isNearTown ? town.name : null),
     timeZone: timeZoneAt(point.lat, point.lng),
     tags: isRoad ? ["road"] : [],
     posterUrl: poster.media === "still" ? poster.url : null,
@@ -58,7 +63,7 @@ export function toCamera(row, { towns, isLocalOnly }) {
       tidyText(row.credit) || new URL(url).hostname.replace(/^www\./, ""),
       tidyText(row.listCredit),
     ]),
-    detail: (title ? 2 : 0) + (row.category ? 1 : 0),
+    detail: (title ? 4 : 0) + (row.category ? 2 : 0) + (row.country ? 1 : 0),
   };
   return { camera };
 }

@@ -41,6 +41,9 @@ test("reads back any cells under any separator", () => {
 });
 
 test("reads numbers with a decimal point or comma, and nothing else", () => {
-  assert.deepEqual(["46.5", " 46,5 ", "−3", "'-1,5", "1E-2"].map(parseDecimal), [46.5, 46.5, -3, -1.5, 0.01]);
+  assert.deepEqual(
+    ["46.5", " 46,5 ", "−3", "'-1,5", "1E-2", "(2,5)", "2.5-"].map(parseDecimal),
+    [46.5, 46.5, -3, -1.5, 0.01, -2.5, -2.5],
+  );
   for (const text of ["", "1.234,5", "0x10", "12 m", undefined]) assert.equal(parseDecimal(text), NaN);
 });

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { listSources } from "../sources/store.js";
-import { isLive } from "./filters.js";
+import { isLive } from "./catalogue.js";
 import { openMonitor, STEP_MS } from "./monitor.js";
 import { SOURCE_KIND } from "./sourceFile.js";
 

@@ -1,40 +1,47 @@
-import { isDaylight, subsolarPoint } from "../../src/utils/geo/sun.js";
+import { subsolarPoint, SUNRISE_SINE } from "../../src/utils/geo/sun.js";
 import { foldText } from "../../src/utils/text/foldText.js";
 import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
 import { parseBox } from "./parameters.js";
+import { unitVector } from "./sphere.js";
 
 // The globe's positions are rounded to 1e-4°, and a box drawn around them must hold the cameras themselves.
 const BOX_MARGIN = 0.6e-4;
 
-export const isLive = (camera, now) => camera.liveUntil > now;
-
-function isInBox({ lat, lng }, { south, north, west, width }) {
+function isInBox(lat, lng, { south, north, west, width }) {
   if (lat < south - BOX_MARGIN || lat > north + BOX_MARGIN) return false;
-  return (lng - west + BOX_MARGIN + 720) % 360 <= width + 2 * BOX_MARGIN;
+  const offset = lng - west + BOX_MARGIN;
+  return offset - 360 * Math.floor(offset / 360) <= width + 2 * BOX_MARGIN;
 }
 
-function hasWords({ searchText }, words) {
-  for (const word of words) if (!searchText.includes(word)) return false;
+function hasWords(text, words) {
+  for (let at = 0; at < words.length; at++) if (!text.includes(words[at])) return false;
   return true;
 }
 
-/** The cameras that pass the filters of a checked query string, in the order given. */
-export function filterCameras(cameras, query, now) {
-  const countries = query.country && new Set(query.country.toUpperCase().split(","));
-  const categories = query.category && WEBCAM_CATEGORIES.map((name) => query.category.split(",").includes(name));
-  const words = query.text && [...new Set(foldText(query.text).split(/[\s,]+/))];
-  const box = query.box && parseBox(query.box);
-  const sun = query.daylight === "1" && subsolarPoint(new Date(now));
-  const { media, status, roads } = query;
-  return cameras.filter(
-    (camera) =>
-      (roads !== "0" || !camera.isRoad) &&
-      (!media || camera.isVideo === (media === "video")) &&
-      (!status || isLive(camera, now) === (status === "live")) &&
-      (!categories || categories[camera.categoryIndex]) &&
-      (!countries || countries.has(camera.countryCode)) &&
-      (!box || isInBox(camera, box)) &&
-      (!words || hasWords(camera, words)) &&
-      (!sun || isDaylight(camera, sun)),
-  );
+const chosenAmong = (names, list) => (list ? names.map((name) => list.split(",").includes(name)) : null);
+
+/** The indexes of the cameras that pass the filters of a checked query string: of all, or of `among` in its order. */
+export function filterCameras(columns, query, now, among = null) {
+  const { x, y, z, lat, lng, country, category, isVideo, isRoad, liveUntil, searchText } = columns;
+  const countries = chosenAmong(columns.countryCodes, query.country?.toUpperCase());
+  const categories = chosenAmong(WEBCAM_CATEGORIES, query.category);
+  const words = query.text ? [...new Set(foldText(query.text).split(/[\s,]+/))] : null;
+  const box = query.box ? parseBox(query.box) : null;
+  const sun = query.daylight === "1" ? unitVector(subsolarPoint(new Date(now))) : null;
+  const unwantedVideo = { video: 0, still: 1 }[query.media] ?? -1;
+  const wantsLive = query.status ? query.status === "live" : null;
+  const hidesRoads = query.roads === "0";
+
+  const matches = new Int32Array((among ?? x).length);
+  let count = 0;
+  for (let step = 0; step < matches.length; step++) {
+    const at = among ? among[step] : step;
+    if (isVideo[at] === unwantedVideo || (hidesRoads && isRoad[at])) continue;
+    if (wantsLive !== null && liveUntil[at] > now !== wantsLive) continue;
+    if ((categories && !categories[category[at]]) || (countries && !countries[country[at]])) continue;
+    if (sun && x[at] * sun[0] + y[at] * sun[1] + z[at] * sun[2] <= SUNRISE_SINE) continue;
+    if ((box && !isInBox(lat[at], lng[at], box)) || (words && !hasWords(searchText[at], words))) continue;
+    matches[count++] = at;
+  }
+  return matches.subarray(0, count);
 }

@@ -2,7 +2,6 @@
 import { createPoliteClient } from "../net/politeClient.js";
 import { loadCatalogue } from "./catalogue.js";
 import { createChecker } from "./checker/checker.js";
-import { liveUntil } from "./checker/verdicts.js";
 import { openStatusStore } from "./statusStore.js";
 
 /** How often to call `sync` and start more checks. */
@@ -14,15 +13,8 @@ export function openMonitor(config, { pause, timeoutMs } = {}) {
   const unsaved = { checks: new Map(), wishes: new Map() };
   let catalogue;
 
-  function apply(id, check) {
-    const camera = catalogue.byId.get(id);
-    if (!camera) return;
-    camera.check = check;
-    camera.liveUntil = liveUntil(check);
-  }
-
   function onResult(id, check) {
-    apply(id, check);
+    catalogue.setCheck(id, check);
     unsaved.checks.set(id, check);
   }
 
@@ -42,7 +34,7 @@ export function openMonitor(config, { pause, timeoutMs } = {}) {
     load(sources) {
       save();
       catalogue = loadCatalogue(sources, config);
-      store.read(apply, { all: true });
+      store.read(catalogue.setCheck, { all: true });
     },
     /** Tells the checker, in whichever process it runs, that someone is looking at these cameras. */
     wishFor(cameras, priority) {
@@ -50,7 +42,7 @@ export function openMonitor(config, { pause, timeoutMs } = {}) {
     },
     sync() {
       save();
-      store.read(apply);
+      store.read(catalogue.setCheck);
     },
     async close() {
       checker.stop();

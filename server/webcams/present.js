@@ -1,4 +1,4 @@
-import { isLive } from "./filters.js";
+import { isLive } from "./catalogue.js";
 
 // Phones cache a picture by its address alone, so the address changes when the picture is due to.
 const THUMBNAIL_PERIOD_MS = 10 * 60_000;

@@ -7,10 +7,10 @@ import { probeVideo } from "./probeVideo.js";
 import { NEVER_CHECKED, nextCheck } from "./verdicts.js";
 
 // A check spends most of its time waiting between requests, so far more run at once than there are connections.
-const MAX_RUNNING = 1500;
+const MAX_RUNNING = 1000;
 const MAX_RUNNING_PER_HOST = 64;
 // Starting in small batches keeps the API answering.
-const MAX_STARTS = 80;
+const MAX_STARTS = 50;
 
 /** Runs checks. `onResult(id, check)` gets each result, and `pause(ms, value, { signal })` does the waiting. */
 export function createChecker({ client, getCameras, onResult, pause = sleep }) {
@@ -59,8 +59,9 @@ export function createChecker({ client, getCameras, onResult, pause = sleep }) {
     start(cameras, priority = PRIORITY.routine) {
       let starts = 0;
       return cameras.filter((camera) => {
+        if (starts >= MAX_STARTS) return true;
         if (running.has(camera.id)) return false;
-        if (starts >= MAX_STARTS || !hasRoom(camera, priority)) return true;
+        if (!hasRoom(camera, priority)) return true;
         starts += 1;
         check(camera, priority);
         return false;

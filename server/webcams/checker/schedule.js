@@ -10,13 +10,17 @@ function gapFor(camera, priority) {
 const isWorthLooking = (camera, priority, now) =>
   !camera.check || (camera.check.holdUntil <= now && now - camera.check.triedAt >= gapFor(camera, priority));
 
-const dueAt = (camera) => camera.check?.nextAt ?? 0;
+function dueCameras(cameras, dueAt, now) {
+  const due = [];
+  for (let at = 0; at < dueAt.length; at++) if (dueAt[at] <= now) due.push(at);
+  return due.sort((a, b) => dueAt[a] - dueAt[b]).map((at) => cameras[at]);
+}
 
 /** Returns `step(catalogue, wishes, now)`, to be called a few times a second with the new `{ id, priority }` wishes. */
 export function createSchedule(checker) {
   const waiting = new Map([PRIORITY.opened, PRIORITY.listed].map((priority) => [priority, []]));
 
-  return function step({ cameras, byId }, wishes, now) {
+  return function step({ cameras, byId, columns }, wishes, now) {
     for (const [priority, earlier] of waiting) {
       const ids = wishes.filter((wish) => wish.priority === priority).map((wish) => wish.id);
       const wanted = [...new Set([...ids, ...earlier])].map((id) => byId.get(id));
@@ -26,7 +30,6 @@ export function createSchedule(checker) {
         checker.start(ready, priority).map((camera) => camera.id),
       );
     }
-    const due = cameras.filter((camera) => camera.host && dueAt(camera) <= now);
-    checker.start(due.sort((a, b) => dueAt(a) - dueAt(b)));
+    checker.start(dueCameras(cameras, columns.dueAt, now));
   };
 }

@@ -19,7 +19,12 @@ function startedBy(cameras, wishes) {
       return [];
     },
   };
-  createSchedule(checker)({ cameras, byId: new Map(cameras.map((entry) => [entry.id, entry])) }, wishes, NOW);
+  const dueAt = cameras.map(({ host, check }) => (host ? (check?.nextAt ?? 0) : Infinity));
+  createSchedule(checker)(
+    { cameras, columns: { dueAt }, byId: new Map(cameras.map((entry) => [entry.id, entry])) },
+    wishes,
+    NOW,
+  );
   return started;
 }
 

@@ -22,14 +22,14 @@ function osmRows(element) {
 }
 
 function featureRows({ geometry, properties }) {
-  const [lng, lat] = geometry?.type === "Point" && Array.isArray(geometry.coordinates) ? geometry.coordinates : [];
+  const [lng, lat] = [geometry?.coordinates].find((pair) => Array.isArray(pair) && !Array.isArray(pair[0])) ?? [];
   if (properties?.["contact:webcam"]) return osmRows({ lat, lon: lng, tags: properties });
   return { ...rowOf(properties), ...(lat !== undefined && { lat: textOf(lat), lng: textOf(lng) }) };
 }
 
 function recordRows(record) {
   if (!isObject(record)) return rowOf({});
-  if (record.type === "Feature") return featureRows(record);
+  if (isObject(record.properties)) return featureRows(record);
   const isOsm = record.osmTags || ["node", "way", "relation"].includes(record.type);
   return isOsm ? osmRows(record) : rowOf(record);
 }
@@ -49,13 +49,13 @@ function parseJson(text) {
   } catch (error) {
     const position = /position (\d+)/.exec(error.message)?.[1];
     const line = position ? ` on line ${text.slice(0, Number(position)).split("\n").length}` : "";
-    throw new UserError(`The file is not valid JSON${line}, or was cut short: ${error.message}.`);
+    throw new UserError(`The file is not valid JSON${line}, or was cut short: ${error.message.replace(/\s+/g, " ")}.`);
   }
 }
 
 export function jsonRows(text) {
   const data = parseJson(text);
-  if (data?.type === "Feature") return [featureRows(data)].flat();
+  if (isObject(data?.geometry)) return [featureRows(data)].flat();
   const records = [data, data?.features, data?.elements, data?.webcams, data?.cameras].find(Array.isArray);
   const listCredit = textOf(data?.attribution);
   const rows = records ? records.flatMap(recordRows) : isObject(data) && trafficRows(data);

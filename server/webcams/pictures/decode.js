@@ -10,6 +10,8 @@ export async function withPicture(bytes, transform) {
   if (!SIGNATURE.test(bytes.toString("latin1", 0, 12)))
     throw new OutgoingError("content", "the answer is not a picture");
   const { default: sharp } = await import("sharp");
+  // Each picture is seen once, so the decoder's own cache would only hold memory.
+  sharp.cache(false);
   try {
     return await transform(sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: "truncated" }));
   } catch {

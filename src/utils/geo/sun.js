@@ -4,7 +4,7 @@ const RADIANS = Math.PI / 180;
 const J2000_MS = Date.UTC(2000, 0, 1, 12);
 const DAY_MS = 86_400_000;
 // At sunrise the sun's centre is this far below the horizon, because of its width and of refraction.
-const SUNRISE_SINE = Math.sin(-0.833 * RADIANS);
+export const SUNRISE_SINE = Math.sin(-0.833 * RADIANS);
 
 const sin = (degrees) => Math.sin(degrees * RADIANS);
 const cos = (degrees) => Math.cos(degrees * RADIANS);

@@ -7,6 +7,9 @@ import { OutgoingError } from "./OutgoingError.js";
 const MAX_REDIRECTS = 5;
 const REDIRECTS = new Set([301, 302, 303, 307, 308]);
 const SILENCE_MS = 30_000;
+// A server may close an idle connection just as we use it again, which says nothing about the camera.
+const DROPPED = new Set(["UND_ERR_SOCKET", "ECONNRESET", "EPIPE"]);
+const DROPPED_RETRIES = 2;
 const HEADERS = { "user-agent": "MapExplorer/1.0 (webcam catalogue)" };
 
 const refusal = (hostname, isLocalOnly) =>
@@ -40,6 +43,13 @@ function statusError(statusCode, retryAfter = "") {
   return new OutgoingError("status", `HTTP ${statusCode}`, { statusCode, retryAt: retryAt || null });
 }
 
+function send(url, options, retries = DROPPED_RETRIES) {
+  return request(url, options).catch((error) => {
+    if (retries > 0 && DROPPED.has(error.code)) return send(url, options, retries - 1);
+    throw error;
+  });
+}
+
 export function createOutgoing({ isLocalOnly }) {
   const dispatcher = new Agent({
     connect: { lookup: guardedLookup(isLocalOnly) },
@@ -51,7 +61,7 @@ export function createOutgoing({ isLocalOnly }) {
   async function open(address, { headers, signal } = {}) {
     let url = allowedUrl(address, undefined, isLocalOnly);
     for (let hops = 0; hops <= MAX_REDIRECTS; hops++) {
-      const answer = await request(url, { dispatcher, signal, headers: { ...HEADERS, ...headers } });
+      const answer = await send(url, { dispatcher, signal, headers: { ...HEADERS, ...headers } });
       if (answer.statusCode < 300) return { url: url.href, headers: answer.headers, body: answer.body };
       await answer.body.dump();
       const { location, "retry-after": retryAfter } = answer.headers;

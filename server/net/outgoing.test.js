@@ -91,3 +91,8 @@ test("a host that keeps answering Retry-After is left alone", async (t) => {
     await assert.rejects(get("busy"), ({ retryAt }) => retryAt > Date.now() + 400_000);
   assert.equal(cameras.requestCount("busy"), 3);
 });
+
+test("a connection that is dropped before any answer is tried again", async (t) => {
+  cameras.intercept("dropped", (request) => cameras.requestCount("dropped") === 1 && request.socket.destroy());
+  assert.match(String((await clientFor(t)("dropped")).bytes), /^#EXTM3U/);
+});

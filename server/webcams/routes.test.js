@@ -57,9 +57,9 @@ test("lists live cameras first, under every filter and order", async (t) => {
 
   const lit = RECORDS.filter((record) => isDaylight(record, subsolarPoint(new Date()))).map(({ title }) => title);
   assert.deepEqual((await titles("daylight=1")).split(" ").filter(Boolean).sort(), lit.sort());
-  const shuffles = await Promise.all([1, 2, 3, 4, 1].map((seed) => titles(`shuffle=${seed}`)));
+  const shuffles = await Promise.all([1, 1, 2, 3, 4, 5, 6, 7, 8].map((seed) => titles(`shuffle=${seed}`)));
   assert.ok(
-    shuffles[0] === shuffles[4] && new Set(shuffles).size > 2 && shuffles.every((list) => list.startsWith("Suva")),
+    shuffles[0] === shuffles[1] && new Set(shuffles).size > 2 && shuffles.every((list) => list.startsWith("Suva")),
   );
 });
 

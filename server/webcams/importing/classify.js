@@ -33,7 +33,7 @@ const categoryIn = (text) => Object.keys(WORDS).find((category) => WORDS[categor
 const wordsOf = (text = "") => foldText(text).replaceAll("_", " ");
 
 // A town of 10,000 reaches about 3 km from its centre, and one of a million about 12.
-const isInTown = (town) => town.distanceM < 2000 + 10 * Math.sqrt(town.population);
+const isInTown = (town) => town !== undefined && town.distanceM < 2000 + 10 * Math.sqrt(town.population);
 
 export function classify({ row, url, town }) {
   const [kind, title] = [wordsOf(row.category), wordsOf(row.title)];

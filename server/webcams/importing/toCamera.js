@@ -40,18 +40,20 @@ export function toCamera(row, { towns, isLocalOnly }) {
   if (skipped) return { skipped };
 
   const { id, url, media } = address;
-  const town = towns.nearest(point);
+  const town = towns.nearest(point, NEARBY_TOWN_M);
+  // A search from far out at sea is slow, so it runs only for a row that needs it.
+  const anyTown = () => town ?? towns.nearest(point);
   const { category, isRoad } = classify({ row, url, town });
   const title = readableTitle(row, isRoad);
   const poster = judgeAddress(row.poster, "still", isLocalOnly);
-  const countryCode = COUNTRY_CODES.get(plainName(row.country ?? "")) ?? countryAt(point) ?? town.countryCode;
+  const countryCode = COUNTRY_CODES.get(plainName(row.country ?? "")) ?? countryAt(point) ?? anyTown().countryCode;
   // The app writes the place beside the country, so a town across the border would read as a mistake.
-  const isNearTown = town.distanceM <= NEARBY_TOWN_M && town.countryCode === countryCode;
+  const isNearTown = town?.countryCode === countryCode;
   const camera = {
     id,
     url,
     media,
-    title: title || titleFromPosition(point, town),
+    title: title || titleFromPosition(point, anyTown()),
     countryCode,
     category,
     ...point,

@@ -4,7 +4,7 @@ import { createOutgoing } from "./outgoing.js";
 import { OutgoingError } from "./OutgoingError.js";
 
 const PER_HOST = 4;
-const IN_ALL = 256;
+const IN_ALL = 128;
 const TIMEOUT_MS = 8000;
 const MAX_HOLD_MS = 24 * 3_600_000;
 const DEFAULT_HOLD_MS = 60_000;

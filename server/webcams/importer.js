@@ -1,3 +1,4 @@
+import path from "node:path";
 import { listSources } from "../sources/store.js";
 import { UserError } from "../UserError.js";
 import { openTowns } from "../world/towns.js";
@@ -33,7 +34,7 @@ function refuseToEmpty(name, skipped, { dataDir }) {
   throw new UserError(`The file has no usable camera (${reasons.join(", ")}), so ${name} stays as it was.`);
 }
 
-async function build({ input, name, directory, config, progress }) {
+async function build({ input, name = path.basename(input), directory, config, progress }) {
   const rows = await readRows(input);
   if (rows.length > MAX_ROWS) throw new UserError(`A list may have ${MAX_ROWS} rows, and this has ${rows.length}.`);
   if (!rows.some((row) => row.url)) {

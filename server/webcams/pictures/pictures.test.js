@@ -1,9 +1,11 @@
 import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
 import { after, test } from "node:test";
 import sharp from "sharp";
 import { configWithCameras, openApi } from "../../testing/cameraCatalogue.js";
 import { startCameraServer } from "../../testing/cameraServer.js";
 import { createPoliteClient } from "../../net/politeClient.js";
+import { sampleFile } from "../samples/cameras.js";
 import { createPictureCache } from "./pictureCache.js";
 import { placeholderFor } from "./placeholder.js";
 import { firstFrame, hasFfmpeg } from "./videoFrame.js";
@@ -49,6 +51,21 @@ test("the cache keeps within its size", async () => {
 test("a video's thumbnail is one of its frames", needsFfmpeg, async () => {
   const thumbnail = await createPictureCache(client).get(cameraAt(server.masterUrl("film")), "thumbnail");
   assert.equal(await sizeOf(thumbnail), "jpeg 480x270");
+});
+
+test("the start of an MPEG-TS segment is enough for a frame", needsFfmpeg, async () => {
+  const segment = execFileSync("ffmpeg", [
+    "-v",
+    "quiet",
+    "-i",
+    sampleFile("peak", "mp4"),
+    "-c",
+    "copy",
+    "-f",
+    "mpegts",
+    "-",
+  ]);
+  assert.equal(await sizeOf(await firstFrame(segment.subarray(0, 30_000), "mpegts")), "jpeg 640x360");
 });
 
 test("ffmpeg fetches nothing for a segment that poses as a playlist", needsFfmpeg, async () => {

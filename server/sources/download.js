@@ -25,7 +25,8 @@ export async function download(config, url, file, progress = () => {}) {
         yield chunk;
       }
     }
-    await pipeline(body, counted, fs.createWriteStream(file));
+    // Opened here, so that a quick failure cannot remove the file before the stream has created it.
+    await pipeline(body, counted, fs.createWriteStream(null, { fd: fs.openSync(file, "w") }));
   } catch (error) {
     fs.rmSync(file, { force: true });
     throw new UserError(`Could not download ${url}: ${error.message || error.code}.`);

@@ -36,7 +36,7 @@ test("a free user previews a file, stores nothing, and finds the same choice aft
   expect(screen.getByText("Boundary stone")).toBeOnTheScreen();
   await press("Parcel 12/4", "checkbox");
   await press("Save 1 measurement");
-  await screen.findByRole("button", { name: "Continue" });
+  await screen.findByText("Monthly");
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("measurement"))).toEqual([]);
 
   await press("Continue");

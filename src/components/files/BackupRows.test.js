@@ -80,6 +80,7 @@ test("a free user restores the rest, and the measurements after a purchase", asy
   expect(names()).toEqual([]);
   await pick();
   await press("Get Premium");
+  await screen.findByText("Monthly");
   await press("Continue");
   await screen.findByText(/^Backup of May \d, 2025/);
   await restore(3);

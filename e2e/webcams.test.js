@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startCameraServer, writeCameraList } from "../server/testing/cameraServer.js";
+import { restingGlobe, tapGlobeAt } from "./support/globe.js";
 import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
 import { fingersOn } from "./support/touch.js";
 import { cameraRecord, currentCamera, swipe, waitForLive, watchByCountry } from "./support/webcams.js";
@@ -58,6 +59,19 @@ test("acceptance check 11: a camera chosen by country plays, and stops on leavin
   await tapControl(page, "Back");
   await eventually(async () => assert.equal(await page.locator("video").count(), 0));
   for (const old of [video, resumed]) assert.equal(await old.evaluate((element) => element.readyState), 0);
+});
+
+test("choosing a country flies the globe there, where a tapped camera plays", async () => {
+  const page = await watch("Steady bay");
+  await tapControl(page, "Back");
+  await tapControl(page, "Show on globe");
+  await eventually(async () => assert.ok(Math.abs((await restingGlobe(page)).view.lng - RECORDS[0].lng) < 1));
+  await eventually(async () => {
+    await tapGlobeAt(page, RECORDS[0]);
+    await control(page, "Close").waitFor({ timeout: 3000 });
+  });
+  await control(page, /^Watch$|Steady bay/).tap();
+  await seeLiveVideo(page);
 });
 
 test("a stream that dies while watched is offline, and the nearest live camera plays", async (t) => {

@@ -45,9 +45,12 @@ test("the lists and the globe share their filters, and road cameras wait for the
   await press("Close");
   await press("City", "checkbox");
   expect(await cardTitles()).toEqual(["Test road"]);
+  const filters = { category: "city", media: "video", daylight: "1" };
   await press("Show on globe");
   await pass(100);
-  expect(lastRequest("/v1/webcams/globe")).toEqual({ category: "city", media: "video", daylight: "1" });
+  expect(lastRequest("/v1/webcams/globe")).toEqual({ ...filters, country: "AU" });
+  await press("Australia", "checkbox");
+  expect(lastRequest("/v1/webcams/globe")).toEqual(filters);
 });
 
 test("an empty result offers to clear the filters", async () => {

@@ -19,13 +19,18 @@ const set = useWebcamBrowserStore.setState;
 
 export const useFilterQuery = () => filterQuery(useWebcamBrowserStore((state) => state.filters));
 
+export const useChosenCountry = () => useWebcamBrowserStore((state) => state.section?.countryCode);
+
+/** The globe shows the cameras that the open country's list does. */
+export const useGlobeQuery = () => ({ ...useFilterQuery(), country: useChosenCountry() });
+
 export const showView = (view) => set({ view });
 export const giveUpGlobe = () => set({ hasGlobe: false, view: "list" });
 export const pickMarker = (pick) => set({ pick });
 export const searchWebcams = (text) => set({ text });
 
-export const openSection = (kind) => set({ view: "list", section: { kind }, text: "" });
-export const closeSection = () => set({ section: null, text: "" });
+export const openSection = (kind) => set({ view: "list", section: { kind }, text: "", focus: null });
+export const closeSection = () => set({ section: null, text: "", focus: null });
 
 export const chooseCountry = ({ countryCode, lat, lng }) =>
   set({ section: { kind: "country", countryCode }, text: "", focus: { lat, lng }, pick: null });

@@ -18,7 +18,7 @@ export default function Thumbnail({ camera, className, children }) {
         recyclingKey={camera.id}
         cachePolicy="memory"
         transition={MOTION.fadeMs}
-        alt=""
+        accessibilityLabel=""
         style={StyleSheet.absoluteFill}
       />
       {children}

@@ -2,7 +2,13 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslation } from "../../../state/languageStore";
-import { showView, toggleCategory, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import {
+  closeSection,
+  showView,
+  toggleCategory,
+  useChosenCountry,
+  useWebcamBrowserStore,
+} from "../../../state/webcamBrowserStore";
 import { scaled } from "../../../theme/scale";
 import { RADII, WEBCAM_COLORS } from "../../../theme/tokens";
 import { WEBCAM_CATEGORIES } from "../../../utils/webcams/categories";
@@ -18,11 +24,12 @@ import FiltersModal, { FILTER_SWITCHES } from "./FiltersModal";
 
 /** The choice of view and the filters that both views share. The category chips double as the globe's legend. */
 export default function BrowserHeader({ onLayout }) {
-  const { t, format } = useTranslation();
+  const { t, format, countryName } = useTranslation();
   const insets = useSafeAreaInsets();
   const view = useWebcamBrowserStore((state) => state.view);
   const hasGlobe = useWebcamBrowserStore((state) => state.hasGlobe);
   const filters = useWebcamBrowserStore((state) => state.filters);
+  const country = useChosenCountry();
   const [showFilters, setShowFilters] = useState(false);
   const switchedOn = FILTER_SWITCHES.filter(({ name }) => filters[name]).length;
   const views = [
@@ -57,6 +64,9 @@ export default function BrowserHeader({ onLayout }) {
         </View>
       </View>
       <ChipRow>
+        {country && view === "globe" && (
+          <Chip title={countryName(country)} icon="close" isChosen onPress={closeSection} />
+        )}
         {WEBCAM_CATEGORIES.map((category) => (
           <Chip
             key={category}

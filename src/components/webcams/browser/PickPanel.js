@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../../state/languageStore";
 import { useWatchWebcam } from "../../../state/useWatchWebcam";
-import { pickMarker, useFilterQuery } from "../../../state/webcamBrowserStore";
+import { pickMarker, useGlobeQuery } from "../../../state/webcamBrowserStore";
 import { useWebcamList } from "../../../state/webcamQueries";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
@@ -18,7 +18,7 @@ const LIST_SHARE_OF_WINDOW = 0.38;
 export default function PickPanel({ pick }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const query = useFilterQuery();
+  const query = useGlobeQuery();
   const list = useWebcamList({ ...query, box: pick.box.join() });
   const watch = useWatchWebcam();
   const { cameras = [], next } = list.data ?? {};

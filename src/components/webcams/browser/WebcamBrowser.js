@@ -3,17 +3,15 @@ import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { View } from "react-native";
 import { useIsInForeground } from "../../../state/useIsInForeground";
-import { giveUpGlobe, pickMarker, useFilterQuery, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import { giveUpGlobe, pickMarker, useGlobeQuery, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
 import { useWebcamMarkers } from "../../../state/webcamQueries";
 import { classes } from "../../../theme/classes";
-import { scaled } from "../../../theme/scale";
 import Globe from "../Globe";
 import BrowserHeader from "./BrowserHeader";
 import GlobeFooter from "./GlobeFooter";
 import ListView from "./ListView";
 
 const NO_MARKERS = { lat: [], lng: [], flags: [] };
-const FOOTER_HEIGHT = 76;
 
 /** The globe, with the lists laid over it so that it keeps its place while they are open. */
 export default function WebcamBrowser() {
@@ -23,8 +21,11 @@ export default function WebcamBrowser() {
   const hasGlobe = useWebcamBrowserStore((state) => state.hasGlobe);
   const focus = useWebcamBrowserStore((state) => state.focus);
   const pick = useWebcamBrowserStore((state) => state.pick);
-  const markers = useWebcamMarkers(useFilterQuery(), showsGlobe);
+  const markers = useWebcamMarkers(useGlobeQuery(), showsGlobe);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The globe frames the markers that it has, so the flight waits for those of the country.
+  const hasOwnMarkers = markers.isSuccess && !markers.isPlaceholderData;
 
   return (
     <View className="flex-1 bg-space">
@@ -33,10 +34,10 @@ export default function WebcamBrowser() {
         <View aria-hidden={!showsGlobe} className="absolute inset-0">
           <Globe
             markers={markers.data ?? NO_MARKERS}
-            focus={focus}
+            focus={hasOwnMarkers ? focus : null}
             selected={pick}
             isActive={isFocused && isInForeground && showsGlobe}
-            insets={{ top: headerHeight, bottom: scaled(FOOTER_HEIGHT) }}
+            insets={{ top: headerHeight, bottom: footerHeight }}
             onPick={pickMarker}
             onUnavailable={giveUpGlobe}
           />
@@ -44,11 +45,15 @@ export default function WebcamBrowser() {
       )}
       <View
         pointerEvents={showsGlobe ? "box-none" : "auto"}
-        className={classes("flex-1", showsGlobe ? "bg-transparent" : "bg-page")}
+        className={classes("flex-1 justify-between", showsGlobe ? "bg-transparent" : "bg-page")}
       >
         <BrowserHeader onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} />
         {showsGlobe ? (
-          <View pointerEvents="box-none" className="w-full max-w-lg flex-1 justify-end self-center p-4">
+          <View
+            pointerEvents="box-none"
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            className="w-full max-w-lg shrink self-center p-4"
+          >
             <GlobeFooter markers={markers} />
           </View>
         ) : (

@@ -22,7 +22,7 @@ export default function Stage({ camera, standing, hasPicture = false, message, c
         blurRadius={40}
         cachePolicy="memory"
         transition={MOTION.fadeMs}
-        alt=""
+        accessibilityLabel=""
         style={[StyleSheet.absoluteFill, { opacity: 0.45, transform: [{ scale: 1.4 }] }]}
       />
       <View pointerEvents="none" className="absolute items-center justify-center bg-black" style={frame}>

@@ -45,7 +45,7 @@ export default function StillPage({ camera, isCurrent, onSettled, onWatch }) {
         cachePolicy="none"
         loading="eager"
         transition={MOTION.fadeMs}
-        alt={camera.title}
+        accessibilityLabel={camera.title}
         onLoad={() => setOutcome("loaded")}
         onError={() => setOutcome("failed")}
         style={StyleSheet.absoluteFill}

@@ -146,7 +146,11 @@ test("swiping back and forth leaves no video and no timer behind", async () => {
     await swipe(page, fingers, turn % 2 ? -1 : 1);
     assert.ok((await page.locator("video").count()) <= 2);
   }
-  await tapControl(page, "Back");
+  // Chromium spends a tap that follows a flick at once on stopping the flick.
+  await eventually(async () => {
+    if (await currentCamera(page).isVisible()) await tapControl(page, "Back");
+    await currentCamera(page).waitFor({ state: "detached", timeout: 3000 });
+  });
   await eventually(async () => assert.deepEqual([await page.locator("video").count(), await intervals()], [0, before]));
 });
 

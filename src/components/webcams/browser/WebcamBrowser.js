@@ -24,8 +24,6 @@ export default function WebcamBrowser() {
   const markers = useWebcamMarkers(useGlobeQuery(), showsGlobe);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
-  // The globe frames the markers that it has, so the flight waits for those of the country.
-  const hasOwnMarkers = markers.isSuccess && !markers.isPlaceholderData;
 
   return (
     <View className="flex-1 bg-space">
@@ -34,7 +32,7 @@ export default function WebcamBrowser() {
         <View aria-hidden={!showsGlobe} className="absolute inset-0">
           <Globe
             markers={markers.data ?? NO_MARKERS}
-            focus={hasOwnMarkers ? focus : null}
+            focus={focus}
             selected={pick}
             isActive={isFocused && isInForeground && showsGlobe}
             insets={{ top: headerHeight, bottom: footerHeight }}

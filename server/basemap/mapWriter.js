@@ -2,12 +2,10 @@ import { createFeatureWriter } from "./featureTable.js";
 import { featuresOf } from "./osmFeatures.js";
 import { shoreFeatures } from "./shore.js";
 
-const REPORTED_AS = { roads: "roads", buildings: "buildings", ground: "land areas", water: "water areas" };
-
-/** Writes a region's base map. `add(shape)` says whether the shape is drawn, and `finish()` counts what was. */
+/** Writes a region's base map. `add(shape)` says whether the shape is drawn, and `finish()` counts features by layer. */
 export function createMapWriter(db) {
   const write = createFeatureWriter(db);
-  const counts = Object.fromEntries(Object.values(REPORTED_AS).map((label) => [label, 0]));
+  const counts = {};
   const coastlines = [];
   return {
     add(shape) {
@@ -15,8 +13,8 @@ export function createMapWriter(db) {
       const features = featuresOf(shape);
       for (const feature of features) {
         write(feature);
-        const label = REPORTED_AS[feature.layer];
-        if (label && (label !== "roads" || shape.tags.highway)) counts[label]++;
+        // Railways and lifts share the roads' layer, but make no road network.
+        if (feature.layer !== "roads" || shape.tags.highway) counts[feature.layer] = (counts[feature.layer] ?? 0) + 1;
       }
       return features.length > 0;
     },

@@ -1,4 +1,5 @@
 // Writes a region's places and addresses. A place's address needs all the streets and towns, so places wait as drafts.
+import { metersBetween } from "../../src/utils/geo/geodesic.js";
 import { boxOf } from "../regions/geometry.js";
 import { packLines } from "../regions/packedLines.js";
 import { townKind } from "../regions/tags.js";
@@ -9,7 +10,7 @@ import { ADDRESS_SCHEMA, openAddresses } from "./addresses.js";
 import { localityAt } from "./findAddress.js";
 import { addressLines } from "./formatAddress.js";
 import { placeOf } from "./osmPlaces.js";
-import { CATEGORIES, PLACE_SCHEMA } from "./places.js";
+import { CATEGORIES, PLACE_SCHEMA, SAME_TOWN_M } from "./places.js";
 
 const TOWN_REACH_M = { city: 9000, town: 5000, village: 3000, hamlet: 1000 };
 const OWN_STREET_M = 80;
@@ -58,6 +59,19 @@ function wordsFor({ kind, name, otherNames, number, street, town, postcode }) {
   return [join(names), kind === "town" ? join(names) : "", join([number]), join([street, town, postcode])];
 }
 
+/** A street is mapped in many pieces, and is listed once in each town. Gives `isListed(street)`, which also lists it. */
+function createStreetList() {
+  const listed = new Map();
+  return function isListed({ name, town, lat, lng }) {
+    const key = `${name}\n${town}`;
+    const points = listed.get(key) ?? [];
+    // Towns share names too.
+    if (points.some((point) => metersBetween(point, { lat, lng }) < SAME_TOWN_M)) return true;
+    listed.set(key, [...points, { lat, lng }]);
+    return false;
+  };
+}
+
 export function createPlaceWriter(db) {
   db.exec(`${ADDRESS_SCHEMA} ${PLACE_SCHEMA}
     CREATE TEMP TABLE drafts (lat, place);`);
@@ -102,21 +116,18 @@ export function createPlaceWriter(db) {
     finish(towns, progress) {
       const [addresses, index] = [openAddresses(db), createIndexer()];
       const kept = { places: 0, addresses: 0, streets: 0, towns: 0 };
-      // A street is mapped in many pieces, and is listed once in each town.
-      const listedStreets = new Set();
+      const isListed = createStreetList();
       let done = 0;
       for (const draft of db.prepare("SELECT place FROM drafts ORDER BY lat").pluck().iterate()) {
         if (done++ % 1000 === 0) progress(done / drafted);
         const place = withAddress(JSON.parse(draft), addresses, towns);
-        const street = place.kind === "street" && `${place.name}\n${place.town}`;
-        if (!place.name || listedStreets.has(street)) continue;
-        if (street) listedStreets.add(street);
+        if (!place.name || (place.kind === "street" && isListed(place))) continue;
         index(place);
         if (place.number) kept.addresses++;
         if (place.kind !== "address") kept[REPORTED_AS[place.kind] ?? "places"]++;
       }
       db.exec("INSERT INTO place_words (place_words) VALUES ('optimize')");
-      return { kept, skipped: { "places with no name, which cannot be searched for": unnamed } };
+      return { ...kept, unnamed };
     },
   };
 }

@@ -5,6 +5,7 @@ import { prefixTerms, WORD_INDEX } from "../world/words.js";
 
 export const CATEGORIES = Object.keys(CATEGORY_TAGS);
 export const NEARBY_M = 50_000;
+export const SAME_TOWN_M = 10_000;
 
 // Places are stored from south to north, so a band of latitude is a range of ids, which the word index can skip to.
 export const PLACE_SCHEMA = `

@@ -2,7 +2,7 @@ import { metersBetween } from "../../src/utils/geo/geodesic.js";
 import { englishCountryName } from "../world/countries.js";
 import { byDistance, withDistance } from "../world/nearest.js";
 import { plainWords } from "../world/words.js";
-import { NEARBY_M } from "./places.js";
+import { NEARBY_M, SAME_TOWN_M } from "./places.js";
 
 const LIMIT = 30;
 // Some are dropped as duplicates.
@@ -10,13 +10,12 @@ const FETCHED = LIMIT + 6;
 const TOWNS = { bestKnown: 5, nearest: 3 };
 // A place is often mapped twice, as a point and as its outline, and a town is in the world's list too.
 const SAME_PLACE_M = 50;
-const SAME_TOWN_M = 10_000;
 
 function isSame(a, b) {
   if (a.placeId === b.placeId) return true;
   if (a.kind !== b.kind || a.key !== b.key) return false;
-  if (a.kind === "street") return a.address === b.address;
-  return metersBetween(a, b) < (a.kind === "town" ? SAME_TOWN_M : SAME_PLACE_M);
+  if (a.kind === "street" && a.address !== b.address) return false;
+  return metersBetween(a, b) < (a.kind === "town" || a.kind === "street" ? SAME_TOWN_M : SAME_PLACE_M);
 }
 
 /** The first `LIMIT` different ones of `places`, nearest first. */

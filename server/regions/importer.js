@@ -9,6 +9,29 @@ import { createDraftDatabase, createElementStore } from "./elementStore.js";
 import { readOsm } from "./readOsm.js";
 import { REGION_FILE, REGION_FORMAT } from "./region.js";
 
+// The words for one and for many.
+const KEPT = {
+  roads: ["road", "roads"],
+  buildings: ["building", "buildings"],
+  ground: ["land area", "land areas"],
+  water: ["water area", "water areas"],
+  places: ["place", "places"],
+  addresses: ["address", "addresses"],
+  streets: ["street name", "street names"],
+  towns: ["town", "towns"],
+};
+const SKIPPED = {
+  cutOff: ["outline that the extract cuts off", "outlines that the extract cuts off"],
+  unnamed: ["place with no name to search for", "places with no name to search for"],
+};
+
+const describe = (counts, words) =>
+  Object.fromEntries(
+    Object.entries(words)
+      .filter(([name]) => counts[name] > 0)
+      .map(([name, [one, many]]) => [counts[name] === 1 ? one : many, counts[name]]),
+  );
+
 const percent = (share) => `${Math.floor(share * 100)}%`;
 // Borders, coasts and ferry lines run on far past an extract's edge, so they do not show where its data is.
 const isLocal = (tags) => tags.highway || tags.building || tags.landuse || tags.amenity;
@@ -24,11 +47,10 @@ function writeShapes({ db, elements, towns, progress }) {
     if (isUsed && isLocal(shape.tags))
       (shape.position ? [shape.position] : (shape.lines[0] ?? shape.polygons[0][0])).forEach(cover);
   }
-  const drawn = map.finish();
-  const found = places.finish(towns, (share) => progress(`Indexing places: ${percent(share)}`));
   return {
-    kept: { ...drawn, ...found.kept },
-    skipped: { "outlines that the extract cuts off": cutOff, ...found.skipped },
+    ...map.finish(),
+    ...places.finish(towns, (share) => progress(`Indexing places: ${percent(share)}`)),
+    cutOff,
   };
 }
 
@@ -52,19 +74,16 @@ async function writeDatabase({ input, directory, config, progress }) {
   }
 }
 
-const withoutZeros = (counts) => Object.fromEntries(Object.entries(counts).filter(([, count]) => count > 0));
-
 async function build(job) {
-  const report = await writeDatabase(job);
-  const [kept, skipped] = [withoutZeros(report.kept), withoutZeros(report.skipped)];
+  const counts = await writeDatabase(job);
+  const kept = describe(counts, KEPT);
   if (Object.keys(kept).length === 0) {
     throw new UserError(`${path.basename(job.input)} holds no roads, buildings, land or places.`);
   }
-  const hasGraph = kept.roads > 0 && (await buildGraph(job));
-  if (kept.roads > 0 && !hasGraph) {
-    skipped[`road network, since the routing engine does not run on this system. Directions are off`] = 1;
-  }
-  return { format: REGION_FORMAT, hasGraph, kept, skipped };
+  const skipped = describe(counts, SKIPPED);
+  const obstacle = counts.roads > 0 ? await buildGraph(job) : "the file has no roads";
+  if (obstacle) skipped[`road network, since ${obstacle}; there will be no directions`] = 1;
+  return { format: REGION_FORMAT, hasGraph: !obstacle, kept, skipped };
 }
 
 export default { kind: "region", build };

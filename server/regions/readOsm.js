@@ -26,9 +26,10 @@ function blobField(tag, blob, pbf) {
 }
 
 function requireKnownFeature(tag, _result, pbf) {
-  const feature = tag === 4 && pbf.readString();
-  if (!feature || KNOWN_FEATURES.includes(feature)) return;
-  throw new UserError(`needs the feature "${feature.slice(0, 40)}". Use a plain extract, with no edit history.`);
+  const feature = (tag === 4 || tag === 5) && pbf.readString();
+  // Other optional features are harmless, but this one moves the nodes' positions to where the parser does not look.
+  const isUnreadable = tag === 4 ? !KNOWN_FEATURES.includes(feature) : feature === "LocationsOnWays";
+  if (isUnreadable) throw new UserError(`uses the feature "${feature.slice(0, 40)}". Add a plain extract instead.`);
 }
 
 /** Yields `{ elements, share }` for each block, where `share` is how much of the file has been read. */

@@ -8,6 +8,7 @@ import { UserError } from "../UserError.js";
 import { engineConfig, loadEngine } from "./engine.js";
 
 const MAX_THREADS = 4;
+const NOTHING_TO_ROUTE = /edge_shapes\.bin: No such file|invalid tile id/;
 
 /** Resolves to the tool's last complaint if it fails, and to null if it succeeds. */
 async function runTool(tool, args, onLine) {
@@ -21,10 +22,10 @@ async function runTool(tool, args, onLine) {
   return code === 0 ? null : lastLine || signal;
 }
 
-/** Builds the road graph of an extract in `directory`. Resolves to false where the engine does not run. */
+/** Builds the road graph of an extract in `directory`. Resolves to null, or to the reason that there can be none. */
 export async function buildGraph({ input, directory, progress }) {
   const engine = loadEngine();
-  if (!engine) return false;
+  if (!engine) return "the routing engine does not run on this system";
   const work = fs.mkdtempSync(path.join(directory, "work-"));
   const [configFile, extract] = [path.join(work, "config.json"), path.join(work, "extract.osm.pbf")];
   const config = engineConfig(directory);
@@ -39,13 +40,18 @@ export async function buildGraph({ input, directory, progress }) {
 
   const startedAt = Date.now();
   const report = () => progress(`Building the road network: ${Math.round((Date.now() - startedAt) / 1000)} s`);
+  const run = (tool) => runTool(path.join(engine.toolsDir, tool), ["-c", configFile, extract], report);
   // Countries give each road its driving side and default access rules.
-  for (const tool of ["valhalla_build_admins", "valhalla_build_tiles"]) {
-    const complaint = await runTool(path.join(engine.toolsDir, tool), ["-c", configFile, extract], report);
-    if (!complaint) continue;
-    const advice = /sorted/i.test(complaint) ? ' Sort it with "osmium sort", and add it again.' : "";
-    throw new UserError(`Could not build the road network of ${path.basename(input)} (${complaint}).${advice}`);
-  }
+  const complaint = (await run("valhalla_build_admins")) ?? (await run("valhalla_build_tiles"));
   fs.rmSync(work, { recursive: true });
-  return true;
+  if (!complaint) return null;
+
+  // The engine gives up on some scraps of road, such as a lone racetrack, and the rest of the region is still of use.
+  if (NOTHING_TO_ROUTE.test(complaint)) {
+    fs.rmSync(mjolnir.tile_dir, { recursive: true, force: true });
+    return "the routing engine finds no usable roads in it";
+  }
+  const advice = /sorted/i.test(complaint) ? ' Sort it with "osmium sort", and add it again.' : "";
+  const cause = complaint.replace(/^what\(\):\s*/, "");
+  throw new UserError(`Could not build the road network of ${path.basename(input)}: ${cause}.${advice}`);
 }

@@ -8,9 +8,12 @@ const GROWTH = 3;
 
 export const IN_BOX = "east >= @west AND west <= @east AND north >= @south AND south <= @north";
 
-/** Orders rows with `lat` and `lng` columns by their great-circle distance from `@lat`, `@lng`. */
-export const NEAREST_FIRST = `ORDER BY sin(radians(lat)) * sin(radians(@lat))
-  + cos(radians(lat)) * cos(radians(@lat)) * cos(radians(lng - @lng)) DESC`;
+// The Earth's flattening makes a step north shorter than the same angle east, by enough to swap near ties.
+const NORTH_SCALE = "(0.99330562 / (1 - 0.00669438 * pow(sin(radians(@lat)), 2)))";
+
+/** Orders rows with `lat` and `lng` columns by their distance from `@lat`, `@lng`, with the haversine formula. */
+export const NEAREST_FIRST = `ORDER BY pow(${NORTH_SCALE} * sin(radians(lat - @lat) / 2), 2)
+  + cos(radians(lat)) * cos(radians(@lat)) * pow(sin(radians(lng - @lng) / 2), 2)`;
 
 /** Boxes that hold all points within `radiusM`: one, or two where the antimeridian cuts it. */
 export function boxesAround({ lat, lng }, radiusM) {

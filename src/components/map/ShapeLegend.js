@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../state/languageStore";
+import { classes } from "../../theme/classes";
 import { shapeColor } from "../../theme/shapeColor";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
@@ -38,7 +39,7 @@ export default function ShapeLegend({ measurements, onPick }) {
   );
 
   return (
-    <View testID="legend" className={`max-w-full overflow-hidden rounded-panel bg-smoke ${isOpen ? "w-64" : ""}`}>
+    <View testID="legend" className={classes("max-w-full overflow-hidden rounded-panel bg-ink", isOpen && "w-64")}>
       {isOpen && (
         <FlatList
           data={measurements}

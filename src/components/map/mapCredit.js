@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 
-const OPEN_MAP_CREDIT = "© OpenStreetMap contributors · Natural Earth · GeoNames";
+const OPEN_MAP_CREDIT = "© OpenStreetMap · Natural Earth · GeoNames";
 
 export const googleCredit = (copyright) => ["Google Maps", copyright].filter(Boolean).join(" · ");
 

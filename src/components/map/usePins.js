@@ -5,7 +5,7 @@ import { useMeasurementsStore } from "../../state/measurementsStore";
 import { COLORS } from "../../theme/tokens";
 import { indexSavedPins } from "./savedPins";
 
-/** The pins of the measurements and favorites in view, and one for the open `place` unless it is a favorite. */
+/** The pins of the measurements and favorites in view, and one for the open `place` if it has none of its own. */
 export function usePins(camera, size, place) {
   const { t } = useTranslation();
   const measurements = useMeasurementsStore((state) => state.measurements);
@@ -16,11 +16,11 @@ export function usePins(camera, size, place) {
   );
   return useMemo(() => {
     const pins = pinsInView(camera, size);
-    if (!place || findFavorite(favorites, place)) return pins;
-    const label = place.name || t("places.droppedPin");
-    return [
-      ...pins,
-      { id: "place", lat: place.lat, lng: place.lng, color: COLORS.dangerBright, label, target: { place } },
-    ];
+    if (!place) return pins;
+    const favorite = findFavorite(favorites, place);
+    if (favorite && pins.some(({ target }) => target.place === favorite)) return pins;
+    const { lat, lng, name } = place;
+    const look = { color: COLORS.dangerBright, icon: favorite && "heart", label: name || t("places.droppedPin") };
+    return [...pins, { id: "place", lat, lng, ...look, target: { place } }];
   }, [pinsInView, camera, size, place, favorites, t]);
 }

@@ -14,10 +14,9 @@ const tidy = (text) =>
     .toUpperCase()
     .replace(/[−–—]/g, "-")
     .replace(/^\s*GEO:|[()[\]]/g, " ")
-    .replace(/\b(?:LAT(?:ITUDE)?)\b\.?\s*[:=]?(?=.*\b(?:LNG|LON))/, " ")
-    .replace(/\d.*?\b(?:LNG|LON(?:G|GITUDE)?)\b\.?\s*[:=]?/, (start) => start.replace(/\bL[NO]\w*\.?\s*[:=]?$/, " "))
     .replace(/\s+/g, " ")
-    .trim();
+    .trim()
+    .replace(/^LAT(?:ITUDE)?[.:= ]*(.*?)(?:LNG|LON(?:GITUDE|G)?)[.:= ]*/, "$1 ");
 
 /** One half of a pair as `{ degrees, hemisphere, form }`, where `form` counts its numbers. */
 function readHalf(text) {
@@ -61,6 +60,8 @@ const GAPS = [/[;/|]|, /g, / /g, /,/g, /(?=[NSEW])/g, /(?=\d)/g];
 export function parseCoordinates(text) {
   if (text.length > LONGEST_TEXT) return null;
   const tidied = tidy(text);
+  // "48,85" is more likely half of a pair than two whole degrees.
+  if (/^[+-]?\d+,\d+,?$/.test(tidied)) return null;
   const gaps = /[NSEW]/.test(tidied) ? GAPS : GAPS.slice(0, 3);
   const found = gaps.map((gap) => readings(tidied, gap)).find((points) => points.length > 0) ?? [];
   const [point] = found;

@@ -1,0 +1,63 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import Constants from "expo-constants";
+import { createRef } from "react";
+import { cameraOfMap } from "react-native-maps";
+import { sampleMeasurement, squareAt } from "../../../test/sampleMeasurements";
+import MapSurface from "./MapSurface";
+
+const START = { lat: 42.5, lng: 1.52, zoom: 16 };
+const near = ({ lat, lng, zoom }) => ({
+  lat: expect.closeTo(lat, 8),
+  lng: expect.closeTo(lng, 8),
+  zoom: expect.closeTo(zoom, 6),
+});
+
+function showMap(props) {
+  const [map, onCameraChange] = [createRef(), jest.fn()];
+  const draw = (more) => <MapSurface ref={map} initialCamera={START} {...{ onCameraChange, ...props, ...more }} />;
+  render(draw());
+  fireEvent(screen.getByTestId("map"), "layout", { nativeEvent: { layout: { width: 320, height: 500 } } });
+  return { map, lastCamera: () => onCameraChange.mock.lastCall[0], update: (more) => screen.rerender(draw(more)) };
+}
+
+describe.each([0, 120, 330])("with %i points kept clear for the credit", (creditInset) => {
+  test.each([
+    ["far north and far out", { lat: 68, lng: 20, zoom: 4.25 }],
+    ["on the antimeridian", { lat: -16.8, lng: 179.9999, zoom: 15 }],
+    ["at the closest zoom", { lat: 42.5, lng: 1.52, zoom: 21 }],
+  ])("it reports the true centre and zoom %s", (_where, camera) => {
+    const { map, lastCamera } = showMap({ creditInset });
+    act(() => map.current.jumpTo(camera));
+    expect(lastCamera()).toEqual(near(camera));
+  });
+});
+
+test("a panel taller than half the map lifts Google's logo, and the view stays where it was", () => {
+  const { lastCamera, update } = showMap();
+  update({ creditInset: 330 });
+  expect(screen.getByTestId("map").props.mapPadding.bottom).toBe(330);
+  expect(cameraOfMap().lat).toBeGreaterThan(START.lat);
+  expect(lastCamera()).toEqual(near(START));
+});
+
+test("a flat map neither turns nor tilts, even with 3D buildings chosen", () => {
+  const { update } = showMap({ buildings3d: true });
+  expect(screen.getByTestId("map").props).toMatchObject({ pitchEnabled: true, showsBuildings: true });
+  update({ isFlat: true });
+  expect(screen.getByTestId("map").props).toMatchObject({ pitchEnabled: false, rotateEnabled: false });
+});
+
+test("an area is drawn with its cut-out", () => {
+  const field = sampleMeasurement({ holes: [squareAt({ lat: 42.5002, lng: 1.5202 }, 20)] });
+  showMap({ shapes: [{ ...field, color: "#F97316" }] });
+  expect(screen.getByTestId("map-polygon").props).toMatchObject({ holes: [expect.any(Array)], fillColor: "#F9731626" });
+});
+
+test("a build with no key says so, and starts no Google view", () => {
+  const settings = jest.replaceProperty(Constants.expoConfig.extra, "googleMapsKey", "");
+  const { map } = showMap();
+  act(() => map.current.flyTo(START));
+  expect(screen.getByText("This build has no Google Maps key")).toBeVisible();
+  expect(screen.getByTestId("map").props.provider).toBeUndefined();
+  settings.restore();
+});

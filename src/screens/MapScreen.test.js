@@ -29,7 +29,11 @@ test("acceptance check 10: a favorite outlasts a restart, and opens with one tap
   await press(new RegExp(`^${ADDRESS}`));
   expect(placeSheet().getByText(ADDRESS)).toBeVisible();
   expect(favoriteToggle()).toBeChecked();
-  expect(cameraOfMap()).toEqual({ lat: expect.closeTo(42.5, 2), lng: expect.closeTo(1.52, 6), zoom: expect.closeTo(17) });
+  expect(cameraOfMap()).toEqual({
+    lat: expect.closeTo(42.5, 2),
+    lng: expect.closeTo(1.52, 6),
+    zoom: expect.closeTo(17),
+  });
   expect(pinLabels()).toEqual([ADDRESS]);
 });
 

@@ -8,7 +8,8 @@ import { REQUEST_TIMEOUT_MS } from "../services/backend/client";
 
 const FIELD = "Search places or coordinates";
 const type = (text) => fireEvent.changeText(screen.getByPlaceholderText(FIELD), text);
-const rowLabels = async (name) => (await screen.findAllByRole("button", { name })).map((row) => row.props.accessibilityLabel);
+const rowLabels = async (name) =>
+  (await screen.findAllByRole("button", { name })).map((row) => row.props.accessibilityLabel);
 
 async function openSearch(position) {
   if (position) resetLocation("granted");
@@ -53,7 +54,15 @@ test("outside the server's regions a category has no map data, and a town is sti
 });
 
 test("the best-known city of a name comes before nearer namesakes", async () => {
-  const place = (name, distanceM, population) => ({ placeId: `${distanceM}`, name, lat: 0, lng: 0, distanceM, rating: null, population });
+  const place = (name, distanceM, population) => ({
+    placeId: `${distanceM}`,
+    name,
+    lat: 0,
+    lng: 0,
+    distanceM,
+    rating: null,
+    population,
+  });
   await openSearch();
   fetch.backend.answer("/v1/nearby", [place("Paris Bar", 10), place("Paris", 2000, 900), place("Paris", 7e5, 2e6)]);
   type("paris");

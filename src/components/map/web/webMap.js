@@ -6,6 +6,7 @@ import { followPresses } from "./presses";
 
 const WIDEST_ANCHOR = 4000;
 const LONGEST_SLIDE = 400;
+const GL_RETRY_MS = 2000;
 
 function createLayer(parent, css = "") {
   const element = document.createElement("div");
@@ -22,7 +23,7 @@ export function createWebMap(firstCamera) {
   const element = createLayer(null, "overflow:hidden;touch-action:none;user-select:none;-webkit-user-select:none");
   const overlay = createLayer(null, "pointer-events:none;will-change:transform");
   let camera = firstCamera;
-  let scene, engine, host, placedAt;
+  let scene, engine, host, placedAt, retryTimer;
   let size = { width: 0, height: 0 };
   let [isHeld, isGlWanted, isGl] = [false, false, false];
 
@@ -90,7 +91,7 @@ export function createWebMap(firstCamera) {
   function loseGl() {
     [isGlWanted, isGl] = [false, false];
     switchEngine(createPlainMap);
-    emit("onGroundChange", false);
+    retryTimer = setTimeout(tryGl, GL_RETRY_MS);
   }
 
   async function tryGl() {
@@ -140,6 +141,7 @@ export function createWebMap(firstCamera) {
       return () => {
         resizes.disconnect();
         cancelPress();
+        clearTimeout(retryTimer);
         engine?.destroy();
         host?.remove();
         element.remove();

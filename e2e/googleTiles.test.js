@@ -17,12 +17,9 @@ const openWithKey = (googleMapsKey, records) =>
     records,
     prepare: (page) =>
       page.route("**/js/web/index-*.js", async (route) => {
-        let body = await (await route.fetch()).text();
-        for (const [name, value] of Object.entries({ googleMapsKey, googleTilesUrl: google.url })) {
-          const setting = new RegExp(String.raw`(${name}\\*":\\*")[^\\"]*`);
-          assert.match(body, setting);
-          body = body.replace(setting, `$1${value}`);
-        }
+        const bundle = await (await route.fetch()).text();
+        const extra = JSON.stringify({ extra: { googleMapsKey, googleTilesUrl: google.url } }).slice(1, -1);
+        const body = bundle.replace(/\\"extra\\":\{[^}]*\}/, extra.replaceAll('"', '\\"'));
         await route.fulfill({ contentType: "text/javascript", body });
       }),
   });

@@ -153,7 +153,7 @@ test("a hidden map draws nothing while what it shows changes", async () => {
   });
   await tapControl(page, "Actions for Field A");
   await tapControl(page, "Delete");
-  await tapControl(page, "Delete");
+  await page.getByRole("dialog").filter({ hasText: "cannot be undone" }).getByRole("button", { name: "Delete" }).tap();
   await seeText(page, "No saved items yet");
   assert.equal(await frames(), before);
   await openTab(page, "Map");

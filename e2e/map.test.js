@@ -5,6 +5,7 @@ import { scratchDir } from "../server/testing/scratch.js";
 import { createViewport } from "../src/utils/geo/viewport.js";
 import { measurementRecords, sampleMeasurement, squareAt } from "../test/sampleMeasurements.js";
 import { colorAt, openedAt, storedCamera, waitForGl } from "./support/map.js";
+import { openMeasure } from "./support/measure.js";
 import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
 import { fingersOn } from "./support/touch.js";
 
@@ -31,7 +32,7 @@ async function search(page, text) {
 
 test("acceptance check 10: a favorite outlasts a restart, and opens with one tap from Saved", async () => {
   const page = await suite.open({ records: openedAt(TOWN) });
-  const spot = { x: 230, y: 380 };
+  const spot = { x: 240, y: 402 };
   const fingers = await fingersOn(page);
   await fingers.down(spot);
   await seeText(page, /Main Street/);
@@ -68,6 +69,19 @@ test("a pan and a pinch keep a pin on its ground, and a tap on it opens its card
   });
   await tapControl(page, "Field A");
   await page.getByTestId("measurement-sheet").getByText("1.00 ha · 400.00 m").waitFor();
+});
+
+test("a saved item flies the map to it, wherever Measure has left the camera", async () => {
+  const page = await suite.open({ records: WITH_FIELD });
+  const fingers = await openMeasure(page);
+  await fingers.pinch({ x: 200, y: 300 }, 240, 40);
+  await eventually(async () => assert.ok((await storedCamera(page)).zoom < 15));
+  await openTab(page, "Saved");
+  await page
+    .getByRole("button", { name: /^Field A/ })
+    .last()
+    .tap();
+  await eventually(async () => assert.ok((await storedCamera(page)).zoom > 17));
 });
 
 test("a category finds places near the user, and text finds a city on another continent", async () => {

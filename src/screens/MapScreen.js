@@ -29,8 +29,9 @@ export default function MapScreen({ route }) {
   const { shapes, inView } = useSavedShapes(camera, size, measurement?.id);
   const pins = usePins(camera, size, place);
   const layers = useLayers();
-  const fix = useLocationStore((state) => state.fix);
-  useLocationUpdates(useIsFocused());
+  const isFocused = useIsFocused();
+  const fix = useLocationStore((state) => (isFocused ? state.fix : null));
+  useLocationUpdates(isFocused);
   const hasSheet = Boolean(place || measurement);
 
   return (

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { haptics } from "../../services/haptics";
 import { useMeasurementsStore } from "../../state/measurementsStore";
 import { scaled } from "../../theme/scale";
@@ -30,10 +31,13 @@ export function useMapSelection(map, { request, camera, size, topInset }) {
   const { place, measurementId } = selection.target ?? {};
   const measurement = useMeasurementsStore((state) => findMeasurement(state, measurementId));
 
-  const flyToRequest = useEffectEvent(() => flyToTarget(map.current, request, topInset));
+  const isFocused = useIsFocused();
+  const flownTo = useRef(null);
   useEffect(() => {
-    if (request) flyToRequest();
-  }, [request]);
+    if (!isFocused || !request || request === flownTo.current) return;
+    flownTo.current = request;
+    flyToTarget(map.current, request, topInset);
+  }, [isFocused, request, map, topInset]);
 
   function openPlace(spot) {
     select({ place: spot });

@@ -1,5 +1,5 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useRef, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
 import { isSameCamera, rememberCamera, useCameraStore } from "../../state/cameraStore";
 import { createViewport } from "../../utils/geo/viewport";
 
@@ -21,12 +21,12 @@ export function useSharedCamera(map) {
   const [camera, setCamera] = useState(initialCamera);
   const shown = useRef({ camera: initialCamera, at: 0 });
 
-  useFocusEffect(
-    useCallback(() => {
-      const shared = useCameraStore.getState().camera;
-      if (!isSameCamera(shared, shown.current.camera)) map.current.jumpTo(shared);
-    }, [map]),
-  );
+  // An effect, since the focus event comes after the screen's own effects and would undo a flight that they began.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    const shared = useCameraStore.getState().camera;
+    if (isFocused && !isSameCamera(shared, shown.current.camera)) map.current.jumpTo(shared);
+  }, [isFocused, map]);
 
   function show(next) {
     shown.current = { camera: next, at: Date.now() };

@@ -6,7 +6,7 @@ import { closeSection, searchWebcams, useWebcamBrowserStore } from "../../../sta
 import RoundButton from "../../common/RoundButton";
 import TextField from "../../common/TextField";
 import CountryList from "./CountryList";
-import SectionList from "./SectionList";
+import SectionGrid from "./SectionGrid";
 
 const LONGEST_SEARCH = 100;
 
@@ -45,7 +45,7 @@ export default function ListView() {
           className="flex-1"
         />
       </View>
-      {section ? <SectionList section={section} /> : <CountryList />}
+      {section ? <SectionGrid section={section} /> : <CountryList />}
     </View>
   );
 }

@@ -23,16 +23,18 @@ export default function PickPanel({ pick }) {
   const watch = useWatchWebcam();
   const { cameras = [], next } = list.data ?? {};
   const open = (camera) => watch(camera, list.data);
-  const close = <RoundButton icon="close" label={t("common.close")} onPress={() => pickMarker(null)} />;
+  const close = { icon: "close", label: t("common.close"), onPress: () => pickMarker(null) };
 
   if (cameras.length === 1) {
     return (
       <GlassPanel className="gap-2.5 p-3">
         <View className="flex-row">
           <WebcamRow camera={cameras[0]} />
-          <View className="-mr-2 -mt-2">{close}</View>
         </View>
-        <Button title={t("webcams.watch")} icon="play" onPress={() => open(cameras[0])} />
+        <View className="flex-row items-center gap-2">
+          <Button title={t("webcams.watch")} icon="play" className="flex-1" onPress={() => open(cameras[0])} />
+          <RoundButton {...close} look="filled" />
+        </View>
       </GlassPanel>
     );
   }
@@ -42,7 +44,7 @@ export default function PickPanel({ pick }) {
         <AppText variant="section" role="heading" className="flex-1">
           {t("webcams.cameras", { count: list.data && !next ? cameras.length : pick.count })}
         </AppText>
-        {close}
+        <RoundButton {...close} />
       </View>
       <PagedList
         list={list}

@@ -14,7 +14,7 @@ import WebcamGrid from "./WebcamGrid";
 const SHELF_ICONS = { favorites: "heart-outline", recent: "time-outline" };
 
 /** The cameras of one country, or the nearest, favorite or recently watched ones. */
-export default function SectionList({ section }) {
+export default function SectionGrid({ section }) {
   const { t, countryName } = useTranslation();
   const { kind, countryCode } = section;
   const query = useSectionQuery(section);

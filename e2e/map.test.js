@@ -167,7 +167,7 @@ test("a hidden map draws nothing while what it shows changes", async () => {
   });
   await tapControl(page, "Actions for Field A");
   await tapControl(page, "Delete");
-  await seeText(page, /cannot be undone/);
+  await seeText(page, /will be deleted/);
   await control(page, "Delete").last().tap();
   await seeText(page, "No saved items yet");
   assert.equal(await frames(), before);

@@ -59,7 +59,7 @@ test("a backup moves measurements and settings to another device", async () => {
   const page = await suite.open({ records: PREMIUM_RECORDS });
   await tapControl(page, "Settings");
   await chooseFile(page, "Restore a backup", name, content);
-  await tapControl(page, "Restore");
+  await tapControl(page, "Restore backup");
   await seeText(page, "Backup restored: 1 item added or updated");
   await page.reload();
   await openTab(page, "Saved");

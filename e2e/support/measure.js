@@ -1,14 +1,15 @@
 // Drawing on the Measure screen by touch. Spots are { x, y } in CSS pixels.
+import assert from "node:assert/strict";
 import { createViewport } from "../../src/utils/geo/viewport.js";
-import { control, openTab, seeText, tapControl } from "./suite.js";
+import { control, eventually, openTab, seeText, tapControl } from "./suite.js";
 import { fingersOn } from "./touch.js";
 
 /** Four corners that are clear of the controls on every screen size. */
 export const SQUARE = [
-  { x: 70, y: 150 },
-  { x: 220, y: 150 },
-  { x: 220, y: 300 },
-  { x: 70, y: 300 },
+  { x: 70, y: 190 },
+  { x: 220, y: 190 },
+  { x: 220, y: 340 },
+  { x: 70, y: 340 },
 ];
 
 /** Opens the Measure tab with `tool` ("Area", "Distance" or "Circle") chosen, and gives the fingers. */
@@ -44,3 +45,37 @@ export async function pickTool(page, name) {
   await control(page, "More tools").tap();
   await page.getByRole("button", { name: new RegExp(`^${name}`) }).tap();
 }
+
+/** The boxes of the edge labels on show. */
+export const labelsOn = (page) =>
+  page
+    .getByTestId("resting-layer")
+    .locator("rect")
+    .evaluateAll((pills) => pills.map((pill) => pill.getBoundingClientRect().toJSON()));
+
+/** The data of the small records whose keys start with `prefix`. */
+export const storedUnder = (page, prefix) =>
+  page.evaluate(
+    (start) =>
+      Object.entries(localStorage)
+        .filter(([key]) => key.startsWith(start))
+        .map(([, text]) => JSON.parse(text).data),
+    prefix,
+  );
+
+/** Saves the drawing as a premium user, and gives the stored measurement. */
+export async function saveAs(page, name, notes = "") {
+  await tapControl(page, "Save");
+  await page.getByLabel("Name", { exact: true }).fill(name);
+  await page.getByLabel("Notes", { exact: true }).fill(notes);
+  await control(page.getByRole("dialog"), "Save").tap();
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  return eventually(async () => {
+    const saved = (await storedUnder(page, "measurement:")).find((own) => own.name === name);
+    assert.ok(saved);
+    return saved;
+  });
+}
+
+export const assertNear = (actual, expected, tolerance) =>
+  assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);

@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
 import { View } from "react-native";
 import { useDrawing } from "../../state/drawingStore";
@@ -56,6 +57,7 @@ export default function MeasureCanvas({ mapRef, saved }) {
         creditInset={bottom}
         {...cameraProps}
       />
+      {isFocused && mapType !== "standard" && <StatusBar style="light" />}
       <RestingLayer drawing={drawing} color={color} labelOptions={labelOptions} />
       <LiveLayer color={color} />
     </View>

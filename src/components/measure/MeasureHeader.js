@@ -1,7 +1,9 @@
 import { useWindowDimensions, View } from "react-native";
 import { useDrawing } from "../../state/drawingStore";
 import { useTranslation } from "../../state/languageStore";
+import { useSettingsStore } from "../../state/settingsStore";
 import { shapeOf } from "../../utils/drawing/drawing";
+import { coordinateText } from "../../utils/geo/coordinateText";
 import AppText from "../common/AppText";
 import GlassPanel from "../common/GlassPanel";
 import Figure from "./Figure";
@@ -18,12 +20,15 @@ export default function MeasureHeader() {
   const { t } = useTranslation();
   const drawing = useDrawing();
   const reopened = useReopened();
+  const coordFormat = useSettingsStore((state) => state.coordFormat);
   const { width } = useWindowDimensions();
   const { kind, points, holes } = shapeOf(drawing);
   const hasArea = kind !== "distance";
   const room = (Math.min(width, WIDEST) - MARGINS) / (hasArea ? 2 : 1) - BESIDE_FIGURE;
   const contents = [
-    kind !== "circle" && t(hasArea ? "measure.corners" : "measure.points", { count: points.length }),
+    kind === "circle"
+      ? points[0] && coordinateText(points[0], coordFormat)
+      : t(hasArea ? "measure.corners" : "measure.points", { count: points.length }),
     holes.length > 0 && t("measure.cutOuts", { count: holes.length }),
     reopened?.name,
   ];

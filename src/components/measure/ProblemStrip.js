@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { useTranslation } from "../../state/languageStore";
 import HintStrip from "../common/HintStrip";
 import { useFigure } from "./useFigure";
@@ -5,5 +6,10 @@ import { useFigure } from "./useFigure";
 export default function ProblemStrip() {
   const { t } = useTranslation();
   const problem = useFigure(({ problems }) => problems[0]);
-  return problem ? <HintStrip tone="caution" icon="warning" text={t(`measure.problems.${problem}`)} /> : null;
+  if (!problem) return null;
+  return (
+    <View pointerEvents="none" className="max-w-full">
+      <HintStrip tone="caution" icon="warning" text={t(`measure.problems.${problem}`)} />
+    </View>
+  );
 }

@@ -2,11 +2,12 @@ import { useIsFocused } from "@react-navigation/native";
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect } from "react";
 import { View } from "react-native";
+import { currentDrawing } from "../../state/drawingStore";
 import { useTranslation } from "../../state/languageStore";
 import { finishWalk, pauseWalk, recordFix, resumeWalk, useWalkStore } from "../../state/walkStore";
 import Button from "../common/Button";
 import HintStrip from "../common/HintStrip";
-import { keepInSight } from "./framing";
+import { cameraFor, keepInSight } from "./framing";
 import { useGpsSignal } from "./useGpsSignal";
 
 /** The whole panel during a walk. Fixes stop when the screen locks, so it is kept awake. */
@@ -23,6 +24,11 @@ export default function WalkRows({ mapRef }) {
     if (isFocused) keepInSight(mapRef.current, fix);
   }, [fix, isPaused, isFocused, mapRef]);
 
+  function handleFinish() {
+    finishWalk();
+    if (currentDrawing().points.length > 1) mapRef.current.flyTo(cameraFor(currentDrawing()));
+  }
+
   return (
     <>
       <HintStrip
@@ -38,7 +44,7 @@ export default function WalkRows({ mapRef }) {
           className="flex-1"
           onPress={isPaused ? resumeWalk : pauseWalk}
         />
-        <Button title={t("measure.gps.finish")} icon="checkmark" className="flex-1" onPress={finishWalk} />
+        <Button title={t("measure.gps.finish")} icon="checkmark" className="flex-1" onPress={handleFinish} />
       </View>
     </>
   );

@@ -5,7 +5,13 @@ export const NEEDS_SHIELDS = false;
 
 const spotOf = ({ clientX, clientY, pointerType }) => ({ x: clientX, y: clientY, isMouse: pointerType !== "touch" });
 
+// Chromium takes an unclaimed quick drag for a fling, and swallows the next tap on a button to stop it. React's own
+// touch listeners are passive, and cannot claim it.
+const claimDrags = (element) =>
+  element?.addEventListener("touchmove", (event) => event.preventDefault(), { passive: false });
+
 export const touchProps = (reader) => ({
+  ref: claimDrags,
   onPointerDown(event) {
     if (event.button !== 0) return;
     // A drag goes on over the panel and beyond the window.

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useLayoutEffect, useState } from "react";
-import { isSameCamera, useCameraStore } from "../../state/cameraStore";
-import { setMeasureView, settleCamera, useMeasureViewStore } from "../../state/measureViewStore";
+import { useCameraStore } from "../../state/cameraStore";
+import { setMeasureView, settleCamera } from "../../state/measureViewStore";
 import { usePreviewStore } from "../../state/previewStore";
 
 const onCameraChange = (camera) => setMeasureView({ camera });
@@ -15,8 +15,8 @@ export function useCanvasCamera(mapRef) {
   const [initialCamera] = useState(() => useCameraStore.getState().camera);
 
   useLayoutEffect(() => {
+    if (!isFocused) return;
     const { camera } = useCameraStore.getState();
-    if (!isFocused || isSameCamera(camera, useMeasureViewStore.getState().camera)) return;
     settleCamera(camera);
     mapRef.current.jumpTo(camera);
   }, [isFocused, mapRef]);

@@ -6,15 +6,16 @@ import { scaled } from "../../theme/scale";
 
 /** How much larger than on a phone the handles and labels are. */
 export const OVERLAY_SCALE = scaled(100) / 100;
-const SIDE_BUTTONS = { width: scaled(56), height: scaled(110) };
+const SIDE_BUTTONS = { width: scaled(56), height: scaled(160) };
+const CREDIT_HEIGHT = scaled(36);
 
-/** The options for `labelEdges`: lengths in the chosen unit, clear of the header, the side buttons and the panel. */
+/** The options for `labelEdges`: lengths in the chosen unit, clear of the header, the side buttons, the credit and the panel. */
 export function useLabelOptions() {
   const { format } = useTranslation();
   const unit = useSettingsStore((state) => state.lengthUnit);
   const { width, height } = useMeasureViewStore((state) => state.size);
   const top = useMeasureViewStore((state) => state.top);
-  const bottom = useMeasureViewStore((state) => state.bottom);
+  const bottom = useMeasureViewStore((state) => state.bottom) + CREDIT_HEIGHT;
 
   return useMemo(
     () => ({

@@ -3,12 +3,12 @@
 // points) are only drawn, `faults` are the [from, to] of edges that cross, and `replaces` names the labels now stale.
 import { outlineOf } from "../geo/bounds.js";
 import { pointBetween } from "../geo/geodesic.js";
-import { activePoints, addPoints, insertCorner, moveCorner, placeCircle, pointOf, roomIn } from "./drawing.js";
+import { activePoints, addPoints, insertCorner, moveCorner, placeCircle, pointOf } from "./drawing.js";
 import { faultyLines, figuresOf, neighborsOf, watchFigures } from "./figures.js";
 import { edgeKey } from "./labelLayout.js";
 import { radiusTo, startingRadius } from "./radius.js";
 import { ringsOf } from "./screenEdges.js";
-import { thinPoints } from "./thinning.js";
+import { addLine } from "./thinning.js";
 
 const NOTHING = { edges: [], lines: [], faults: [], replaces: [] };
 
@@ -89,7 +89,7 @@ export function strokeForHandle(drawing, handle) {
 /** Follows the finger freehand, and keeps the points that are off the line by more than `toleranceM`. */
 export function tracingStroke(drawing, toleranceM) {
   const traced = [];
-  const finish = () => addPoints(drawing, thinPoints(traced, { toleranceM, maxCount: roomIn(drawing) }));
+  const finish = () => addLine(drawing, traced, toleranceM);
   return {
     isAimed: false,
     move(point) {

@@ -1,6 +1,6 @@
 // Fewer points for the same line, by the Douglas-Peucker rule. The points kept are the line's own.
-import { gapToSegment, planeAround } from "../geo/plane.js";
-import { MAX_CORNERS } from "./drawing.js";
+import { gapBetween, gapToSegment, planeAround } from "../geo/plane.js";
+import { activePoints, addPoints, MAX_CORNERS, roomIn } from "./drawing.js";
 
 /** Each inner point that strays more than `tolerance`, ranked never above the point that split its stretch. */
 function rankPoints(spots, tolerance) {
@@ -29,6 +29,27 @@ export function thinPoints(points, { toleranceM, maxCount }) {
     .slice(0, maxCount - 2)
     .sort((a, b) => a.index - b.index);
   return [points[0], ...inner.map(({ index }) => points[index]), points.at(-1)];
+}
+
+// A line that comes back within this share of its reach has closed its loop.
+const CLOSING_SHARE = 0.1;
+
+/** A hand or a walker that closes a loop runs on past its start, which would cross the first edge. This stops short. */
+function withoutOvershoot(points) {
+  const spots = points.map(planeAround(points));
+  const gaps = spots.map((spot) => gapBetween(spots[0], spot));
+  const reach = gaps.reduce((widest, gap) => Math.max(widest, gap), 0);
+  let closest = gaps.indexOf(reach);
+  for (let index = closest; index < gaps.length; index++) if (gaps[index] < gaps[closest]) closest = index;
+  const isLoop = gaps[closest] < CLOSING_SHARE * reach && gaps.slice(closest).every((gap) => gap < reach / 2);
+  return isLoop && closest < points.length - 1 ? points.slice(0, closest) : points;
+}
+
+/** `drawing` with a traced or walked `line` added, thinned to points that can be edited. */
+export function addLine(drawing, line, toleranceM) {
+  const isWholeRing = drawing.kind === "area" && activePoints(drawing).length === 0 && line.length > 3;
+  const points = isWholeRing ? withoutOvershoot(line) : line;
+  return addPoints(drawing, thinPoints(points, { toleranceM, maxCount: roomIn(drawing) }));
 }
 
 export const hasTooManyCorners = ({ kind, points }) => kind === "area" && points.length > MAX_CORNERS;

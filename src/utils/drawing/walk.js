@@ -2,8 +2,8 @@
 // fixes since the last of them, and the latest good fix of all.
 import { metersBetween } from "../geo/geodesic.js";
 import { gapToSegment, planeAround } from "../geo/plane.js";
-import { addPoints, roomIn } from "./drawing.js";
-import { thinPoints } from "./thinning.js";
+import { activePoints } from "./drawing.js";
+import { addLine } from "./thinning.js";
 
 export const WORST_ACCURACY_M = 20;
 // Fast enough for a tractor or a quad along a fence.
@@ -49,6 +49,9 @@ export function haltWalk({ track, recent }) {
   return { ...NEW_WALK, track: hasMoved ? [...track, pointOfFix(stop)] : track };
 }
 
-/** `drawing` with the walk's track added, thinned to points that can be edited. */
-export const withWalk = (drawing, { track }) =>
-  addPoints(drawing, thinPoints(track, { toleranceM: TOLERANCE_M, maxCount: roomIn(drawing) }));
+/** `drawing` with the walk's track added. A walk that sets out from the drawing's last point does not repeat it. */
+export function withWalk(drawing, { track }) {
+  const end = activePoints(drawing).at(-1);
+  const isFromEnd = end && track.length > 0 && metersBetween(end, track[0]) < SHORTEST_STEP_M;
+  return addLine(drawing, isFromEnd ? track.slice(1) : track, TOLERANCE_M);
+}

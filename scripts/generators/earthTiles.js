@@ -9,7 +9,7 @@ import { ROOT } from "../lib/run.js";
 const TEXTURE = "node_modules/three-globe/example/img/earth-blue-marble.jpg";
 const TILE_SIZE = 512;
 const MAX_ZOOM = 3;
-const WASH = { forest: [184, 219, 172], desert: [243, 232, 205] };
+const WASH = { forest: [184, 219, 172], desert: [243, 232, 205], lake: [169, 211, 236] };
 
 export const inputs = [TEXTURE];
 
@@ -29,14 +29,24 @@ function toMercator(pixels, { width, height }) {
 
 const ramp = (value, from, to) => Math.max(0, Math.min(1, (value - from) / (to - from)));
 
-/** The redder the ground, the drier it is. Sea and ice, which are no greener than they are blue, stay clear. */
+/**
+ * In the picture, land is both greener and redder than it is blue, and the redder the drier. Lakes, which the world's
+ * coasts lack, are nearly black. Sea and ice stay clear.
+ */
 function toWash(pixels) {
   const wash = Buffer.alloc((pixels.length / 3) * 4);
+  const mix = (a, b, share) => a + (b - a) * share;
   for (let from = 0, to = 0; from < pixels.length; from += 3, to += 4) {
-    const dryness = ramp(pixels[from], 30, 150);
-    for (let band = 0; band < 3; band++)
-      wash[to + band] = WASH.forest[band] * (1 - dryness) + WASH.desert[band] * dryness;
-    wash[to + 3] = 255 * ramp(pixels[from + 1] - pixels[from + 2], 4, 18);
+    const red = pixels[from];
+    const green = pixels[from + 1];
+    const blue = pixels[from + 2];
+    const dryness = ramp(red, 30, 150);
+    const lake = ramp(red + green, 34, 14) * ramp(blue, 20, 12);
+    const land = ramp(green - blue, 4, 18) * ramp(red - blue, -4, 4);
+    for (let band = 0; band < 3; band++) {
+      wash[to + band] = lake > land ? WASH.lake[band] : mix(WASH.forest[band], WASH.desert[band], dryness);
+    }
+    wash[to + 3] = 255 * Math.max(lake, land);
   }
   return wash;
 }

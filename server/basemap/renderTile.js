@@ -10,7 +10,7 @@ import { TOWN_ZOOMS } from "./osmFeatures.js";
 const EXTENT = 8192;
 const BUFFER = 256;
 const TOLERANCE = 4;
-const CITY_POPULATION = 200_000;
+const CITY_POPULATION = 400_000;
 const TOWN_POPULATION = 8000;
 
 // The number rises with each change to what buildWorldMap.js writes.

@@ -6,6 +6,7 @@ import { isClosed, joinLines, signedArea } from "../regions/geometry.js";
 const CELLS_PER_DEGREE = 40;
 // Half of OpenStreetMap's unit, so that no node lies on the edge of a cell.
 const OFFSET = 5e-8;
+const ON_RIM = 1e-9;
 const MIN_ZOOM = 10;
 // Anticlockwise from the south-west. A way round a cell's rim is measured from 0 to 4, by these corners.
 const CORNERS = [
@@ -76,7 +77,7 @@ function landIn(cell, lines) {
     }
     rings.push([...ring, ring[0]]);
   }
-  return { rings, landCorners };
+  return { rings, landCorners, isCutOff: pieces.some(({ start, end }) => start.gap + end.gap > ON_RIM) };
 }
 
 function polygon(cell, kind, ring, index) {
@@ -101,20 +102,21 @@ export function* shoreFeatures(coastlines) {
   }
 
   // A cell with no coast is all land or all sea, like the corners that it shares with cells that have one.
+  // Beside a cut-off end the coast runs on unseen, so NaN spoils the vote there and the world's coast stays.
   const neighbours = new Map();
   for (const { cell, lines } of coastCells.values()) {
-    const { rings, landCorners } = landIn(cell, lines);
+    const { rings, landCorners, isCutOff } = landIn(cell, lines);
     yield polygon(cell, "sea", squareOf(cell), 0);
     yield* rings.map((ring, index) => polygon(cell, "land", ring, index));
     for (const corner of CORNERS.keys()) {
       const [x, y] = cornerOf(cell, corner);
       for (const other of CORNERS.map(([dx, dy]) => [x - dx, y - dy]).filter((near) => !coastCells.has(`${near}`))) {
-        const votes = (neighbours.get(`${other}`)?.votes ?? 0) + (landCorners.has(corner) ? 1 : -1);
+        const votes = (neighbours.get(`${other}`)?.votes ?? 0) + (isCutOff ? NaN : landCorners.has(corner) ? 1 : -1);
         neighbours.set(`${other}`, { cell: other, votes });
       }
     }
   }
   for (const { cell, votes } of neighbours.values()) {
-    if (votes !== 0) yield polygon(cell, votes > 0 ? "land" : "sea", squareOf(cell), "whole");
+    if (Math.abs(votes) > 0) yield polygon(cell, votes > 0 ? "land" : "sea", squareOf(cell), "whole");
   }
 }

@@ -40,12 +40,13 @@ test("a coast that the extract cuts off has land on its left, and the cells besi
   const surfaceAt = surfaceOf([
     [
       [0.004, 0.012],
-      [0.047, 0.013],
+      [0.122, 0.013],
     ],
   ]);
   const lats = [-0.04, -0.01, 0.005, 0.02, 0.04, 0.06];
   assert.deepEqual(
-    lats.map((lat) => surfaceAt([0.02, lat])),
+    lats.map((lat) => surfaceAt([0.06, lat])),
     [undefined, "sea", "sea", "land", "land", undefined],
   );
+  assert.equal(surfaceAt([0.135, 0.005]), undefined);
 });

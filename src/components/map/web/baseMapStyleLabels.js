@@ -102,7 +102,7 @@ export function labelLayers(colors, language) {
       maxzoom: 15,
       color: strong,
       font: FONTS.semibold,
-      size: byZoom({ 2: 11, 6: byKind({ capital: 14.5 }, 13), 12: 19 }),
+      size: byZoom({ 2: 11, 6: byKind({ capital: 14.5 }, 13), 12: byKind({ capital: 23 }, 18) }),
       layout: town,
     }),
   ];

@@ -5,12 +5,12 @@ import { View } from "react-native";
 import { useDrawing } from "../../state/drawingStore";
 import { useLocationStore, useLocationUpdates } from "../../state/locationStore";
 import { setMeasureView, useMeasureViewStore } from "../../state/measureViewStore";
-import { useMapType } from "../../state/useMapType";
 import { shapeColor } from "../../theme/shapeColor";
 import { mapShapesOf } from "../../utils/drawing/drawing";
 import MapSurface from "../map/MapSurface";
 import LiveLayer from "./LiveLayer";
 import RestingLayer from "./RestingLayer";
+import { useCanvasMapType } from "./useCanvasMapType";
 import { useCanvasTouches } from "./useCanvasTouches";
 import { useLabelOptions } from "./useLabelOptions";
 import { useCanvasCamera } from "./useCanvasCamera";
@@ -21,7 +21,7 @@ const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && setMea
 /** The map with the drawing on it. `saved` holds the saved `shapes` to draw and those `inView` to snap to. */
 export default function MeasureCanvas({ mapRef, saved }) {
   const drawing = useDrawing();
-  const chosenType = useMapType();
+  const mapType = useCanvasMapType();
   const isFocused = useIsFocused();
   const fix = useLocationStore((state) => (isFocused ? state.fix : null));
   const bottom = useMeasureViewStore((state) => state.bottom);
@@ -36,8 +36,6 @@ export default function MeasureCanvas({ mapRef, saved }) {
     [drawing, color],
   );
   const shapes = useMemo(() => [...saved.shapes, ...own], [saved.shapes, own]);
-  // Area shows satellite imagery to everyone.
-  const mapType = drawing.kind === "area" && chosenType === "standard" ? "satellite" : chosenType;
 
   return (
     <View

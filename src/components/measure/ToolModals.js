@@ -8,6 +8,7 @@ import LocationNeeded from "../common/LocationNeeded";
 import ShareModal from "../files/ShareModal";
 import DetailsModal from "../saved/DetailsModal";
 import TypedPointModal from "./TypedPointModal";
+import { useCanvasMapType } from "./useCanvasMapType";
 import { useReopened } from "./useReopened";
 
 /** The dialog that `open` names; see useTools. */
@@ -15,6 +16,7 @@ export default function ToolModals({ open, mapRef, onDismiss }) {
   const { t } = useTranslation();
   const drawing = useDrawing();
   const reopened = useReopened();
+  const mapType = useCanvasMapType();
   const isGranted = useLocationStore((state) => state.permission === "granted");
   const shapes = useMemo(
     () => [{ ...shapeOf(drawing), ...(reopened && { name: reopened.name, notes: reopened.notes }) }],
@@ -25,7 +27,7 @@ export default function ToolModals({ open, mapRef, onDismiss }) {
     <>
       <TypedPointModal isVisible={open === "type"} mapRef={mapRef} onDismiss={onDismiss} />
       {open === "details" && <DetailsModal isVisible measurement={shapes[0]} onDismiss={onDismiss} />}
-      {open === "share" && <ShareModal isVisible measurements={shapes} onDismiss={onDismiss} />}
+      {open === "share" && <ShareModal isVisible measurements={shapes} mapType={mapType} onDismiss={onDismiss} />}
       <CardModal isVisible={open === "location" && !isGranted} title={t("map.myLocation")} onDismiss={onDismiss}>
         <LocationNeeded />
       </CardModal>

@@ -1,5 +1,5 @@
 // A drawing's area, length and problems: in full when it changes, and from two edges while a corner moves.
-import { enclosedArea, measureOutline, metersBetween, signedArea, triangleOn } from "../geo/geodesic.js";
+import { enclosedArea, measureOutline, signedArea, triangleOn } from "../geo/geodesic.js";
 import { measureShape } from "../geo/shape.js";
 import { findShapeProblems, watchShapeProblems } from "../geo/shapeProblems.js";
 import { isComplete, pointOf, shapeOf } from "./drawing.js";
@@ -50,7 +50,7 @@ function watchArea(drawing, corner, neighbors) {
 /** Gives a function from a new place for `corner` to the drawing's figures, with `sidesM` to its neighbours. */
 export function watchFigures(drawing, corner) {
   const neighbors = neighborsOf(drawing, corner);
-  const sidesOf = (point) => neighbors.map((neighbor) => metersBetween(neighbor, point));
+  const sidesOf = (point) => neighbors.map((neighbor) => measureOutline([neighbor, point], false).lengthM);
   const outlineShare = (sidesM) => (corner.ring === 0 ? sidesM.reduce((sum, meters) => sum + meters, 0) : 0);
   const restM = figuresOf(drawing).lengthM - outlineShare(sidesOf(pointOf(drawing, corner)));
   const areaAt = watchArea(drawing, corner, neighbors);

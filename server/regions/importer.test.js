@@ -91,14 +91,22 @@ test("an outline that the extract cuts off is left out and counted, and a cut ro
   );
   box([0, 0, 10, 10], { building: "yes" });
   const lost = elements.filter(({ type }) => type === "way").map(({ refs }) => refs[2]);
+  way(
+    [
+      [0, -50],
+      [0, 50],
+    ],
+    { highway: "residential" },
+  );
   const file = writeExtract(encodeOsm(elements.filter(({ id }) => !lost.includes(id))));
   const { kept, skipped } = await addSource(scratchConfig(), file);
-  assert.equal(kept.road, 1);
+  assert.equal(kept.roads, 2);
   assert.equal(skipped["outline that the extract cuts off"], 1);
 });
 
-test("an extract with no roads has a map and no routes", async (t) => {
+test("an extract with no road to route on has a map and no routes", async (t) => {
   const { elements, box } = sketchRegion();
+  box([10, 10, 80, 80], { highway: "raceway" });
   box([0, 0, 100, 100], { landuse: "farmland" });
   const backend = await openRegionBackend([writeExtract(encodeOsm(elements))]);
   t.after(backend.close);

@@ -8,7 +8,7 @@ import { UserError } from "../UserError.js";
 import { engineConfig, loadEngine } from "./engine.js";
 
 const MAX_THREADS = 4;
-const NOTHING_TO_ROUTE = /edge_shapes\.bin: No such file|invalid tile id/;
+const NOTHING_TO_ROUTE = /edge_shapes\.bin: No such file|GraphId/;
 
 /** Resolves to the tool's last complaint if it fails, and to null if it succeeds. */
 async function runTool(tool, args, onLine) {

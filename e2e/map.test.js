@@ -5,7 +5,7 @@ import { scratchDir } from "../server/testing/scratch.js";
 import { createViewport } from "../src/utils/geo/viewport.js";
 import { measurementRecords, sampleMeasurement, squareAt } from "../test/sampleMeasurements.js";
 import { colorAt, openedAt, storedCamera, waitForGl } from "./support/map.js";
-import { openMeasure } from "./support/measure.js";
+import { drawShape, openMeasure, readFigure } from "./support/measure.js";
 import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
 import { fingersOn } from "./support/touch.js";
 
@@ -125,7 +125,7 @@ test("while the backend's tiles never come, the map pans and draws saved shapes"
   await expectFieldDrawnAfterPan(page);
 });
 
-test("without WebGL the map says so, and still pans and draws saved shapes", async () => {
+test("without WebGL the map says so, and still pans, draws saved shapes and measures", async () => {
   const withoutWebGl = () => {
     const { getContext } = HTMLCanvasElement.prototype;
     HTMLCanvasElement.prototype.getContext = function (kind, ...options) {
@@ -135,6 +135,8 @@ test("without WebGL the map says so, and still pans and draws saved shapes", asy
   const page = await suite.open({ records: WITH_FIELD, prepare: (blank) => blank.addInitScript(withoutWebGl) });
   await seeText(page, /cannot draw the map/);
   await expectFieldDrawnAfterPan(page);
+  await drawShape(page);
+  assert.ok((await readFigure(page, "Area")) > 0);
 });
 
 test("a map that loses WebGL goes on working, and gets its ground back", async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "../../state/languageStore";
 import { useMeasurementsStore } from "../../state/measurementsStore";
 import { searchItems, sortMeasurements } from "../../utils/measurements/listing";
@@ -16,6 +16,7 @@ export default function MeasurementList({ selection }) {
   const { t, language } = useTranslation();
   const navigation = useNavigation();
   const measurements = useMeasurementsStore((state) => state.measurements);
+  const list = useRef(null);
   const [query, setQuery] = useState("");
   const [order, setOrder] = useState("newest");
   const [unfoldedId, setUnfoldedId] = useState(null);
@@ -28,9 +29,12 @@ export default function MeasurementList({ selection }) {
   const handleAction = useCallback(
     (action, measurement) => {
       const { id } = measurement;
+      // A row near the bottom would unfold out of sight.
+      if (action === "unfold")
+        requestAnimationFrame(() => list.current?.scrollToItem({ item: measurement, viewPosition: 0.3 }));
       if (action === "show") navigation.navigate("Map", { measurementId: id });
       else if (action === "reopen") navigation.navigate("Measure", { measurementId: id });
-      else if (action === "unfold") setUnfoldedId((current) => (current === id ? null : id));
+      else if (action === "unfold" || action === "fold") setUnfoldedId(action === "unfold" ? id : null);
       else if (action === "select") toggle(id);
       else setDialog({ action, measurements: [measurement] });
     },
@@ -62,7 +66,7 @@ export default function MeasurementList({ selection }) {
           <SearchRow query={query} onChange={setQuery}>
             <SortButton order={order} onChange={setOrder} />
           </SearchRow>
-          <SavedList key={order} data={shown} renderItem={renderItem} />
+          <SavedList key={order} ref={list} data={shown} renderItem={renderItem} />
         </>
       )}
       {selected && (

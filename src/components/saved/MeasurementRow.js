@@ -21,7 +21,7 @@ const ACTIONS = [
 ];
 
 /**
- * `onAction(action, measurement)` reports one of ACTIONS, or "show", "unfold" or "select".
+ * `onAction(action, measurement)` reports one of ACTIONS, or "show", "unfold", "fold" or "select".
  * `isSelected` is undefined outside a selection.
  */
 export default memo(function MeasurementRow({ measurement, isUnfolded, isSelected, onAction }) {
@@ -77,7 +77,7 @@ export default memo(function MeasurementRow({ measurement, isUnfolded, isSelecte
             label={t("saved.actionsFor", { name })}
             aria-expanded={isUnfolded}
             className="mr-1"
-            onPress={() => onAction("unfold", measurement)}
+            onPress={() => onAction(isUnfolded ? "fold" : "unfold", measurement)}
           />
         )}
       </View>

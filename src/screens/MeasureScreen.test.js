@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, cleanupAsync, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { emitPosition, resetLocation } from "expo-location";
 import { Dimensions } from "react-native";
 import { cameraOfMap, panMap } from "react-native-maps";
@@ -19,7 +19,8 @@ const touch = (name, { x, y }, fingers = 1) =>
   fireEvent(screen.getByTestId("measure-canvas"), name, {
     nativeEvent: { pageX: x, pageY: y, touches: Array(fingers).fill({}) },
   });
-const tap = (...points) => points.forEach((point) => ["touchStart", "touchEnd"].forEach((name) => touch(name, spotOf(point))));
+const tap = (...points) =>
+  points.forEach((point) => ["touchStart", "touchEnd"].forEach((name) => touch(name, spotOf(point))));
 const saved = () => useMeasurementsStore.getState().measurements;
 const keysLike = async (pattern) => (await AsyncStorage.getAllKeys()).filter((key) => pattern.test(key));
 
@@ -170,6 +171,7 @@ test("a premium user's drawing survives a restart, until it is saved", async () 
   await openMeasure(PREMIUM_RECORDS);
   tap(...SQUARE);
   await waitFor(async () => expect(await keysLike(/^draft/)).toHaveLength(1));
+  await cleanupAsync();
   await launchApp();
   await openTab("Measure");
   expect(screen.getByText("4 corners")).toBeTruthy();

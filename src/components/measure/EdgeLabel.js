@@ -7,18 +7,18 @@ import { LABEL } from "../../utils/drawing/labelLayout";
 const BASELINE_DROP = 0.36;
 
 /** One pill from labelLayout, inside an <Svg>. */
-function EdgeLabel({ text, x, y, width, height, fill = COLORS.smoke, ink = COLORS.white }) {
+function EdgeLabel({ text, x, y, width, height }) {
   const fontSize = (LABEL.fontSize * height) / LABEL.height;
   return (
     <>
-      <Rect x={x - width / 2} y={y - height / 2} width={width} height={height} rx={RADII.pill} fill={fill} />
+      <Rect x={x - width / 2} y={y - height / 2} width={width} height={height} rx={RADII.pill} fill={COLORS.smoke} />
       <Text
         x={x}
         y={y + fontSize * BASELINE_DROP}
         textAnchor="middle"
         fontFamily={FONTS.semibold}
         fontSize={fontSize}
-        fill={ink}
+        fill={COLORS.white}
       >
         {text}
       </Text>

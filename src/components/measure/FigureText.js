@@ -9,14 +9,21 @@ const SIZES = [
   ["label", 7.4],
 ];
 
+function useFigureText(field, unit, pick) {
+  const { format } = useTranslation();
+  return useFigure((figures) => pick(format.inUnit(figures[field] ?? 0, unit)));
+}
+
+// Apart from its styled parent, so that a move of the finger renders a bare string.
+const Digits = ({ field, unit }) => useFigureText(field, unit, String);
+
 /** The figure `field` in `unit`, live during a drag, within about `room` points. */
 export default function FigureText({ field, unit, room, testID }) {
-  const { format } = useTranslation();
-  const text = useFigure((figures) => format.inUnit(figures[field] ?? 0, unit));
-  const [variant] = SIZES.find(([, letterWidth]) => text.length * letterWidth <= room) ?? ["tiny"];
+  const fitting = (text) => SIZES.find(([, letterWidth]) => text.length * letterWidth <= room)?.[0] ?? "tiny";
+  const variant = useFigureText(field, unit, fitting);
   return (
     <AppText variant={variant} testID={testID} maxFontSizeMultiplier={1.2} className="shrink text-ink">
-      {text}
+      <Digits field={field} unit={unit} />
     </AppText>
   );
 }

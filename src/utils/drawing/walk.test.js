@@ -23,7 +23,12 @@ test("a hectare walked with a wandering fix, and past its start, is within 2% an
   const fixes = range(300).map((second) => {
     const along = (second * 1.4) % 400;
     const side = along % 100;
-    const [east, north] = [[side, 0], [100, side], [100 - side, 100], [0, 100 - side]][Math.floor(along / 100)];
+    const [east, north] = [
+      [side, 0],
+      [100, side],
+      [100 - side, 100],
+      [0, 100 - side],
+    ][Math.floor(along / 100)];
     return at(east + Math.sin(second / 3), north + Math.cos(second / 4));
   });
   const drawing = withWalk(emptyDrawing("area"), haltWalk(walkThrough(fixes)));

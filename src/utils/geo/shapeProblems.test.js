@@ -2,8 +2,11 @@ import { pointAt } from "./geodesic.js";
 import { findShapeProblems } from "./shapeProblems.js";
 
 const ringOf = (text) =>
-  text.split(" ").map((pair) => ({ lng: Number(pair.split(",")[0]) / 10_000, lat: Number(pair.split(",")[1]) / 10_000 }));
-const check = (...rings) => findShapeProblems({ kind: "area", points: ringOf(rings[0]), holes: rings.slice(1).map(ringOf) });
+  text
+    .split(" ")
+    .map((pair) => ({ lng: Number(pair.split(",")[0]) / 10_000, lat: Number(pair.split(",")[1]) / 10_000 }));
+const check = (...rings) =>
+  findShapeProblems({ kind: "area", points: ringOf(rings[0]), holes: rings.slice(1).map(ringOf) });
 const SQUARE = "0,0 9,0 9,9 0,9";
 
 test.each([

@@ -3,7 +3,11 @@ import Svg from "react-native-svg";
 
 // A browser then lays out and paints each sheet apart from the rest of the page.
 const styles = StyleSheet.create({
-  sheet: { position: "absolute", inset: 0, ...Platform.select({ web: { contain: "strict", willChange: "transform" } }) },
+  sheet: {
+    position: "absolute",
+    inset: 0,
+    ...Platform.select({ web: { contain: "strict", willChange: "transform" } }),
+  },
 });
 
 /** A clear sheet over the whole map to draw on, which touches pass through. */

@@ -56,9 +56,15 @@ function storeSoon() {
   timer.unref?.();
 }
 
+// A drawing that was saved or cleared goes at once, or a restart could offer it a second time.
+function followEdit({ past, present, future }) {
+  if (present.points.length > 0) storeSoon();
+  else if (past.length + future.length > 0) store();
+}
+
 function followChanges() {
   const stops = [
-    useDrawingStore.subscribe(({ present }) => (present.points.length === 0 ? store() : storeSoon())),
+    useDrawingStore.subscribe(followEdit),
     useEntitlementStore.subscribe(({ isPremium }, before) => isPremium && !before.isPremium && storeSoon()),
   ];
   const appState = AppState.addEventListener("change", () => timer !== null && store());

@@ -14,14 +14,14 @@ const VIEW_BOX = [-1, -1, 2, 2].map((share) => share * CROSSHAIR_RADIUS).join(" 
 export const CROSSHAIR_SIZE = 2 * CROSSHAIR_RADIUS * OVERLAY_SCALE;
 
 /** White over a dark edge, so that it shows on any ground. Its middle stays clear; a snap turns it green. */
-function Crosshair({ isSnapped }) {
+function Crosshair({ hasSnapped }) {
   return (
     <Svg testID="crosshair" width={CROSSHAIR_SIZE} height={CROSSHAIR_SIZE} viewBox={VIEW_BOX}>
       <Path d={SHAPE} fill="none" stroke={COLORS.smoke} strokeWidth={4} strokeLinecap="round" />
       <Path
         d={SHAPE}
         fill="none"
-        stroke={isSnapped ? COLORS.successBright : COLORS.white}
+        stroke={hasSnapped ? COLORS.successBright : COLORS.white}
         strokeWidth={2}
         strokeLinecap="round"
       />

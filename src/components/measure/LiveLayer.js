@@ -42,7 +42,7 @@ function renderPill({ key, text, width, height, ...spot }) {
 export default function LiveLayer({ color }) {
   const preview = usePreviewStore((state) => state.preview);
   if (!preview) return null;
-  const { viewport, edges, lines, faults, aim, isSnapped, labels } = preview;
+  const { viewport, edges, lines, faults, aim, hasSnapped, labels } = preview;
   const d = linesPath([...lines, ...edges.map(({ from, to }) => [from, to])], viewport);
   return (
     <View pointerEvents="none" testID="live-layer" style={StyleSheet.absoluteFill}>
@@ -53,7 +53,7 @@ export default function LiveLayer({ color }) {
       </Sheet>
       {aim && (
         <View style={[styles.floating, centeredOn(aim, CROSSHAIR_SIZE, CROSSHAIR_SIZE)]}>
-          <Crosshair isSnapped={isSnapped} />
+          <Crosshair hasSnapped={hasSnapped} />
         </View>
       )}
       {labels.map(renderPill)}

@@ -21,7 +21,7 @@ export function runStroke(stroke, { map, neighbors, labelOptions }) {
   const before = currentDrawing();
   const canSnap = stroke.isAimed && useMeasureOptionsStore.getState().isSnapping;
   let finger, speed, frame, snapper;
-  let isSnapped = false;
+  let hasSnapped = false;
 
   function snap(aim, viewport) {
     if (!canSnap || speed) return null;
@@ -35,12 +35,12 @@ export function runStroke(stroke, { map, neighbors, labelOptions }) {
     const aim = { x: finger.x, y: finger.y - (stroke.isAimed && !finger.isMouse ? AIM_LIFT : 0) };
     speed = scrollSpeed({ finger, aim }, viewport, useMeasureViewStore.getState());
     const snapped = snap(aim, viewport);
-    if (snapped && !isSnapped) haptics.light();
-    isSnapped = Boolean(snapped);
+    if (snapped && !hasSnapped) haptics.light();
+    hasSnapped = Boolean(snapped);
     const preview = {
       ...stroke.move(snapped ?? viewport.unproject(aim)),
       viewport,
-      isSnapped,
+      hasSnapped,
       aim: stroke.isAimed && (snapped ? viewport.project(snapped) : aim),
     };
     showPreview({ ...preview, labels: liveLabels(preview, labelOptions) });

@@ -39,6 +39,10 @@ export async function createApp(config) {
   app.addHook("onRequest", async (_request, reply) => {
     reply.header("x-content-type-options", "nosniff");
   });
+  // The validator would read a value of only spaces as the number 0.
+  app.addHook("preValidation", async ({ query }) => {
+    for (const name in query) if (typeof query[name] === "string") query[name] = query[name].trim();
+  });
 
   await app.register(cors, { methods: ["GET"] });
   await app.register(compress, { encodings: ["gzip"], threshold: 8192, globalDecompression: false });

@@ -1,8 +1,10 @@
 import { readConfig } from "../../server/config.js";
 import { createApp } from "../../server/http/app.js";
+import { offerFirstDownloads } from "../firstStart.js";
 
 export default async function serve() {
   const config = readConfig();
+  await offerFirstDownloads(config);
   const app = await createApp(config);
   try {
     const address = await app.listen({ host: config.host, port: config.port });

@@ -1,5 +1,15 @@
 import Page from "../components/common/Page";
+import QueryStatus from "../components/common/QueryStatus";
+import LandmarkList from "../components/panoramas/LandmarkList";
+import { useTranslation } from "../state/languageStore";
+import { useLandmarks } from "../state/useLandmarks";
 
 export default function LandmarksScreen() {
-  return <Page title="Landmarks" />;
+  const { t } = useTranslation();
+  const query = useLandmarks();
+  return (
+    <Page title={t("panoramas.landmarks")}>
+      {query.data ? <LandmarkList landmarks={query.data} /> : <QueryStatus query={query} />}
+    </Page>
+  );
 }

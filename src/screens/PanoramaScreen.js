@@ -1,5 +1,62 @@
-import Page from "../components/common/Page";
+import { useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import AppText from "../components/common/AppText";
+import GlassPanel from "../components/common/GlassPanel";
+import QueryStatus from "../components/common/QueryStatus";
+import RoundButton from "../components/common/RoundButton";
+import StatusMessage from "../components/common/StatusMessage";
+import PanoramaViewer from "../components/panoramas/PanoramaViewer";
+import { useIsPremium } from "../state/entitlementStore";
+import { useTranslation } from "../state/languageStore";
+import { useFreeViewsLeft } from "../state/quotaStore";
+import { usePanoramaWalk } from "../state/usePanoramaWalk";
 
-export default function PanoramaScreen() {
-  return <Page title="Panorama" />;
+export default function PanoramaScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isPremium = useIsPremium();
+  const viewsLeft = useFreeViewsLeft();
+  const [canDraw, setCanDraw] = useState(true);
+  const { panorama, status, onPageMessage } = usePanoramaWalk(route.params.panoId);
+  const credit = [panorama?.isSample && t("panoramas.sampleNote"), panorama?.credit].filter(Boolean).join(" · ");
+
+  return (
+    <View className="flex-1 bg-space">
+      <PanoramaViewer panorama={panorama} onMessage={onPageMessage} onUnavailable={() => setCanDraw(false)} />
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-0 justify-between gap-3 px-3"
+        style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 12 }}
+      >
+        <View pointerEvents="box-none" className="flex-row items-center gap-2">
+          <RoundButton icon="chevron-back" look="glass" label={t("common.back")} onPress={navigation.goBack} />
+          <GlassPanel shadow="control" style={{ flexShrink: 1 }} className="min-h-11 justify-center px-4 py-1">
+            <AppText variant="strong" role="heading" numberOfLines={1}>
+              {route.params.title ?? t("panoramas.viewer")}
+            </AppText>
+            {!isPremium && <AppText variant="caption">{t("panoramas.viewsLeft", { count: viewsLeft })}</AppText>}
+          </GlassPanel>
+        </View>
+        {(status || !canDraw) && (
+          <GlassPanel style={{ alignSelf: "center" }}>
+            {canDraw ? (
+              <QueryStatus query={status} />
+            ) : (
+              <StatusMessage icon="cube-outline" title={t("panoramas.noWebGl")} />
+            )}
+          </GlassPanel>
+        )}
+        <View pointerEvents="none" className="items-center">
+          {credit !== "" && (
+            <View className="rounded-field bg-smoke px-3 py-1.5">
+              <AppText variant="caption" numberOfLines={3} className="text-center text-white">
+                {credit}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </View>
+    </View>
+  );
 }

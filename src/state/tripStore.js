@@ -11,11 +11,8 @@ export const useTripStore = create(() => ({ session: guidance.IDLE_SESSION }));
 const currentSession = () => useTripStore.getState().session;
 const advance = (step, ...event) => useTripStore.setState({ session: step(currentSession(), ...event) });
 
-export const planTrip = (destination) => useTripStore.setState({ session: guidance.requestRoutes(destination) });
-
-export const startTrip = (route) => advance(guidance.followRoute, route);
-
-export const endTrip = () => advance(guidance.endSession);
+export const startTrip = (destination, route) =>
+  useTripStore.setState({ session: guidance.followRoute(guidance.requestRoutes(destination), route) });
 
 async function reroute(session) {
   const options = { lang: useTranslation.getState().language };
@@ -41,7 +38,7 @@ export function useTripTracking() {
     const unsubscribe = useLocationStore.subscribe(followFix);
     return () => {
       unsubscribe();
-      endTrip();
+      advance(guidance.endSession);
     };
   }, []);
 }

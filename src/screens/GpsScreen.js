@@ -1,5 +1,32 @@
+import { useIsFocused } from "@react-navigation/native";
+import Card from "../components/common/Card";
+import HintStrip from "../components/common/HintStrip";
+import LocationNeeded from "../components/common/LocationNeeded";
 import Page from "../components/common/Page";
+import Compass from "../components/gps/Compass";
+import PositionCard from "../components/gps/PositionCard";
+import Readouts from "../components/gps/Readouts";
+import { useTranslation } from "../state/languageStore";
+import { useLocationStore, useLocationUpdates } from "../state/locationStore";
 
 export default function GpsScreen() {
-  return <Page title="Gps" />;
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const permission = useLocationStore((state) => state.permission);
+  const fix = useLocationStore((state) => (isFocused ? state.fix : null));
+  useLocationUpdates(isFocused);
+
+  return (
+    <Page title={t("gps.title")} isTab isScrolling>
+      <Compass isActive={isFocused} />
+      {permission === "granted" && <Readouts fix={fix} />}
+      {permission === "granted" &&
+        (fix ? <PositionCard fix={fix} /> : <HintStrip icon="locate" text={t("gps.noFix")} />)}
+      {permission !== null && permission !== "granted" && (
+        <Card>
+          <LocationNeeded />
+        </Card>
+      )}
+    </Page>
+  );
 }

@@ -1,5 +1,44 @@
-import Page from "../components/common/Page";
+import { useKeepAwake } from "expo-keep-awake";
+import { useEffect, useMemo, useRef, useState } from "react";
+import { View } from "react-native";
+import LocationNeeded from "../components/common/LocationNeeded";
+import ManeuverBanner from "../components/directions/ManeuverBanner";
+import OverMap from "../components/directions/OverMap";
+import RouteMap from "../components/directions/RouteMap";
+import TripBar from "../components/directions/TripBar";
+import { useLocationStore } from "../state/locationStore";
+import { useTripStore, useTripTracking } from "../state/tripStore";
+import { useVoiceGuidance } from "../state/useVoiceGuidance";
+import { progressOf } from "../utils/guidance/progress";
 
-export default function NavigationScreen() {
-  return <Page title="Navigation" />;
+const ZOOMS = { drive: 16.5, walk: 18 };
+
+export default function NavigationScreen({ route: { params }, navigation }) {
+  const map = useRef(null);
+  const [bottom, setBottom] = useState(0);
+  const isRefused = useLocationStore((state) => state.permission !== "granted");
+  const session = useTripStore((state) => state.session);
+  const { route, position } = session;
+  const routes = useMemo(() => [route], [route]);
+  const progress = progressOf(session);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useTripTracking();
+  useVoiceGuidance();
+
+  useEffect(() => {
+    const { lat, lng } = position ?? route.steps[0];
+    map.current.flyTo({ lat, lng, zoom: ZOOMS[route.mode] });
+  }, [position, route]);
+
+  return (
+    <View className="flex-1 bg-page">
+      <RouteMap ref={map} routes={routes} chosen={route} destination={params.destination} creditInset={bottom} />
+      <OverMap edge="top">
+        {isRefused ? <LocationNeeded /> : <ManeuverBanner session={session} progress={progress} />}
+      </OverMap>
+      <OverMap edge="bottom" onCover={setBottom}>
+        <TripBar progress={progress} hasArrived={session.state === "arrived"} onEnd={() => navigation.popTo("Tabs")} />
+      </OverMap>
+    </View>
+  );
 }

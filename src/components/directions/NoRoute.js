@@ -1,0 +1,15 @@
+import { useTranslation } from "../../state/languageStore";
+import { useCoverage } from "../../state/useCoverage";
+import StatusMessage from "../common/StatusMessage";
+
+/** Says why there is no route: an end lies outside the map data, or the two are not connected. */
+export default function NoRoute({ origin, destination }) {
+  const { t } = useTranslation();
+  const isOutside = [useCoverage(origin), useCoverage(destination)].some(({ data }) => data === false);
+  return (
+    <StatusMessage
+      title={t(isOutside ? "places.noMapData" : "directions.noRoute")}
+      message={t("directions.noRouteHelp")}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import { useTranslation } from "../../state/languageStore";
+import { useSettingsStore } from "../../state/settingsStore";
+import { classes } from "../../theme/classes";
+import AppText from "../common/AppText";
+import Tappable from "../common/Tappable";
+import { tripText } from "./tripText";
+
+export default function RouteChoices({ routes, chosen, onChoose }) {
+  const translator = useTranslation();
+  const speedUnit = useSettingsStore((state) => state.speedUnit);
+  return (
+    <View role="radiogroup" className="flex-row gap-1.5">
+      {routes.map((route) => {
+        const { duration, distance, arrival } = tripText(translator, route.durationS, route.distanceM, speedUnit);
+        const isChosen = route === chosen;
+        return (
+          <Tappable
+            key={route.id}
+            role="radio"
+            label={`${duration}, ${distance}, ${arrival}`}
+            aria-checked={isChosen}
+            onPress={() => onChoose(route)}
+            className={classes(
+              "flex-1 items-center rounded-field border-2 px-1 py-2",
+              isChosen ? "border-actionBright bg-white" : "border-transparent bg-track",
+            )}
+          >
+            <AppText variant="strong" className={classes("text-center", isChosen && "text-action")}>
+              {duration}
+            </AppText>
+            <AppText variant="caption" className="text-body">
+              {distance}
+            </AppText>
+            <AppText variant="caption" className="text-center text-body">
+              {arrival}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { View } from "react-native";
+import { useTranslation } from "../../state/languageStore";
+import { useLocationStore } from "../../state/locationStore";
+import Button from "../common/Button";
+import LocationNeeded from "../common/LocationNeeded";
+import QueryStatus from "../common/QueryStatus";
+import StatusMessage from "../common/StatusMessage";
+import NoRoute from "./NoRoute";
+import RouteChoices from "./RouteChoices";
+
+export default function RouteResults({ plan, destination, onStart }) {
+  const { t } = useTranslation();
+  const isGranted = useLocationStore((state) => state.permission === "granted");
+  if (!plan.origin) return isGranted ? <StatusMessage title={t("gps.noFix")} /> : <LocationNeeded />;
+  if (!plan.query.data) return <QueryStatus query={plan.query} />;
+  if (!plan.chosen) return <NoRoute origin={plan.origin} destination={destination} />;
+  return (
+    <View className="gap-2 p-2.5">
+      <RouteChoices routes={plan.routes} chosen={plan.chosen} onChoose={plan.choose} />
+      <Button title={t("directions.start")} icon="navigate" onPress={onStart} />
+    </View>
+  );
+}

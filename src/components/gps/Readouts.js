@@ -1,0 +1,37 @@
+import { View } from "react-native";
+import { resetMaxSpeed, useMaxSpeed } from "../../state/gpsStatsStore";
+import { useTranslation } from "../../state/languageStore";
+import { useSettingsStore } from "../../state/settingsStore";
+import { COLORS } from "../../theme/tokens";
+import { speedOf } from "../../utils/gps/speed";
+import { isImperial } from "../../utils/units/units";
+import RoundButton from "../common/RoundButton";
+import Readout from "./Readout";
+
+export default function Readouts({ fix }) {
+  const { t, format } = useTranslation();
+  const speedUnit = useSettingsStore((state) => state.speedUnit);
+  const heightUnit = useSettingsStore((state) => (isImperial(state.lengthUnit) ? "ft" : "m"));
+  const maxSpeedMps = useMaxSpeed();
+  const shown = (value, unit, decimals) => (Number.isFinite(value) ? format.inUnit(value, unit, decimals) : null);
+  const accuracy = shown(fix?.accuracyM, heightUnit, 0);
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row gap-2">
+        <Readout title={t("gps.speed")} value={shown(speedOf(fix), speedUnit, 1)} />
+        <Readout
+          title={t("gps.maxSpeed")}
+          value={shown(maxSpeedMps, speedUnit, 1)}
+          action={
+            <RoundButton icon="refresh" color={COLORS.action} label={t("gps.resetMaxSpeed")} onPress={resetMaxSpeed} />
+          }
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <Readout title={t("gps.altitude")} value={shown(fix?.altitudeM, heightUnit, 0)} />
+        <Readout title={t("gps.accuracy")} value={accuracy && `±${accuracy}`} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { setConnected } from "@react-native-community/netinfo";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { countWatchers, emitHeading, emitPosition, resetLocation } from "expo-location";
+import { Accelerometer, Magnetometer } from "expo-sensors";
+import { Linking, Platform } from "react-native";
+import { launchApp, openTab, press } from "../../test/launchApp";
+
+const TOWER = { lat: 48.858222, lng: 2.2945 };
+const move = (readings) => act(async () => emitPosition({ ...TOWER, ...readings }));
+const readout = (text) => screen.findByLabelText(text);
+
+async function openGps(permission = "granted") {
+  resetLocation(permission);
+  await launchApp();
+  await openTab("GPS");
+}
+
+test("check 7: offline, heading, speed and altitude update, and the address says why it is missing", async () => {
+  await openGps();
+  act(() => setConnected(false));
+  await move({ speed: 10, altitude: 35, accuracy: 4 });
+  act(() => emitHeading({ trueHeading: 91, magHeading: 89 }));
+  expect(await screen.findByText("91°")).toBeOnTheScreen();
+  expect(screen.getByText("True heading")).toBeOnTheScreen();
+  await readout("Speed: 36.0 km/h");
+  await readout("Accuracy: ±4 m");
+
+  await move({ speed: 5, altitude: 120 });
+  act(() => emitHeading({ trueHeading: -3, magHeading: 1 }));
+  await screen.findByText("357°");
+  await readout("Speed: 18.0 km/h");
+  await readout("Altitude: 120 m");
+  expect(screen.getByText("Address unavailable offline")).toBeOnTheScreen();
+});
+
+test("the maximum speed ignores poor fixes, outlasts a restart, and resets", async () => {
+  await openGps();
+  await move({ speed: 10, accuracy: 20 });
+  await move({ speed: 90, accuracy: 21 });
+  await move({ speed: -1 });
+  await readout("Speed: —");
+  await openGps();
+  await readout("Maximum speed: 36.0 km/h");
+  await press("Reset maximum speed");
+  expect(await readout("Maximum speed: 0.0 km/h")).toBeOnTheScreen();
+});
+
+test("coordinates switch to DMS, and the address comes from the backend", async () => {
+  fetch.backend.answer("/v1/address", { address: "Champ de Mars, Paris" });
+  await openGps();
+  await move();
+  await screen.findByText("48.858222, 2.294500");
+  await press("DMS", "radio");
+  await screen.findByText("48°51′29.6″N 2°17′40.2″E");
+  expect(await screen.findByText("Champ de Mars, Paris")).toBeOnTheScreen();
+});
+
+test("where the system knows no true heading, it is worked out from the position", async () => {
+  await openGps();
+  await move({ lat: 47.6, lng: -122.3 });
+  act(() => emitHeading({ trueHeading: -1, magHeading: 100 }));
+  expect(await screen.findByText(/^11[45]°$/)).toBeOnTheScreen();
+});
+
+test("without permission it shows the magnetic heading with a note, and offers the settings", async () => {
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  await openGps("denied");
+  act(() => {
+    Accelerometer.emit({ x: 0, y: 0, z: Platform.OS === "ios" ? -1 : 1 });
+    Magnetometer.emit({ x: -20, y: 0, z: -40 });
+  });
+  await screen.findByText("90°");
+  expect(screen.getByText("Magnetic heading")).toBeOnTheScreen();
+  expect(screen.getByText("True heading needs your location.")).toBeOnTheScreen();
+  await press("Open settings");
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test("the sensors stop when the screen is left", async () => {
+  await openGps();
+  await waitFor(() => expect(countWatchers()).toBe(2));
+  await openTab("Saved");
+  await waitFor(() => expect(countWatchers() + Magnetometer.getListenerCount()).toBe(0));
+});

@@ -15,6 +15,7 @@ async function chooseDownloads(ask) {
       "\n  ",
     ),
   );
+  console.log("Checking all of their cameras downloads tens of gigabytes a day.");
   const lists = /^y/i.test(await ask("Download them now? [y/N] ")) ? OPEN_LISTS : [];
   console.log(`\nStreets, search and directions need an OpenStreetMap extract. ${EXTRACTS} lists them.`);
   const region = (await ask("Region to download, such as europe/andorra (Enter for none): ")).toLowerCase();

@@ -1,6 +1,6 @@
 // Screen tests drive the whole app through these.
 import { setConnected } from "@react-native-community/netinfo";
-import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, cleanupAsync, fireEvent, render, screen } from "@testing-library/react-native";
 import { resetStores } from "zustand";
 import App from "../App";
 import { queryClient } from "../src/state/queryClient";
@@ -10,7 +10,7 @@ afterEach(() => act(() => setConnected(true)));
 
 /** Starts the app, or restarts it: only what reached storage is kept. */
 export async function launchApp() {
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   resetStores();
   render(<App />);

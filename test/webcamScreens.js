@@ -1,5 +1,5 @@
 // Steps that the tests of the webcam screens share.
-import { act, cleanupAsync } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import { LOCAL_WEBCAMS, webcamAnswers } from "../src/services/backend/local/webcams";
 import { launchApp, openTab, press } from "./launchApp";
 
@@ -17,7 +17,6 @@ export function serveCameras(cameras = structuredClone(LOCAL_WEBCAMS)) {
 }
 
 export async function openCountries() {
-  await cleanupAsync();
   await launchApp();
   await openTab("Webcams");
   await press("By country", "radio");

@@ -27,7 +27,7 @@ export function exportApp(platform) {
 export async function buildWeb() {
   await generateAssets();
   const files = shipped("App.js", "index.js", "src", "assets", "generated", "public", ...CONFIG);
-  const settings = [process.env.GOOGLE_MAPS_KEY, process.env.BACKEND_URL];
+  const settings = [process.env.GOOGLE_MAPS_KEY, process.env.GOOGLE_TILES_URL, process.env.BACKEND_URL];
   await whenStale({ stamp: "dist/web/.built", files, settings }, () => {
     exportApp("web");
     for (const file of filesIn("dist/web").filter((name) => /\.(m?js|css|html|ttf|json)$/.test(name))) {

@@ -11,7 +11,7 @@ async function addPath(config, input, { name = path.basename(input), origin = in
   if (!stats) throw new UserError(`There is no file or folder at ${input}.`);
   const { kind, build } = await importerFor(input, stats);
   return publishSource(config.dataDir, safeName(name), async (directory) => ({
-    ...(await build({ input, directory, config, progress })),
+    ...(await build({ input, name: safeName(name), directory, config, progress })),
     kind,
     origin,
   }));

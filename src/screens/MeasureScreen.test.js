@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanupAsync, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { emitPosition, resetLocation } from "expo-location";
 import { Dimensions } from "react-native";
 import { cameraOfMap, panMap } from "react-native-maps";
@@ -171,7 +171,6 @@ test("a premium user's drawing survives a restart, until it is saved", async () 
   await openMeasure(PREMIUM_RECORDS);
   tap(...SQUARE);
   await waitFor(async () => expect(await keysLike(/^draft/)).toHaveLength(1));
-  await cleanupAsync();
   await launchApp();
   await openTab("Measure");
   expect(screen.getByText("4 corners")).toBeTruthy();

@@ -1,4 +1,4 @@
-import { act, cleanupAsync, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { launchApp, press } from "../../test/launchApp";
 import { storeRecords } from "../../test/storeRecords";
 import { billing } from "../services/billing";
@@ -28,7 +28,6 @@ test("it lists four priced plans, and a purchase returns to the calling screen a
   expect(await screen.findByText("Premium · Yearly")).toBeOnTheScreen();
   expect(purchase).toHaveBeenCalledTimes(1);
 
-  await cleanupAsync();
   await launchApp();
   await press("Settings");
   expect(screen.getByText(/^Active until/)).toBeOnTheScreen();

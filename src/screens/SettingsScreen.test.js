@@ -1,4 +1,4 @@
-import { cleanupAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { launchApp, openTab, press } from "../../test/launchApp";
 import { measurementRecords, sampleMeasurement } from "../../test/sampleMeasurements";
 import { storeRecords } from "../../test/storeRecords";
@@ -23,7 +23,6 @@ test("choices outlast a restart, and the units apply to Saved", async () => {
   await choose(/^Speed unit/, "Miles per hour (mph)");
   await choose(/^Coordinate format/, /^Degrees/);
   await press("Voice guidance", "switch");
-  await cleanupAsync();
   await launchApp();
   expect(useSettingsStore.getState()).toMatchObject({ speedUnit: "mph", coordFormat: "dms", voiceOn: false });
   await openTab("Saved");

@@ -57,7 +57,7 @@ export const FONTS = { regular: "Inter_400Regular", semibold: "Inter_600SemiBold
 
 export const TYPE = {
   hero: { size: 40, line: 48 },
-  page: { size: 24, line: 30 },
+  heading: { size: 24, line: 30 },
   title: { size: 20, line: 26 },
   section: { size: 17, line: 22 },
   base: { size: 15, line: 21 },

@@ -3,7 +3,7 @@ import { classes } from "../../theme/classes";
 
 const VARIANTS = {
   hero: "text-hero font-bold text-ink",
-  page: "text-page font-bold text-ink",
+  page: "text-heading font-bold text-ink",
   title: "text-title font-bold text-ink",
   section: "text-section font-bold text-ink",
   strong: "text-base font-semibold text-ink",

@@ -8,8 +8,20 @@ import GlassPanel from "./GlassPanel";
 import Icon from "./Icon";
 import RoundButton from "./RoundButton";
 
-/** A centred glass dialog that scrolls and stays clear of the keyboard. `footer` stays in view below the content. */
-export default function CardModal({ isVisible, title, icon, color = COLORS.action, onDismiss, footer, children }) {
+/**
+ * A centred glass dialog that scrolls and stays clear of the keyboard. `footer` stays in view below the content.
+ * Turn `isScrolling` off around a list.
+ */
+export default function CardModal({
+  isVisible,
+  title,
+  icon,
+  color = COLORS.action,
+  onDismiss,
+  footer,
+  isScrolling = true,
+  children,
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!isVisible) return null;
@@ -41,9 +53,13 @@ export default function CardModal({ isVisible, title, icon, color = COLORS.actio
               </AppText>
               <RoundButton icon="close" label={t("common.close")} onPress={onDismiss} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
-              <View className="gap-3 p-4">{children}</View>
-            </ScrollView>
+            {isScrolling ? (
+              <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
+                <View className="gap-3 p-4">{children}</View>
+              </ScrollView>
+            ) : (
+              children
+            )}
             {footer && <View className="flex-row gap-2 px-4 pb-4">{footer}</View>}
           </GlassPanel>
         </View>

@@ -1,6 +1,6 @@
 // A language, and its country names, load only when it is chosen.
 export const TRANSLATIONS = {
-  en: () => import("./en"),
+  en: () => import("./en.json"),
 };
 
 export const COUNTRY_NAMES = {

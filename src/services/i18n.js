@@ -1,7 +1,7 @@
 import { I18n } from "i18n-js";
 import * as pluralRules from "make-plural/plurals";
 import { COUNTRY_NAMES, TRANSLATIONS } from "../locales";
-import english from "../locales/en";
+import english from "../locales/en.json";
 import { baseLanguage } from "../utils/languages";
 import { createFormatter } from "../utils/units/formatter";
 import { deviceLanguageTags } from "./device";

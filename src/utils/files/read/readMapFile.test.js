@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { strToU8, zipSync } from "fflate";
 import { gpxDocument, kmlDocument, SAMPLE_REGISTRY_KML } from "../../../../test/sampleFiles";
 import { sampleTrack } from "../../../../test/sampleMeasurements";
-import english from "../../../locales/en/files.json";
+import strings from "../../../locales/en.json";
 import { FileRefusal } from "../refusal";
 import { inspectMapFile } from "./inspectMapFile";
 
@@ -156,7 +156,7 @@ test("all that is left out is accounted for", async () => {
   });
   expect(trimmed).toEqual({ markers: 1, holes: 1, texts: 1, overlays: 1 });
   const reasons = [...skipped.map(({ reason }) => reason), ...Object.keys(trimmed)];
-  expect(Object.keys(english.skipped)).toEqual(expect.arrayContaining(reasons));
+  expect(Object.keys(strings.files.skipped)).toEqual(expect.arrayContaining(reasons));
 });
 
 test("a closed line is a distance, or on request an area", async () => {
@@ -209,7 +209,7 @@ test.each([
   ["tooLarge", "a zip over 25 MB unzipped", () => bomb()],
 ])("the cause is %s for %s", async (reason, _title, make) => {
   await expect(read(make())).rejects.toMatchObject({ reason });
-  expect(english.refused).toHaveProperty(reason);
+  expect(strings.files.refused).toHaveProperty(reason);
 });
 
 test("a shape of exactly 50,000 points keeps them all", async () => {

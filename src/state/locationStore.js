@@ -23,10 +23,10 @@ const LEFTOVER_FIX_MS = 30_000;
 
 let watcherCount = 0;
 let stopWatching;
+let stoppedAt = 0;
 
 function startWatching() {
-  const { fix } = useLocationStore.getState();
-  if (fix && Date.now() - fix.timestamp > LEFTOVER_FIX_MS) useLocationStore.setState({ fix: null });
+  if (Date.now() - stoppedAt > LEFTOVER_FIX_MS) useLocationStore.setState({ fix: null });
   stopWatching = watchPosition((latest) => useLocationStore.setState({ fix: latest }));
 }
 
@@ -44,7 +44,9 @@ export function useLocationUpdates(isActive) {
     if (!isWanted || !isGranted) return undefined;
     if (watcherCount++ === 0) startWatching();
     return () => {
-      if (--watcherCount === 0) stopWatching();
+      if (--watcherCount > 0) return;
+      stopWatching();
+      stoppedAt = Date.now();
     };
   }, [isWanted, isGranted]);
 }

@@ -12,6 +12,7 @@ const UNTRANSPILED = [
   "dom(handler|utils|elementtype|-serializer)",
   "entities",
   "@exodus",
+  "@googlemaps",
   "suncalc",
   "make-plural",
 ];

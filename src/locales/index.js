@@ -1,6 +1,20 @@
 // A language, and its country names, load only when it is chosen.
 export const TRANSLATIONS = {
   en: () => import("./en.json"),
+  es: () => import("./es.json"),
+  fr: () => import("./fr.json"),
+  de: () => import("./de.json"),
+  it: () => import("./it.json"),
+  "pt-BR": () => import("./pt-BR.json"),
+  ru: () => import("./ru.json"),
+  uk: () => import("./uk.json"),
+  pl: () => import("./pl.json"),
+  nl: () => import("./nl.json"),
+  tr: () => import("./tr.json"),
+  ja: () => import("./ja.json"),
+  ko: () => import("./ko.json"),
+  hi: () => import("./hi.json"),
+  vi: () => import("./vi.json"),
 };
 
 export const COUNTRY_NAMES = {

@@ -33,10 +33,7 @@ i18n.interpolate = (_i18n, message) => message;
 export const createStartupTranslator = () => createTranslator("en", {});
 
 export async function loadTranslator(language) {
-  const [strings, names] = await Promise.all([
-    (TRANSLATIONS[language] ?? TRANSLATIONS.en)(),
-    COUNTRY_NAMES[language](),
-  ]);
+  const [strings, names] = await Promise.all([TRANSLATIONS[language](), COUNTRY_NAMES[language]()]);
   i18n.store({ [language]: strings.default });
   return createTranslator(language, names.default.countries);
 }

@@ -1,4 +1,4 @@
-import { decode } from "@googlemaps/polyline-codec";
+import { decode } from "@googlemaps/polyline-codec/dist/index.esm.js";
 import { metersBetween, pointAt } from "../geo/geodesic.js";
 import { wrapLng } from "../geo/viewport.js";
 

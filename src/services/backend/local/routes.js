@@ -1,4 +1,4 @@
-import { encode } from "@googlemaps/polyline-codec";
+import { encode } from "@googlemaps/polyline-codec/dist/index.esm.js";
 import { metersBetween } from "../../../utils/geo/geodesic.js";
 
 const SPEEDS_MPS = { drive: 12, walk: 1.4 };

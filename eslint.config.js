@@ -33,6 +33,7 @@ export default [
   },
   {
     files: ["src/utils/**"],
+    ignores: ["**/*.test.js"],
     rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-native*", "expo*", "node:*"] }] },
   },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },

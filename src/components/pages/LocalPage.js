@@ -14,8 +14,9 @@ const fileNameOf = (uri) => uri.slice(uri.lastIndexOf("/"));
 /**
  * Shows a page of src/pages. `onReady` is called when it can take `ref.post({ type, … })`, and again each time it has
  * come back, blank, from losing its WebGL context or its process. Earlier messages are dropped.
+ * A screen reader sees the page as one picture, unless it `hasControls`.
  */
-export default function LocalPage({ page, label, ref, ...handlers }) {
+export default function LocalPage({ page, label, hasControls = false, ref, ...handlers }) {
   const session = usePageSession(handlers);
   const webView = useRef(null);
   const [uri, setUri] = useState(null);
@@ -31,7 +32,7 @@ export default function LocalPage({ page, label, ref, ...handlers }) {
   }, [page]);
 
   return (
-    <View className="flex-1 bg-space" accessible accessibilityRole="image" accessibilityLabel={label}>
+    <View className="flex-1 bg-space" accessible={!hasControls} accessibilityRole="image" accessibilityLabel={label}>
       {uri && session.isRunning && (
         <WebView
           key={session.key}

@@ -22,6 +22,7 @@ export default function PanoramaViewer({ panorama, onMessage, onUnavailable }) {
     <LocalPage
       ref={page}
       page="panorama"
+      hasControls
       label={t("panoramas.viewer")}
       onReady={() => setLoadCount((count) => count + 1)}
       onMessage={onMessage}

@@ -8,7 +8,8 @@ export const COSTINGS = { drive: "auto", walk: "pedestrian" };
 const ROAD_REACH_M = 1000;
 // Too far for the mode, unconnected, no road near, and two kinds of no path.
 const NO_ROUTE_CODES = [154, 170, 171, 442, 443];
-const MAX_WAITING = 100;
+// About as many as the engine answers before the app gives up waiting.
+const MAX_WAITING = 250;
 
 // The engine works on Node's four pool threads, which files and compression need too.
 const queue = new PQueue({ concurrency: 2 });

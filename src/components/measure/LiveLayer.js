@@ -9,8 +9,15 @@ import FaultLines from "./FaultLines";
 import Sheet from "./Sheet";
 
 // This renders on every move of a finger, so it is few elements with plain styles, placed by transform.
+// Each has a fixed size, so that a browser lays it out without the rest of the page.
 const styles = StyleSheet.create({
-  floating: { position: "absolute", left: 0, top: 0, ...Platform.select({ web: { willChange: "transform" } }) },
+  floating: {
+    position: "absolute",
+    left: 0,
+    top: 0,
+    ...Platform.select({ web: { willChange: "transform", contain: "strict" } }),
+  },
+  crosshair: { width: CROSSHAIR_SIZE, height: CROSSHAIR_SIZE },
   pill: {
     overflow: "hidden",
     borderRadius: RADII.pill,
@@ -26,7 +33,7 @@ const centeredOn = ({ x, y }, width, height) => ({
 });
 
 function renderPill({ key, text, width, height, ...spot }) {
-  const size = { width, lineHeight: height, fontSize: (LABEL.fontSize * height) / LABEL.height };
+  const size = { width, height, lineHeight: height, fontSize: (LABEL.fontSize * height) / LABEL.height };
   return (
     <Text
       key={key}
@@ -52,7 +59,7 @@ export default function LiveLayer({ color }) {
         <FaultLines lines={faults} viewport={viewport} />
       </Sheet>
       {aim && (
-        <View style={[styles.floating, centeredOn(aim, CROSSHAIR_SIZE, CROSSHAIR_SIZE)]}>
+        <View style={[styles.floating, styles.crosshair, centeredOn(aim, CROSSHAIR_SIZE, CROSSHAIR_SIZE)]}>
           <Crosshair hasSnapped={hasSnapped} />
         </View>
       )}

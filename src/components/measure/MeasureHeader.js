@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { useDrawing } from "../../state/drawingStore";
 import { useTranslation } from "../../state/languageStore";
 import { useSettingsStore } from "../../state/settingsStore";
@@ -14,6 +14,8 @@ const LENGTH_NAMES = { area: "perimeter", circle: "circumference", distance: "di
 const WIDEST = 420;
 // The screen's and the card's margins, and each figure's chevron and gap.
 const [MARGINS, BESIDE_FIGURE] = [44, 22];
+// A browser then repaints the changing figures without the card and the controls around them.
+const OWN_LAYER = Platform.select({ web: { contain: "layout", willChange: "transform" } });
 
 /** The live figures, above a line that says what the drawing holds. */
 export default function MeasureHeader() {
@@ -35,11 +37,11 @@ export default function MeasureHeader() {
 
   return (
     <GlassPanel className="px-3.5 py-1">
-      <View className="flex-row gap-2">
+      <View className="flex-row gap-2" style={OWN_LAYER}>
         {hasArea && <Figure name={holes.length > 0 ? "net" : "area"} field="areaM2" room={room} />}
         <Figure name={LENGTH_NAMES[kind]} field="lengthM" room={room} />
       </View>
-      <View className="-mt-0.5 min-h-4 flex-row gap-2">
+      <View className="-mt-0.5 min-h-4 flex-row gap-2" style={OWN_LAYER}>
         <FinerFigure field="areaM2" setting="areaUnit" />
         <FinerFigure field="lengthM" setting="lengthUnit" />
         <AppText variant="tiny" numberOfLines={1} className="flex-1 font-regular">

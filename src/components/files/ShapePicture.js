@@ -66,7 +66,7 @@ export default function ShapePicture({ ref, shapes, title, mapType: wantedType }
           {ground && (
             <View className="rounded-pill bg-glass px-1.5">
               <AppText variant="tiny" allowFontScaling={false} className="font-regular">
-                {mapCredit(mapType)}
+                {mapCredit()}
               </AppText>
             </View>
           )}

@@ -1,11 +1,9 @@
 import { Platform } from "react-native";
 
-const OPEN_MAP_CREDIT = "© OpenStreetMap · Natural Earth · GeoNames";
+/** The credit of the backend's own map. Zoomed out, each of its types shows NASA's picture of the Earth. */
+export const OPEN_MAP_CREDIT = "© OpenStreetMap · Natural Earth · GeoNames · NASA";
 
 export const googleCredit = (copyright) => ["Google Maps", copyright].filter(Boolean).join(" · ");
-
-/** The credit of the backend's own map, whose stand-in for satellite imagery has NASA's picture of the Earth. */
-export const openMapCredit = (mapType) => (mapType === "standard" ? OPEN_MAP_CREDIT : `${OPEN_MAP_CREDIT} · NASA`);
 
 let shownGoogleCredit = Platform.OS === "web" ? null : googleCredit();
 
@@ -15,4 +13,4 @@ export function noteGoogleCredit(credit) {
 }
 
 /** Whom to credit on a picture of the map. */
-export const mapCredit = (mapType) => shownGoogleCredit ?? openMapCredit(mapType);
+export const mapCredit = () => shownGoogleCredit ?? OPEN_MAP_CREDIT;

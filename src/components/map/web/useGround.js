@@ -3,7 +3,7 @@ import { useTranslation } from "../../../state/languageStore";
 import { useGoogleTiles } from "../../../state/useGoogleTiles";
 import { COLORS } from "../../../theme/tokens";
 import { MAX_ZOOM } from "../../../utils/geo/viewport";
-import { googleCredit, noteGoogleCredit, openMapCredit } from "../mapCredit";
+import { googleCredit, noteGoogleCredit, OPEN_MAP_CREDIT } from "../mapCredit";
 import { baseMapStyle } from "./baseMapStyle";
 
 function googleStyle(template, isDark) {
@@ -29,7 +29,7 @@ export function useGround({ mapType, traffic, isTilted, view, isActive }) {
     return baseMapStyle({ theme, hasLabels: mapType !== "satellite", buildings3d: isTilted, language });
   }, [isGoogle, template, isDark, mapType, isTilted, language]);
 
-  const credit = isGoogle ? googleCredit(copyright) : openMapCredit(mapType);
+  const credit = isGoogle ? googleCredit(copyright) : OPEN_MAP_CREDIT;
   useEffect(() => {
     if (isActive) noteGoogleCredit(isGoogle ? credit : null);
   }, [isActive, isGoogle, credit]);

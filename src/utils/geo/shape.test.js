@@ -3,7 +3,11 @@ import path from "node:path";
 import { measureShape } from "./shape.js";
 
 const toPoints = (positions) => positions.map(([lng, lat]) => ({ lat, lng }));
-const OCTANT = toPoints([[0, 0], [90, 0], [0, 90]]);
+const OCTANT = toPoints([
+  [0, 0],
+  [90, 0],
+  [0, 90],
+]);
 
 test("an eighth of the Earth has an eighth of WGS84's area, whichever way it winds", () => {
   for (const points of [OCTANT, [...OCTANT].reverse()]) {
@@ -14,7 +18,11 @@ test("an eighth of the Earth has an eighth of WGS84's area, whichever way it win
 });
 
 test("an area is never negative", () => {
-  const small = toPoints([[1, 1], [2, 1], [1, 2]]);
+  const small = toPoints([
+    [1, 1],
+    [2, 1],
+    [1, 2],
+  ]);
   expect(measureShape({ kind: "area", points: small, holes: [OCTANT] }).areaM2).toBe(0);
 });
 

@@ -14,7 +14,10 @@ test("a position on the screen survives the trip to the ground and back", () => 
   fc.assert(
     fc.property(anyCamera, anyPosition, (camera, position) => {
       const { project, unproject } = createViewport({ ...camera, ...SIZE });
-      expect(project(unproject(position))).toEqual({ x: expect.closeTo(position.x, 3), y: expect.closeTo(position.y, 3) });
+      expect(project(unproject(position))).toEqual({
+        x: expect.closeTo(position.x, 3),
+        y: expect.closeTo(position.y, 3),
+      });
     }),
     RUNS,
   );

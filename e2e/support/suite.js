@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { after, afterEach, before } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
 import { startBackend } from "../../server/testing/commandLine.js";
 import { launchBrowser, openApp } from "./browser.js";
+
+export { eventually } from "../../server/testing/eventually.js";
 
 /**
  * Gives a test file one real backend and one browser. `backendOptions` may be a function, to prepare files first.
@@ -39,16 +40,3 @@ export const openTab = (page, name) => tapControl(page, name, "tab");
 /** Waits until `text` (a whole string, or a pattern) is on screen. */
 export const seeText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
-
-/** Repeats `check` until it stops throwing, and resolves to its result. */
-export async function eventually(check, timeoutMs = 45_000) {
-  const deadline = Date.now() + timeoutMs;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await sleep(100);
-    }
-  }
-}

@@ -7,7 +7,7 @@ import { startCameraServer, writeCameraList } from "../testing/cameraServer.js";
 import { scratchConfig } from "../testing/scratch.js";
 import { NEVER_CHECKED, nextCheck } from "./checker/verdicts.js";
 import { openStatusStore } from "./statusStore.js";
-import { eventually } from "../../e2e/support/suite.js";
+import { eventually } from "../testing/eventually.js";
 
 const RECORDS = [
   ["Zürich", 47.37, 8.54, "city", "a.m3u8"],

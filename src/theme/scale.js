@@ -1,13 +1,33 @@
 import "./global.css";
 import { rem } from "nativewind";
-import { Dimensions } from "react-native";
-import { BASE_REM, TABLET } from "./tokens";
+import { Dimensions, PixelRatio, Platform } from "react-native";
+import { BASE_REM, TABLET, TEXT_SCALE, TYPE } from "./tokens";
 
 const { width, height } = Dimensions.get("window");
-const FACTOR = Math.min(width, height) >= TABLET.shortSide ? TABLET.factor : 1;
+const SHORT_SIDE = Math.min(width, height);
+const FACTOR = SHORT_SIDE >= TABLET.shortSide ? TABLET.factor : 1;
 
-// Classes are in rem, so they follow this. On the web, rem starts at the browser's own text size.
-rem.set(Math.max(rem.get(), BASE_REM) * FACTOR);
+// On the web, rem starts at the browser's own text size.
+const BROWSER_TEXT_SCALE = Platform.OS === "web" ? Math.max(1, rem.get() / BASE_REM) : 1;
+const MOST_TEXT_SCALE = Math.max(1, Math.min(TEXT_SCALE.most, SHORT_SIDE / TEXT_SCALE.narrowest));
+
+// Classes are in rem, so they follow this.
+rem.set(BASE_REM * FACTOR);
 
 /** A size for a style object or a prop, enlarged on tablets as classes are. */
 export const scaled = (points) => Math.round(points * FACTOR);
+
+/** How much the user's setting enlarges text that may grow by `limit` at most. */
+export const textScale = (limit = TEXT_SCALE.most) =>
+  Math.min(PixelRatio.getFontScale() * BROWSER_TEXT_SCALE, limit, MOST_TEXT_SCALE);
+
+/**
+ * The props that make text of a `size` in TYPE follow the user's setting. A phone enlarges the text and leaves the
+ * spacing alone; in a browser the style does the same, so that both lay out alike.
+ */
+export function growingText(size, limit = TEXT_SCALE.most) {
+  const maxFontSizeMultiplier = Math.min(limit, MOST_TEXT_SCALE);
+  if (BROWSER_TEXT_SCALE === 1) return { maxFontSizeMultiplier };
+  const factor = FACTOR * textScale(limit);
+  return { maxFontSizeMultiplier, style: { fontSize: TYPE[size].size * factor, lineHeight: TYPE[size].line * factor } };
+}

@@ -3,6 +3,9 @@
 export const BASE_REM = 16;
 export const TABLET = { shortSide: 600, factor: 1.2 };
 export const TOUCH_TARGET = 44;
+// Text grows with the user's setting up to `most`, and less on a screen that would then hold shorter lines than
+// `narrowest` points do at the usual size.
+export const TEXT_SCALE = { most: 1.6, narrowest: 243 };
 
 // Colours used for text keep 4.5:1 even on glass over a black picture; the `…Bright` ones are for glows and icons.
 export const COLORS = {
@@ -56,7 +59,6 @@ export const SHAPE_FILL_OPACITY = 0.15;
 export const FONTS = { regular: "Inter_400Regular", semibold: "Inter_600SemiBold", bold: "Inter_700Bold" };
 
 export const TYPE = {
-  hero: { size: 40, line: 48 },
   heading: { size: 24, line: 30 },
   title: { size: 20, line: 26 },
   section: { size: 17, line: 22 },

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { TextInput, View } from "react-native";
 import { useTranslation } from "../../state/languageStore";
 import { classes } from "../../theme/classes";
+import { growingText } from "../../theme/scale";
 import { COLORS } from "../../theme/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -20,7 +21,7 @@ export default function TextField({ label, showLabel = true, icon, error, classN
         <TextInput
           aria-label={label}
           placeholderTextColor={COLORS.subtle}
-          maxFontSizeMultiplier={1.6}
+          {...growingText("base")}
           onFocus={() => setHasFocus(true)}
           onBlur={() => setHasFocus(false)}
           textAlignVertical={input.multiline ? "top" : "center"}

@@ -1,0 +1,92 @@
+import { fingersOn } from "../touch.js";
+
+const BOW_TIE = [
+  { x: 70, y: 210 },
+  { x: 220, y: 300 },
+  { x: 220, y: 210 },
+  { x: 70, y: 300 },
+];
+
+async function useTool({ tap }, key) {
+  await tap("measure.more");
+  await tap(key);
+}
+
+async function area(visitor) {
+  const { page, tab, tap, see, stop, type, closeDialog, visitDialog } = visitor;
+  await tab("Measure");
+  await page.getByTestId("measure-canvas").locator("canvas").waitFor();
+  await stop("measure-empty");
+  const fingers = await fingersOn(page);
+  for (const spot of BOW_TIE) await fingers.tap(spot);
+  await see("measure.problems.crossing");
+  await stop("measure-crossing");
+  await tap("measure.undo");
+  await stop("measure-area");
+  await visitDialog("saved.size.perimeter", "measure-units");
+  await tap("measure.more");
+  await stop("measure-tools");
+  await tap("measure.tools.cutOut");
+  await stop("measure-cut-out");
+  await tap("measure.done");
+  await useTool(visitor, "measure.tools.type");
+  await tap("measure.typed.add");
+  await stop("measure-typed-point");
+  await closeDialog();
+  await tap("common.save");
+  await type("Sample notes");
+  await tap("common.save");
+  await see("saved.form.empty");
+  await stop("measure-save");
+  await tap("common.cancel");
+  await see("saved.form.discardMessage");
+  await stop("measure-discard");
+  await closeDialog("common.cancel");
+  await page.getByRole("textbox").first().fill("Sample field");
+  await tap("common.save");
+  await see("saved.form.saved");
+  await stop("measure-toast");
+}
+
+async function distance(visitor) {
+  const { tap, stop } = visitor;
+  await tap("units.kind.distance", "radio");
+  await useTool(visitor, "measure.tools.trace");
+  await stop("measure-trace");
+  await tap("common.cancel");
+  await useTool(visitor, "measure.tools.position");
+  await tap("measure.gps.addHere");
+  await stop("measure-position");
+  await tap("measure.done");
+  await useTool(visitor, "measure.tools.walk");
+  await tap("measure.gps.pause");
+  await stop("measure-walk");
+  await tap("measure.gps.finish");
+  await stop("measure-distance");
+}
+
+async function circle({ tap, see, stop, type }) {
+  await tap("units.kind.circle", "radio");
+  await tap("measure.radius.set");
+  await type("0");
+  await tap("measure.done");
+  await see("measure.radius.outOfRange");
+  await stop("measure-radius");
+  await type("1250");
+  await tap("measure.done");
+  await stop("measure-circle");
+  await tap("measure.fold");
+  await stop("measure-folded");
+  await tap("measure.unfold");
+}
+
+async function simplify({ tab, tap, see, stop, closeDialog }) {
+  await tab("Saved");
+  await tap(/Sample wood[^\d]*$/);
+  await tap("saved.editShape");
+  await see("measure.simplify.title");
+  await stop("measure-simplify");
+  await closeDialog();
+}
+
+export const measuringLegs = { area, distance, circle, simplify };

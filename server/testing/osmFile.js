@@ -3,7 +3,8 @@ import { deflateSync } from "node:zlib";
 import { PbfWriter } from "pbf";
 
 const UNITS_PER_DEGREE = 1e7;
-const MEMBER_TYPES = ["node", "way", "relation"];
+const BLOCK_ELEMENTS = 8000;
+export const MEMBER_TYPES = ["node", "way", "relation"];
 const GROUP_FIELDS = { node: 1, way: 3, relation: 4 };
 
 function message(write) {
@@ -54,13 +55,9 @@ function writeElement(pbf, { type, id, tags = {}, lat, lng, refs, members }, str
 function dataBlock(elements) {
   const strings = new Map([["", 0]]);
   const stringId = (text) => strings.get(text) ?? strings.set(text, strings.size).get(text);
+  const write = (element, pbf) => writeElement(pbf, element, stringId);
   const group = message((pbf) => {
-    for (const element of elements) {
-      pbf.writeBytesField(
-        GROUP_FIELDS[element.type],
-        message((inner) => writeElement(inner, element, stringId)),
-      );
-    }
+    for (const element of elements) pbf.writeMessage(GROUP_FIELDS[element.type], write, element);
   });
   return message((pbf) => {
     pbf.writeBytesField(
@@ -71,9 +68,19 @@ function dataBlock(elements) {
   });
 }
 
-/** The bytes of an .osm.pbf file that holds `elements`, in the order of `types`. */
-export function encodeOsm(elements, types = MEMBER_TYPES) {
+/**
+ * The bytes of an .osm.pbf file that holds `elements`, in the order of `types`. Each of `copies` is a function that
+ * every element passes through, so that a large file needs no large list.
+ */
+export function encodeOsm(elements, types = MEMBER_TYPES, copies = [(element) => element]) {
   const header = message((pbf) => pbf.writeStringField(4, "OsmSchema-V0.6"));
-  const blocks = types.map((type) => dataBlock(elements.filter((element) => element.type === type)));
-  return Buffer.concat([framed("OSMHeader", header), ...blocks.map((block) => framed("OSMData", block))]);
+  const blocks = [framed("OSMHeader", header)];
+  for (const type of types) {
+    const ofType = elements.filter((element) => element.type === type);
+    for (const copy of copies) {
+      for (let start = 0; start < ofType.length; start += BLOCK_ELEMENTS)
+        blocks.push(framed("OSMData", dataBlock(ofType.slice(start, start + BLOCK_ELEMENTS).map(copy))));
+    }
+  }
+  return Buffer.concat(blocks);
 }

@@ -4,11 +4,11 @@ import path from "node:path";
 import { gunzipSync } from "node:zlib";
 import { VectorTile } from "@mapbox/vector-tile";
 import { PbfReader } from "pbf";
-import { mercatorY } from "../../src/utils/geo/viewport.js";
 import { createApp } from "../http/app.js";
 import { loadEngine } from "../routing/engine.js";
 import { addSource } from "../sources/add.js";
 import { scratchConfig, scratchDir } from "./scratch.js";
+import { tileAt } from "./tileAt.js";
 
 /** Pass it as a test's `skip`. */
 export const NO_ENGINE = !loadEngine() && "the routing engine does not run on this system";
@@ -37,8 +37,8 @@ export async function openRegionBackend(files, config = scratchConfig({ CHECKER:
     routes: (origin, dest, query) => get("/v1/routes", { origin: pair(origin), dest: pair(dest), ...query }),
 
     /** The GeoJSON features of one layer, in the tile that holds a point. */
-    async features({ lat, lng }, z, name) {
-      const [x, y] = [lng / 360 + 0.5, mercatorY(lat)].map((share) => Math.floor(share * 2 ** z));
+    async features(point, z, name) {
+      const [x, y] = tileAt(point, z);
       const { rawPayload } = await request(`/v1/tiles/${z}/${x}/${y}`);
       const layer = new VectorTile(new PbfReader(gunzipSync(rawPayload))).layers[name];
       return Array.from({ length: layer?.length ?? 0 }, (_, index) => layer.feature(index).toGeoJSON(x, y, z));

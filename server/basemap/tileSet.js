@@ -2,8 +2,7 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import { LRUCache } from "lru-cache";
-import PQueue from "p-queue";
-import { httpError } from "../http/parameters.js";
+import { createWorkQueue } from "../http/workQueue.js";
 
 const CACHE_BYTES = 24 * 1024 * 1024;
 const CACHED_TILES = 4000;
@@ -11,7 +10,7 @@ const MAX_WAITING = 500;
 
 /** Gzipped tiles for one set of regions. A thread draws them, so that a busy map never holds up a search. */
 export function createTileSet(dataDir, regions) {
-  const queue = new PQueue({ concurrency: 1 });
+  const queue = createWorkQueue({ things: "map tiles", concurrency: 1, maxWaiting: MAX_WAITING });
   let worker;
 
   async function draw(tile) {
@@ -31,16 +30,13 @@ export function createTileSet(dataDir, regions) {
   const cache = new LRUCache({ max: CACHED_TILES, maxSize: CACHE_BYTES, sizeCalculation: (bytes) => bytes.length });
 
   return {
-    regions,
     etag: `"${randomUUID()}"`,
 
-    /** A map that is flown over drops most of its requests, and `isWanted()` spares drawing those. */
-    async get(tile, isWanted) {
+    async get(tile, request) {
       const key = `${tile.z}/${tile.x}/${tile.y}`;
       if (cache.has(key)) return cache.get(key);
-      if (queue.size >= MAX_WAITING) throw httpError(429, "Too many map tiles are waiting");
-      return queue.add(async () => {
-        if (!cache.has(key) && isWanted()) cache.set(key, await draw(tile));
+      return queue.run(request, async () => {
+        if (!cache.has(key)) cache.set(key, await draw(tile));
         return cache.get(key);
       });
     },

@@ -9,3 +9,15 @@ export const withQuery = (properties, required = []) => ({
 });
 
 export const httpError = (statusCode, message) => Object.assign(new Error(message), { statusCode });
+
+/** The comma-separated numbers of the parameter `name`, one within each of `limits`. */
+export function parseDegrees(name, text, form, limits) {
+  const numbers = text.split(",").map((part) => (part.trim() ? Number(part) : NaN));
+  if (numbers.length === limits.length && numbers.every((value, at) => Math.abs(value) <= limits[at])) return numbers;
+  throw httpError(400, `Parameter "${name}" must be ${form} in degrees`);
+}
+
+export function parsePoint(name, text) {
+  const [lat, lng] = parseDegrees(name, text, "LAT,LNG", [90, 180]);
+  return { lat, lng };
+}

@@ -1,7 +1,6 @@
 import path from "node:path";
 import { openAddresses } from "../places/addresses.js";
 import { openPlaces } from "../places/places.js";
-import { openRouter } from "../routing/router.js";
 import { openToRead } from "../world/cachedDatabase.js";
 import { openCoverage } from "./coverage.js";
 
@@ -15,11 +14,11 @@ export function openRegion(source) {
   const db = openToRead(file);
   try {
     return {
+      ...source,
       file,
       covers: openCoverage(db),
       addresses: openAddresses(db),
       places: openPlaces(db),
-      findRoutes: source.hasGraph ? openRouter(source.directory) : async () => [],
       close: () => db.close(),
     };
   } catch (error) {

@@ -20,7 +20,7 @@ export default async function regions(app) {
     }
     for (const source of sources.filter(({ directory }) => !opened.has(directory))) {
       try {
-        opened.set(source.directory, { ...openRegion(source), addedAt: source.addedAt });
+        opened.set(source.directory, openRegion(source));
       } catch (error) {
         app.log.warn(`The region ${source.name} is left out, since it cannot be read: ${error.message}`);
       }

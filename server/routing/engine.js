@@ -5,6 +5,17 @@ import path from "node:path";
 const require = createRequire(import.meta.url);
 const PACKAGE = "@valhallajs/valhallajs";
 const MEGABYTE = 1024 * 1024;
+// By default the engine starts from a road up to 35 km away, which makes up routes for places outside the extract.
+const ROAD_REACH_M = 1000;
+
+export const COSTINGS = { drive: "auto", walk: "pedestrian" };
+
+export const engineQuery = ({ origin, dest, mode, lang }) => ({
+  locations: [origin, dest].map(({ lat, lng }) => ({ lat, lon: lng, search_cutoff: ROAD_REACH_M })),
+  costing: COSTINGS[mode],
+  alternates: 2,
+  language: lang,
+});
 
 /** `{ Actor, toolsDir }`, or null where the engine does not run. */
 export function loadEngine() {
@@ -29,7 +40,7 @@ export function engineConfig(directory) {
       include_bicycle: false,
       // This table grows as needed. The default, sized for the planet, takes 500 MB for a village.
       id_table_size: 1_000_000,
-      // Each of Node's four pool threads keeps a cache of its own.
+      // Each of the engine's threads keeps a cache of its own.
       max_cache_size: 128 * MEGABYTE,
     },
     // The defaults set hundreds of megabytes aside for each thread before the first route.

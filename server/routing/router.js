@@ -1,46 +1,71 @@
-import PQueue from "p-queue";
-import { httpError } from "../http/parameters.js";
-import { engineConfig, loadEngine } from "./engine.js";
-import { toRoute } from "./toRoute.js";
+// The engine runs in a process of its own. There it goes from route to route without waiting for a busy backend, and
+// takes no threads from files and compression. Its crash spares the backend, and closing it frees its caches.
+import { fork } from "node:child_process";
+import os from "node:os";
+import path from "node:path";
+import { createWorkQueue } from "../http/workQueue.js";
 
-export const COSTINGS = { drive: "auto", walk: "pedestrian" };
-// By default the engine starts from a road up to 35 km away, which makes up routes for places outside the extract.
-const ROAD_REACH_M = 1000;
-// Too far for the mode, unconnected, no road near, and two kinds of no path.
-const NO_ROUTE_CODES = [154, 170, 171, 442, 443];
-// About as many as the engine answers before the app gives up waiting.
+const THREADS = Math.max(2, Math.min(4, os.availableParallelism() - 1));
+// Routes that the process holds at once. The others wait here, where one whose client has left can be dropped.
+const HANDED_OVER = 16;
 const MAX_WAITING = 250;
 
-// The engine works on Node's four pool threads, which files and compression need too.
-const queue = new PQueue({ concurrency: 2 });
-// The binding finds a thread's engine by the memory address of its Actor. If one were collected, a later one at the
-// same address would answer from the old region's graph.
-const everyActor = [];
+function startProcess(onEnd) {
+  const child = fork(path.join(import.meta.dirname, "routerProcess.js"), {
+    env: { ...process.env, UV_THREADPOOL_SIZE: THREADS },
+    execArgv: ["--max-semi-space-size=4"],
+    serialization: "advanced",
+  });
+  const unanswered = new Map();
+  let lastId = 0;
 
-export const engineQuery = ({ origin, dest, mode, lang }) => ({
-  locations: [origin, dest].map(({ lat, lng }) => ({ lat, lon: lng, search_cutoff: ROAD_REACH_M })),
-  costing: COSTINGS[mode],
-  alternates: 2,
-  language: lang,
-});
+  function settle({ id, json, failure }) {
+    const { resolve, reject } = unanswered.get(id) ?? {};
+    unanswered.delete(id);
+    if (json) resolve?.(json);
+    else reject?.(new Error(`The routing engine failed: ${failure}`));
+  }
 
-/** Gives `findRoutes({ origin, dest, mode, lang })` for one region. The engine loads with the first route. */
-export function openRouter(directory) {
-  let actor;
-  return async function findRoutes(request) {
-    if (!actor) {
-      const engine = loadEngine();
-      if (!engine) return [];
-      actor = new engine.Actor(engineConfig(directory));
-      everyActor.push(actor);
-    }
-    if (queue.size >= MAX_WAITING) throw httpError(429, "Too many routes are waiting");
-    try {
-      const { trip, alternates = [] } = await queue.add(() => actor.route(engineQuery(request)));
-      return [trip, ...alternates.map((other) => other.trip)].map((found) => toRoute(found, request.mode));
-    } catch (error) {
-      if (NO_ROUTE_CODES.includes(error.code)) return [];
-      throw error;
-    }
+  function end(cause) {
+    onEnd(child);
+    for (const id of unanswered.keys()) settle({ id, failure: `its process ended (${cause})` });
+  }
+
+  child.on("message", settle);
+  child.on("error", end);
+  child.on("exit", (code, signal) => end(signal ?? code));
+  return {
+    child,
+    ask: (task) =>
+      new Promise((resolve, reject) => {
+        unanswered.set(++lastId, { resolve, reject });
+        child.send({ ...task, id: lastId });
+      }),
+  };
+}
+
+/** Finds routes in one set of regions. The process starts with the first route, and again after a crash. */
+export function createRouter(regions) {
+  const queue = createWorkQueue({ things: "routes", concurrency: HANDED_OVER, maxWaiting: MAX_WAITING });
+  let running;
+
+  function forget(child) {
+    if (running?.child === child) running = undefined;
+  }
+
+  return {
+    /** Resolves to the JSON of the Routes for `{ origin, dest, mode, lang }`, from the first region that has some. */
+    async find(trip, request) {
+      const directories = regions
+        .filter(({ hasGraph, covers }) => hasGraph && covers(trip.origin) && covers(trip.dest))
+        .map((region) => region.directory);
+      if (directories.length === 0) return "[]";
+      return queue.run(request, () => (running ??= startProcess(forget)).ask({ directories, trip }));
+    },
+
+    async close() {
+      await queue.onIdle();
+      running?.child.kill("SIGKILL");
+    },
   };
 }

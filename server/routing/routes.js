@@ -1,6 +1,8 @@
 import { LANGUAGES } from "../../src/utils/languages.js";
-import { httpError, withQuery } from "../http/parameters.js";
-import { COSTINGS } from "./router.js";
+import { parsePoint, withQuery } from "../http/parameters.js";
+import { followRegions } from "../regions/followRegions.js";
+import { COSTINGS } from "./engine.js";
+import { createRouter } from "./router.js";
 
 const QUERY = {
   origin: { type: "string" },
@@ -9,20 +11,11 @@ const QUERY = {
   lang: { type: "string", enum: Object.keys(LANGUAGES), default: "en" },
 };
 
-function readPoint(query, name) {
-  const parts = query[name].split(",").map((part) => (part.trim() === "" ? NaN : Number(part)));
-  const [lat, lng] = parts;
-  if (parts.length === 2 && Math.abs(lat) <= 90 && Math.abs(lng) <= 180) return { lat, lng };
-  throw httpError(400, `Parameter "${name}" must be LAT,LNG in degrees, such as 42.5063,1.5218`);
-}
-
 export default async function routing(app, { atlas }) {
-  app.get("/v1/routes", withQuery(QUERY, ["origin", "dest"]), async ({ query }) => {
-    const [origin, dest] = [readPoint(query, "origin"), readPoint(query, "dest")];
-    for (const region of atlas.regions.filter(({ covers }) => covers(origin) && covers(dest))) {
-      const routes = await region.findRoutes({ origin, dest, mode: query.mode, lang: query.lang });
-      if (routes.length > 0) return routes;
-    }
-    return [];
+  const router = followRegions(app, atlas, createRouter);
+  app.get("/v1/routes", withQuery(QUERY, ["origin", "dest"]), async (request, reply) => {
+    const { origin, dest, mode, lang } = request.query;
+    const trip = { origin: parsePoint("origin", origin), dest: parsePoint("dest", dest), mode, lang };
+    return reply.type("application/json").send(await router().find(trip, request));
   });
 }

@@ -1,12 +1,12 @@
 // The three views of the catalogue: a page of cameras, the countries, and the globe's markers.
 import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
+import { parsePoint } from "../http/parameters.js";
 import { filterCameras } from "./filters.js";
 import { pageInOrder, rankByChance, rankByDistance, rankEqually } from "./ordering.js";
-import { parseNear } from "./parameters.js";
 import { pointTowards } from "./sphere.js";
 
 function rankingFor({ near, shuffle }, columns) {
-  if (near) return rankByDistance(columns, parseNear(near));
+  if (near) return rankByDistance(columns, parsePoint("near", near));
   return shuffle ? rankByChance(columns, shuffle) : rankEqually;
 }
 

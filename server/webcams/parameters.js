@@ -1,5 +1,5 @@
 import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
-import { httpError, SEARCH_TEXT } from "../http/parameters.js";
+import { httpError, parseDegrees, SEARCH_TEXT } from "../http/parameters.js";
 
 const SWITCH = { type: "string", enum: ["0", "1"] };
 const listOf = (item) => ({ type: "string", maxLength: 8000, pattern: `^((${item})(,(${item}))*)?$` });
@@ -23,20 +23,9 @@ export const PAGE_PARAMETERS = {
   shuffle: { type: "string", maxLength: 40 },
 };
 
-function degreesIn(name, text, form, limits) {
-  const numbers = text.split(",").map((part) => (part.trim() ? Number(part) : NaN));
-  if (numbers.length === limits.length && numbers.every((value, at) => Math.abs(value) <= limits[at])) return numbers;
-  throw httpError(400, `Parameter "${name}" must be ${form} in degrees`);
-}
-
-export function parseNear(text) {
-  const [lat, lng] = degreesIn("near", text, "LAT,LNG", [90, 180]);
-  return { lat, lng };
-}
-
 /** A box crosses the antimeridian if east is below west, or if either passes ±180. */
 export function parseBox(text) {
-  const [south, west, north, east] = degreesIn("box", text, "SOUTH,WEST,NORTH,EAST", [91, 540, 91, 540]);
+  const [south, west, north, east] = parseDegrees("box", text, "SOUTH,WEST,NORTH,EAST", [91, 540, 91, 540]);
   if (south > north) throw httpError(400, 'Parameter "box" has its south above its north');
   return { south, north, west, width: east < west ? east - west + 360 : east - west };
 }

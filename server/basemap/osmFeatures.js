@@ -1,4 +1,5 @@
 // Decides what the map draws for each OpenStreetMap shape, and from which zoom.
+import { LENGTH_UNITS } from "../../src/utils/units/units.js";
 import { positionInside, signedArea } from "../regions/geometry.js";
 import { isSet, namesOf, placeKind, roadKind, tagTable, townKind } from "../regions/tags.js";
 
@@ -53,7 +54,6 @@ const PLACE_ZOOMS = {
 const FIRST_AREA_ZOOM = { buildings: 13, water: 6, piers: 13, ground: 8 };
 const TILE_POINTS = 512;
 const STOREY_M = 3;
-const FOOT_M = 0.3048;
 
 /** The zoom, with its fraction, at which a ring covers as much as a square of `points` on a side. */
 function zoomToFill(ring, points) {
@@ -62,7 +62,7 @@ function zoomToFill(ring, points) {
 }
 
 function heightOf(tags) {
-  const stated = parseFloat(tags.height?.replace(",", ".")) * (/ft|'/.test(tags.height) ? FOOT_M : 1);
+  const stated = parseFloat(tags.height?.replace(",", ".")) * (/ft|'/.test(tags.height) ? LENGTH_UNITS.ft : 1);
   const height = stated || parseFloat(tags["building:levels"]) * STOREY_M;
   return height > 0 && height < 1000 ? Math.round(height * 10) / 10 : 2 * STOREY_M;
 }

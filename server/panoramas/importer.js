@@ -4,11 +4,10 @@ import path from "node:path";
 import { wrapHeading } from "../../src/utils/gps/heading.js";
 import { UserError } from "../UserError.js";
 import { createPanoramas, DATABASE_FILE } from "./database.js";
-import { readPhotoTables } from "./photoTable.js";
+import { PHOTO_ENDING, readPhotoTables } from "./photoTable.js";
 import { readPhotoTags } from "./photoTags.js";
 import { GRID, tilePhoto } from "./tiling.js";
 
-const PHOTO = /\.(jpe?g|png|webp|tiff?)$/i;
 const MAX_PHOTO_MB = 200;
 const NAMES_SHOWN = 3;
 
@@ -41,7 +40,7 @@ async function build({ input, directory, progress }) {
     .readdirSync(input, { recursive: true })
     .filter((file) => !/(^|[\\/])\./.test(file))
     .sort();
-  const photos = files.filter((file) => PHOTO.test(file));
+  const photos = files.filter((file) => PHOTO_ENDING.test(file));
   if (photos.length === 0) throw new UserError(`There are no JPEG, PNG, WebP or TIFF photos in ${input}.`);
   const rows = readPhotoTables(input, files, photos);
 

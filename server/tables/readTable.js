@@ -5,22 +5,12 @@ import { UserError } from "../UserError.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_ROWS = 50;
-// Spreadsheets may write -1.5 as (1.5) or as 1.5-.
-const ACCOUNTING_MINUS = /^\(([\d.]+)\)$|^([\d.]+)-$/;
 
-/** A column name without its case, accents, spaces, punctuation or bracketed unit: "Latitude (°)" gives "latitude". */
-export const plainName = (name) => foldText(name).replace(/[([][^()[\]]*[)\]]|[^\p{L}\p{N}]/gu, "");
-
-/** The number in a cell, with a decimal point or comma and no thousands mark. Anything else, even nothing, is NaN. */
-export function parseDecimal(cell) {
-  const text = String(cell)
-    .trim()
-    .replace(/^'/, "")
-    .replace("−", "-")
-    .replace(",", ".")
-    .replace(ACCOUNTING_MINUS, "-$1$2");
-  return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN;
-}
+/**
+ * A column name without its case, accents, spaces, punctuation or bracketed unit: "Latitude (°)" gives "latitude".
+ * Only feet stay, which must not pass for metres.
+ */
+export const plainName = (name) => foldText(name).replace(/[([](?!f(ee)?t\b)[^()[\]]*[)\]]|[^\p{L}\p{N}]/gu, "");
 
 function placeColumns(cells, columns) {
   const names = cells.map(plainName);

@@ -1,6 +1,7 @@
 // A camera's category, and whether it watches a road: by the list's own field, then the name, then the place.
 import { foldText } from "../../../src/utils/text/foldText.js";
 import { WEBCAM_CATEGORIES } from "../../../src/utils/webcams/categories.js";
+import { elevationOf } from "./elevation.js";
 
 const MOUNTAIN_FROM_M = 1000;
 
@@ -41,7 +42,7 @@ export function classify({ row, url, town }) {
   const stated = kind.split(/\s*;\s*/).find((word) => WEBCAM_CATEGORIES.includes(word));
   const isMarkedRoad = ROAD_KIND.test(`${kind} ${wordsOf(row.tags)}`);
   const isRoad = isMarkedRoad || (!stated && (ROAD_NAME.test(title) || ROAD_HOST.test(hostname)));
-  const isHigh = parseFloat(row.elevation) >= MOUNTAIN_FROM_M && !(isInTown(town) && town.population > 20_000);
+  const isHigh = elevationOf(row) >= MOUNTAIN_FROM_M && !(isInTown(town) && town.population > 20_000);
   // Roads are named after beaches, bridges and castles that their cameras do not show.
   if (isRoad) return { isRoad, category: stated ?? (isHigh || MOUNTAIN_ROAD.test(title) ? "mountain" : "city") };
 

@@ -17,6 +17,7 @@ export const FIELDS = {
   poster: ["thumbnailUrl", "thumbnail", "poster"],
   credit: ["credit", "attribution"],
   elevation: ["elevation", "ele", "altitude"],
+  elevationFeet: ["elevationFt", "elevationFeet", "altitudeFt", "altitudeFeet"],
 };
 
 const PLAIN_FIELDS = Object.entries(FIELDS).map(([key, names]) => [key, names.map(plainName)]);

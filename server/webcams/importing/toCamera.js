@@ -1,7 +1,7 @@
 import timeZoneAt from "@photostructure/tz-lookup";
 import countries from "i18n-iso-countries";
-import { parseCoordinates } from "../../../src/utils/geo/parseCoordinates.js";
-import { parseDecimal, plainName } from "../../tables/readTable.js";
+import { parsePosition } from "../../tables/cells.js";
+import { plainName } from "../../tables/readTable.js";
 import { countryAt } from "../../world/countries.js";
 import { joinCredits } from "../merge.js";
 import { classify } from "./classify.js";
@@ -14,13 +14,10 @@ const DECLARED_MEDIA = new Map([
   ...["still", "image", "imagestream", "jpeg"].map((word) => [word, "still"]),
 ]);
 
-function positionOf({ lat = "", lng = "", position = "" }) {
-  if (!lat && !lng && !position) return { skipped: "rows with no position" };
-  const decimal = { lat: parseDecimal(lat), lng: parseDecimal(lng) };
-  const point = Number.isNaN(decimal.lat + decimal.lng) ? parseCoordinates(position || `${lat}; ${lng}`) : decimal;
-  if (!point || Math.abs(point.lat) > 90 || Math.abs(point.lng) > 180) {
-    return { skipped: "rows whose position is not a latitude and longitude" };
-  }
+function positionOf(row) {
+  if (!row.lat && !row.lng && !row.position) return { skipped: "rows with no position" };
+  const point = parsePosition(row);
+  if (!point) return { skipped: "rows whose position is not a latitude and longitude" };
   // Lists write 0, 0 for a position that they do not know.
   return point.lat === 0 && point.lng === 0 ? { skipped: "rows with no position" } : { point };
 }

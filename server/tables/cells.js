@@ -1,0 +1,24 @@
+// Numbers and positions, as spreadsheets and people write them in cells.
+import { parseCoordinates } from "../../src/utils/geo/parseCoordinates.js";
+
+// Spreadsheets may write -1.5 as (1.5) or as 1.5-.
+const ACCOUNTING_MINUS = /^\(([\d.]+)\)$|^([\d.]+)-$/;
+
+/** The number in a cell, with a decimal point or comma and no thousands mark. Anything else, even nothing, is NaN. */
+export function parseDecimal(cell) {
+  const text = String(cell)
+    .normalize("NFKC")
+    .trim()
+    .replace(/^'|\s*°$/g, "")
+    .replace("−", "-")
+    .replace(",", ".")
+    .replace(ACCOUNTING_MINUS, "-$1$2");
+  return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN;
+}
+
+/** The point in the cells `lat` and `lng`, or else in the one cell `position`, in any notation. Null if there is none. */
+export function parsePosition({ lat = "", lng = "", position = "" }) {
+  const point = { lat: parseDecimal(lat), lng: parseDecimal(lng) };
+  if (Number.isNaN(point.lat + point.lng)) return parseCoordinates(position || `${lat}; ${lng}`);
+  return Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
+}

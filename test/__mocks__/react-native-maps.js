@@ -7,9 +7,47 @@ import { boxOfCamera, wrapLng } from "../../src/utils/geo/viewport";
 
 export const PROVIDER_GOOGLE = "google";
 export const Marker = (props) => <View testID="map-marker" {...props} />;
-export const Polygon = (props) => <View testID="map-polygon" {...props} />;
-export const Polyline = (props) => <View testID="map-polyline" {...props} />;
-export const Circle = (props) => <View testID="map-circle" {...props} />;
+
+const mountedShapes = new Set();
+const cornerCounts = (holes = []) => holes.map((hole) => hole.length).join();
+
+// A shape's host view has the props that Google draws, which are not always the latest ones.
+const shapeView = (testID) =>
+  class Shape extends Component {
+    state = { given: this.props, drawn: this.props };
+    firstProps = this.props;
+
+    static getDerivedStateFromProps(props, { given, drawn }) {
+      if (props === given) return null;
+      const keepsHoles = Platform.OS === "ios" && cornerCounts(props.holes) === cornerCounts(given.holes);
+      return { given: props, drawn: keepsHoles ? { ...props, holes: drawn.holes } : props };
+    }
+
+    componentDidMount() {
+      mountedShapes.add(this);
+    }
+
+    componentWillUnmount() {
+      mountedShapes.delete(this);
+    }
+
+    restore() {
+      const { coordinates } = this.firstProps;
+      this.restored = { coordinates, until: JSON.stringify(this.props.coordinates) };
+      this.forceUpdate();
+    }
+
+    render() {
+      const isStale = this.restored && this.restored.until === JSON.stringify(this.props.coordinates);
+      return (
+        <View testID={testID} {...this.state.drawn} {...(isStale && { coordinates: this.restored.coordinates })} />
+      );
+    }
+  };
+
+export const Polygon = shapeView("map-polygon");
+export const Polyline = shapeView("map-polyline");
+export const Circle = shapeView("map-circle");
 
 export default class MapView extends Component {
   state = { isReady: false };
@@ -78,4 +116,11 @@ export const panMap = ({ zoom, ...point }, testID = "map") =>
 export function cameraOfMap(testID = "map") {
   const { center, zoom } = screen.getByTestId(testID).props.nativeMap().camera;
   return { lat: center.latitude, lng: center.longitude, zoom };
+}
+
+/** The map's screen returns. Android then builds the map anew, with each shape's first corners. */
+export function returnToMap(testID = "map") {
+  if (Platform.OS !== "android") return;
+  act(() => mountedShapes.forEach((shape) => shape.restore()));
+  fireEvent(screen.getByTestId(testID), "mapReady");
 }

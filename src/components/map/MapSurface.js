@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from "react";
+import { Fragment, useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { Circle, PROVIDER_GOOGLE } from "react-native-maps";
 import { buildSettings } from "../../services/device";
@@ -12,6 +12,7 @@ import { fromLatLng, toLatLng } from "./phone/googleCamera";
 import GoogleMarker from "./phone/GoogleMarker";
 import GoogleShape from "./phone/GoogleShape";
 import { useGoogleCamera } from "./phone/useGoogleCamera";
+import { useTapZoomGuard } from "./phone/useTapZoomGuard";
 
 // A tap on one of Google's own places never reaches the map, so a map that is drawn on shows none.
 const WITHOUT_PLACES = ["poi", "transit.station"].map((featureType) => ({
@@ -25,7 +26,7 @@ const WITHOUT_PLACES = ["poi", "transit.station"].map((featureType) => ({
  *
  * A camera is { lat, lng, zoom } of the view's true centre. `shapes` are { id, …shape, color, isGlowing? } and `pins`
  * { id, lat, lng, color, icon?, count?, label }. The map is north-up and flat unless `buildings3d` is on; `isFlat`
- * overrules that and turns off zooming by double tap (Android cannot). `creditInset` lifts the credit above a panel.
+ * overrules that and turns off zooming by double tap. `creditInset` lifts the credit above a panel.
  * The ref has flyTo(camera), jumpTo(camera), fitPoints(points, padding), setPanEnabled(flag) and snapshot().
  */
 export default function MapSurface({
@@ -51,6 +52,7 @@ export default function MapSurface({
   const view = useRef(null);
   const isTilted = buildings3d && !isFlat;
   const camera = useGoogleCamera(view, { initialCamera, creditInset, isTilted, onCameraChange, onCameraIdle });
+  const zoomProps = useTapZoomGuard(isFlat);
 
   useImperativeHandle(ref, () => camera.controls, [camera.controls]);
 
@@ -74,6 +76,7 @@ export default function MapSurface({
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       {...camera.viewProps}
+      {...zoomProps}
       mapType={mapType}
       userInterfaceStyle="light"
       customMapStyle={isFlat ? WITHOUT_PLACES : undefined}
@@ -83,7 +86,6 @@ export default function MapSurface({
       rotateEnabled={isTilted}
       pitchEnabled={isTilted}
       scrollEnabled={isPanEnabled && !camera.isHeld}
-      zoomTapEnabled={!isFlat}
       showsCompass={false}
       showsIndoors={false}
       showsMyLocationButton={false}
@@ -93,12 +95,15 @@ export default function MapSurface({
       onPress={handlePress}
       onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
     >
-      {shapes.map((shape) => (
-        <GoogleShape key={shape.id} shape={shape} />
-      ))}
-      {userFix?.accuracyM > 0 && (
-        <Circle center={toLatLng(userFix)} radius={userFix.accuracyM} fillColor={ACCURACY_FILL} strokeWidth={0} />
-      )}
+      {/* When its screen returns, Android draws each shape as it was first mounted. */}
+      <Fragment key={camera.readyCount}>
+        {shapes.map((shape) => (
+          <GoogleShape key={shape.id} shape={shape} />
+        ))}
+        {userFix?.accuracyM > 0 && (
+          <Circle center={toLatLng(userFix)} radius={userFix.accuracyM} fillColor={ACCURACY_FILL} strokeWidth={0} />
+        )}
+      </Fragment>
       {userFix && (
         <GoogleMarker point={userFix} anchorY={0.5} label={t("map.myLocation")}>
           <LocationDot />

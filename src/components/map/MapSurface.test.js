@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { createRef } from "react";
-import { cameraOfMap } from "react-native-maps";
+import { cameraOfMap, returnToMap } from "react-native-maps";
 import { sampleMeasurement, squareAt } from "../../../test/sampleMeasurements";
 import MapSurface from "./MapSurface";
+import { DOUBLE_TAP_MS } from "./phone/useTapZoomGuard";
 
 const START = { lat: 42.5, lng: 1.52, zoom: 16 };
 const near = ({ lat, lng, zoom }) => ({
@@ -51,6 +52,52 @@ test("an area is drawn with its cut-out", () => {
   const field = sampleMeasurement({ holes: [squareAt({ lat: 42.5002, lng: 1.5202 }, 20)] });
   showMap({ shapes: [{ ...field, color: "#F97316" }] });
   expect(screen.getByTestId("map-polygon").props).toMatchObject({ holes: [expect.any(Array)], fillColor: "#F9731626" });
+});
+
+test("a cut-out follows its moved corner", () => {
+  const withHole = (side) => ({
+    shapes: [{ ...sampleMeasurement({ holes: [squareAt({ lat: 42.5002, lng: 1.5202 }, side)] }), color: "#F97316" }],
+  });
+  const { update } = showMap(withHole(20));
+  const moved = withHole(30);
+  update(moved);
+  expect(screen.getByTestId("map-polygon").props.holes[0][2].latitude).toBe(moved.shapes[0].holes[0][2].lat);
+});
+
+test("a shape keeps its later corners when the map's screen returns", () => {
+  const field = { ...sampleMeasurement(), color: "#F97316" };
+  const { update } = showMap({ shapes: [{ ...field, points: field.points.slice(0, 3) }] });
+  update({ shapes: [field] });
+  returnToMap();
+  expect(screen.getByTestId("map-polygon").props.coordinates).toHaveLength(5);
+});
+
+describe("on a flat map", () => {
+  const canZoom = () => screen.getByTestId("map").props.zoomEnabled;
+  const touch = (name, fingers = 1) =>
+    fireEvent(screen.getByTestId("map"), name, { nativeEvent: { pageX: 90, pageY: 90, touches: Array(fingers) } });
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    showMap({ isFlat: true });
+    touch("touchStart");
+    touch("touchEnd");
+    touch("touchStart");
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test("two quick taps do not zoom", () => {
+    act(() => jest.advanceTimersByTime(DOUBLE_TAP_MS));
+    touch("touchEnd");
+    expect(canZoom()).toBe(false);
+    act(() => jest.advanceTimersByTime(DOUBLE_TAP_MS));
+    expect(canZoom()).toBe(true);
+  });
+
+  test("a pinch just after a tap does", () => {
+    touch("touchStart", 2);
+    expect(canZoom()).toBe(true);
+  });
 });
 
 test("a build with no key says so, and starts no Google view", () => {

@@ -76,5 +76,5 @@ export function useGoogleCamera(view, { initialCamera, creditInset, isTilted, on
     onRegionChange: handleRegionChange,
     onRegionChangeComplete: handleRegionChangeComplete,
   };
-  return { controls, viewProps, isHeld };
+  return { controls, viewProps, isHeld, readyCount };
 }

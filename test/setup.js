@@ -1,9 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { configure } from "@testing-library/react-native";
+import { act, configure } from "@testing-library/react-native";
 import { resetLocation } from "expo-location";
 import { createLocalBackend } from "../src/services/backend/local";
 
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("react-native/Libraries/Modal/Modal", () => require("./oneModal"));
 jest.mock("expo-crypto", () => ({
   getRandomBytes: (size) => new Uint8Array(require("node:crypto").randomBytes(size)),
 }));
@@ -15,6 +16,11 @@ jest.mock("expo-font", () => ({
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageTag: "en-IE", regionCode: "IE" }]) }));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The tab bar, the lists and react-query set state from timers of their own, which fall due between a test's steps.
+const startTimer = setTimeout;
+global.setTimeout = (callback, ms, ...values) =>
+  startTimer(() => (global.IS_REACT_ACT_ENVIRONMENT ? act(() => void callback(...values)) : callback(...values)), ms);
 
 // Every test starts with empty storage, a fresh local backend (as `fetch.backend`) and no location permission.
 beforeEach(async () => {

@@ -1,10 +1,16 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { Share } from "react-native";
+import { Platform, Share } from "react-native";
 import { textFile } from "../utils/files/fileName";
 
 // Android cannot hand a message of some hundred kilobytes to another app.
 const MAX_MESSAGE_LENGTH = 50_000;
+
+/**
+ * iOS also answers when the user backs out of one app to the sheet, which is then still up. Closing a dialog under it
+ * closes the sheet instead, and leaves the dialog frozen over the app.
+ */
+export const IS_SHEET_END_KNOWN = Platform.OS !== "ios";
 
 /** Offers a file, given as `text` or as `base64`, through the system's share sheet. */
 export async function shareFile({ name, mimeType, text, base64 }) {

@@ -11,3 +11,5 @@ export async function shareFile({ name, mimeType, text, base64 }) {
 }
 
 export const shareText = ({ title, text }) => shareFile(textFile(title, text));
+
+export const IS_SHEET_END_KNOWN = true;

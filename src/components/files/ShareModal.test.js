@@ -2,7 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { disk } from "expo-file-system";
 import { sharedFiles } from "expo-sharing";
-import { Share } from "react-native";
+import { Platform, Share } from "react-native";
 import { press } from "../../../test/launchApp";
 import { SAMPLE_ORIGIN, sampleMeasurement, squareAt } from "../../../test/sampleMeasurements";
 import { pointAt } from "../../utils/geo/geodesic";
@@ -15,7 +15,11 @@ const FENCE = sampleMeasurement({ id: "fence", name: "Fence", kind: "distance" }
 function open(measurements) {
   const onDismiss = jest.fn();
   render(<ShareModal isVisible measurements={measurements} onDismiss={onDismiss} />, { wrapper: NavigationContainer });
-  return () => waitFor(() => expect(onDismiss).toHaveBeenCalledTimes(1));
+  // On iOS the dialog stays, since the sheet may still be above it.
+  return async () => {
+    await waitFor(() => expect(screen.getByRole("button", { name: /^(KML|Share picture)/ })).toBeEnabled());
+    expect(onDismiss).toHaveBeenCalledTimes(Platform.OS === "ios" ? 0 : 1);
+  };
 }
 
 test.each([
@@ -24,25 +28,25 @@ test.each([
   ["GPX", "Parcel 12-3.gpx", "application/gpx+xml"],
   ["CSV", "Parcel 12-3.csv", "text/csv"],
 ])("%s reaches the share sheet as %s", async (title, name, mimeType) => {
-  const closed = open([FIELD]);
+  const shared = open([FIELD]);
   await press(new RegExp(`^${title}`));
-  await closed();
+  await shared();
   expect(sharedFiles).toMatchObject([{ name, mimeType }]);
   expect(sharedFiles[0].content.toString()).toContain("Parcel 12/3");
 });
 
 test("an unsaved shape is shared under the name of its kind", async () => {
-  const closed = open([{ kind: "circle", points: [SAMPLE_ORIGIN], radiusM: 10 }]);
+  const shared = open([{ kind: "circle", points: [SAMPLE_ORIGIN], radiusM: 10 }]);
   await press(/^GeoJSON/);
-  await closed();
+  await shared();
   expect(JSON.parse(sharedFiles[0].content).features[0].properties).toMatchObject({ name: "Circle", area_m2: 314.159 });
 });
 
 test("the text summary numbers each measurement and adds them up", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: Share.sharedAction });
-  const closed = open([FIELD, FENCE]);
+  const shared = open([FIELD, FENCE]);
   await press(/^Text summary/);
-  await closed();
+  await shared();
   expect(share.mock.calls[0][0].message.replaceAll("\u00a0", " ").split("\n\n")).toEqual([
     "1. Parcel 12/3\nNet area: 0.75 ha\nGross area: 1.00 ha\nCut-outs: 0.25 ha\nPerimeter: 400.00 m\n" +
       "Location: 42.500000, 1.520000\nOats %{name}",
@@ -52,14 +56,14 @@ test("the text summary numbers each measurement and adds them up", async () => {
 });
 
 test("a summary too long for a message goes as a file", async () => {
-  const closed = open(Array.from({ length: 100 }, () => ({ ...FENCE, notes: "x".repeat(1000) })));
+  const shared = open(Array.from({ length: 100 }, () => ({ ...FENCE, notes: "x".repeat(1000) })));
   await press(/^Text summary/);
-  await closed();
+  await shared();
   expect(sharedFiles).toMatchObject([{ name: "100 measurements.txt", mimeType: "text/plain" }]);
 });
 
 test("the picture is captured once the map's snapshot and credit are on it", async () => {
-  const closed = open([FIELD]);
+  const shared = open([FIELD]);
   await press(/^Picture/);
   fireEvent(screen.getByTestId("picture"), "layout", { nativeEvent: { layout: { width: 360, height: 440 } } });
   expect(await screen.findAllByText("100.00 m")).toHaveLength(4);
@@ -68,18 +72,18 @@ test("the picture is captured once the map's snapshot and credit are on it", asy
   expect(screen.getByText("Google Maps")).toBeOnTheScreen();
   expect(sharedFiles).toEqual([]);
   fireEvent(ground, "display");
-  await closed();
+  await shared();
   expect(sharedFiles).toMatchObject([{ name: "Parcel 12-3.jpg", mimeType: "image/jpeg" }]);
   expect(sharedFiles[0].content.readUInt16BE()).toBe(0xffd8);
 });
 
 test("a failure is shown, and sharing can be tried again", async () => {
-  const closed = open([FIELD]);
+  const shared = open([FIELD]);
   disk.isFull = true;
   await press(/^KML/);
   await screen.findByText(/Could not share/);
   disk.isFull = false;
   await press(/^KML/);
-  await closed();
+  await shared();
   expect(sharedFiles).toHaveLength(1);
 });

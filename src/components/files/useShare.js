@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { shareFile, shareText } from "../../services/sharing";
+import { IS_SHEET_END_KNOWN, shareFile, shareText } from "../../services/sharing";
 import { useTranslation } from "../../state/languageStore";
 import { useSettingsStore } from "../../state/settingsStore";
 import { useSingleAction } from "../../state/useSingleAction";
@@ -9,7 +9,7 @@ import { writeSummary } from "../../utils/files/summary";
 import { measureShape } from "../../utils/geo/shape";
 import { useShareWords } from "./useShareWords";
 
-/** Sends `measurements` out, and then calls `onShared`. An unsaved shape goes under the name of its kind. */
+/** Sends `measurements` out, and calls `onShared` once the sheet has gone. An unsaved shape goes under the name of its kind. */
 export function useShare(measurements, onShared) {
   const { t } = useTranslation();
   const words = useShareWords();
@@ -34,7 +34,7 @@ export function useShare(measurements, onShared) {
     setHasFailed(false);
     try {
       await send();
-      onShared();
+      if (IS_SHEET_END_KNOWN) onShared();
     } catch {
       setHasFailed(true);
     }

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../state/languageStore";
 import { COLORS } from "../../theme/tokens";
+import AppText from "../common/AppText";
 import Button from "../common/Button";
 import CardModal from "../common/CardModal";
-import ConfirmModal from "../common/ConfirmModal";
 import HintStrip from "../common/HintStrip";
 import TextField from "../common/TextField";
 import { useMeasurementForm } from "./useMeasurementForm";
@@ -19,6 +19,29 @@ function OpenForm({ onDismiss, ...target }) {
     if (form.isBusy) return;
     if (form.isChanged) setIsAsking(true);
     else onDismiss();
+  }
+
+  // The question takes the form's place. On iOS, a dialog that closes along with one above it stays up for good.
+  if (isAsking) {
+    const keepTyping = () => setIsAsking(false);
+    const answers = (
+      <>
+        <Button title={t("common.cancel")} tone="neutral" className="grow" onPress={keepTyping} />
+        <Button title={t("saved.form.discard")} tone="danger" className="grow" onPress={onDismiss} />
+      </>
+    );
+    return (
+      <CardModal
+        isVisible
+        title={t("saved.form.discardTitle")}
+        icon="warning"
+        color={COLORS.danger}
+        footer={answers}
+        onDismiss={keepTyping}
+      >
+        <AppText>{t("saved.form.discardMessage")}</AppText>
+      </CardModal>
+    );
   }
 
   // The failure sits with the buttons, where the keyboard cannot scroll it out of sight.
@@ -49,14 +72,6 @@ function OpenForm({ onDismiss, ...target }) {
         onSubmitEditing={form.submit}
       />
       <TextField {...form.field("notes")} multiline />
-      <ConfirmModal
-        isVisible={isAsking}
-        title={t("saved.form.discardTitle")}
-        message={t("saved.form.discardMessage")}
-        confirmTitle={t("saved.form.discard")}
-        onConfirm={onDismiss}
-        onDismiss={() => setIsAsking(false)}
-      />
     </CardModal>
   );
 }

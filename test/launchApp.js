@@ -1,6 +1,7 @@
 // Screen tests drive the whole app through these.
 import { setConnected } from "@react-native-community/netinfo";
 import { act, cleanupAsync, fireEvent, render, screen } from "@testing-library/react-native";
+import { BackHandler, DeviceEventEmitter, Platform } from "react-native";
 import { resetStores } from "zustand";
 import App from "../App";
 import { queryClient } from "../src/state/queryClient";
@@ -24,3 +25,14 @@ export async function press(name, role = "button") {
 }
 
 export const openTab = (name) => press(name, "tab");
+
+export const testOnAndroid = Platform.OS === "android" ? test : test.skip;
+
+/** Presses Android's back button, and gives whether that left the app. */
+export async function pressBack() {
+  const exit = jest.spyOn(BackHandler, "exitApp").mockImplementation(() => {});
+  await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+  const hasLeft = exit.mock.calls.length > 0;
+  exit.mockRestore();
+  return hasLeft;
+}

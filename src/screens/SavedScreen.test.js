@@ -2,7 +2,7 @@ import AsyncStorage, { storageDevice } from "@react-native-async-storage/async-s
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 import { cameraOfMap } from "react-native-maps";
-import { launchApp, openTab, press } from "../../test/launchApp";
+import { launchApp, openTab, press, pressBack, testOnAndroid } from "../../test/launchApp";
 import {
   measurementRecords,
   SAMPLE_ORIGIN,
@@ -144,6 +144,18 @@ test("a selection shows its totals, and is deleted together", async () => {
   expect(screen.getByText("2 measurements will be deleted.")).toBeOnTheScreen();
   await pressInDialog("Delete");
   expect(listedNames()).toEqual(["Fence"]);
+});
+
+testOnAndroid("the back button ends a selection, then leaves the tab, then the app", async () => {
+  await openSaved([field, meadow]);
+  await press("Select");
+  await press("Select all");
+  await pressBack();
+  expect(screen.queryByText("2 selected")).toBeNull();
+  expect(listedNames()).toHaveLength(2);
+  expect(await pressBack()).toBe(false);
+  expect(screen.getByRole("tab", { name: "Map" })).toBeSelected();
+  expect(await pressBack()).toBe(true);
 });
 
 test("details give net and gross area in every unit and each edge's bearing, and a tap copies", async () => {

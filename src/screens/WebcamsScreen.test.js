@@ -2,7 +2,7 @@ import { setConnected } from "@react-native-community/netinfo";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { emitPosition } from "expo-location";
 import { sendFromPage } from "react-native-webview";
-import { launchApp, openTab, press } from "../../test/launchApp";
+import { launchApp, openTab, press, pressBack, testOnAndroid } from "../../test/launchApp";
 import { openCamera, openCountries, pass, serveCameras } from "../../test/webcamScreens";
 import { localWebcam } from "../services/backend/local/webcams";
 
@@ -171,4 +171,15 @@ test("LIVE badges go when they can no longer be confirmed", async () => {
   fetch.backend.refuse("/v1/webcams");
   await pass(21_000);
   expect(screen.queryByText("LIVE")).toBeNull();
+});
+
+testOnAndroid("the back button steps from the player to its list, to the countries, and to the map", async () => {
+  await openCamera("Australia", "Test beach");
+  await pressBack();
+  expect(screen.queryByTestId("current-camera")).toBeNull();
+  expect(await cardTitles()).toEqual(["Test beach", "Test harbour"]);
+  await pressBack();
+  await screen.findByRole("button", { name: /^Switzerland,/ });
+  await pressBack();
+  expect(screen.getByRole("tab", { name: "Map" })).toBeSelected();
 });

@@ -1,6 +1,5 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect } from "react";
-import { BackHandler, Platform, ScrollView, View } from "react-native";
+import { useEffect } from "react";
+import { ScrollView, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useTranslation } from "../../state/languageStore";
 import { scaled } from "../../theme/scale";
@@ -8,6 +7,7 @@ import { MOTION } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import GlassPanel from "../common/GlassPanel";
 import RoundButton from "../common/RoundButton";
+import { useBackButton } from "../common/useBackButton";
 
 const RISE = 48;
 
@@ -19,16 +19,7 @@ export default function MapSheet({ title, subtitle, leading, actions, onClose, t
 
   useEffect(() => drop.set(withSpring(0, MOTION.spring)), [drop]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackButton(onClose);
 
   return (
     <Animated.View style={[{ width: "100%", maxWidth: scaled(440), alignSelf: "center", flexShrink: 1 }, slide]}>

@@ -1,6 +1,5 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useBackButton } from "../common/useBackButton";
 
 /** `ids` is null outside a selection, and a Set within one. Android's back button ends it. */
 export function useSelection() {
@@ -17,15 +16,7 @@ export function useSelection() {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive || Platform.OS !== "android") return undefined;
-      return BackHandler.addEventListener("hardwareBackPress", () => {
-        end();
-        return true;
-      }).remove;
-    }, [isActive, end]),
-  );
+  useBackButton(isActive && end);
 
   return { ids, isActive, add, toggle, end };
 }

@@ -1,10 +1,9 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
-import { BackHandler, Platform, View } from "react-native";
+import { View } from "react-native";
 import { useTranslation } from "../../../state/languageStore";
 import { closeSection, searchWebcams, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
 import RoundButton from "../../common/RoundButton";
 import TextField from "../../common/TextField";
+import { useBackButton } from "../../common/useBackButton";
 import CountryList from "./CountryList";
 import SectionGrid from "./SectionGrid";
 
@@ -17,16 +16,7 @@ export default function ListView() {
   const text = useWebcamBrowserStore((state) => state.text);
   const searchLabel = t(section ? "webcams.searchList" : "webcams.search");
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!section || Platform.OS !== "android") return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        closeSection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [section]),
-  );
+  useBackButton(section && closeSection);
 
   return (
     <View className="w-full max-w-2xl flex-1 self-center">

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { takeHaptics } from "expo-haptics";
 import { emitPosition, resetLocation } from "expo-location";
 import { Dimensions } from "react-native";
 import { cameraOfMap, panMap } from "react-native-maps";
@@ -127,6 +128,32 @@ test("every handle is shielded from the map, and a second finger calls a drag of
   touch("touchStart", { x: 50, y: 500 }, 2);
   touch("touchEnd", { x, y });
   expect(screen.getByText("1.00 ha")).toBeTruthy();
+  expect(screen.getByTestId("measure-map").props.scrollEnabled).toBe(true);
+});
+
+test("adding, inserting, moving and deleting a corner can each be felt", async () => {
+  await openMeasure();
+  takeHaptics();
+  tap(...SQUARE, pointAt(SAMPLE_ORIGIN, 0, 50));
+  expect(takeHaptics()).toEqual(Array(5).fill("medium"));
+
+  const { x, y } = spotOf(SQUARE[2]);
+  touch("touchStart", { x, y });
+  touch("touchMove", { x: x + 60, y });
+  expect(takeHaptics()).toEqual([]);
+  touch("touchEnd", { x: x + 60, y });
+  expect(takeHaptics()).toEqual(["medium"]);
+
+  touch("touchStart", spotOf(SQUARE[3]));
+  await screen.findByText("4 corners");
+  expect(takeHaptics()).toEqual(["heavy"]);
+});
+
+test("the map pans again after a corner is deleted, though its shield has gone with the touch", async () => {
+  await openMeasure();
+  tap(SQUARE[0]);
+  touch("touchStart", spotOf(SQUARE[0]));
+  await waitFor(() => expect(screen.queryByTestId("touch-shield")).toBeNull());
   expect(screen.getByTestId("measure-map").props.scrollEnabled).toBe(true);
 });
 

@@ -53,6 +53,8 @@ function touchHandle(scene, handle) {
       if (handle.type !== "corner" || drawing.kind === "circle" || drawing !== currentDrawing()) return;
       isDeleted = editDrawing((own) => removeCorner(own, handle));
       haptics.heavy();
+      // The touched shield may go with the corner, and then the lift is never heard of.
+      scene.map.setPanEnabled(true);
     },
     onFirstDrag: () => !isDeleted && drawing === currentDrawing() && start(strokeForHandle(drawing, handle)),
   }));

@@ -33,6 +33,14 @@ test("check 7: offline, heading, speed and altitude update, and the address says
   expect(screen.getByText("Address unavailable offline")).toBeOnTheScreen();
 });
 
+test("a position without a height is not shown as sea level", async () => {
+  await openGps();
+  await move({ altitude: 0 });
+  await readout("Altitude: 0 m");
+  await move({ accuracy: 30 });
+  expect(await readout("Altitude: —")).toBeOnTheScreen();
+});
+
 test("the maximum speed ignores poor fixes, outlasts a restart, and resets", async () => {
   await openGps();
   await move({ speed: 10, accuracy: 20 });

@@ -1,5 +1,6 @@
 import { setConnected } from "@react-native-community/netinfo";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { isKeptAwake } from "expo-keep-awake";
 import { emitPosition, resetLocation } from "expo-location";
 import { speak } from "expo-speech";
 import { longPressMap } from "react-native-maps";
@@ -64,14 +65,24 @@ test("a failed re-route keeps the old route, and is not repeated at once", async
 test("the voice speaks each cue once, falls silent when off, and arrival is declared", async () => {
   await startDriving();
   await moveTo(pointAt(HERE, 0, 100));
+  const voice = { language: "en", useApplicationAudioSession: false };
   expect(speak.mock.calls).toEqual([
-    ["Head along the sample road.", { language: "en" }],
-    ["In 16.7 km: Turn right at the sample corner.", { language: "en" }],
+    ["Head along the sample road.", voice],
+    ["In 16.7 km: Turn right at the sample corner.", voice],
   ]);
   await press("Voice guidance", "switch");
   await moveTo(pointAt(CITY, 270, 20));
   await screen.findByText("You have arrived");
   expect(speak).toHaveBeenCalledTimes(2);
+});
+
+test("the screen stays on from Start to End, and only then", async () => {
+  await askDirections();
+  expect(isKeptAwake()).toBe(false);
+  await press("Start");
+  expect(isKeptAwake()).toBe(true);
+  await press("End");
+  expect(isKeptAwake()).toBe(false);
 });
 
 test("outside the map data, Directions says so", async () => {

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 const positionWatchers = new Set();
 const headingWatchers = new Set();
 let status;
@@ -10,7 +12,11 @@ export function resetLocation(permission = "undetermined", answer = "granted") {
 }
 
 export function emitPosition({ lat, lng, timestamp = Date.now(), ...readings }) {
-  const coords = { latitude: lat, longitude: lng, accuracy: 5, altitude: 0, speed: 0, heading: 0, ...readings };
+  const height = {
+    altitude: 0,
+    altitudeAccuracy: "altitude" in readings ? 8 : Platform.select({ ios: -1, android: 0 }),
+  };
+  const coords = { latitude: lat, longitude: lng, accuracy: 5, ...height, speed: 0, heading: 0, ...readings };
   positionWatchers.forEach((watcher) => watcher({ coords, timestamp }));
 }
 

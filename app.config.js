@@ -1,4 +1,6 @@
 // The build's settings come from the environment; docs/phone-builds.md lists them.
+import fs from "node:fs";
+import path from "node:path";
 import { COLORS } from "./src/theme/tokens.js";
 import { LANGUAGES } from "./src/utils/languages.js";
 
@@ -15,8 +17,12 @@ if (BACKEND_URL && !(isDevelopment ? /^https?:\/\/./ : SAFE_ADDRESS).test(BACKEN
   );
 }
 
-const LOCATION_USE = "Your position shows on the map, and is used for GPS readings, directions and places nearby.";
-const MOTION_USE = "The compass uses the motion sensors to find north.";
+/** The reasons that iOS shows in its permission prompts. Android words its own. */
+function promptsIn(language, projectRoot) {
+  const strings = JSON.parse(fs.readFileSync(path.join(projectRoot, "src/locales", `${language}.json`), "utf8"));
+  const { location, motion } = strings.common.permissions;
+  return { NSLocationWhenInUseUsageDescription: location, NSMotionUsageDescription: motion };
+}
 
 // Libraries ask for these, for features that the app does not use.
 const UNUSED_PERMISSIONS = [
@@ -28,7 +34,7 @@ const UNUSED_PERMISSIONS = [
 
 const icon = (name) => `./generated/icons/${name}.png`;
 
-export default {
+export default ({ projectRoot }) => ({
   name: "Map Explorer",
   slug: "map-explorer",
   version: "1.0.0",
@@ -36,11 +42,15 @@ export default {
   // The webcam player lifts this lock while it is open.
   orientation: "portrait",
   icon: icon("app"),
+  locales: Object.fromEntries(
+    Object.keys(LANGUAGES).map((language) => [language, { ios: promptsIn(language, projectRoot) }]),
+  ),
   ios: {
     bundleIdentifier: "app.mapexplorer",
     supportsTablet: true,
     userInterfaceStyle: "light",
     infoPlist: {
+      ...promptsIn("en", projectRoot),
       CFBundleLocalizations: Object.keys(LANGUAGES),
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isDevelopment },
     },
@@ -62,15 +72,14 @@ export default {
     [
       "expo-location",
       {
-        locationWhenInUsePermission: LOCATION_USE,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: MOTION_USE,
       },
     ],
-    ["expo-sensors", { motionPermission: MOTION_USE }],
+    // No language here runs right to left, and a mirrored layout would part the handles from their touch areas.
+    ["expo-localization", { supportsRTL: false }],
     ["expo-splash-screen", { image: icon("splash"), imageWidth: 120, backgroundColor: COLORS.page }],
     ["./plugins/withStorageSize.cjs", { megabytes: 256 }],
   ],
   extra: { backendUrl: BACKEND_URL, googleMapsKey: GOOGLE_MAPS_KEY, googleTilesUrl: GOOGLE_TILES_URL },
-};
+});

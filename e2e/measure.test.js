@@ -8,6 +8,7 @@ import {
   assertNear,
   drawShape,
   labelsOn,
+  livePaintAt,
   openMeasure,
   readFigure,
   saveAs,
@@ -97,8 +98,10 @@ test("figures and the crossing warning follow a drag, and the whole drag is one 
   const area = await readFigure(page, "area");
   await fingers.down(SQUARE[2]);
   for (const y of [330, 260, 200]) await fingers.move({ x: 150, y });
-  await page.getByTestId("crosshair").waitFor({ state: "attached" });
   await seeText(page, "Edges cross; area may be wrong");
+  // The crosshair's arm is 52 above the last move, and the one before it has been wiped.
+  await eventually(async () => assert.deepEqual(await livePaintAt(page, { x: 170, y: 148 }), [255, 255, 255, 255]));
+  assert.deepEqual(await livePaintAt(page, { x: 130, y: 278 }), [0, 0, 0, 0]);
   assert.notEqual(await readFigure(page, "area"), area);
   await fingers.up();
   await page.getByTestId("resting-layer").getByTestId("crossing-edges").waitFor({ state: "attached" });
@@ -116,7 +119,7 @@ test("a hold deletes a corner or aims a new one above the finger, and holding Un
   await fingers.up();
 
   await fingers.down({ x: 120, y: 480 });
-  await page.getByTestId("crosshair").waitFor({ state: "attached" });
+  await page.getByTestId("live-layer").waitFor({ state: "attached" });
   for (const spot of [
     { x: 100, y: 440 },
     { x: 70, y: 392 },

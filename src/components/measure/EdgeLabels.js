@@ -1,6 +1,6 @@
 import EdgeLabel from "./EdgeLabel";
 
-/** Draws what `layOutLabels` gave, inside an <Svg>. */
-export default function EdgeLabels({ labels }) {
-  return labels.map(({ key, ...label }) => <EdgeLabel key={key} {...label} />);
+/** Draws what `layOutLabels` or `liveLabels` gave, inside an <Svg>. */
+export default function EdgeLabels({ labels, isLive }) {
+  return labels.map(({ key, ...label }) => <EdgeLabel key={key} isLive={isLive} {...label} />);
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "../../state/languageStore";
 import AppText from "../common/AppText";
+import LiveText from "./LiveText";
 import { useFigure } from "./useFigure";
 
 // A figure is never cut short: a long one takes smaller type. Each size comes with the width of its average letter.
@@ -9,21 +10,15 @@ const SIZES = [
   ["label", 7.4],
 ];
 
-function useFigureText(field, unit, pick) {
-  const { format } = useTranslation();
-  return useFigure((figures) => pick(format.inUnit(figures[field] ?? 0, unit)));
-}
-
-// Apart from its styled parent, so that a move of the finger renders a bare string.
-const Digits = ({ field, unit }) => useFigureText(field, unit, String);
-
 /** The figure `field` in `unit`, live during a drag, within about `room` points. */
 export default function FigureText({ field, unit, room, testID }) {
+  const { format } = useTranslation();
+  const textOf = (figures) => format.inUnit(figures[field] ?? 0, unit);
   const fitting = (text) => SIZES.find(([, letterWidth]) => text.length * letterWidth <= room)?.[0] ?? "tiny";
-  const variant = useFigureText(field, unit, fitting);
+  const variant = useFigure((figures) => fitting(textOf(figures)));
   return (
     <AppText variant={variant} testID={testID} maxFontSizeMultiplier={1.2} className="shrink text-ink">
-      <Digits field={field} unit={unit} />
+      <LiveText textOf={textOf} />
     </AppText>
   );
 }

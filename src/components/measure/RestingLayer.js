@@ -6,11 +6,12 @@ import { useIsWalking } from "../../state/walkStore";
 import { faultyLines, figuresOf } from "../../utils/drawing/figures";
 import { layOutDrawing } from "../../utils/drawing/handles";
 import { linesPath } from "../../utils/drawing/svgPaths";
-import FaultLines from "./FaultLines";
 import FollowMap from "./FollowMap";
 import Handles from "./Handles";
+import { faultStrokes } from "./markStrokes";
 import RestingLabels from "./RestingLabels";
 import Sheet from "./Sheet";
+import Strokes from "./Strokes";
 import { NEEDS_SHIELDS } from "./touchProps";
 import TouchShields from "./TouchShields";
 
@@ -37,7 +38,7 @@ export default function RestingLayer({ drawing, color, labelOptions }) {
             strokeDasharray="5 5"
           />
         )}
-        <FaultLines lines={faultyLines(drawing, figuresOf(drawing).edges)} viewport={viewport} />
+        <Strokes strokes={faultStrokes(faultyLines(drawing, figuresOf(drawing).edges), viewport)} />
         {!isWalking && <Handles handles={handles} color={color} />}
         {showLabels && <RestingLabels labels={labels} camera={camera} />}
       </Sheet>

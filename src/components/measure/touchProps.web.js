@@ -6,25 +6,39 @@ export const NEEDS_SHIELDS = false;
 
 const spotOf = ({ clientX, clientY, pointerType }) => ({ x: clientX, y: clientY, isMouse: pointerType !== "touch" });
 
-// Chromium takes an unclaimed quick drag for a fling, and swallows the next tap on a button to stop it. React's own
-// touch listeners are passive, and cannot claim it. The map has no use for a stroke's moves, and is spared them.
-function claimMove(event) {
-  event.preventDefault();
-  if (usePreviewStore.getState().preview) event.stopPropagation();
+// Moves are heard at the window, ahead of React and the map, which have no use for a stroke's and are spared them.
+function followMoves(element, reader) {
+  const listening = new AbortController();
+  function listen(type, handle) {
+    function hear(event) {
+      if (!element.contains(event.target)) return;
+      handle(event);
+      if (usePreviewStore.getState().preview) event.stopPropagation();
+    }
+    window.addEventListener(type, hear, { capture: true, passive: false, signal: listening.signal });
+  }
+  listen("pointermove", (event) => reader.move(spotOf(event)));
+  // Chromium takes an unclaimed quick drag for a fling, and swallows the next tap on a button to stop it.
+  listen("touchmove", (event) => event.preventDefault());
+  return () => listening.abort();
 }
 
-const claimDrags = (element) => element?.addEventListener("touchmove", claimMove, { passive: false, capture: true });
-
-export const touchProps = (reader) => ({
-  ref: claimDrags,
-  onPointerDown(event) {
-    if (event.button !== 0) return;
-    // A drag goes on over the panel and beyond the window.
-    event.target.setPointerCapture(event.pointerId);
-    reader.down(spotOf(event), event.isPrimary ? 1 : 2);
-  },
-  onPointerMove: (event) => reader.move(spotOf(event)),
-  onPointerUp: reader.up,
-  onPointerCancel: reader.cancel,
-  onContextMenu: (event) => event.preventDefault(),
-});
+export function touchProps(reader) {
+  let stop;
+  return {
+    // react-native-web drops the clean-up that a ref returns.
+    ref(element) {
+      stop?.();
+      stop = element && followMoves(element, reader);
+    },
+    onPointerDown(event) {
+      if (event.button !== 0) return;
+      // A drag goes on over the panel and beyond the window.
+      event.target.setPointerCapture(event.pointerId);
+      reader.down(spotOf(event), event.isPrimary ? 1 : 2);
+    },
+    onPointerUp: reader.up,
+    onPointerCancel: reader.cancel,
+    onContextMenu: (event) => event.preventDefault(),
+  };
+}

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { createTouchReader } from "../../utils/drawing/touchReader";
 import { beginTouch } from "./beginTouch";
 import { touchProps } from "./touchProps";
@@ -13,5 +13,5 @@ export function useCanvasTouches(mapRef, neighbors, labelOptions) {
   );
   useEffect(() => reader.cancel, [reader]);
 
-  return touchProps(reader);
+  return useMemo(() => touchProps(reader), [reader]);
 }

@@ -16,6 +16,13 @@ export const discsPath = (spots, radius) =>
 export const plusesPath = (spots, arm) =>
   spots.map(({ x, y }) => `M${at({ x: x - arm, y })}h${2 * arm}M${at({ x, y: y - arm })}v${2 * arm}`).join("");
 
+/** A ring with a dot, and four arms that end `reach` away and leave the middle clear. */
+export function crosshairPath(aim, reach) {
+  const arm = (dx, dy) => `M${at({ x: aim.x + dx, y: aim.y + dy })}l${at({ x: -0.7 * dx, y: -0.7 * dy })}`;
+  const arms = `${arm(reach, 0)}${arm(-reach, 0)}${arm(0, reach)}${arm(0, -reach)}`;
+  return `${discsPath([aim], (2 * reach) / 3)}${discsPath([aim], reach / 40)}${arms}`;
+}
+
 /** The parts in view of `lines`, each a list of points on the ground. */
 export function linesPath(lines, viewport) {
   let path = "";

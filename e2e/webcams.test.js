@@ -14,6 +14,7 @@ const RECORDS = [
   ["Steady bay", cameras.masterUrl("steady")],
   ["Dying bay", cameras.streamUrl("dying")],
   ["Freezing bay", cameras.streamUrl("freezing")],
+  ["Stale bay", cameras.streamUrl("stale")],
   ["Still bay", cameras.stillUrl("still")],
   [ODD_TITLE, cameras.streamUrl("odd")],
 ].map(([title, url], n) => cameraRecord(title, url, n));
@@ -21,9 +22,10 @@ const RECORDS = [
 const suite = setUpSuite({ add: [writeCameraList(RECORDS)] });
 
 let firstCheck;
+const allAreLive = () => (firstCheck ??= waitForLive(suite.backend, RECORDS.length));
 
 async function watch(title, options) {
-  await (firstCheck ??= waitForLive(suite.backend, RECORDS.length));
+  await allAreLive();
   const page = await suite.open(options);
   await watchByCountry(page, title);
   return page;
@@ -98,6 +100,34 @@ test("a stream that freezes is offline, is not LIVE on Retry, and comes back by 
   cameras.revive("freezing");
   await seeLiveVideo(page);
 });
+
+test("a stream that froze since its last check replays its last seconds, and is never LIVE", async (t) => {
+  t.after(() => cameras.revive("stale"));
+  await allAreLive();
+  cameras.freeze("stale");
+  const page = await watch("Stale bay");
+  await onStage(page, /^(LIVE|Checking…)$/).waitFor();
+  await onStage(page, /^(LIVE|Camera is offline)$/).waitFor();
+  assert.equal(await onStage(page, "LIVE").count(), 0);
+});
+
+for (const isGranted of [true, false]) {
+  test(`Esc leaves a full screen that the browser ${isGranted ? "granted" : "refused"}`, async () => {
+    const refuse = () => (Element.prototype.requestFullscreen = () => Promise.reject(new TypeError("Refused")));
+    const page = await watch("Steady bay", { prepare: (tab) => isGranted || tab.addInitScript(refuse) });
+    await tapControl(page, "Full screen");
+    await control(page, "Leave full screen").waitFor();
+    if (isGranted) {
+      await page.waitForFunction(() => document.fullscreenElement);
+      // This is the browser's own answer to Esc, which a test's keyboard does not reach.
+      await page.evaluate(() => document.exitFullscreen());
+    } else {
+      await page.keyboard.press("Escape");
+    }
+    await control(page, "Show on map").waitFor();
+    await control(page, "Full screen").waitFor();
+  });
+}
 
 test("a browser without HLS of its own plays through hls.js", async () => {
   const prepare = (page) => page.addInitScript(() => (HTMLMediaElement.prototype.canPlayType = () => ""));

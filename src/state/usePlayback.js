@@ -2,8 +2,11 @@ import { useEffect, useState } from "react";
 import { BEFORE_PLAYBACK, createPlayback } from "../utils/webcams/playback";
 import { useNetworkStore } from "./networkStore";
 
-/** `[state, playback]` for one camera's stream. Each resume and each return of the connection rejoins the live edge. */
-export function usePlayback({ status, checkedAt }, isPaused) {
+/**
+ * `[state, playback]` for one camera's stream, given the backend's present verdict on it, if any. Each resume and each
+ * return of the connection rejoins the live edge.
+ */
+export function usePlayback({ status, checkedAt } = {}, isPaused) {
   const [state, setState] = useState(BEFORE_PLAYBACK);
   const [playback] = useState(() => createPlayback(setState));
 

@@ -8,6 +8,8 @@ import { useIsInForeground } from "./useIsInForeground";
 const LIST_REFRESH_MS = 20_000;
 const MARKER_REFRESH_MS = 60_000;
 const WATCH_REFRESH_MS = 4000;
+// A stream that has just opened is not called live until the backend has checked it again.
+const OPENING = { refreshMs: 1000, answers: 12 };
 
 // Statuses go out of date, so they are asked for again while, and only while, somebody can see them.
 function useFreshWhileSeen(isEnabled = true) {
@@ -63,16 +65,23 @@ export const useWebcamMarkers = (query, isEnabled) =>
     }),
   );
 
-/** `camera` with its latest status and picture, followed closely while `isWatched`. */
-export function useFreshWebcam(camera, isWatched) {
-  const { data } = useQuery({
-    ...useFreshWhileSeen(isWatched),
+/**
+ * Follows a camera closely. Gives it with its latest status and picture; the same as `verdict`, but only while the
+ * backend answers; and otherwise the `failure`'s reason.
+ */
+export function useFreshWebcam(camera) {
+  const { data, error, isFetchedAfterMount, isPaused } = useQuery({
+    ...useFreshWhileSeen(),
     queryKey: ["webcams", "one", camera.id],
     queryFn: ({ signal }) => getWebcam(camera.id, signal),
-    refetchInterval: WATCH_REFRESH_MS,
+    refetchInterval: ({ state }) =>
+      camera.media === "video" && !state.error && state.dataUpdateCount < OPENING.answers
+        ? OPENING.refreshMs
+        : WATCH_REFRESH_MS,
     gcTime: 0,
   });
-  return data ?? camera;
+  const isPresent = isFetchedAfterMount && !error && !isPaused;
+  return { camera: data ?? camera, verdict: isPresent ? data : undefined, failure: error?.reason };
 }
 
 /** The live camera nearest to `camera`, or undefined. A road camera is offered only in place of another. */

@@ -17,8 +17,9 @@ export function createPlayback(onChange) {
   let attempts = 0;
   let lastTime;
   let playedS = 0;
-  let lastCheck = null;
-  let isDoubted = false;
+  // Undefined until the backend has answered.
+  let lastCheck;
+  let isConfirmed = false;
   let stallTimer;
   let giveUpTimer;
 
@@ -35,7 +36,7 @@ export function createPlayback(onChange) {
 
   function fail() {
     stop();
-    isDoubted = true;
+    isConfirmed = false;
     playedS = 0;
     set({ phase: "offline", attempt: null, hasFrame: false });
   }
@@ -57,16 +58,18 @@ export function createPlayback(onChange) {
     stop();
     stallTimer = setTimeout(() => set({ phase: "buffering" }), STALL_MS);
     giveUpTimer = setTimeout(fail, GIVE_UP_MS);
-    const phase = isDoubted && playedS < PROOF_S ? "checking" : "live";
+    const phase = isConfirmed || playedS >= PROOF_S ? "live" : "checking";
     set({ phase: isLive ? phase : "recording", hasFrame: true });
   }
 
+  // The first answer tells of a check from before, since which the camera may have frozen. Only a later check counts.
   function reportVerdict({ status, checkedAt }) {
-    if (checkedAt === lastCheck) return;
+    const isNew = lastCheck !== undefined && checkedAt !== undefined && checkedAt !== lastCheck;
     lastCheck = checkedAt;
-    isDoubted = status !== "live";
+    if (!isNew) return;
+    isConfirmed = status === "live";
     // The offline message stays until the picture moves, so that a failed try does not make it flicker.
-    if (!isDoubted && state.phase === "offline" && state.attempt === null) connect("offline");
+    if (isConfirmed && state.phase === "offline" && state.attempt === null) connect("offline");
   }
 
   function pause() {
@@ -76,10 +79,14 @@ export function createPlayback(onChange) {
 
   return {
     /** Asks for a new player, which starts at the live edge. */
-    open: () => connect("connecting"),
+    open() {
+      isConfirmed = false;
+      connect("connecting");
+    },
     reportFrame: () => set({ hasFrame: state.attempt !== null }),
     reportError: () => state.phase !== "paused" && fail(),
     reportTime,
+    /** Takes the backend's answers about this camera, and an empty one while it gives none. */
     reportVerdict,
     pause,
     stop,

@@ -16,6 +16,7 @@ beforeEach(() => {
   time = 0;
   playback = createPlayback((next) => (state = next));
   playback.open();
+  playback.reportVerdict({ status: "live", checkedAt: "before opening" });
   playback.reportVerdict({ status: "live", checkedAt: "first" });
 });
 afterEach(() => jest.useRealTimers());
@@ -63,6 +64,18 @@ test("what plays after a failure is not live until it outlasts a replay", () => 
   play(PROOF_S - 1);
   expect(state.phase).toBe("checking");
   play(2);
+  expect(state.phase).toBe("live");
+});
+
+test("a check from before the stream opened, or from before a silence of the backend, proves nothing", () => {
+  playback.open();
+  playback.reportVerdict({ status: "live", checkedAt: "first" });
+  playback.reportVerdict({});
+  playback.reportVerdict({ status: "live", checkedAt: "during the silence" });
+  play(5);
+  expect(state.phase).toBe("checking");
+  playback.reportVerdict({ status: "live", checkedAt: "just now" });
+  play(1);
   expect(state.phase).toBe("live");
 });
 

@@ -3,10 +3,14 @@ import Stage from "./Stage";
 import StillPage from "./StillPage";
 import VideoPage from "./VideoPage";
 
-/** A camera in the pager. Only an open one holds a player; the others show their thumbnail. */
-export default function CameraPage({ camera: listed, isOpen, ...page }) {
-  const camera = useFreshWebcam(listed, isOpen && page.isCurrent);
-  if (!isOpen) return <Stage camera={camera} standing={null} />;
+function OpenPage({ camera: listed, ...page }) {
+  const { camera, verdict, failure } = useFreshWebcam(listed);
   const Page = camera.media === "still" ? StillPage : VideoPage;
-  return <Page camera={camera} {...page} />;
+  const comesFromBackend = camera.media === "still" || camera.tags.includes("sample");
+  return <Page camera={camera} verdict={verdict} backendFailure={comesFromBackend ? failure : undefined} {...page} />;
+}
+
+/** A camera in the pager. Only an open one holds a player; the others show their thumbnail. */
+export default function CameraPage({ isOpen, ...page }) {
+  return isOpen ? <OpenPage {...page} /> : <Stage camera={page.camera} standing={null} />;
 }

@@ -13,20 +13,21 @@ import Icon from "../../common/Icon";
 import ListRow from "../../common/ListRow";
 import Thumbnail from "../Thumbnail";
 
-/** Blames the camera only while the device itself is online. */
-export default function OfflineMessage({ camera, onRetry, onWatch }) {
+/** Blames the camera only while the device is online, and no `backendFailure` keeps its picture away. */
+export default function OfflineMessage({ camera, backendFailure, onRetry, onWatch }) {
   const { t, format } = useTranslation();
   const isOnline = useNetworkStore((state) => state.isOnline);
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
   const nearest = useNearestLiveWebcam(camera);
+  const ownTrouble = isOnline ? backendFailure : "offline";
   return (
     <GlassPanel style={{ width: "100%", maxWidth: scaled(340), flexShrink: 1 }}>
       <ScrollView style={{ flexGrow: 0 }}>
         <View className="gap-3 p-4">
           <View role="alert" className="flex-row items-center justify-center gap-2">
-            <Icon name={isOnline ? "videocam-off" : "cloud-offline"} color={COLORS.subtle} />
+            <Icon name={ownTrouble ? "cloud-offline" : "videocam-off"} color={COLORS.subtle} />
             <AppText variant="section" className="shrink">
-              {t(isOnline ? "webcams.offline" : "common.offline")}
+              {t(ownTrouble ? `common.${ownTrouble}` : "webcams.offline")}
             </AppText>
           </View>
           <Button title={t("common.retry")} icon="refresh" onPress={onRetry} />

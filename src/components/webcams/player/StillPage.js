@@ -8,7 +8,7 @@ import OfflineMessage from "./OfflineMessage";
 import Stage from "./Stage";
 
 /** The picture's address changes when the picture does, so following the camera is what refreshes it. */
-export default function StillPage({ camera, isCurrent, onSettled, onWatch }) {
+export default function StillPage({ camera, isCurrent, onSettled, ...offline }) {
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState(null);
   const standing = standingOf(camera);
@@ -29,7 +29,7 @@ export default function StillPage({ camera, isCurrent, onSettled, onWatch }) {
     setAttempt(attempt + 1);
   }
 
-  const message = isCurrent && isOffline && <OfflineMessage camera={camera} onRetry={handleRetry} onWatch={onWatch} />;
+  const message = isCurrent && isOffline && <OfflineMessage camera={camera} onRetry={handleRetry} {...offline} />;
   return (
     <Stage
       camera={camera}

@@ -4,8 +4,8 @@ import OfflineMessage from "./OfflineMessage";
 import Stage from "./Stage";
 import StreamView from "./StreamView";
 
-export default function VideoPage({ camera, isCurrent, isMuted, isPaused, onBlocked, onSettled, onWatch }) {
-  const [{ phase, attempt, hasFrame }, playback] = usePlayback(camera, isPaused);
+export default function VideoPage({ camera, verdict, isCurrent, isMuted, isPaused, onBlocked, onSettled, ...offline }) {
+  const [{ phase, attempt, hasFrame }, playback] = usePlayback(verdict, isPaused);
   const isSettled = isCurrent && (hasFrame || phase === "offline");
 
   useEffect(() => {
@@ -13,7 +13,7 @@ export default function VideoPage({ camera, isCurrent, isMuted, isPaused, onBloc
   }, [isSettled, onSettled]);
 
   const message = isCurrent && phase === "offline" && (
-    <OfflineMessage camera={camera} onRetry={playback.open} onWatch={onWatch} />
+    <OfflineMessage camera={camera} onRetry={playback.open} {...offline} />
   );
   return (
     <Stage camera={camera} standing={phase} hasPicture={hasFrame} message={message}>

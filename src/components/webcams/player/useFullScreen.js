@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { watchFullScreenEnd } from "../../../services/fullScreen";
 import { followDevice, holdLandscape, holdPortrait } from "../../../services/orientation";
 
 /** The player turns with the device, holds landscape in full screen, and leaves the app in portrait. */
@@ -6,8 +7,9 @@ export function useFullScreen() {
   const [isFullScreen, setIsFullScreen] = useState(false);
 
   useEffect(() => {
-    if (isFullScreen) holdLandscape();
-    else followDevice();
+    if (!isFullScreen) return void followDevice();
+    holdLandscape();
+    return watchFullScreenEnd(() => setIsFullScreen(false));
   }, [isFullScreen]);
 
   useEffect(

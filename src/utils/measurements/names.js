@@ -1,10 +1,25 @@
-// Lengths count characters, not UTF-16 units, so that an emoji is one and is never cut in half.
+// Lengths count characters, not UTF-16 units, so that a plain emoji is one.
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 1000;
 
 export const countCharacters = (text) => [...text].length;
 
-const cutTo = (text, length) => (text.length <= length ? text : [...text].slice(0, length).join(""));
+// What reads as one sign: a flag, or a character with its accents, skin tone and whatever is joined to it. Hermes has no
+// Intl.Segmenter.
+const SIGN =
+  /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:[\u0300-\u036f\u20e3\ufe0f\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d[^]?)*/gu;
+
+function cutTo(text, length) {
+  if (text.length <= length) return text;
+  const characters = [...text];
+  if (characters.length <= length) return text;
+  // One character more shows whether the last sign goes on. A sign that fills the whole length is cut after all.
+  const signs = characters
+    .slice(0, length + 1)
+    .join("")
+    .match(SIGN);
+  return signs.slice(0, -1).join("") || characters.slice(0, length).join("");
+}
 
 /** A name on one line, with no space around it. */
 export const tidyName = (name) => name.replace(/[\t\n\r]+/g, " ").trim();

@@ -11,6 +11,17 @@ test("the number fits within 60 characters without cutting an emoji in half", ()
   expect(createNamer([name])(name)).toBe(`${"🌾".repeat(56)} (2)`);
 });
 
+test.each(["👩🏽‍🌾", "🇦🇩", "👍🏿", "❤️", "1️⃣", "🏴󠁧󠁢󠁳󠁣󠁴󠁿", "e\u0301"])(
+  "%s is kept whole or left out, wherever the cut falls",
+  (sign) => {
+    for (let length = 52; length <= 60; length++) {
+      const start = "x".repeat(length);
+      const fits = length + countCharacters(sign) <= 60;
+      expect(fitName(`${start}${sign}yyyyyyyyyy`).replace(/y+$/, "")).toBe(fits ? start + sign : start);
+    }
+  },
+);
+
 test("a name is the same however its accent was typed", () => {
   expect(createNamer(["Pr\u00e9"])("Pre\u0301")).toBe("Pre\u0301 (2)");
 });

@@ -42,8 +42,8 @@ function build(fields) {
   }
 }
 
-async function read() {
-  const { records, unreadableCount } = await collection.readAll();
+async function read(options) {
+  const { records, unreadableCount } = await collection.readAll(options);
   useMeasurementsStore.setState({ measurements: records.sort(byCreation), unreadableCount, isLoaded: true });
 }
 
@@ -63,7 +63,7 @@ async function put(records, options) {
   });
 }
 
-export const loadMeasurements = () => inTurn(read);
+export const loadMeasurements = (options) => inTurn(() => read(options));
 
 /** Stores all of `drafts` ({ name, notes, …shape }) or none, calling `onProgress(done, total)`. */
 export const saveMeasurements = (drafts, options) =>

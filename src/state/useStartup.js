@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { watchOtherTabs } from "../services/storage/otherTabs";
 import { loadCamera } from "./cameraStore";
 import { loadDraft } from "./draftStore";
 import { loadEntitlement } from "./entitlementStore";
@@ -18,6 +19,17 @@ const STAGES = [
   [loadDraft],
 ];
 
+// By storage key. A tab that kept its old copy would write it over what another tab has changed. The camera and the
+// drawing are each tab's own.
+const SHARED_BY_TABS = {
+  measurement: () => loadMeasurements({ keepsStrays: true }),
+  favorite: loadFavorites,
+  settings: loadSettings,
+  webcamShelf: loadWebcamShelf,
+  quota: loadQuota,
+  gpsStats: loadGpsStats,
+};
+
 async function loadStoredState() {
   for (const loaders of STAGES) await Promise.allSettled(loaders.map((load) => load()));
 }
@@ -29,5 +41,6 @@ export function useStartup() {
     loadStoredState().then(() => setIsReady(true));
     return followConnection();
   }, []);
+  useEffect(() => watchOtherTabs(SHARED_BY_TABS), []);
   return isReady;
 }

@@ -36,7 +36,7 @@ export function createCollection(prefix, parse = (data) => data) {
   const keyOf = (id) => `${prefix}:${id}`;
   const isOwn = (key) => key?.startsWith(`${prefix}:`);
 
-  async function readAll() {
+  async function readAll({ keepsStrays = false } = {}) {
     const allKeys = await AsyncStorage.getAllKeys();
     const strayParts = new Set(allKeys.filter((key) => isOwn(ownerOfPart(key))));
     const records = [];
@@ -54,7 +54,7 @@ export function createCollection(prefix, parse = (data) => data) {
       }
     }
     partsOwnedBy(unreadable, allKeys).forEach((part) => strayParts.delete(part));
-    await discard([...strayParts]);
+    if (!keepsStrays) await discard([...strayParts]);
     return { records, unreadableCount: unreadable.length };
   }
 
@@ -92,8 +92,11 @@ export function createCollection(prefix, parse = (data) => data) {
   }
 
   return {
-    /** Resolves to { records, unreadableCount }, in no set order. Unreadable records stay in storage. */
-    readAll: () => inTurn(readAll),
+    /**
+     * Resolves to { records, unreadableCount }, in no set order. Unreadable records stay in storage. Parts that no
+     * record names are cleared, unless it `keepsStrays`: another browser tab may be halfway through writing them.
+     */
+    readAll: (options) => inTurn(() => readAll(options)),
     /** Adds or replaces `records`, calling `onProgress(done, total)`. On failure it adds none, and rejects. */
     write: (records, { onProgress } = {}) => inTurn(() => write(records, onProgress)),
     remove: (ids) => inTurn(() => remove(ids)),

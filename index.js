@@ -1,4 +1,6 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
+import { guardLazyCode } from "./src/services/lazyCode";
 
+guardLazyCode();
 registerRootComponent(App);

@@ -12,8 +12,8 @@ export { eventually } from "../../server/testing/eventually.js";
 export function setUpSuite(backendOptions) {
   const pages = [];
   const suite = {
-    async open(options) {
-      pages.push(await openApp(suite.browser, suite.backend.url, options));
+    async open({ url = suite.backend.url, ...options } = {}) {
+      pages.push(await openApp(suite.browser, url, options));
       return pages.at(-1);
     },
   };

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "../components/common/AppText";
 import GlassPanel from "../components/common/GlassPanel";
@@ -18,12 +18,17 @@ export default function PanoramaScreen({ route, navigation }) {
   const isPremium = useIsPremium();
   const viewsLeft = useFreeViewsLeft();
   const [canDraw, setCanDraw] = useState(true);
-  const { panorama, status, onPageMessage } = usePanoramaWalk(route.params.panoId);
+  const { panorama, status, onPageMessage, onPageTrouble } = usePanoramaWalk(route.params.panoId);
   const credit = [panorama?.isSample && t("panoramas.sampleNote"), panorama?.credit].filter(Boolean).join(" · ");
 
   return (
     <View className="flex-1 bg-space">
-      <PanoramaViewer panorama={panorama} onMessage={onPageMessage} onUnavailable={() => setCanDraw(false)} />
+      <PanoramaViewer
+        panorama={panorama}
+        onMessage={onPageMessage}
+        onTrouble={onPageTrouble}
+        onUnavailable={() => setCanDraw(false)}
+      />
       <View
         pointerEvents="box-none"
         className="absolute inset-0 justify-between gap-3 px-3"
@@ -39,12 +44,14 @@ export default function PanoramaScreen({ route, navigation }) {
           </GlassPanel>
         </View>
         {(status || !canDraw) && (
-          <GlassPanel style={{ alignSelf: "center" }}>
-            {canDraw ? (
-              <QueryStatus query={status} />
-            ) : (
-              <StatusMessage icon="cube-outline" title={t("panoramas.noWebGl")} />
-            )}
+          <GlassPanel style={{ alignSelf: "center", flexShrink: 1 }}>
+            <ScrollView style={{ flexGrow: 0 }}>
+              {canDraw ? (
+                <QueryStatus query={status} />
+              ) : (
+                <StatusMessage icon="cube-outline" title={t("panoramas.noWebGl")} />
+              )}
+            </ScrollView>
           </GlassPanel>
         )}
         <View pointerEvents="none" className="items-center">

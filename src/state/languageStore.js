@@ -9,8 +9,11 @@ export const translate = (key, values) => useTranslation.getState().t(key, value
 
 let wantedLanguage;
 
+/** Resolves to false where a later call has overtaken this one. */
 export async function switchLanguage(language) {
   wantedLanguage = language;
   const translator = await loadTranslator(language);
-  if (wantedLanguage === language) useTranslation.setState(translator);
+  if (wantedLanguage !== language) return false;
+  useTranslation.setState(translator);
+  return true;
 }

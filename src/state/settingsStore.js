@@ -2,7 +2,8 @@ import { boolean, picklist } from "valibot";
 import { deviceLanguageTags, deviceRegion } from "../services/device";
 import { LANGUAGES, pickLanguage } from "../utils/languages";
 import { AREA_UNITS, LENGTH_UNITS, SPEED_UNITS, unitsForRegion } from "../utils/units/units";
-import { switchLanguage } from "./languageStore";
+import { switchLanguage, translate } from "./languageStore";
+import { postNotice } from "./noticeStore";
 import { createStoredValue } from "./storedValue";
 
 const keyOf = (table) => picklist(Object.keys(table));
@@ -33,13 +34,15 @@ const settings = createStoredValue(
 
 export const useSettingsStore = settings.useStore;
 
-// A language that cannot be fetched (the web build, offline) leaves the current one in place.
-const followLanguage = () => switchLanguage(useSettingsStore.getState().language).catch(() => {});
+// The web build fetches a language, which can fail. The one on screen then stays.
+const tryLanguage = (language) =>
+  switchLanguage(language).catch(() => postNotice(translate("settings.languageFailed")));
 
-export const loadSettings = () => settings.load().then(followLanguage);
+export const loadSettings = () => settings.load().then(() => tryLanguage(useSettingsStore.getState().language));
 
-export async function updateSettings(changes) {
-  const isWritten = await settings.update(changes);
-  if ("language" in changes) await followLanguage();
-  return isWritten;
+/** Resolves to false if the write failed. A language that could not be loaded is left out. */
+export async function updateSettings({ language, ...changes }) {
+  const hasLanguage = Object.hasOwn(LANGUAGES, language) && (await tryLanguage(language));
+  if (hasLanguage) return settings.update({ ...changes, language });
+  return Object.keys(changes).length === 0 || settings.update(changes);
 }

@@ -3,19 +3,22 @@ import { useEffect, useRef, useState } from "react";
 import { REQUEST_TIMEOUT_MS } from "../services/backend/client";
 import { getPanoTiles } from "../services/backend/panoramas";
 import { useNetworkStore } from "./networkStore";
+import { failedQuery, firstInTrouble } from "./queryTrouble";
 import { countView } from "./quotaStore";
 
 /**
- * One visit to a street, from `firstId`. Give `onPageMessage` what the viewer's page says. The visit costs one free
- * view, and only once a picture has shown. `status` is null, or the query-like state to show over the picture.
+ * One visit to a street, from `firstId`. Give `onPageMessage` what the viewer's page says, and `onPageTrouble` why
+ * it has not arrived. The visit costs one free view, and only once a picture has shown. `status` is null, or the
+ * query-like state to show over the picture.
  */
 export function usePanoramaWalk(firstId) {
   const [panoId, setPanoId] = useState(firstId);
   const [picture, setPicture] = useState({ panoId: null, problem: null });
+  const [pageTrouble, onPageTrouble] = useState(null);
   const isOnline = useNetworkStore((state) => state.isOnline);
   const isCounted = useRef(false);
   const query = useQuery({ queryKey: ["panorama", panoId], queryFn: ({ signal }) => getPanoTiles(panoId, signal) });
-  const isWaiting = query.isSuccess && picture.panoId !== panoId;
+  const isWaiting = query.isSuccess && !pageTrouble && picture.panoId !== panoId;
   const problem = picture.panoId === panoId ? picture.problem : null;
 
   useEffect(() => {
@@ -34,12 +37,12 @@ export function usePanoramaWalk(firstId) {
   }
 
   function statusNow() {
-    if (problem)
-      return { isError: true, error: { reason: problem }, refetch: () => setPicture({ ...picture, panoId: null }) };
-    if (query.isPaused || query.isError) return query.data ? null : query;
+    const pictureTrouble = problem && failedQuery(problem, () => setPicture({ ...picture, panoId: null }));
+    const trouble = firstInTrouble(pageTrouble, pictureTrouble, !query.data && query);
+    if (trouble) return trouble;
     // Stepping keeps the last picture in view, so only the first one has a spinner.
     return picture.panoId === null ? { isFetching: true } : null;
   }
 
-  return { panorama: problem ? undefined : query.data, status: statusNow(), onPageMessage };
+  return { panorama: problem ? undefined : query.data, status: statusNow(), onPageMessage, onPageTrouble };
 }

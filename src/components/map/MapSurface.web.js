@@ -28,7 +28,7 @@ export default function MapSurface({
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const frame = useRef(null);
-  const [hasGround, setHasGround] = useState(true);
+  const [ground, setGround] = useState("drawn");
   const [map] = useState(() => createWebMap(initialCamera));
   const isTilted = buildings3d && !isFlat;
   const size = useWindowDimensions();
@@ -42,7 +42,7 @@ export default function MapSurface({
       setRestingCamera(camera);
       listeners.onCameraIdle?.(camera);
     }
-    map.listen({ ...listeners, onCameraIdle, onGroundChange: setHasGround });
+    map.listen({ ...listeners, onCameraIdle, onGroundChange: setGround });
   }, [map, listeners]);
   useLayoutEffect(() => map.mount(frame.current), [map]);
   // A hidden map is told nothing, so it draws nothing.
@@ -55,7 +55,11 @@ export default function MapSurface({
   return (
     <View ref={frame} testID={testID} className="absolute inset-0">
       <GroundAnchors map={map} pins={pins} userFix={userFix} onPinPress={listeners.onPinPress && handlePinPress} />
-      <MapCaption credit={hasGround && credit} note={hasGround ? note : t("map.noWebGl")} inset={creditInset} />
+      <MapCaption
+        credit={ground !== "noWebGl" && credit}
+        note={ground === "drawn" ? note : t(`map.${ground}`)}
+        inset={creditInset}
+      />
     </View>
   );
 }

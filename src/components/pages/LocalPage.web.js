@@ -2,13 +2,15 @@ import { Asset } from "expo-asset";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 import PAGES from "../../../generated/pages";
+import { usePageDownload } from "./usePageDownload";
 import { usePageSession } from "./usePageSession";
 
 const FILL = { position: "absolute", width: "100%", height: "100%", border: 0 };
 
-/** The web's twin of LocalPage.js. */
-export default function LocalPage({ page, label, ref, ...handlers }) {
+/** The web's twin of LocalPage.js. Only here can a page fail to arrive: see usePageDownload for `onTrouble`. */
+export default function LocalPage({ page, label, ref, onTrouble, ...handlers }) {
   const session = usePageSession(handlers);
+  const download = usePageDownload(session.key, onTrouble);
   const frame = useRef(null);
   useImperativeHandle(
     ref,
@@ -17,7 +19,9 @@ export default function LocalPage({ page, label, ref, ...handlers }) {
   );
 
   const receive = useEffectEvent(({ source, data }) => {
-    if (source && source === frame.current?.contentWindow) session.receive(data);
+    if (!source || source !== frame.current?.contentWindow) return;
+    download.onHeard();
+    session.receive(data);
   });
   useEffect(() => {
     const listener = (event) => receive(event);
@@ -25,22 +29,17 @@ export default function LocalPage({ page, label, ref, ...handlers }) {
     return () => window.removeEventListener("message", listener);
   }, []);
 
-  // A frame reports no error: one that could not be fetched loads the browser's or the server's error page.
-  function checkLoaded({ currentTarget }) {
-    if (!currentTarget.contentDocument?.querySelector("script")) session.giveUp();
-  }
-
   return (
     <View className="flex-1 bg-space">
-      {session.isRunning && (
+      {session.isRunning && !download.hasFailed && (
         <iframe
-          key={session.key}
+          key={download.attempt}
           ref={frame}
           title={label}
           data-testid={`${page}-page`}
           src={Asset.fromModule(PAGES[page]).uri}
           style={FILL}
-          onLoad={checkLoaded}
+          onLoad={download.onLoad}
         />
       )}
     </View>

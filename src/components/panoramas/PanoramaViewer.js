@@ -3,7 +3,7 @@ import { useTranslation } from "../../state/languageStore";
 import { compassPointOf } from "../../utils/gps/heading";
 import LocalPage from "../pages/LocalPage";
 
-export default function PanoramaViewer({ panorama, onMessage, onUnavailable }) {
+export default function PanoramaViewer({ panorama, ...pageHandlers }) {
   const { t } = useTranslation();
   const page = useRef(null);
   const [loadCount, setLoadCount] = useState(0);
@@ -25,8 +25,7 @@ export default function PanoramaViewer({ panorama, onMessage, onUnavailable }) {
       hasControls
       label={t("panoramas.viewer")}
       onReady={() => setLoadCount((count) => count + 1)}
-      onMessage={onMessage}
-      onUnavailable={onUnavailable}
+      {...pageHandlers}
     />
   );
 }

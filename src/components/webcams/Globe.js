@@ -11,7 +11,7 @@ const PAGE_COLORS = { space: COLORS.space, categories: WEBCAM_CATEGORIES.map((ca
  * The Earth with its cameras. It flies to each new `focus` object and frames the markers around it, rings `selected`, and
  * centres itself between the `insets`. `onPick` gets { lat, lng, count, box }, or null for a tap on no camera.
  */
-export default function Globe({ markers, focus, selected, isActive = true, insets, onPick, onUnavailable }) {
+export default function Globe({ markers, focus, selected, isActive = true, insets, onPick, ...pageHandlers }) {
   const { t } = useTranslation();
   const page = useRef(null);
   const lastView = useRef(null);
@@ -43,13 +43,6 @@ export default function Globe({ markers, focus, selected, isActive = true, inset
   }, [starts, focus]);
 
   return (
-    <LocalPage
-      ref={page}
-      page="globe"
-      label={t("globe.label")}
-      onReady={start}
-      onMessage={receive}
-      onUnavailable={onUnavailable}
-    />
+    <LocalPage ref={page} page="globe" label={t("globe.label")} onReady={start} onMessage={receive} {...pageHandlers} />
   );
 }

@@ -1,28 +1,33 @@
-import { array, boolean, nullable, number, object, optional, string } from "valibot";
+import { array, boolean, check, nullable, object, optional, pipe, startsWith, string } from "valibot";
 import { backendUrl, getJson } from "./client";
+import { between, COUNTRY_CODE, DISTANCE_M, POINT, wholeBetween } from "./fields";
 
-const PANORAMA = object({
-  id: string(),
-  lat: number(),
-  lng: number(),
-  heading: nullable(number()),
-  pitch: number(),
-  roll: number(),
-  credit: nullable(string()),
-  isSample: boolean(),
-  preview: string(),
-  columns: number(),
-  rows: number(),
-  tiles: array(string()),
-  neighbours: array(object({ panoId: string(), bearing: number(), distanceM: number() })),
-});
+const ANGLE = between(-360, 360);
+const PATH = pipe(string(), startsWith("/"));
+
+const PANORAMA = pipe(
+  object({
+    id: string(),
+    ...POINT,
+    heading: nullable(ANGLE),
+    pitch: ANGLE,
+    roll: ANGLE,
+    credit: nullable(string()),
+    isSample: boolean(),
+    preview: PATH,
+    columns: wholeBetween(1, 64),
+    rows: wholeBetween(1, 32),
+    tiles: array(PATH),
+    neighbours: array(object({ panoId: string(), bearing: ANGLE, distanceM: DISTANCE_M })),
+  }),
+  check(({ tiles, columns, rows }) => tiles.length <= columns * rows),
+);
 
 const LANDMARK = object({
   id: string(),
   name: string(),
-  countryCode: string(),
-  lat: number(),
-  lng: number(),
+  countryCode: COUNTRY_CODE,
+  ...POINT,
   panoId: nullable(string()),
   isSample: optional(boolean(), false),
 });

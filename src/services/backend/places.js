@@ -1,17 +1,17 @@
-import { array, boolean, nullable, nullish, number, object, optional, string } from "valibot";
+import { array, boolean, nullable, nullish, object, optional, string } from "valibot";
 import { getJson } from "./client";
+import { between, COUNT, DISTANCE_M, POINT } from "./fields";
 
 const PLACES = array(
   object({
     placeId: string(),
     name: string(),
-    lat: number(),
-    lng: number(),
-    distanceM: number(),
-    rating: nullable(number()),
+    ...POINT,
+    distanceM: DISTANCE_M,
+    rating: nullable(between(0, 5)),
     kind: optional(string(), "place"),
     address: nullish(string(), null),
-    population: nullish(number(), null),
+    population: nullish(COUNT, null),
     countryCode: nullish(string(), null),
   }),
 );

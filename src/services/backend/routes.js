@@ -1,23 +1,34 @@
-import { array, minLength, number, object, picklist, pipe, string } from "valibot";
+import { array, check, maxLength, minLength, object, picklist, pipe, regex, string } from "valibot";
+import { routePoints } from "../../utils/guidance/routeLine";
 import { getJson } from "./client";
+import { between, COUNT, DISTANCE_M, POINT } from "./fields";
+
+const DURATION_S = between(0, 365 * 86_400);
+
+const isOnEarth = ({ lat, lng }) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+const POLYLINE = pipe(
+  string(),
+  minLength(4),
+  regex(/^[?-~]+$/),
+  check((polyline) => routePoints({ polyline }).every(isOnEarth)),
+);
 
 const STEP = object({
   instruction: string(),
   spoken: string(),
   maneuver: string(),
-  distanceM: number(),
-  durationS: number(),
-  pointIndex: number(),
-  lat: number(),
-  lng: number(),
+  distanceM: DISTANCE_M,
+  durationS: DURATION_S,
+  pointIndex: COUNT,
+  ...POINT,
 });
 
 const ROUTE = object({
   id: string(),
   mode: picklist(["drive", "walk"]),
-  durationS: number(),
-  distanceM: number(),
-  polyline: pipe(string(), minLength(4)),
+  durationS: DURATION_S,
+  distanceM: DISTANCE_M,
+  polyline: POLYLINE,
   steps: pipe(array(STEP), minLength(1)),
 });
 
@@ -26,6 +37,6 @@ const pair = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 export const getRoutes = (origin, dest, mode, { lang, signal }) =>
   getJson("/v1/routes", {
     params: { origin: pair(origin), dest: pair(dest), mode, lang },
-    schema: array(ROUTE),
+    schema: pipe(array(ROUTE), maxLength(3)),
     signal,
   });

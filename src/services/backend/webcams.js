@@ -1,20 +1,19 @@
 import * as v from "valibot";
 import { WEBCAM_CATEGORIES } from "../../utils/webcams/categories";
 import { getJson } from "./client";
+import { COUNT, COUNTRY_CODE, POINT } from "./fields";
 
 export const PAGE_SIZE = 48;
 
 const Address = v.pipe(v.string(), v.regex(/^https?:\/\//i));
-const CountryCode = v.pipe(v.string(), v.regex(/^[A-Z]{2}$/));
 const Time = v.nullable(v.pipe(v.string(), v.isoTimestamp()));
 
 const Webcam = v.object({
   id: v.string(),
   title: v.string(),
-  countryCode: CountryCode,
+  countryCode: COUNTRY_CODE,
   category: v.picklist(WEBCAM_CATEGORIES),
-  lat: v.number(),
-  lng: v.number(),
+  ...POINT,
   streamUrl: Address,
   thumbnailUrl: Address,
   status: v.picklist(["live", "offline"]),
@@ -28,17 +27,17 @@ const Webcam = v.object({
 });
 
 const Country = v.object({
-  countryCode: CountryCode,
-  total: v.number(),
-  live: v.number(),
-  lat: v.number(),
-  lng: v.number(),
+  countryCode: COUNTRY_CODE,
+  total: COUNT,
+  live: COUNT,
+  ...POINT,
 });
 
 // Tens of thousands of numbers: one plain loop costs a fraction of a schema run for each.
-const Column = v.custom((values) => Array.isArray(values) && values.every(Number.isInteger));
+const column = (low, high) =>
+  v.custom((values) => Array.isArray(values) && values.every((n) => Number.isInteger(n) && n >= low && n <= high));
 const Markers = v.pipe(
-  v.object({ lat: Column, lng: Column, flags: Column }),
+  v.object({ lat: column(-90e4, 90e4), lng: column(-180e4, 180e4), flags: column(0, 255) }),
   v.check(({ lat, lng, flags }) => lat.length === lng.length && lat.length === flags.length),
 );
 

@@ -1,20 +1,18 @@
 import { MAX_ZOOM, MIN_ZOOM, wrapLng } from "../../../utils/geo/viewport";
 import { FLIGHT_MS, TILT_DEGREES } from "../mapStyling";
+import { followTiles } from "./followTiles";
 import { SHAPE_SOURCE, shapeFeatures, withShapes } from "./shapeLayers";
 
 // MapLibre's world is 512 points wide at zoom 0, and ours 256.
 const ZOOM_OFFSET = 1;
 const SNAPSHOT_WAIT_MS = 5000;
 
-/** MapLibre is served as it ships (scripts/generators/maplibre.js), and finds its worker beside itself. */
-export const loadMapLibre = () => import(/* @metro-ignore */ `${location.origin}/maplibre/maplibre-gl.mjs`);
-
 const placeOf = ({ lat, lng, zoom }) => ({ center: [lng, lat], zoom: zoom - ZOOM_OFFSET });
 const isSameList = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 const toggle = (handler, isOn) => (isOn ? handler.enable() : handler.disable());
 
 /** The map drawn by MapLibre, with the methods of plainMap.js. Throws where there is no WebGL. */
-export function createGlMap(maplibre, container, { camera, scene: firstScene, onMove, onIdle, onLost }) {
+export function createGlMap(maplibre, container, { camera, scene: firstScene, onMove, onIdle, onLost, onTrouble }) {
   let scene = firstScene;
   const pitch = () => (scene.isTilted ? TILT_DEGREES : 0);
   const map = new maplibre.Map({
@@ -53,11 +51,7 @@ export function createGlMap(maplibre, container, { camera, scene: firstScene, on
   map.on("move", onMove);
   map.on("moveend", onIdle);
   map.on("webglcontextlost", onLost);
-  // A tile that fails leaves its ground blank, and is asked for again when the connection returns.
-  map.on("error", () => {});
-  const refreshTiles = () =>
-    Object.keys(scene.style.sources).forEach((id) => map.getSource(id) && map.refreshTiles(id));
-  window.addEventListener("online", refreshTiles);
+  const stopFollowingTiles = followTiles(map, onTrouble);
 
   return {
     overlayParent: map.getCanvasContainer(),
@@ -96,7 +90,7 @@ export function createGlMap(maplibre, container, { camera, scene: firstScene, on
       return map.getCanvas().toDataURL("image/jpeg", 0.92);
     },
     destroy() {
-      window.removeEventListener("online", refreshTiles);
+      stopFollowingTiles();
       map.off("moveend", onIdle);
       map.off("webglcontextlost", onLost);
       map.remove();

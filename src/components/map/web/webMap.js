@@ -1,6 +1,8 @@
+import { REQUEST_TIMEOUT_MS } from "../../../services/backend/client";
 import { cameraFitting } from "../../../utils/geo/bounds";
 import { metersPerPoint } from "../../../utils/geo/viewport";
-import { createGlMap, loadMapLibre } from "./glMap";
+import { createGlMap } from "./glMap";
+import { loadMapLibre } from "./loadMapLibre";
 import { createPlainMap } from "./plainMap";
 import { followPresses } from "./presses";
 
@@ -18,6 +20,7 @@ function createLayer(parent, css = "") {
 /**
  * The web map outside React. It works at once as a plain map, hands over to MapLibre when that has loaded, and takes
  * over again if WebGL is lost. Children of `overlay` with data-lat and data-lng stay on that spot of the ground.
+ * `onGroundChange` is told "drawn", "notLoaded" (it keeps trying) or "noWebGl".
  */
 export function createWebMap(firstCamera) {
   const element = createLayer(null, "overflow:hidden;touch-action:none;user-select:none;-webkit-user-select:none");
@@ -76,6 +79,7 @@ export function createWebMap(firstCamera) {
         onMove: handleMove,
         onIdle: handleIdle,
         onLost: loseGl,
+        onTrouble: (hasTrouble) => emit("onGroundChange", hasTrouble ? "notLoaded" : "drawn"),
       });
     } catch (error) {
       nextHost.remove();
@@ -97,15 +101,24 @@ export function createWebMap(firstCamera) {
   async function tryGl() {
     if (isGlWanted) return;
     isGlWanted = true;
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(emit, REQUEST_TIMEOUT_MS, "onGroundChange", "notLoaded");
+    const maplibre = await loadMapLibre().catch(() => null);
+    if (!isGlWanted || isGl) return;
+    clearTimeout(retryTimer);
+    if (!maplibre) {
+      isGlWanted = false;
+      retryTimer = setTimeout(tryGl, GL_RETRY_MS);
+      emit("onGroundChange", "notLoaded");
+      return;
+    }
     try {
-      const maplibre = await loadMapLibre();
-      if (!isGlWanted || isGl) return;
       switchEngine((...args) => createGlMap(maplibre, ...args));
       isGl = true;
     } catch {
       isGl = false;
     }
-    emit("onGroundChange", isGl);
+    emit("onGroundChange", isGl ? "drawn" : "noWebGl");
   }
 
   function resize() {

@@ -11,15 +11,14 @@ import NoCameras from "./NoCameras";
 import PickPanel from "./PickPanel";
 
 /** What floats below the globe: the picked camera, why there are no markers, or the ways to start wandering. */
-export default function GlobeFooter({ markers }) {
+export default function GlobeFooter({ markers, trouble }) {
   const { t } = useTranslation();
   const pick = useWebcamBrowserStore((state) => state.pick);
   const { surprise, isPending } = useSurprise();
 
   if (pick) return <PickPanel pick={pick} />;
-  if (markers.isPaused || markers.isError || markers.data?.lat.length === 0) {
-    const hasFailed = markers.isPaused || markers.isError;
-    return <GlassPanel>{hasFailed ? <QueryStatus query={markers} /> : <NoCameras isCompact />}</GlassPanel>;
+  if (trouble || markers.data?.lat.length === 0) {
+    return <GlassPanel>{trouble ? <QueryStatus query={trouble} /> : <NoCameras isCompact />}</GlassPanel>;
   }
 
   const shortcut = (kind, icon, color) => (

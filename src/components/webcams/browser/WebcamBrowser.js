@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { View } from "react-native";
+import { firstInTrouble } from "../../../state/queryTrouble";
 import { useIsInForeground } from "../../../state/useIsInForeground";
 import { giveUpGlobe, pickMarker, useGlobeQuery, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
 import { useWebcamMarkers } from "../../../state/webcamQueries";
@@ -22,6 +23,7 @@ export default function WebcamBrowser() {
   const focus = useWebcamBrowserStore((state) => state.focus);
   const pick = useWebcamBrowserStore((state) => state.pick);
   const markers = useWebcamMarkers(useGlobeQuery(), showsGlobe);
+  const [pageTrouble, setPageTrouble] = useState(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -37,6 +39,7 @@ export default function WebcamBrowser() {
             isActive={isFocused && isInForeground && showsGlobe}
             insets={{ top: headerHeight, bottom: footerHeight }}
             onPick={pickMarker}
+            onTrouble={setPageTrouble}
             onUnavailable={giveUpGlobe}
           />
         </View>
@@ -52,7 +55,7 @@ export default function WebcamBrowser() {
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             className="w-full max-w-lg shrink self-center p-4"
           >
-            <GlobeFooter markers={markers} />
+            <GlobeFooter markers={markers} trouble={firstInTrouble(pageTrouble, markers)} />
           </View>
         ) : (
           <ListView />

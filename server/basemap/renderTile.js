@@ -1,9 +1,7 @@
-import path from "node:path";
 import { geoJSONToTile } from "@maplibre/geojson-vt";
 import { fromGeojsonVt } from "@maplibre/vt-pbf";
 import { latOfMercatorY } from "../../src/utils/geo/viewport.js";
-import { openCachedDatabase } from "../world/cachedDatabase.js";
-import { MAX_TILE_ZOOM, openFeatures } from "./featureTable.js";
+import { MAX_TILE_ZOOM } from "./featureTable.js";
 import { TOWN_ZOOMS } from "./osmFeatures.js";
 
 // MapLibre's own resolution. At the last zoom, a unit is under 2 cm.
@@ -12,10 +10,6 @@ const BUFFER = 256;
 const TOLERANCE = 4;
 const CITY_POPULATION = 400_000;
 const TOWN_POPULATION = 8000;
-
-// The number rises with each change to what buildWorldMap.js writes.
-export const openWorldMap = (dataDir) =>
-  openFeatures(openCachedDatabase(dataDir, "world-map-2.sqlite", path.join(import.meta.dirname, "buildWorldMap.js")));
 
 function boxOfTile({ z, x, y }) {
   const [from, to] = [-BUFFER / EXTENT, 1 + BUFFER / EXTENT];

@@ -2,12 +2,13 @@
 import { parentPort, workerData } from "node:worker_threads";
 import { gzipSync } from "node:zlib";
 import { openCoverage } from "../regions/coverage.js";
-import { openToRead } from "../world/cachedDatabase.js";
+import { openCachedDatabase, openToRead } from "../world/cachedDatabase.js";
+import { WORLD_MAP } from "../world/databases.js";
 import { openTowns } from "../world/towns.js";
 import { openFeatures } from "./featureTable.js";
-import { openWorldMap, renderTile } from "./renderTile.js";
+import { renderTile } from "./renderTile.js";
 
-const worldMap = openWorldMap(workerData.dataDir);
+const worldMap = openFeatures(openCachedDatabase(workerData.dataDir, WORLD_MAP));
 const towns = openTowns(workerData.dataDir);
 const regions = workerData.files
   .map(openToRead)

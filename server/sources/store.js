@@ -5,6 +5,7 @@ import path from "node:path";
 
 const MANIFEST = "manifest.json";
 const sourcesDir = (dataDir) => path.join(dataDir, "sources");
+const stagingDir = (dataDir) => path.join(dataDir, "staging");
 const discard = (directory) => fs.rmSync(directory, { recursive: true, force: true });
 const entriesOf = (directory) => (fs.existsSync(directory) ? fs.readdirSync(directory).sort() : []);
 
@@ -31,10 +32,16 @@ function isRunning(pid) {
   }
 }
 
-/** Runs `work(directory)` in an empty folder that is removed afterwards, like those that killed imports left. */
-export async function withStaging(dataDir, work) {
-  const root = path.join(dataDir, "staging");
+/** Removes what killed imports left behind. */
+export function clearStaging(dataDir) {
+  const root = stagingDir(dataDir);
   for (const entry of entriesOf(root)) if (!isRunning(parseInt(entry, 10))) discard(path.join(root, entry));
+}
+
+/** Runs `work(directory)` in an empty folder that is removed afterwards. */
+export async function withStaging(dataDir, work) {
+  const root = stagingDir(dataDir);
+  clearStaging(dataDir);
   fs.mkdirSync(root, { recursive: true });
   const directory = fs.mkdtempSync(path.join(root, `${process.pid}-`));
   try {
@@ -55,8 +62,10 @@ export function publishSource(dataDir, name, build) {
   return withStaging(dataDir, async (staging) => {
     const draft = path.join(staging, "source");
     fs.mkdirSync(draft);
+    // A process in another container cannot see ours, and may clear the draft. Opening this file again then fails.
+    fs.writeFileSync(path.join(draft, MANIFEST), "");
     const manifest = { ...(await build(draft)), addedAt: new Date().toISOString() };
-    fs.writeFileSync(path.join(draft, MANIFEST), JSON.stringify(manifest), { flush: true });
+    fs.writeFileSync(path.join(draft, MANIFEST), JSON.stringify(manifest), { flag: "r+", flush: true });
     const older = versionsIn(dataDir).filter((version) => version.name === name);
     const directory = path.join(sourcesDir(dataDir), `${name}@${Date.now()}`);
     fs.mkdirSync(sourcesDir(dataDir), { recursive: true });

@@ -1,7 +1,8 @@
 // World data is the same for every data folder, so each of its databases is built once and kept in the user's cache.
-import { execFileSync } from "node:child_process";
+import { execFile, execFileSync } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
+import { promisify } from "node:util";
 import Database from "better-sqlite3";
 import envPaths from "env-paths";
 
@@ -25,10 +26,20 @@ export function openToRead(file) {
 }
 
 /** If the file is missing, `node SCRIPT FILE` makes it, in a process of its own so that the memory comes back. */
-export function openCachedDatabase(dataDir, name, script) {
+export function openCachedDatabase(dataDir, { name, script }) {
   const file = path.join(cacheFolder(dataDir), name);
   if (!fs.existsSync(file)) execFileSync(process.execPath, [script, file]);
   return openToRead(file);
+}
+
+/** Makes those of `databases` that are missing, side by side, so that opening them does not wait for each in turn. */
+export function prepareCachedDatabases(dataDir, databases) {
+  return Promise.all(
+    databases.map(({ name, script }) => {
+      const file = path.join(cacheFolder(dataDir), name);
+      return fs.existsSync(file) || promisify(execFile)(process.execPath, [script, file]);
+    }),
+  );
 }
 
 /** For such a script: `fill(db)` makes the tables, and the file then appears all at once. */

@@ -1,0 +1,7 @@
+// The databases of world data. The number in a name rises with each change to what its script writes.
+import path from "node:path";
+
+const scriptAt = (file) => path.join(import.meta.dirname, file);
+
+export const TOWNS = { name: "towns-2.sqlite", script: scriptAt("buildTowns.js") };
+export const WORLD_MAP = { name: "world-map-2.sqlite", script: scriptAt("../basemap/buildWorldMap.js") };

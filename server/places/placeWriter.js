@@ -74,7 +74,8 @@ function createStreetList() {
 
 export function createPlaceWriter(db) {
   db.exec(`${ADDRESS_SCHEMA} ${PLACE_SCHEMA}
-    CREATE TEMP TABLE drafts (lat, place);`);
+    CREATE TEMP TABLE drafts (lat, place);
+    CREATE TEMP TABLE draft_words (id INTEGER PRIMARY KEY, name, town, number, area);`);
   const insertDraft = db.prepare("INSERT INTO drafts VALUES (?, ?)");
   const surroundings = createSurroundingsWriter(db);
   let [drafted, unnamed] = [0, 0];
@@ -83,7 +84,7 @@ export function createPlaceWriter(db) {
     const insert = db.prepare(
       "INSERT INTO places VALUES (NULL, @placeId, @kind, @name, @address, @countryCode, @lat, @lng)",
     );
-    const insertWords = db.prepare("INSERT INTO place_words (rowid, name, town, number, area) VALUES (?, ?, ?, ?, ?)");
+    const insertWords = db.prepare("INSERT INTO draft_words VALUES (?, ?, ?, ?, ?)");
     const insertHouse = db.prepare(
       "INSERT INTO houses VALUES (NULL, @west, @east, @south, @north, @address, @lat, @lng)",
     );
@@ -113,20 +114,23 @@ export function createPlaceWriter(db) {
       return true;
     },
 
-    finish(towns, progress) {
+    async finish(towns, progress) {
       const [addresses, index] = [openAddresses(db), createIndexer()];
       const kept = { places: 0, addresses: 0, streets: 0, towns: 0 };
       const isListed = createStreetList();
       let done = 0;
       for (const draft of db.prepare("SELECT place FROM drafts ORDER BY lat").pluck().iterate()) {
-        if (done++ % 1000 === 0) progress(done / drafted);
+        if (done++ % 1000 === 0) await progress(done / drafted);
         const place = withAddress(JSON.parse(draft), addresses, towns);
         if (!place.name || (place.kind === "street" && isListed(place))) continue;
         index(place);
         if (place.number) kept.addresses++;
         if (place.kind !== "address") kept[REPORTED_AS[place.kind] ?? "places"]++;
       }
-      db.exec("INSERT INTO place_words (place_words) VALUES ('optimize')");
+      // The word index writes a segment for each statement, so it is filled by one.
+      db.exec(`
+        INSERT INTO place_words (rowid, name, town, number, area) SELECT * FROM draft_words;
+        INSERT INTO place_words (place_words) VALUES ('optimize');`);
       return { ...kept, unnamed };
     },
   };

@@ -11,19 +11,21 @@ const MAX_THREADS = 4;
 const NOTHING_TO_ROUTE = /edge_shapes\.bin: No such file|GraphId/;
 
 /** Resolves to the tool's last complaint if it fails, and to null if it succeeds. */
-async function runTool(tool, args, onLine) {
+async function runTool(tool, args, { signal, onLine }) {
+  signal.throwIfAborted();
   const child = spawn(tool, args, { stdio: ["ignore", "ignore", "pipe"] });
+  signal.addEventListener("abort", () => child.kill("SIGKILL"));
   let lastLine = "";
   createInterface(child.stderr).on("line", (line) => {
     lastLine = line.trim() || lastLine;
     onLine();
   });
-  const [code, signal] = await once(child, "close");
-  return code === 0 ? null : lastLine || signal;
+  const [code, endedBy] = await once(child, "close");
+  return code === 0 ? null : lastLine || endedBy;
 }
 
 /** Builds the road graph of an extract in `directory`. Resolves to null, or to the reason that there can be none. */
-export async function buildGraph({ input, directory, progress }) {
+export async function buildGraph({ input, directory, progress, signal }) {
   const engine = loadEngine();
   if (!engine) return "the routing engine does not run on this system";
   const work = fs.mkdtempSync(path.join(directory, "work-"));
@@ -39,8 +41,8 @@ export async function buildGraph({ input, directory, progress }) {
   fs.symlinkSync(input, extract);
 
   const startedAt = Date.now();
-  const report = () => progress(`Building the road network: ${Math.round((Date.now() - startedAt) / 1000)} s`);
-  const run = (tool) => runTool(path.join(engine.toolsDir, tool), ["-c", configFile, extract], report);
+  const onLine = () => progress(`Building the road network: ${Math.round((Date.now() - startedAt) / 1000)} s`);
+  const run = (tool) => runTool(path.join(engine.toolsDir, tool), ["-c", configFile, extract], { signal, onLine });
   // Countries give each road its driving side and default access rules.
   const complaint = (await run("valhalla_build_admins")) ?? (await run("valhalla_build_tiles"));
   fs.rmSync(work, { recursive: true });

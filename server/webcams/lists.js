@@ -42,10 +42,13 @@ export function listCountries({ columns }, query, now) {
 
 export function listMarkers({ columns }, query, now) {
   const { lat, lng, category, liveUntil } = columns;
-  const matches = [...filterCameras(columns, query, now)];
-  return {
-    lat: matches.map((at) => Math.round(lat[at] * 1e4)),
-    lng: matches.map((at) => Math.round(lng[at] * 1e4)),
-    flags: matches.map((at) => category[at] + (liveUntil[at] > now ? WEBCAM_CATEGORIES.length : 0)),
-  };
+  const matches = filterCameras(columns, query, now);
+  const [lats, lngs, flags] = [Int32Array, Int32Array, Uint8Array].map((Type) => new Type(matches.length));
+  for (let step = 0; step < matches.length; step++) {
+    const at = matches[step];
+    lats[step] = Math.round(lat[at] * 1e4);
+    lngs[step] = Math.round(lng[at] * 1e4);
+    flags[step] = category[at] + (liveUntil[at] > now ? WEBCAM_CATEGORIES.length : 0);
+  }
+  return { lat: lats, lng: lngs, flags };
 }

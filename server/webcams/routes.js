@@ -2,7 +2,8 @@ import { httpError, withQuery } from "../http/parameters.js";
 import { watchSources } from "../sources/watch.js";
 import { PRIORITY } from "./checker/priority.js";
 import { createSchedule } from "./checker/schedule.js";
-import { listCountries, listMarkers, listPage } from "./lists.js";
+import globeRoute from "./globeRoute.js";
+import { listCountries, listPage } from "./lists.js";
 import { openMonitor, STEP_MS } from "./monitor.js";
 import { FILTER_PARAMETERS, PAGE_PARAMETERS } from "./parameters.js";
 import pictureRoutes from "./pictures/routes.js";
@@ -56,14 +57,12 @@ export default async function webcams(app) {
   app.get("/v1/webcams/countries", withQuery(FILTER_PARAMETERS), async ({ query }) =>
     listCountries(catalogue(), query, Date.now()),
   );
-  app.get("/v1/webcams/globe", withQuery(FILTER_PARAMETERS), async ({ query }) =>
-    listMarkers(catalogue(), query, Date.now()),
-  );
   app.get("/v1/webcams/:id", async (request) => {
     const camera = cameraOf(request);
     wishFor([camera], PRIORITY.opened);
     return presentCamera(camera, originOf(request), Date.now());
   });
+  await app.register(globeRoute, { catalogue });
   await app.register(pictureRoutes, { client, cameraOf });
   await app.register(sampleRoutes);
 }

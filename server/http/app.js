@@ -7,6 +7,7 @@ import Fastify, { LogController } from "fastify";
 import panoramas from "../panoramas/routes.js";
 import regions from "../regions/routes.js";
 import webcams from "../webcams/routes.js";
+import { closeConnectionsOnShutdown } from "./shutdown.js";
 
 // The web build names these files by their content.
 const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
@@ -35,6 +36,7 @@ export async function createApp(config) {
     schemaErrorFormatter: describeBadParameter,
   });
   app.decorate("config", config);
+  closeConnectionsOnShutdown(app);
   app.setErrorHandler(answerError);
   app.addHook("onRequest", async (_request, reply) => {
     reply.header("x-content-type-options", "nosniff");

@@ -3,13 +3,13 @@ import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { setTimeout as delay } from "node:timers/promises";
-import { unzipSync } from "fflate";
 import { addSource } from "../sources/add.js";
 import { removeSource } from "../sources/store.js";
 import { encodeOsm } from "../testing/osmFile.js";
 import { NO_ENGINE, openRegionBackend, writeExtract } from "../testing/regionBackend.js";
 import { sampleElements, samplePoint, writeSampleRegion } from "../testing/sampleRegion.js";
 import { scratchConfig, scratchDir } from "../testing/scratch.js";
+import { configWithStored } from "../testing/storedSources.js";
 import { REGION_FILE } from "./region.js";
 
 const { file, center } = writeSampleRegion(scratchDir());
@@ -57,15 +57,8 @@ test("a region that cannot be read does not hide the others", async (t) => {
   assert.match(await backend.address(HOUSE), /^12 Main Street/);
 });
 
-// The zip is a data folder's sources/, as release 1.0 wrote it for the sample region. It must never be made again.
 test("a region that release 1.0 stored still opens", async (t) => {
-  const config = scratchConfig({ CHECKER: "0" });
-  const stored = unzipSync(fs.readFileSync(new URL("stored-region-1.0.zip", import.meta.url)));
-  for (const [name, bytes] of Object.entries(stored)) {
-    const target = path.join(config.dataDir, "sources", name);
-    fs.mkdirSync(path.dirname(target), { recursive: true });
-    fs.writeFileSync(target, bytes);
-  }
+  const config = configWithStored(new URL("stored-region-1.0.zip", import.meta.url));
   const backend = await openRegionBackend([], config);
   t.after(backend.close);
   assert.equal(await backend.address(HOUSE), "12 Main Street, 00000 Sample Town, France");

@@ -3,7 +3,7 @@ import { integer, minValue, number, pipe, string } from "valibot";
 import { useEntitlementStore } from "./entitlementStore";
 import { createStoredValue } from "./storedValue";
 
-export const FREE_VIEWS_PER_DAY = 3;
+const FREE_VIEWS_PER_DAY = 3;
 
 const today = () => lightFormat(new Date(), "yyyy-MM-dd");
 

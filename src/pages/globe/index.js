@@ -7,7 +7,7 @@ import { createPilot } from "../../utils/globe/pilot.js";
 import { createProjection } from "../../utils/globe/projection.js";
 import { PAGE_STATUS } from "../../utils/pages/messages.js";
 import { send } from "../shared/bridge.js";
-import { watchGestures } from "../shared/gestures.js";
+import { watchGestures } from "../../utils/gestures/watchGestures.js";
 import { startPage } from "../shared/startPage.js";
 import { createScene } from "./scene.js";
 

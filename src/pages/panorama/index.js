@@ -2,7 +2,7 @@
 import { MathUtils, PerspectiveCamera, Scene } from "three";
 import { dragLook, focalLength, lookTowards } from "../../utils/panoramas/look.js";
 import { send } from "../shared/bridge.js";
-import { watchGestures } from "../shared/gestures.js";
+import { watchGestures } from "../../utils/gestures/watchGestures.js";
 import { startPage } from "../shared/startPage.js";
 import { createArrows } from "./arrows.js";
 import { loadPhotoSphere } from "./photoSphere.js";

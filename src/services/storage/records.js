@@ -1,7 +1,7 @@
 // One AsyncStorage key per record, each wrapped as { version, data }.
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export const wrap = (fields) => JSON.stringify({ version: FORMAT_VERSION, ...fields });
 
@@ -18,5 +18,3 @@ export async function readRecord(key) {
 }
 
 export const writeRecord = (key, data) => AsyncStorage.setItem(key, wrap({ data }));
-
-export const removeRecord = (key) => AsyncStorage.removeItem(key);

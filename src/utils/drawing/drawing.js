@@ -5,7 +5,7 @@ import { ringsOf } from "./screenEdges.js";
 
 export { MAX_RADIUS_M } from "../measurements/schema.js";
 export const MAX_CORNERS = 100;
-export const MAX_PATH_POINTS = 50_000;
+const MAX_PATH_POINTS = 50_000;
 const MIN_POINTS = { area: 3, distance: 2, circle: 1 };
 
 export const emptyDrawing = (kind) => ({

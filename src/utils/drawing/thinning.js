@@ -22,7 +22,7 @@ function rankPoints(spots, tolerance) {
 }
 
 /** Keeps the ends and the points that matter most: those off the line by over `toleranceM`, `maxCount` at most. */
-export function thinPoints(points, { toleranceM, maxCount }) {
+function thinPoints(points, { toleranceM, maxCount }) {
   if (points.length <= 2 || maxCount < 2) return points.slice(0, maxCount);
   const inner = rankPoints(points.map(planeAround(points)), toleranceM)
     .sort((a, b) => b.rank - a.rank)

@@ -1,6 +1,6 @@
 import { gapBetween } from "../geo/plane.js";
 
-export const HOLD_MS = 500;
+const HOLD_MS = 500;
 const SLOP = { finger: 7, mouse: 3 };
 
 /**

@@ -5,7 +5,7 @@ import { gapToSegment, planeAround } from "../geo/plane.js";
 import { activePoints } from "./drawing.js";
 import { addLine } from "./thinning.js";
 
-export const WORST_ACCURACY_M = 20;
+const WORST_ACCURACY_M = 20;
 // Fast enough for a tractor or a quad along a fence.
 const TOP_SPEED_MPS = 15;
 const SHORTEST_STEP_M = 3;

@@ -3,7 +3,7 @@ import Flatbush from "flatbush";
 import { crossingAtLevel, doEdgesCross, isSamePlace } from "./crossings.js";
 import { planeAround } from "./plane.js";
 
-export const NO_PROBLEMS = { problems: [], edges: [] };
+const NO_PROBLEMS = { problems: [], edges: [] };
 const PROBLEMS = ["crossing", "holeOutside", "holesOverlap"];
 // A scribble can cross itself millions of times; this many are enough to show it.
 const MAX_PAIRS = 10_000;

@@ -2,7 +2,7 @@ import { decode } from "@googlemaps/polyline-codec/dist/index.esm.js";
 import { metersBetween, pointAt } from "../geo/geodesic.js";
 import { wrapLng } from "../geo/viewport.js";
 
-export const OFF_ROUTE_M = 50;
+const OFF_ROUTE_M = 50;
 
 // How much a metre of unexplained progress counts against a stretch of route, beside a metre of distance from it.
 const SKIP_COST = 0.25;

@@ -1,8 +1,8 @@
 import { COLORS, SHAPE_FILL_OPACITY } from "../../../theme/tokens";
 import { drawnOutline } from "../../../utils/geo/drawnOutline";
 import { createViewport, MAX_MAP_LAT, MAX_ZOOM, MIN_ZOOM, shiftCamera } from "../../../utils/geo/viewport";
+import { watchGestures } from "../../../utils/gestures/watchGestures";
 import { strokesOf } from "../mapStyling";
-import { followPanAndZoom } from "./panAndZoom";
 
 const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 
@@ -59,14 +59,14 @@ export function createPlainMap(container, { camera: firstCamera, scene: firstSce
   }
 
   // The ground that was under `from` ends up under `to`.
-  function handleGesture({ from, to, zoomBy }) {
+  function handleGesture({ from, to, scale }) {
     if (!scene.isPanEnabled) return;
-    const held = { ...viewport().unproject(from), zoom: clamp(camera.zoom + zoomBy, MIN_ZOOM, MAX_ZOOM) };
+    const held = { ...viewport().unproject(from), zoom: clamp(camera.zoom + Math.log2(scale), MIN_ZOOM, MAX_ZOOM) };
     place(shiftCamera(held, size.width / 2 - to.x, size.height / 2 - to.y));
   }
 
   resize();
-  followPanAndZoom(container, { onGesture: handleGesture, onEnd: onIdle });
+  watchGestures(container, { onMove: handleGesture, onRelease: () => onIdle() });
 
   return {
     overlayParent: container,

@@ -10,7 +10,7 @@ const STEPS = [
 ];
 
 /** A sample route through `points`, with a step at each of the three. */
-export function sampleRoute(points, mode = "drive") {
+function sampleRoute(points, mode = "drive") {
   const polyline = encode(points);
   const steps = points.map((point, pointIndex) => {
     const distanceM = metersBetween(point, points[pointIndex + 1] ?? point);

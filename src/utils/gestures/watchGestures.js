@@ -1,17 +1,27 @@
-import { createGestureReader } from "../../utils/pages/gestureReader.js";
+import { createGestureReader } from "./gestureReader.js";
 
 // Wheel distance that doubles the size. A trackpad's pinch arrives as a slow wheel with Ctrl held.
 const DOUBLING = { wheel: 300, trackpad: 70 };
 const LINE_HEIGHT = 30;
 
+/** Gives a function from an event to its place inside `element`. Moves reuse the last reading, which forces a layout. */
+export function locatorFor(element) {
+  let box = { left: 0, top: 0 };
+  return ({ type, clientX, clientY }) => {
+    if (type !== "pointermove") box = element.getBoundingClientRect();
+    return { x: clientX - box.left, y: clientY - box.top };
+  };
+}
+
 /** Calls the handlers that `createGestureReader` describes, for touch and mouse. The wheel is a pinch at the cursor. */
 export function watchGestures(element, handlers) {
   const reader = createGestureReader(handlers);
-  const pointerOf = (event) => ({ id: event.pointerId, x: event.clientX, y: event.clientY, time: event.timeStamp });
+  const locate = locatorFor(element);
+  const pointerOf = (event) => ({ id: event.pointerId, ...locate(event), time: event.timeStamp });
 
   element.addEventListener("pointerdown", (event) => {
     if (event.button !== 0) return;
-    element.setPointerCapture(event.pointerId);
+    event.target.setPointerCapture(event.pointerId);
     reader.down(pointerOf(event));
   });
   element.addEventListener("pointermove", (event) => reader.move(pointerOf(event)));
@@ -21,7 +31,7 @@ export function watchGestures(element, handlers) {
 
   function turnWheel(event) {
     event.preventDefault();
-    const at = { x: event.clientX, y: event.clientY };
+    const at = locate(event);
     const distance = event.deltaY * (event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : LINE_HEIGHT);
     const doublings = -distance / (event.ctrlKey ? DOUBLING.trackpad : DOUBLING.wheel);
     handlers.onMove?.({ from: at, to: at, scale: 2 ** Math.max(-1, Math.min(1, doublings)) });

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import NoticeSpot from "../components/common/NoticeSpot";
 import LocateButton from "../components/map/LocateButton";
 import MapHeader from "../components/map/MapHeader";
 import MapSurface from "../components/map/MapSurface";
@@ -56,6 +57,7 @@ export default function MapScreen({ route }) {
         <MapHeader />
         <View pointerEvents="box-none" className="mb-11 mt-2 grow flex-row items-end gap-2 px-3">
           <View pointerEvents="box-none" className="flex-1 items-start gap-2">
+            <NoticeSpot />
             {!hasSheet && <ShapeLegend measurements={inView} onPick={selection.openMeasurement} />}
             <ScaleBar camera={camera} />
           </View>

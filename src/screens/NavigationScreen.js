@@ -34,7 +34,7 @@ export default function NavigationScreen({ route: { params }, navigation }) {
     <View className="flex-1 bg-page">
       <RouteMap ref={map} routes={routes} chosen={route} destination={params.destination} creditInset={bottom} />
       <OverMap edge="top">
-        {isRefused ? <LocationNeeded /> : <ManeuverBanner session={session} progress={progress} />}
+        {isRefused ? <LocationNeeded isCompact /> : <ManeuverBanner session={session} progress={progress} />}
       </OverMap>
       <OverMap edge="bottom" onCover={setBottom}>
         <TripBar progress={progress} hasArrived={session.state === "arrived"} onEnd={() => navigation.popTo("Tabs")} />

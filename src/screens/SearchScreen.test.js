@@ -7,7 +7,7 @@ import { SAMPLE_ORIGIN } from "../../test/sampleMeasurements";
 import { REQUEST_TIMEOUT_MS } from "../services/backend/client";
 
 const FIELD = "Search places or coordinates";
-const type = (text) => fireEvent.changeText(screen.getByPlaceholderText(FIELD), text);
+const type = (text) => fireEvent.changeText(screen.getByPlaceholderText("Search places"), text);
 const rowLabels = async (name) =>
   (await screen.findAllByRole("button", { name })).map((row) => row.props.accessibilityLabel);
 

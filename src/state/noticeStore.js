@@ -1,8 +1,16 @@
 import { create } from "zustand";
 
-export const useNoticeStore = create(() => ({ notice: null }));
+/** `spotCount` counts the places on screen that show the notice themselves. */
+export const useNoticeStore = create(() => ({ notice: null, spotCount: 0 }));
 
 /** Shows an already translated line for a few seconds. */
 export const postNotice = (text) => useNoticeStore.setState({ notice: { text } });
 
 export const clearNotice = () => useNoticeStore.setState({ notice: null });
+
+/** Says that a place on screen shows the notice, until the returned function is called. */
+export function offerSpot() {
+  const count = (step) => useNoticeStore.setState(({ spotCount }) => ({ spotCount: spotCount + step }));
+  count(1);
+  return () => count(-1);
+}

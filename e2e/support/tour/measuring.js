@@ -44,17 +44,17 @@ async function area(visitor) {
   await closeDialog("common.cancel");
   await page.getByRole("textbox").first().fill("Sample field");
   await tap("common.save");
-  await see("saved.form.saved");
-  await stop("measure-toast");
+  await visitor.visitToast("saved.form.saved", "measure-toast");
 }
 
 async function distance(visitor) {
-  const { tap, stop } = visitor;
+  const { page, tap, stop } = visitor;
   await tap("units.kind.distance", "radio");
   await useTool(visitor, "measure.tools.trace");
   await stop("measure-trace");
   await tap("common.cancel");
   await useTool(visitor, "measure.tools.position");
+  await page.context().setGeolocation({ latitude: 42.5001, longitude: 1.52, accuracy: 5 });
   await tap("measure.gps.addHere");
   await stop("measure-position");
   await tap("measure.done");

@@ -99,7 +99,7 @@ async function settings({ tap, see, stop, back, chooseFile, closeDialog, visitDi
   await back();
 }
 
-async function paywall({ tap, see, stop }) {
+async function paywall({ tap, see, stop, visitToast }) {
   await tap("map.layers");
   await stop("layers");
   await tap("map.type.satellite", "radio");
@@ -109,8 +109,7 @@ async function paywall({ tap, see, stop }) {
   await see("billing.nothingToRestore");
   await stop("paywall-nothing-to-restore");
   await tap("billing.continue");
-  await see("billing.unlocked");
-  await stop("map-toast");
+  await visitToast("billing.unlocked", "map-toast");
 }
 
 export const newcomerLegs = { refusedLocation, emptyLists, panoramas, offline, settings, paywall };

@@ -75,15 +75,14 @@ async function saved({ tab, tap, stop, closeDialog, visitDialog }) {
   await tap("saved.measurements", "radio");
 }
 
-async function globe({ page, tab, tap, see, stop, visitDialog }) {
+async function globe({ page, tab, tap, see, stop, visitToast, visitDialog }) {
   await tab("Webcams");
   await see("webcams.surprise");
   await stop("globe");
   await visitDialog("webcams.filters", "webcam-filters");
   await page.route(/shuffle=/, (route) => route.fulfill({ status: 500, json: {} }), { times: 1 });
   await tap("webcams.surprise");
-  await see("common.failed");
-  await stop("globe-toast");
+  await visitToast("common.failed", "globe-toast");
   await tap("webcams.byCountry", "radio");
   await see("webcams.liveCount");
   await stop("countries");

@@ -45,6 +45,13 @@ export function createVisitor(page, language, stop) {
     back: () => tap("common.back"),
     type: (text) => page.getByRole("textbox").filter({ visible: true }).last().fill(text),
     chooseFile: (key, name, content) => chooseFile(page, pattern(key), name, content),
+    /** Stops while a toast says `key`, and waits for it to leave. */
+    async visitToast(key, stopName) {
+      const toast = page.getByTestId("toast").filter({ hasText: pattern(key) });
+      await toast.waitFor();
+      await stop(stopName);
+      await toast.waitFor({ state: "detached" });
+    },
     /** Opens a dialog with the control `name`, stops there, and closes it. */
     async visitDialog(name, stopName) {
       await tap(name);

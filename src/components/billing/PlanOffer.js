@@ -26,14 +26,14 @@ export default function PlanOffer({ reason, onUnlocked }) {
   );
 
   return (
-    <>
-      <ScrollView>
+    <View className="flex-1 sm:justify-center sm:px-12 sm:pb-16">
+      <ScrollView className="sm:grow-0">
         <View className="gap-3 p-4 pt-1">
           <PremiumPitch reason={reason} />
           {plans.data ? <PlanPicker plans={plans.data} value={planId} onChange={setPlanId} /> : withoutPlans}
         </View>
       </ScrollView>
-      <View className="gap-2 border-t border-divider px-4 py-3">
+      <View className="gap-2 border-t border-divider px-4 py-3 sm:border-t-0">
         {problem && <HintStrip tone="danger" icon="alert-circle" text={problem} />}
         <View className="flex-row flex-wrap gap-2">
           <Button title={t("billing.restore")} tone="neutral" className="grow" isDisabled={isBusy} onPress={restore} />
@@ -52,6 +52,6 @@ export default function PlanOffer({ reason, onUnlocked }) {
           </AppText>
         )}
       </View>
-    </>
+    </View>
   );
 }

@@ -20,7 +20,7 @@ export default function Button({ title, icon, tone = "action", isBusy = false, i
       label={title}
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
-      className={classes("flex-row items-center gap-1.5 rounded-button px-3 py-2", fill, className)}
+      className={classes("max-w-full flex-row items-center gap-1.5 rounded-button px-3 py-2", fill, className)}
       {...props}
     >
       {isBusy ? <ActivityIndicator color={ink} /> : icon && <Icon name={icon} size={18} color={ink} />}

@@ -41,7 +41,7 @@ export default function CardModal({
           className="flex-1 items-center justify-center px-4"
           style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
         >
-          <GlassPanel style={{ width: "100%", maxWidth: scaled(400), flexShrink: 1 }}>
+          <GlassPanel style={{ width: "100%", maxWidth: scaled(400), maxHeight: scaled(740), flexShrink: 1 }}>
             <View className="flex-row items-center gap-3 border-b border-divider py-2 pl-4 pr-2">
               {icon && (
                 <View className="size-9 items-center justify-center rounded-full" style={{ backgroundColor: color }}>
@@ -60,7 +60,7 @@ export default function CardModal({
             ) : (
               children
             )}
-            {footer && <View className="flex-row gap-2 px-4 pb-4">{footer}</View>}
+            {footer && <View className="flex-row flex-wrap gap-2 px-4 pb-4">{footer}</View>}
           </GlassPanel>
         </View>
       </KeyboardAvoidingView>

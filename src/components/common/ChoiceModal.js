@@ -15,7 +15,7 @@ export default function ChoiceModal({ options, value, onChoose, ...dialog }) {
 
   return (
     <CardModal {...dialog}>
-      <View role={isMenu ? undefined : "radiogroup"} className="-m-4">
+      <View {...(!isMenu && { role: "radiogroup", "aria-label": dialog.title })} className="-m-4">
         {options.map(({ value: own, ...row }) => (
           <ListRow
             key={own}

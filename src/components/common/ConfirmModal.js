@@ -12,8 +12,8 @@ export default function ConfirmModal({ message, confirmTitle, tone = "danger", o
       color={COLORS[tone]}
       footer={
         <>
-          <Button title={t("common.cancel")} tone="neutral" className="flex-1" onPress={dialog.onDismiss} />
-          <Button title={confirmTitle} tone={tone} className="flex-1" onPress={onConfirm} />
+          <Button title={t("common.cancel")} tone="neutral" className="grow" onPress={dialog.onDismiss} />
+          <Button title={confirmTitle} tone={tone} className="grow" onPress={onConfirm} />
         </>
       }
       {...dialog}

@@ -13,7 +13,7 @@ export default function ListRow({ title, detail, icon, leading, trailing, classN
     <Row {...label} className={classes("min-h-12 flex-row items-center gap-3 px-4 py-2", className)} {...props}>
       {leading ?? (icon && <Icon name={icon} color={COLORS.action} />)}
       <View className="flex-1">
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={3}>
           {title}
         </AppText>
         {Boolean(detail) && <AppText variant="caption">{detail}</AppText>}

@@ -4,12 +4,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { clearNotice, useNoticeStore } from "../../state/noticeStore";
 import { scaled } from "../../theme/scale";
 import { MOTION } from "../../theme/tokens";
-import AppText from "./AppText";
+import NoticeBubble from "./NoticeBubble";
 
 const READING_MS_PER_LETTER = 60;
 
+/** Announces and times each notice, and shows it unless a NoticeSpot does. */
 export default function NoticeToast() {
   const notice = useNoticeStore((state) => state.notice);
+  const hasSpot = useNoticeStore((state) => state.spotCount > 0);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -19,18 +21,14 @@ export default function NoticeToast() {
     return () => clearTimeout(timer);
   }, [notice]);
 
-  if (!notice) return null;
+  if (!notice || hasSpot) return null;
   return (
     <View
       pointerEvents="none"
       className="absolute inset-x-4 items-center"
       style={{ bottom: insets.bottom + scaled(100) }}
     >
-      <View role="status" className="max-w-md rounded-panel bg-ink px-5 py-3">
-        <AppText variant="strong" className="text-center text-white">
-          {notice.text}
-        </AppText>
-      </View>
+      <NoticeBubble text={notice.text} />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { COLORS } from "../../theme/tokens";
 import StatusMessage from "./StatusMessage";
 
 /** What to show for a react-query `query` that has no data yet: loading, offline, slow or failed. */
-export default function QueryStatus({ query }) {
+export default function QueryStatus({ query, isCompact }) {
   const { t } = useTranslation();
   if (query.isFetching || (!query.isPaused && !query.isError)) {
     return (
@@ -16,6 +16,7 @@ export default function QueryStatus({ query }) {
   const reason = query.isPaused ? "offline" : (query.error.reason ?? "failed");
   return (
     <StatusMessage
+      isCompact={isCompact}
       icon={reason === "offline" ? "cloud-offline-outline" : "alert-circle-outline"}
       title={t(`common.${reason}`)}
       message={t(reason === "offline" ? "common.offlineHelp" : "common.failedHelp")}

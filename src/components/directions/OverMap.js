@@ -9,7 +9,7 @@ const MARGIN = 10;
 export default function OverMap({ edge, onCover, children }) {
   const offset = useSafeAreaInsets()[edge] + MARGIN;
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-2.5 max-h-[55%] items-center" style={{ [edge]: offset }}>
+    <View pointerEvents="box-none" className="absolute inset-x-2.5 max-h-[55%] items-start" style={{ [edge]: offset }}>
       <GlassPanel
         style={{ width: "100%", maxWidth: scaled(480), flexShrink: 1 }}
         onLayout={({ nativeEvent }) => onCover?.(offset + nativeEvent.layout.height)}

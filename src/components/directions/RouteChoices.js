@@ -10,7 +10,7 @@ export default function RouteChoices({ routes, chosen, onChoose }) {
   const translator = useTranslation();
   const speedUnit = useSettingsStore((state) => state.speedUnit);
   return (
-    <View role="radiogroup" className="flex-row gap-1.5">
+    <View role="radiogroup" aria-label={translator.t("directions.routes")} className="flex-row gap-1.5">
       {routes.map((route) => {
         const { duration, distance, arrival } = tripText(translator, route.durationS, route.distanceM, speedUnit);
         const isChosen = route === chosen;

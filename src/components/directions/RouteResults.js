@@ -11,8 +11,8 @@ import RouteChoices from "./RouteChoices";
 export default function RouteResults({ plan, destination, onStart }) {
   const { t } = useTranslation();
   const isGranted = useLocationStore((state) => state.permission === "granted");
-  if (!plan.origin) return isGranted ? <StatusMessage title={t("gps.noFix")} /> : <LocationNeeded />;
-  if (!plan.query.data) return <QueryStatus query={plan.query} />;
+  if (!plan.origin) return isGranted ? <StatusMessage title={t("gps.noFix")} /> : <LocationNeeded isCompact />;
+  if (!plan.query.data) return <QueryStatus query={plan.query} isCompact />;
   if (!plan.chosen) return <NoRoute origin={plan.origin} destination={destination} />;
   return (
     <View className="gap-2 p-2.5">

@@ -16,7 +16,7 @@ function End({ label, name, icon, color, onPress }) {
       className="flex-row items-center gap-2 rounded-field bg-white px-3"
     >
       <Icon name={icon} size={16} color={color} />
-      <AppText variant="strong" numberOfLines={1} className="flex-1">
+      <AppText variant="strong" numberOfLines={2} className="flex-1">
         {name}
       </AppText>
     </Tappable>

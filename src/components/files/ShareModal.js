@@ -19,12 +19,12 @@ function OpenShare({ measurements, mapType, onDismiss }) {
     <View className="flex-1 gap-2 pt-3">
       {share.hasFailed && <HintStrip tone="danger" icon="alert-circle" text={t("files.share.failed")} />}
       {showPicture && (
-        <View className="flex-row gap-2">
-          <Button title={t("common.back")} tone="neutral" className="px-5" onPress={() => setShowPicture(false)} />
+        <View className="flex-row flex-wrap gap-2">
+          <Button title={t("common.back")} tone="neutral" className="grow" onPress={() => setShowPicture(false)} />
           <Button
             title={t("files.share.sendPicture")}
             icon="share-outline"
-            className="flex-1"
+            className="grow-[3]"
             isBusy={share.isBusy}
             onPress={() => share.asPicture(picture.current.capture)}
           />

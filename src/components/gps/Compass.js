@@ -1,9 +1,8 @@
 import { useEffect, useRef } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useTranslation } from "../../state/languageStore";
 import { useHeading } from "../../state/useHeading";
-import { scaled } from "../../theme/scale";
 import { COLORS, MOTION } from "../../theme/tokens";
 import { wrapLng } from "../../utils/geo/viewport";
 import { compassPointOf } from "../../utils/gps/heading";
@@ -12,10 +11,11 @@ import HintStrip from "../common/HintStrip";
 import Icon from "../common/Icon";
 import CompassRose from "./CompassRose";
 
-const SIZE = 212;
+const SIZE = { least: 212, shareOfHeight: 0.34 };
 
 export default function Compass({ isActive }) {
   const { t, format } = useTranslation();
+  const { height } = useWindowDimensions();
   const heading = useHeading(isActive);
   const degrees = heading?.degrees ?? 0;
   const turned = useRef(0);
@@ -33,7 +33,7 @@ export default function Compass({ isActive }) {
       <Icon name="caret-down" color={COLORS.action} />
       <View className="-mt-2.5 items-center justify-center">
         <Animated.View aria-hidden style={roseStyle}>
-          <CompassRose size={scaled(SIZE)} />
+          <CompassRose size={Math.max(SIZE.least, height * SIZE.shareOfHeight)} />
         </Animated.View>
         <View className="absolute items-center">
           <AppText variant="page">{heading ? `${format.number(Math.round(degrees) % 360)}°` : "—"}</AppText>

@@ -8,6 +8,8 @@ import { isImperial } from "../../utils/units/units";
 import RoundButton from "../common/RoundButton";
 import Readout from "./Readout";
 
+const ROOM = { speeds: 160, heights: 100 };
+
 export default function Readouts({ fix }) {
   const { t, format } = useTranslation();
   const speedUnit = useSettingsStore((state) => state.speedUnit);
@@ -18,19 +20,20 @@ export default function Readouts({ fix }) {
 
   return (
     <View className="gap-2">
-      <View className="flex-row gap-2">
-        <Readout title={t("gps.speed")} value={shown(speedOf(fix), speedUnit, 1)} />
+      <View className="flex-row flex-wrap gap-2">
+        <Readout title={t("gps.speed")} room={ROOM.speeds} value={shown(speedOf(fix), speedUnit, 1)} />
         <Readout
           title={t("gps.maxSpeed")}
+          room={ROOM.speeds}
           value={shown(maxSpeedMps, speedUnit, 1)}
           action={
             <RoundButton icon="refresh" color={COLORS.action} label={t("gps.resetMaxSpeed")} onPress={resetMaxSpeed} />
           }
         />
       </View>
-      <View className="flex-row gap-2">
-        <Readout title={t("gps.altitude")} value={shown(fix?.altitudeM, heightUnit, 0)} />
-        <Readout title={t("gps.accuracy")} value={accuracy && `±${accuracy}`} />
+      <View className="flex-row flex-wrap gap-2">
+        <Readout title={t("gps.altitude")} room={ROOM.heights} value={shown(fix?.altitudeM, heightUnit, 0)} />
+        <Readout title={t("gps.accuracy")} room={ROOM.heights} value={accuracy && `±${accuracy}`} />
       </View>
     </View>
   );

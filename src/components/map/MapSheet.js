@@ -22,7 +22,7 @@ export default function MapSheet({ title, subtitle, leading, actions, onClose, t
   useBackButton(onClose);
 
   return (
-    <Animated.View style={[{ width: "100%", maxWidth: scaled(440), alignSelf: "center", flexShrink: 1 }, slide]}>
+    <Animated.View style={[{ width: "100%", maxWidth: scaled(440), flexShrink: 1 }, slide]}>
       <GlassPanel testID={testID} style={{ margin: scaled(8), marginTop: 0, flexShrink: 1 }}>
         <View className="flex-row items-center gap-3 pl-4 pr-1 pt-2">
           {leading}

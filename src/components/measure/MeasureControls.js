@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { setMeasureView } from "../../state/measureViewStore";
+import NoticeSpot from "../common/NoticeSpot";
 import ControlPanel from "./ControlPanel";
 import MapKey from "./MapKey";
 import MeasureHeader from "./MeasureHeader";
@@ -34,17 +35,18 @@ export default function MeasureControls({ mapRef, saved }) {
         <MeasureHeader />
       </View>
       <View pointerEvents="box-none" className="flex-1">
-        <View pointerEvents="box-none" className="absolute inset-2 flex-row items-start gap-2">
-          <View pointerEvents="box-none" className="max-h-full flex-1 items-start gap-1">
+        <View pointerEvents="box-none" className="absolute inset-2 flex-row gap-2">
+          <View pointerEvents="box-none" className="flex-1 items-start gap-1">
             <ProblemStrip />
             <MapKey mapRef={mapRef} measurements={saved.inView} />
+            <NoticeSpot className="mb-8 mt-auto" />
           </View>
           <SideButtons mapRef={mapRef} />
         </View>
         {isMenuOpen && (
           <>
             <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={tools.close} />
-            <View pointerEvents="box-none" className={`${COLUMN} flex-1 justify-end py-1.5`}>
+            <View testID="tool-menu" pointerEvents="box-none" className={`${COLUMN} flex-1 justify-end py-1.5`}>
               <ToolMenu onPick={tools.pick} />
             </View>
           </>

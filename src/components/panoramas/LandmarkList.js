@@ -28,11 +28,13 @@ function LandmarkRow({ landmark: { name, countryCode, lat, lng, panoId, isSample
         isSample ? (
           <Icon name="brush" size={26} color={COLORS.action} />
         ) : (
-          <AppText variant="page">{flagOf(countryCode)}</AppText>
+          <AppText variant="page" allowFontScaling={false}>
+            {flagOf(countryCode)}
+          </AppText>
         )
       }
       trailing={<Icon name={panoId ? "eye" : "map-outline"} color={panoId ? COLORS.action : COLORS.subtle} />}
-      className="border-b border-divider bg-white py-2.5"
+      className="border-b border-divider py-2.5"
       onPress={panoId ? () => openPanorama(panoId, title) : showOnMap}
     />
   );
@@ -56,12 +58,14 @@ export default function LandmarkList({ landmarks }) {
           onPress={() => setIsChoosing(true)}
         />
       </View>
-      <FlatList
-        data={landmarks.filter(({ countryCode }) => country === ALL || countryCode === country)}
-        keyExtractor={({ id }) => id}
-        initialNumToRender={20}
-        renderItem={({ item }) => <LandmarkRow landmark={item} />}
-      />
+      <View className="mx-4 mb-3 shrink overflow-hidden rounded-panel border border-divider bg-white">
+        <FlatList
+          data={landmarks.filter(({ countryCode }) => country === ALL || countryCode === country)}
+          keyExtractor={({ id }) => id}
+          initialNumToRender={20}
+          renderItem={({ item }) => <LandmarkRow landmark={item} />}
+        />
+      </View>
       <ChoiceModal
         isVisible={isChoosing}
         title={t("panoramas.country")}

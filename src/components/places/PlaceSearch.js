@@ -50,7 +50,7 @@ export default function PlaceSearch({ origin, onPick }) {
       <TextField
         label={t("places.search")}
         showLabel={false}
-        placeholder={t("places.search")}
+        placeholder={t("places.searchHint")}
         icon="search"
         className="px-4"
         autoFocus

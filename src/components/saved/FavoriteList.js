@@ -15,9 +15,9 @@ import NothingSaved from "./NothingSaved";
 import SavedList from "./SavedList";
 import SearchRow from "./SearchRow";
 
-const STAR = (
-  <View className="size-11 items-center justify-center rounded-field bg-cautionTint">
-    <Icon name="star" color={COLORS.cautionBright} />
+const HEART = (
+  <View className="size-11 items-center justify-center rounded-field bg-dangerTint">
+    <Icon name="heart" color={COLORS.dangerBright} />
   </View>
 );
 
@@ -34,7 +34,7 @@ export default function FavoriteList() {
       <ListRow
         title={item.name}
         detail={item.address ?? coordinateText(item, coordFormat)}
-        leading={STAR}
+        leading={HEART}
         className="flex-1 py-2.5 pl-2.5 pr-0"
         onPress={() => navigation.navigate("Map", { place: { ...item } })}
       />
@@ -51,7 +51,7 @@ export default function FavoriteList() {
     <>
       {favorites.length === 0 ? (
         <NothingSaved
-          icon="star-outline"
+          icon="heart-outline"
           message={t("saved.emptyFavorites")}
           actionTitle={t("saved.openMap")}
           onAction={() => navigation.navigate("Map")}

@@ -48,7 +48,7 @@ function OpenForm({ onDismiss, ...target }) {
   const footer = (
     <View className="flex-1 gap-2">
       {form.failure && <HintStrip tone="danger" icon="alert-circle" text={form.failure} />}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button title={t("common.cancel")} tone="neutral" className="grow" onPress={handleDismiss} />
         <Button title={t("common.save")} className="grow-[3]" isBusy={form.isBusy} onPress={form.submit} />
       </View>

@@ -15,7 +15,7 @@ export default function ValueTiles({ title, texts, onCopy }) {
             key={text}
             label={`${title}, ${text}`}
             onPress={() => onCopy(text)}
-            className={`grow rounded-field bg-white px-3 py-1 ${index === 0 ? "w-full" : "min-w-[45%]"}`}
+            className={`grow rounded-field bg-white px-3 py-1 ${index === 0 ? "w-full" : "min-w-[48%] max-w-full"}`}
           >
             <AppText variant={index === 0 ? "title" : "body"}>{text}</AppText>
           </Tappable>

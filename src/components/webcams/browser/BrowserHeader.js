@@ -17,6 +17,7 @@ import Chip from "../../common/Chip";
 import ChipRow from "../../common/ChipRow";
 import GlassPanel from "../../common/GlassPanel";
 import HintStrip from "../../common/HintStrip";
+import NoticeSpot from "../../common/NoticeSpot";
 import RoundButton from "../../common/RoundButton";
 import SegmentedControl from "../../common/SegmentedControl";
 import { CATEGORY_ICONS } from "../categoryIcons";
@@ -78,6 +79,11 @@ export default function BrowserHeader({ onLayout }) {
           />
         ))}
       </ChipRow>
+      {view === "globe" && (
+        <View pointerEvents="none" className="absolute inset-x-4 top-full items-center">
+          <NoticeSpot />
+        </View>
+      )}
       <FiltersModal isVisible={showFilters} onDismiss={() => setShowFilters(false)} />
     </View>
   );

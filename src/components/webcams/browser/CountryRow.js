@@ -14,22 +14,23 @@ export default function CountryRow({ country, isFirst, isLast }) {
     <ListRow
       label={`${country.name}, ${total}, ${live}`}
       title={country.name}
-      detail={total}
-      leading={
-        <AppText variant="page" aria-hidden>
-          {flagOf(country.countryCode)}
-        </AppText>
-      }
-      trailing={
+      detail={
         <>
+          {total}
+          {country.live > 0 && " · "}
           {country.live > 0 && (
-            <AppText variant="label" className="text-success">
+            <AppText variant="caption" className="font-semibold text-success">
               {live}
             </AppText>
           )}
-          <Icon name="chevron-forward" size={16} color={COLORS.subtle} />
         </>
       }
+      leading={
+        <AppText variant="page" allowFontScaling={false} aria-hidden>
+          {flagOf(country.countryCode)}
+        </AppText>
+      }
+      trailing={<Icon name="chevron-forward" size={16} color={COLORS.subtle} />}
       onPress={() => chooseCountry(country)}
       className={[
         "mx-4 border-x border-b border-divider bg-white py-2.5",

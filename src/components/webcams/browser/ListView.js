@@ -24,7 +24,7 @@ export default function ListView() {
         {section && <RoundButton icon="chevron-back" look="filled" label={t("common.back")} onPress={closeSection} />}
         <TextField
           label={searchLabel}
-          placeholder={searchLabel}
+          placeholder={section ? searchLabel : t("webcams.searchHint")}
           showLabel={false}
           icon="search"
           value={text}

@@ -15,15 +15,15 @@ const SECTIONS = [
 
 function Tile({ title, icon, color, isBusy = false, onPress }) {
   return (
-    <View className="w-1/2 p-1">
+    <View className="min-w-[50%] max-w-full grow p-1">
       <Tappable
         label={title}
         isDisabled={isBusy}
         onPress={onPress}
-        className="min-h-12 grow flex-row items-center gap-2 rounded-button border border-divider bg-white px-3 py-1.5"
+        className="min-h-12 grow flex-row items-center justify-start gap-2 rounded-button border border-divider bg-white px-3 py-1.5"
       >
         {isBusy ? <ActivityIndicator color={color} /> : <Icon name={icon} color={color} />}
-        <AppText variant="label" className="flex-1 text-ink">
+        <AppText variant="label" className="shrink text-ink">
           {title}
         </AppText>
       </Tappable>

@@ -1,6 +1,6 @@
-import Flatbush from "flatbush";
 import { shapeColor } from "../../theme/shapeColor";
 import { COLORS } from "../../theme/tokens";
+import { gatherCrowds } from "../../utils/geo/crowds";
 import { footprintOf } from "../../utils/geo/footprint";
 import { createViewport, MAX_ZOOM, mercatorY } from "../../utils/geo/viewport";
 
@@ -28,45 +28,53 @@ const favoritePin = (favorite) => ({
   target: { place: favorite },
 });
 
-/** Each pin in turn gathers those within `reach` (a share of the world) that no earlier one has. */
-function gather(pins, reach) {
-  if (pins.length === 0) return [];
-  const spots = pins.map(({ lat, lng }) => [lng / 360, mercatorY(lat)]);
-  const index = new Flatbush(pins.length);
-  spots.forEach(([x, y]) => index.add(x, y));
-  index.finish();
-  const isTaken = new Uint8Array(pins.length);
-  return spots.flatMap(([x, y], leader) => {
-    if (isTaken[leader]) return [];
-    isTaken[leader] = 1;
-    const others = index.search(x - reach, y - reach, x + reach, y + reach, (other) => !isTaken[other]);
-    others.forEach((other) => (isTaken[other] = 1));
-    return [[leader, ...others].map((member) => pins[member])];
-  });
+// Records never change in place, so each keeps its pin, and the map need not draw that pin again.
+const pinsByRecord = new WeakMap();
+
+function pinOfRecord(record) {
+  if (!pinsByRecord.has(record)) pinsByRecord.set(record, record.points ? measurementPin(record) : favoritePin(record));
+  return pinsByRecord.get(record);
+}
+
+const pointOf = (record) => (record.points ? footprintOf(record).pin : record);
+
+// `x` and `y` are shares of the world.
+function spotOf(record) {
+  const { lat, lng } = pointOf(record);
+  return { record, x: lng / 360, y: mercatorY(lat) };
 }
 
 /**
  * Gives `pinsInView(camera, size)`, in which pins that would crowd each other are one pin with a `count`.
- * A pin's `target` is what a tap leads to: { measurementId }, { place }, or the pins of a { crowd }.
+ * A pin's `target` is what a tap leads to: { measurementId }, { place }, or the points of a { crowd }.
+ * Only what comes into view is made into a pin.
  */
 export function indexSavedPins(measurements, favorites, describeCrowd) {
-  const pins = [...measurements.map(measurementPin), ...favorites.map(favoritePin)];
-  const pinsByLevel = [];
+  const spots = [...measurements, ...favorites].map(spotOf);
+  const crowdsByLevel = [];
+  const crowdPins = new Map();
 
   function pinOf(crowd) {
-    if (crowd.length === 1) return crowd[0];
-    const [{ id, lat, lng }, count] = [crowd[0], crowd.length];
-    return { id: `crowd:${id}`, lat, lng, color: COLORS.action, count, label: describeCrowd(count), target: { crowd } };
+    const first = pinOfRecord(crowd[0].record);
+    const count = crowd.length;
+    if (count === 1) return first;
+    if (!crowdPins.has(crowd)) {
+      const target = { crowd: crowd.map(({ record }) => pointOf(record)) };
+      const look = { color: COLORS.action, count, label: describeCrowd(count) };
+      crowdPins.set(crowd, { id: `crowd:${first.id}`, lat: first.lat, lng: first.lng, ...look, target });
+    }
+    return crowdPins.get(crowd);
   }
 
   return (camera, { width, height }) => {
     const level = Math.round(camera.zoom);
-    const { worldSize, project } = createViewport({ ...camera, width: 0, height: 0 });
+    const { worldSize } = createViewport({ ...camera, width: 0, height: 0 });
     const reach = (SPACING / worldSize) * 2 ** (camera.zoom - level);
-    pinsByLevel[level] ??= level >= MAX_ZOOM ? pins : gather(pins, reach).map(pinOf);
-    return pinsByLevel[level].filter((pin) => {
-      const { x, y } = project(pin);
-      return Math.abs(x) < width / 2 + MARGIN && Math.abs(y) < height / 2 + MARGIN;
-    });
+    crowdsByLevel[level] ??= level >= MAX_ZOOM ? spots.map((spot) => [spot]) : gatherCrowds(spots, reach);
+    const [middleX, middleY] = [camera.lng / 360, mercatorY(camera.lat)];
+    const [halfWidth, halfHeight] = [width, height].map((side) => (side / 2 + MARGIN) / worldSize);
+    const isInView = ({ x, y }) =>
+      Math.abs(y - middleY) < halfHeight && Math.abs(x - middleX - Math.round(x - middleX)) < halfWidth;
+    return crowdsByLevel[level].filter((crowd) => isInView(crowd[0])).map(pinOf);
   };
 }

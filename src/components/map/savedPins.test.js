@@ -23,3 +23,11 @@ test("pins part as the map comes closer", () => {
   expect(labelsAt(12)).toEqual(["2"]);
   expect(labelsAt(17)).toEqual(["Place 0", "Place 1"]);
 });
+
+test("a pin shows across the antimeridian, and stays the same object when another item is saved", () => {
+  const [east, west, far] = favoritesAt([179.999, -179.999, 170].map((lng) => ({ lat: 0, lng })));
+  const pinsOf = (favorites) => indexSavedPins([], favorites, String)({ lat: 0, lng: 180, zoom: 16 }, SIZE);
+  const pins = pinsOf([east, west, far]);
+  expect(pins.map(({ label }) => label)).toEqual(["Place 0", "Place 1"]);
+  expect(pinsOf([east])[0]).toBe(pins[0]);
+});

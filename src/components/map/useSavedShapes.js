@@ -44,10 +44,11 @@ export function useSavedShapes(camera, { width, height }, glowingId) {
   const measurements = useMeasurementsStore((state) => state.measurements);
   return useMemo(() => {
     const around = { width: width * OVERSCAN, height: height * OVERSCAN };
-    const drawn = nearestToCenter(shapesInView(measurements, camera, around, SMALLEST_OUTLINE), camera);
+    const near = shapesInView(measurements, camera, around);
+    const drawn = nearestToCenter(shapesInView(near, camera, around, SMALLEST_OUTLINE), camera);
     return {
       shapes: drawn.map((measurement) => drawingOf(measurement, camera.zoom, measurement.id === glowingId)),
-      inView: shapesInView(measurements, camera, { width, height }),
+      inView: shapesInView(near, camera, { width, height }),
     };
   }, [measurements, camera, width, height, glowingId]);
 }

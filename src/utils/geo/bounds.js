@@ -15,12 +15,15 @@ export function outlineOf({ kind, points, radiusM }) {
 export function boundsOf(points) {
   let { lng } = points[0];
   const bounds = { south: Infinity, north: -Infinity, west: lng, east: lng };
-  for (const point of points) {
-    lng += wrapLng(point.lng - lng);
-    bounds.south = Math.min(bounds.south, point.lat);
-    bounds.north = Math.max(bounds.north, point.lat);
-    bounds.west = Math.min(bounds.west, lng);
-    bounds.east = Math.max(bounds.east, lng);
+  // Every saved point passes through here at launch, and without a JIT a call costs more than these comparisons.
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const step = point.lng - lng;
+    lng += step < 180 && step > -180 ? step : wrapLng(step);
+    if (point.lat < bounds.south) bounds.south = point.lat;
+    if (point.lat > bounds.north) bounds.north = point.lat;
+    if (lng < bounds.west) bounds.west = lng;
+    if (lng > bounds.east) bounds.east = lng;
   }
   return bounds;
 }

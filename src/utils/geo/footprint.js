@@ -1,5 +1,6 @@
 // Where saved shapes lie on the map. Each shape is worked out once, as long as the same object is passed.
-import { boundsOf, outlineOf } from "./bounds.js";
+import { boundsOf } from "./bounds.js";
+import { pointAt } from "./geodesic.js";
 import { boxOfCamera, createViewport, mercatorY, wrapLng } from "./viewport.js";
 
 // A ring or path with fewer points is drawn whole at any zoom.
@@ -10,18 +11,23 @@ const FINEST_STEP = 0.5;
 function middleOfWidestStretch({ points, holes = [] }, { lat, lng }) {
   const crossings = [];
   for (const ring of [points, ...holes]) {
-    ring.forEach((a, index) => {
+    for (let index = 0; index < ring.length; index++) {
+      const a = ring[index];
       const b = ring[(index + 1) % ring.length];
-      if (a.lat > lat === b.lat > lat) return;
+      if (a.lat > lat === b.lat > lat) continue;
       crossings.push(wrapLng(a.lng - lng) + (wrapLng(b.lng - a.lng) * (lat - a.lat)) / (b.lat - a.lat));
-    });
+    }
   }
   crossings.sort((a, b) => a - b);
-  let [from, to] = [0, 0];
+  let widest = 0;
+  let offset = 0;
   for (let index = 1; index < crossings.length; index += 2) {
-    if (crossings[index] - crossings[index - 1] > to - from) [from, to] = [crossings[index - 1], crossings[index]];
+    const width = crossings[index] - crossings[index - 1];
+    if (width <= widest) continue;
+    widest = width;
+    offset = crossings[index] - width / 2;
   }
-  return { lat, lng: wrapLng(lng + (from + to) / 2) };
+  return { lat, lng: wrapLng(lng + offset) };
 }
 
 function pinPointOf(shape, middle) {
@@ -29,25 +35,22 @@ function pinPointOf(shape, middle) {
   return shape.points[shape.kind === "circle" ? 0 : Math.floor(shape.points.length / 2)];
 }
 
+const extremesOf = ({ kind, points, radiusM }) =>
+  kind === "circle" ? [0, 90, 180, 270].map((bearing) => pointAt(points[0], bearing, radiusM)) : points;
+
 const footprints = new WeakMap();
 
-/** A shape's box, its longer side as a share of the world (`extent`), and the spot for its pin. */
-export function footprintOf(shape) {
-  if (!footprints.has(shape)) {
-    const { south, north, west, east } = boundsOf(outlineOf(shape));
-    const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
-    const extent = Math.max((east - west) / 360, mercatorY(south) - mercatorY(north));
-    footprints.set(shape, {
-      south,
-      north,
-      middle,
-      halfSpan: (east - west) / 2,
-      extent,
-      pin: pinPointOf(shape, middle),
-    });
-  }
-  return footprints.get(shape);
+function traceFootprint(shape) {
+  const { south, north, west, east } = boundsOf(extremesOf(shape));
+  const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  const extent = Math.max((east - west) / 360, mercatorY(south) - mercatorY(north));
+  const footprint = { south, north, middle, halfSpan: (east - west) / 2, extent, pin: pinPointOf(shape, middle) };
+  footprints.set(shape, footprint);
+  return footprint;
 }
+
+/** A shape's box, its longer side as a share of the world (`extent`), and the spot for its pin. */
+export const footprintOf = (shape) => footprints.get(shape) ?? traceFootprint(shape);
 
 /** Those of `shapes` whose box meets the view and is at least `smallest` points across. */
 export function shapesInView(shapes, camera, size, smallest = 0) {

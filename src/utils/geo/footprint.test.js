@@ -1,4 +1,5 @@
 import { sampleTrack, squareAt } from "../../../test/sampleMeasurements";
+import { boundsOf, outlineOf } from "./bounds";
 import { footprintOf, shapesInView, thinForZoom } from "./footprint";
 
 const SIZE = { width: 390, height: 790 };
@@ -27,4 +28,12 @@ test("a long track is thinned when far away, keeps its ends, and is whole close 
   expect(thinned.length).toBeLessThan(1000);
   expect([thinned[0], thinned.at(-1)]).toEqual([track[0], track.at(-1)]);
   expect(thinForZoom(track, 24).length).toBeGreaterThan(9900);
+});
+
+test("a circle's box is that of its rim", () => {
+  const circle = { kind: "circle", points: [{ lat: 70, lng: 179.5 }], radiusM: 100_000 };
+  const rim = boundsOf(outlineOf(circle));
+  const { south, north, halfSpan } = footprintOf(circle);
+  expect([south, north]).toEqual([rim.south, rim.north]);
+  expect(halfSpan / ((rim.east - rim.west) / 2)).toBeCloseTo(1, 2);
 });

@@ -1,12 +1,14 @@
 import { useState } from "react";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 import { useTranslation } from "../../state/languageStore";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import HintStrip from "../common/HintStrip";
+import LongList from "../common/LongList";
 import SwitchRow from "../common/SwitchRow";
 import TextField from "../common/TextField";
+import { useSteadyCallback } from "../common/useSteadyCallback";
 import DetailsModal from "../saved/DetailsModal";
 import ImportOverview from "./ImportOverview";
 import ImportRow from "./ImportRow";
@@ -22,6 +24,7 @@ export default function ImportPreview({ fileName, found, closedLinesAsAreas, onC
   const { measurements, problems } = found;
   const choice = useImportChoice(measurements);
   const [opened, setOpened] = useState(null);
+  const toggle = useSteadyCallback(choice.toggle);
 
   const header = (
     <View className="gap-3 px-4 pb-2 pt-1">
@@ -65,11 +68,9 @@ export default function ImportPreview({ fileName, found, closedLinesAsAreas, onC
 
   return (
     <>
-      <FlatList
+      <LongList
         data={choice.listed}
         extraData={choice.chosen}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         automaticallyAdjustKeyboardInsets
         ListHeaderComponent={header}
         ListEmptyComponent={<AppText className="p-6 text-center">{t("saved.noMatch")}</AppText>}
@@ -78,8 +79,8 @@ export default function ImportPreview({ fileName, found, closedLinesAsAreas, onC
             measurement={item}
             problems={problems.get(item.id)}
             isChosen={choice.isChosen(item.id)}
-            onToggle={() => choice.toggle(item.id)}
-            onOpen={() => setOpened(item)}
+            onToggle={toggle}
+            onOpen={setOpened}
           />
         )}
       />

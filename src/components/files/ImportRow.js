@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../state/languageStore";
 import { shapeColor } from "../../theme/shapeColor";
@@ -9,7 +10,7 @@ import ShapeThumbnail from "../saved/ShapeThumbnail";
 import { useSizeText } from "../saved/useSizeText";
 
 /** One shape of a file. The row opens its details, and its tick chooses whether it is saved. */
-export default function ImportRow({ measurement, problems = [], isChosen, onToggle, onOpen }) {
+export default memo(function ImportRow({ measurement, problems = [], isChosen, onToggle, onOpen }) {
   const { t } = useTranslation();
   const { area, length } = useSizeText();
   const { name, holes, areaM2, lengthM } = measurement;
@@ -22,7 +23,7 @@ export default function ImportRow({ measurement, problems = [], isChosen, onTogg
           leading={<ShapeThumbnail shape={measurement} color={shapeColor(measurement)} />}
           title={name}
           detail={[areaM2 !== null && area(areaM2), length(lengthM), cutOuts].filter(Boolean).join(" · ")}
-          onPress={onOpen}
+          onPress={() => onOpen(measurement)}
         />
         <RoundButton
           role="checkbox"
@@ -30,7 +31,7 @@ export default function ImportRow({ measurement, problems = [], isChosen, onTogg
           label={name}
           icon={isChosen ? "checkmark-circle" : "ellipse-outline"}
           color={isChosen ? COLORS.action : COLORS.subtle}
-          onPress={onToggle}
+          onPress={() => onToggle(measurement.id)}
         />
       </View>
       {problems.map((problem) => (
@@ -44,4 +45,4 @@ export default function ImportRow({ measurement, problems = [], isChosen, onTogg
       ))}
     </View>
   );
-}
+});

@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { FlatList, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../state/languageStore";
 import { classes } from "../../theme/classes";
 import { shapeColor } from "../../theme/shapeColor";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
+import LongList from "../common/LongList";
 import Tappable from "../common/Tappable";
 import { useSizeSummary } from "./useSizeSummary";
 
@@ -41,10 +42,9 @@ export default function ShapeLegend({ measurements, onPick }) {
   return (
     <View testID="legend" className={classes("max-w-full overflow-hidden rounded-panel bg-ink", isOpen && "w-64")}>
       {isOpen && (
-        <FlatList
+        <LongList
           data={measurements}
           renderItem={renderRow}
-          windowSize={3}
           style={{ maxHeight: height * TALLEST_SHARE, marginTop: 6 }}
         />
       )}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../state/languageStore";
 import { useSettingsStore } from "../../state/settingsStore";
@@ -7,7 +8,7 @@ import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
 import { iconOfKind } from "./placeKinds";
 
-export default function PlaceRow({ place, kind = place.kind, onPick }) {
+export default memo(function PlaceRow({ place, kind = place.kind, onPick }) {
   const { t, format, countryName } = useTranslation();
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
   const { name, address, countryCode, distanceM, rating } = place;
@@ -35,4 +36,4 @@ export default function PlaceRow({ place, kind = place.kind, onPick }) {
       onPress={() => onPick(place)}
     />
   );
-}
+});

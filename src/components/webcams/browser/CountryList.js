@@ -1,10 +1,12 @@
-import { FlatList, View } from "react-native";
+import { useMemo } from "react";
+import { View } from "react-native";
 import { useTranslation } from "../../../state/languageStore";
 import { useSearchText } from "../../../state/useWebcamSection";
 import { useFilterQuery } from "../../../state/webcamBrowserStore";
 import { useWebcamCountries } from "../../../state/webcamQueries";
 import { findCountries } from "../../../utils/webcams/queries";
 import AppText from "../../common/AppText";
+import LongList from "../../common/LongList";
 import QueryStatus from "../../common/QueryStatus";
 import CountryRow from "./CountryRow";
 import NoCameras from "./NoCameras";
@@ -23,7 +25,7 @@ export default function CountryList() {
   const query = useFilterQuery();
   const text = useSearchText();
   const answer = useWebcamCountries(query);
-  const countries = findCountries(answer.data ?? [], text, translator);
+  const countries = useMemo(() => findCountries(answer.data ?? [], text, translator), [answer.data, text, translator]);
 
   if (text) {
     return (
@@ -35,13 +37,10 @@ export default function CountryList() {
     );
   }
   return (
-    <FlatList
+    <LongList
       data={countries}
       keyExtractor={({ countryCode }) => countryCode}
       renderItem={({ item, index }) => rowOf(item, index, countries)}
-      initialNumToRender={14}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={{ flexGrow: 1 }}
       ListHeaderComponent={
         <>

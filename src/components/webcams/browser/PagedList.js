@@ -1,17 +1,14 @@
-import { FlatList } from "react-native";
+import LongList from "../../common/LongList";
 import QueryStatus from "../../common/QueryStatus";
 
 /** The cameras of a `useWebcamList`, fetching on as its end comes near, with its loading and failed states. */
 export default function PagedList({ list, empty, ...props }) {
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = list;
   return (
-    <FlatList
+    <LongList
       data={data?.cameras}
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      windowSize={5}
-      initialNumToRender={6}
+      initialNumToRender={4}
       onEndReachedThreshold={2}
       onEndReached={() => hasNextPage && !isFetching && !isFetchNextPageError && fetchNextPage()}
       ListEmptyComponent={data ? empty : <QueryStatus query={list} />}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../../state/languageStore";
 import { useSettingsStore } from "../../../state/settingsStore";
@@ -10,7 +11,7 @@ import Thumbnail from "../Thumbnail";
 import { useWebcamLabels } from "../useWebcamLabels";
 
 /** A camera in the grid. With an `origin`, it tells how far away the camera is. */
-export default function WebcamCard({ camera, origin, onPress }) {
+export default memo(function WebcamCard({ camera, origin, onOpen }) {
   const { format } = useTranslation();
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
   const { badges, town, time, timeIcon } = useWebcamLabels(camera);
@@ -18,7 +19,7 @@ export default function WebcamCard({ camera, origin, onPress }) {
   return (
     <Tappable
       label={[camera.title, ...badges.map(({ text }) => text), town, distance].filter(Boolean).join(", ")}
-      onPress={onPress}
+      onPress={() => onOpen(camera)}
       className="grow justify-start overflow-hidden rounded-button border border-divider bg-white"
     >
       <Thumbnail camera={camera} className="aspect-[3/2] w-full">
@@ -38,4 +39,4 @@ export default function WebcamCard({ camera, origin, onPress }) {
       </View>
     </Tappable>
   );
-}
+});

@@ -3,6 +3,7 @@ import { useWatchWebcam } from "../../../state/useWatchWebcam";
 import { useWebcamList } from "../../../state/webcamQueries";
 import { scaled } from "../../../theme/scale";
 import { TABLET } from "../../../theme/tokens";
+import { useSteadyCallback } from "../../common/useSteadyCallback";
 import NoCameras from "./NoCameras";
 import PagedList from "./PagedList";
 import WebcamCard from "./WebcamCard";
@@ -10,6 +11,7 @@ import WebcamCard from "./WebcamCard";
 export default function WebcamGrid({ query, origin, header, empty = <NoCameras /> }) {
   const list = useWebcamList(query);
   const watch = useWatchWebcam();
+  const open = useSteadyCallback((camera) => watch(camera, list.data));
   const columns = useWindowDimensions().width >= TABLET.shortSide ? 3 : 2;
   return (
     <PagedList
@@ -23,7 +25,7 @@ export default function WebcamGrid({ query, origin, header, empty = <NoCameras /
       ListHeaderComponent={header}
       renderItem={({ item }) => (
         <View className="p-1.5" style={{ width: `${100 / columns}%` }}>
-          <WebcamCard camera={item} origin={origin} onPress={() => watch(item, list.data)} />
+          <WebcamCard camera={item} origin={origin} onOpen={open} />
         </View>
       )}
     />

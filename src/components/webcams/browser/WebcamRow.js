@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { View } from "react-native";
 import BadgeRow from "../BadgeRow";
 import Thumbnail from "../Thumbnail";
 import { useWebcamLabels } from "../useWebcamLabels";
 import WebcamFacts from "../WebcamFacts";
 
-export default function WebcamRow({ camera }) {
+export default memo(function WebcamRow({ camera }) {
   const { badges } = useWebcamLabels(camera);
   return (
     <View className="flex-1 flex-row items-center gap-3">
@@ -14,4 +15,4 @@ export default function WebcamRow({ camera }) {
       <WebcamFacts camera={camera} />
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
+import englishCountries from "i18n-iso-countries/langs/en.json";
 import { I18n } from "i18n-js";
-import * as pluralRules from "make-plural/plurals";
+import * as pluralRules from "make-plural/cardinals";
 import { COUNTRY_NAMES, TRANSLATIONS } from "../locales";
 import english from "../locales/en.json";
 import { baseLanguage } from "../utils/languages";
@@ -30,7 +31,8 @@ function createTranslator(language, countries) {
 
 i18n.interpolate = (_i18n, message) => message;
 
-export const createStartupTranslator = () => createTranslator("en", {});
+// English is part of the first bundle, so starting in it waits for no download.
+export const createStartupTranslator = () => createTranslator("en", englishCountries.countries);
 
 export async function loadTranslator(language) {
   const [strings, names] = await Promise.all([TRANSLATIONS[language](), COUNTRY_NAMES[language]()]);

@@ -5,6 +5,7 @@ import Database from "better-sqlite3";
 import { NEVER_CHECKED } from "./checker/verdicts.js";
 
 const FORGET_AFTER_MS = 30 * 24 * 3_600_000;
+const BUSY_RETRIES = 3;
 const COLUMNS = ["id", ...Object.keys(NEVER_CHECKED)];
 // A replaced row gets a new, higher revision, which is how other processes find what changed.
 const SCHEMA = `
@@ -17,6 +18,8 @@ const SCHEMA = `
 function connect(file) {
   const db = new Database(file);
   try {
+    // Changing the journal mode fails at once, rather than waiting, while another process is making the file.
+    db.exec("BEGIN IMMEDIATE; COMMIT");
     db.pragma("journal_mode = WAL");
     db.pragma("synchronous = NORMAL");
     db.exec(SCHEMA);
@@ -29,12 +32,13 @@ function connect(file) {
 }
 
 // Every result can be had again by checking, so a damaged file is replaced rather than keeping the backend down.
-function openDatabase(dataDir) {
+function openDatabase(dataDir, retries = BUSY_RETRIES) {
   const file = path.join(dataDir, "webcam-status.sqlite");
   fs.mkdirSync(dataDir, { recursive: true });
   try {
     return connect(file);
   } catch (error) {
+    if (error.code === "SQLITE_BUSY" && retries > 0) return openDatabase(dataDir, retries - 1);
     if (!/^SQLITE_(NOTADB|CORRUPT)/.test(error.code)) throw error;
     for (const ending of ["", "-wal", "-shm"]) fs.rmSync(file + ending, { force: true });
     return connect(file);

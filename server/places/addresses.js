@@ -1,4 +1,5 @@
 // What stands at a point in one region: its house, street and town.
+import { LRUCache } from "lru-cache";
 import { metersBetween } from "../../src/utils/geo/geodesic.js";
 import { metersToLine } from "../regions/geometry.js";
 import { unpackLines } from "../regions/packedLines.js";
@@ -8,6 +9,8 @@ const HOUSE_REACH_M = 25;
 // Among outlines that all hold the point, the one whose middle is nearest wins.
 const CENTER_WEIGHT = 0.1;
 const FIRST_STREET_REACH_M = 40;
+const CELLS_PER_DEGREE = 100;
+const CELL_REACH_M = 800;
 
 export const ADDRESS_SCHEMA = `
   CREATE VIRTUAL TABLE houses USING rtree(id, west, east, south, north, +address, +lat, +lng);
@@ -21,6 +24,18 @@ export function openAddresses(db) {
     const select = db.prepare(`SELECT * FROM ${table} WHERE ${IN_BOX}`);
     return (point, radiusM) => boxesAround(point, radiusM).flatMap((box) => select.all(box));
   });
+  // An import asks for the town of every address, and neighbours choose among the same towns.
+  const townsByCell = new LRUCache({
+    max: 2000,
+    memoMethod: (_key, _stale, { context }) => towns(context, CELL_REACH_M),
+  });
+
+  function townsReaching({ lat, lng }) {
+    const [y, x] = [lat, lng].map((degrees) => Math.round(degrees * CELLS_PER_DEGREE));
+    return townsByCell
+      .memo(`${x} ${y}`, { context: { lat: y / CELLS_PER_DEGREE, lng: x / CELLS_PER_DEGREE } })
+      .filter(({ west, east, south, north }) => lng >= west && lng <= east && lat >= south && lat <= north);
+  }
 
   return {
     /** `{ address, distanceM }` of the numbered house that the point is in or next to. */
@@ -45,7 +60,7 @@ export function openAddresses(db) {
 
     /** The name of the town that a point is deepest in. A city reaches further than a hamlet. */
     townAt: (point, countryCode) =>
-      towns(point, 0)
+      townsReaching(point)
         .filter((town) => town.countryCode === countryCode)
         .map((town) => ({ name: town.name, depth: metersBetween(point, town) / town.reachM }))
         .sort((a, b) => a.depth - b.depth)[0]?.name,

@@ -1,7 +1,8 @@
 // Searching the places of one region.
 import { CATEGORY_TAGS } from "../regions/tags.js";
 import { findNearest, IN_BOX, NEAREST_FIRST, withDistance } from "../world/nearest.js";
-import { prefixTerms, WORD_INDEX } from "../world/words.js";
+import { queryWords, WORD_INDEX } from "../world/words.js";
+import { openVocabulary } from "./vocabulary.js";
 
 export const CATEGORIES = Object.keys(CATEGORY_TAGS);
 export const NEARBY_M = 50_000;
@@ -16,6 +17,8 @@ export const PLACE_SCHEMA = `
 
 const COLUMNS = "placeId, kind, places.name, address, countryCode, lat, lng";
 const REACH = { startM: 600, maxM: NEARBY_M };
+// Each step of a search by text reads its whole band of latitude again, so it crosses empty land in few steps.
+const TEXT_REACH = { ...REACH, growthIfEmpty: 9 };
 // A name that so few places bear is meant exactly, and is found from anywhere.
 const RARE = 10;
 const SORTED_AT_ONCE = 500;
@@ -36,13 +39,20 @@ export function openPlaces(db) {
   const countMatches = db
     .prepare(`SELECT count(*) FROM (SELECT 1 FROM place_words WHERE place_words MATCH ? LIMIT ${SORTED_AT_ONCE})`)
     .pluck();
+  const termFor = openVocabulary(db, "place_words");
+  // The word index can skip to a band of latitude, but would read all of it to find that a box lies beside the region.
+  const measureSides = db.prepare("SELECT min(lng) AS west, max(lng) AS east FROM places");
+  let sides;
+  const isBeside = ({ west, east }) => west > (sides ??= measureSides.get()).east || east < sides.west;
 
   function nearestMatches(origin, match, count) {
     const matches = countMatches.get(match);
     if (matches === 0) return undefined;
     const query = { ...origin, match, count };
     if (matches >= SORTED_AT_ONCE)
-      return findNearest(origin, { ...REACH, count }, (box) => inBox.all({ ...query, ...box }));
+      return findNearest(origin, { ...TEXT_REACH, count }, (box) =>
+        isBeside(box) ? [] : inBox.all({ ...query, ...box }),
+      );
     return withDistance(origin, anywhere.all(query)).filter((place) => matches <= RARE || place.distanceM <= NEARBY_M);
   }
 
@@ -52,17 +62,18 @@ export function openPlaces(db) {
 
     /** Places whose names hold every word. Failing that, the words may also be those of an address. */
     matching(origin, text, count) {
-      const terms = prefixTerms(text);
+      const words = queryWords(text);
+      const terms = words.map(termFor);
       if (terms.length === 0) return [];
       const all = terms.join(" AND ");
-      const numbers = terms.filter((term) => /^"\d/.test(term)).map((term) => `number: ${term.slice(0, -1)}`);
+      const numbers = words.filter((word) => /^\d/.test(word)).map((word) => `number: "${word}"`);
       const asAddress = `(${[`name: ${terms[0]}`, ...numbers].join(" OR ")}) AND ${all}`;
       return nearestMatches(origin, `name: (${all})`, count) ?? nearestMatches(origin, asAddress, count) ?? [];
     },
 
     /** Towns and districts, however far away. */
     townsMatching(origin, text, count) {
-      const all = prefixTerms(text).join(" AND ");
+      const all = queryWords(text).map(termFor).join(" AND ");
       return all ? withDistance(origin, anywhere.all({ ...origin, match: `town: (${all})`, count })) : [];
     },
   };

@@ -18,11 +18,11 @@ export const NEAREST_FIRST = `ORDER BY pow(${NORTH_SCALE} * sin(radians(lat - @l
 /** Boxes that hold all points within `radiusM`: one, or two where the antimeridian cuts it. */
 export function boxesAround({ lat, lng }, radiusM) {
   const reach = radiusM / METERS_PER_DEGREE;
-  const band = { south: lat - reach, north: lat + reach };
-  if (Math.abs(lat) + reach >= 90) return [{ ...band, west: -180, east: 180 }];
+  const [south, north] = [lat - reach, lat + reach];
+  if (Math.abs(lat) + reach >= 90) return [{ south, north, west: -180, east: 180 }];
   const width = Math.asin(Math.sin(reach * RADIANS) / Math.cos(lat * RADIANS)) / RADIANS;
   return [-360, 0, 360]
-    .map((turn) => ({ ...band, west: lng - width + turn, east: lng + width + turn }))
+    .map((turn) => ({ south, north, west: lng - width + turn, east: lng + width + turn }))
     .filter(({ west, east }) => east >= -180 && west <= 180);
 }
 
@@ -31,11 +31,20 @@ export const byDistance = (a, b) => a.distanceM - b.distanceM;
 export const withDistance = (origin, rows) => rows.map((row) => ({ ...row, distanceM: metersBetween(origin, row) }));
 
 /** The `count` nearest rows within `maxM`. `rowsIn(box)` is asked for ever larger boxes, until they hold enough. */
-export function findNearest(origin, { count, startM, maxM }, rowsIn) {
-  for (let radiusM = startM; ; radiusM = Math.min(maxM, radiusM * GROWTH)) {
+export function findNearest(origin, { count, startM, maxM, growthIfEmpty = GROWTH }, rowsIn) {
+  for (let radiusM = startM; ;) {
     const rows = boxesAround(origin, radiusM).flatMap((box) => rowsIn(box));
-    if (rows.length < count && radiusM < maxM) continue;
-    const inReach = withDistance(origin, rows).filter((row) => row.distanceM <= radiusM);
-    if (inReach.length >= count || radiusM >= maxM) return inReach.sort(byDistance).slice(0, count);
+    const isLast = radiusM >= maxM;
+    if (rows.length < count && !isLast) {
+      radiusM *= rows.length > 0 ? GROWTH : growthIfEmpty;
+      // A last step that is barely larger would read the same rows again.
+      if (radiusM * 2 > maxM) radiusM = maxM;
+      continue;
+    }
+    const nearest = withDistance(origin, rows).sort(byDistance).slice(0, count);
+    const inReach = nearest.filter((row) => row.distanceM <= radiusM);
+    if (inReach.length === count || isLast) return inReach;
+    // Rows in a box's corners may lie beyond others outside it, but none that counts lies beyond them.
+    radiusM = Math.min(maxM, nearest.at(-1).distanceM);
   }
 }

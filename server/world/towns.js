@@ -2,7 +2,7 @@ import Flatbush from "flatbush";
 import { openCachedDatabase } from "./cachedDatabase.js";
 import { TOWNS } from "./databases.js";
 import { boxesAround, findNearest, NEAREST_FIRST, withDistance } from "./nearest.js";
-import { plainWords, prefixTerms } from "./words.js";
+import { plainWords, queryWords } from "./words.js";
 
 const COLUMNS = "geonameId, towns.name, countryCode, state, population, lat, lng";
 const SEARCH_LIMIT = 10;
@@ -52,7 +52,7 @@ export function openTowns(dataDir) {
 
     /** Towns of exactly that name, then those whose words start so ("san fr", "paris tx"); the best known first. */
     search(text) {
-      const terms = prefixTerms(text);
+      const terms = queryWords(text).map((word) => `"${word}"*`);
       if (terms.length === 0) return [];
       const towns = [...named.all(plainWords(text)), ...bestKnown.all({ match: `name: ${terms.join(" ")}` })];
       return [...new Map(towns.map((town) => [town.geonameId, town])).values()];

@@ -15,9 +15,7 @@ export const plainWords = (text) => wordsOf(text).join(" ");
 
 /** Options for an FTS5 table of `plainWords`, which need no more splitting or folding. */
 export const WORD_INDEX = "content='', tokenize='ascii', detail='column', prefix='1 2 3', columnsize=0";
+export const INDEXED_PREFIX_LENGTH = 3;
 
-/** One FTS5 term for each typed word, matching the words that start with it. They hold nothing to escape. */
-export const prefixTerms = (text) =>
-  wordsOf(text)
-    .slice(0, MAX_QUERY_WORDS)
-    .map((word) => `"${word}"*`);
+/** The typed words to search for. They hold nothing that a query would have to escape. */
+export const queryWords = (text) => wordsOf(text).slice(0, MAX_QUERY_WORDS);

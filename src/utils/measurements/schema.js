@@ -3,12 +3,19 @@ import * as v from "valibot";
 const MIN_POINTS = { area: 3, distance: 2, circle: 1 };
 export const MAX_RADIUS_M = 100_000;
 
-const isPoint = (point) =>
-  Number.isFinite(point?.lat) && Number.isFinite(point.lng) && Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 360;
+// A plain loop with no calls: a schema for each of a track's 50,000 points would slow every start of the app.
+function areAllPoints(points) {
+  for (let index = 0; index < points.length; index++) {
+    const lat = points[index]?.lat;
+    const lng = points[index]?.lng;
+    if (typeof lat !== "number" || typeof lng !== "number") return false;
+    if (!(lat >= -90 && lat <= 90 && lng >= -360 && lng <= 360)) return false;
+  }
+  return true;
+}
 
-// A plain loop: a schema for each of a track's 50,000 points would slow every start of the app.
 const ring = (minPoints) =>
-  v.custom((points) => Array.isArray(points) && points.length >= minPoints && points.every(isPoint));
+  v.custom((points) => Array.isArray(points) && points.length >= minPoints && areAllPoints(points));
 
 const size = v.pipe(v.number(), v.finite(), v.minValue(0));
 const text = v.pipe(v.string(), v.nonEmpty());

@@ -1,4 +1,4 @@
-import { createMeasurement } from "../../measurements/measurement.js";
+import { adoptShape } from "../../measurements/measurement.js";
 import { findTextProblems, fitName, MAX_NAME_LENGTH } from "../../measurements/names.js";
 import { FileRefusal } from "../refusal.js";
 import { labelsOf } from "./labels.js";
@@ -38,7 +38,7 @@ export function createCollector({ fileName, createId, closedLinesAsAreas }) {
     if (problems.name || problems.notes) trim("texts");
     trim("holes", droppedHoleCount);
     const geometry = asOwnCircle(shape, values) ?? shape;
-    return measurements.push(createMeasurement({ id: createId(), name, notes, ...geometry, createdAt }));
+    return measurements.push(adoptShape({ id: createId(), name, notes, ...geometry, createdAt }));
   }
 
   /** The work that a feature needs, as one function for each part, so that the caller can pause between them. */

@@ -10,7 +10,8 @@ const OTHER_CODES_IN_DEGREES = new Set([
 
 /** Refuses a GeoJSON `crs` member that names anything but degrees. */
 export function requireDegrees(crs) {
-  const { name, code, href } = crs?.properties ?? {};
+  if (!crs) return;
+  const { name, code, href } = crs.properties ?? {};
   const label = String(name ?? code ?? href ?? "");
   const epsg = Number(/(?:^|epsg\b.*?)(\d{4,6})\D*$/i.exec(label.slice(0, 200))?.[1]);
   if (!epsg || (epsg >= 4000 && epsg < 4800) || OTHER_CODES_IN_DEGREES.has(epsg)) return;

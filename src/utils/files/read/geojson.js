@@ -64,6 +64,8 @@ export function* readGeoJson(bytes) {
   const features = parse(yield* wholeText(bytes, DECODING_SHARE)).flatMap(featuresIn);
   for (let index = 0; index < features.length; index++) {
     const { properties, geometry, crs } = features[index] ?? {};
+    // Let go as it is read, a large file is never in memory twice.
+    features[index] = null;
     requireDegrees(crs);
     const attributes = typeof properties === "object" ? Object.entries(properties ?? {}) : [];
     const progress = DECODING_SHARE + ((1 - DECODING_SHARE) * index) / features.length;

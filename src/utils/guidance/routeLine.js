@@ -1,21 +1,35 @@
 import { decode } from "@googlemaps/polyline-codec/dist/index.esm.js";
-import { metersBetween, pointAt } from "../geo/geodesic.js";
+import { measureOutline, pointAt } from "../geo/geodesic.js";
 import { wrapLng } from "../geo/viewport.js";
 
 const OFF_ROUTE_M = 50;
+// A degree of latitude is nowhere shorter than 110 km.
+const OFF_ROUTE_DEGREES = OFF_ROUTE_M / 110_000;
 
 // How much a metre of unexplained progress counts against a stretch of route, beside a metre of distance from it.
 const SKIP_COST = 0.25;
 const BACKTRACK_COST = 1;
 const PROBE_M = 100;
 
-export const routePoints = (route) => decode(route.polyline).map(([lat, lng]) => ({ lat, lng }));
+const pointsByRoute = new WeakMap();
+
+/** Each route is decoded once, for the map and the guidance alike. */
+export function routePoints(route) {
+  if (!pointsByRoute.has(route)) {
+    pointsByRoute.set(
+      route,
+      decode(route.polyline).map((pair) => ({ lat: pair[0], lng: pair[1] })),
+    );
+  }
+  return pointsByRoute.get(route);
+}
 
 /** A route's points, and the distance along it to each of them. */
 export function createRouteLine(route) {
   const points = routePoints(route);
   let total = 0;
-  const along = points.map((point, index) => (total += index === 0 ? 0 : metersBetween(points[index - 1], point)));
+  const edgeTo = (index) => measureOutline([points[index - 1], points[index]], false).lengthM;
+  const along = points.map((_, index) => (total += index === 0 ? 0 : edgeTo(index)));
   return { points, along, lengthM: total };
 }
 
@@ -32,11 +46,14 @@ function planeAround(origin) {
  */
 export function locateOnRoute({ points, along }, position, alongM, movedM) {
   const flatten = planeAround(position);
+  const [south, north] = [position.lat - OFF_ROUTE_DEGREES, position.lat + OFF_ROUTE_DEGREES];
   let best = { cost: Infinity, alongM: null };
-  let end = flatten(points[0]);
   for (let index = 1; index < points.length; index++) {
-    const start = end;
-    end = flatten(points[index]);
+    const from = points[index - 1];
+    const to = points[index];
+    // Two comparisons rule out nearly all of a long route.
+    if ((from.lat < south && to.lat < south) || (from.lat > north && to.lat > north)) continue;
+    const [start, end] = [flatten(from), flatten(to)];
     const [dx, dy] = [end.x - start.x, end.y - start.y];
     const share = Math.max(0, Math.min(1, -(start.x * dx + start.y * dy) / (dx * dx + dy * dy) || 0));
     const distanceM = Math.hypot(start.x + share * dx, start.y + share * dy);

@@ -1,15 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import CrashBoundary from "../components/common/CrashBoundary";
-import DirectionsScreen from "../screens/DirectionsScreen";
-import ImportScreen from "../screens/ImportScreen";
-import LandmarksScreen from "../screens/LandmarksScreen";
-import NavigationScreen from "../screens/NavigationScreen";
-import PanoramaScreen from "../screens/PanoramaScreen";
-import PaywallScreen from "../screens/PaywallScreen";
-import SearchScreen from "../screens/SearchScreen";
-import SettingsScreen from "../screens/SettingsScreen";
-import WebcamPlayerScreen from "../screens/WebcamPlayerScreen";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
@@ -18,20 +9,21 @@ const guardScreen = ({ children, navigation }) => (
   <CrashBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashBoundary>
 );
 
+/** A screen's code runs when it is first opened. All of it is in the first bundle, so every screen opens offline. */
 export default function RootNavigator() {
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
       <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Directions" component={DirectionsScreen} />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="Landmarks" component={LandmarksScreen} />
-        <Stack.Screen name="Navigation" component={NavigationScreen} />
-        <Stack.Screen name="Panorama" component={PanoramaScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="WebcamPlayer" component={WebcamPlayerScreen} />
+        <Stack.Screen name="Directions" getComponent={() => require("../screens/DirectionsScreen").default} />
+        <Stack.Screen name="Import" getComponent={() => require("../screens/ImportScreen").default} />
+        <Stack.Screen name="Landmarks" getComponent={() => require("../screens/LandmarksScreen").default} />
+        <Stack.Screen name="Navigation" getComponent={() => require("../screens/NavigationScreen").default} />
+        <Stack.Screen name="Panorama" getComponent={() => require("../screens/PanoramaScreen").default} />
+        <Stack.Screen name="Paywall" getComponent={() => require("../screens/PaywallScreen").default} />
+        <Stack.Screen name="Search" getComponent={() => require("../screens/SearchScreen").default} />
+        <Stack.Screen name="Settings" getComponent={() => require("../screens/SettingsScreen").default} />
+        <Stack.Screen name="WebcamPlayer" getComponent={() => require("../screens/WebcamPlayerScreen").default} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,10 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import CrashBoundary from "../components/common/CrashBoundary";
-import GpsScreen from "../screens/GpsScreen";
 import MapScreen from "../screens/MapScreen";
-import MeasureScreen from "../screens/MeasureScreen";
-import SavedScreen from "../screens/SavedScreen";
-import WebcamsScreen from "../screens/WebcamsScreen";
 import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
@@ -16,10 +12,10 @@ export default function TabNavigator() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Map" component={MapScreen} />
-      <Tabs.Screen name="Measure" component={MeasureScreen} />
-      <Tabs.Screen name="Webcams" component={WebcamsScreen} />
-      <Tabs.Screen name="Gps" component={GpsScreen} />
-      <Tabs.Screen name="Saved" component={SavedScreen} />
+      <Tabs.Screen name="Measure" getComponent={() => require("../screens/MeasureScreen").default} />
+      <Tabs.Screen name="Webcams" getComponent={() => require("../screens/WebcamsScreen").default} />
+      <Tabs.Screen name="Gps" getComponent={() => require("../screens/GpsScreen").default} />
+      <Tabs.Screen name="Saved" getComponent={() => require("../screens/SavedScreen").default} />
     </Tabs.Navigator>
   );
 }

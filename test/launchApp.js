@@ -1,10 +1,16 @@
 // Screen tests drive the whole app through these.
 import { setConnected } from "@react-native-community/netinfo";
 import { act, cleanupAsync, fireEvent, render, screen } from "@testing-library/react-native";
+import fs from "node:fs";
+import path from "node:path";
 import { BackHandler, DeviceEventEmitter, Platform } from "react-native";
 import { resetStores } from "zustand";
 import App from "../App";
 import { queryClient } from "../src/state/queryClient";
+
+// The app loads a screen when it opens, and on a cold cache Jest's compiling would outlast the wait for that screen.
+const SCREENS = path.join(__dirname, "../src/screens");
+for (const file of fs.readdirSync(SCREENS)) if (file.endsWith("Screen.js")) require(path.join(SCREENS, file));
 
 queryClient.setDefaultOptions({ queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity } });
 afterEach(() => act(() => setConnected(true)));

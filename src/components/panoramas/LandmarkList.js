@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { FlatList, View } from "react-native";
+import { memo, useState } from "react";
+import { View } from "react-native";
 import { useTranslation } from "../../state/languageStore";
 import { COLORS } from "../../theme/tokens";
 import { flagOf } from "../../utils/text/countries";
@@ -9,11 +9,12 @@ import Chip from "../common/Chip";
 import ChoiceModal from "../common/ChoiceModal";
 import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
+import LongList from "../common/LongList";
 import useOpenPanorama from "./useOpenPanorama";
 
 const ALL = "all";
 
-function LandmarkRow({ landmark: { name, countryCode, lat, lng, panoId, isSample } }) {
+const LandmarkRow = memo(function LandmarkRow({ landmark: { name, countryCode, lat, lng, panoId, isSample } }) {
   const { t, countryName } = useTranslation();
   const navigation = useNavigation();
   const openPanorama = useOpenPanorama();
@@ -38,7 +39,7 @@ function LandmarkRow({ landmark: { name, countryCode, lat, lng, panoId, isSample
       onPress={panoId ? () => openPanorama(panoId, title) : showOnMap}
     />
   );
-}
+});
 
 export default function LandmarkList({ landmarks }) {
   const { t, countryName, language } = useTranslation();
@@ -59,10 +60,9 @@ export default function LandmarkList({ landmarks }) {
         />
       </View>
       <View className="mx-4 mb-3 shrink overflow-hidden rounded-panel border border-divider bg-white">
-        <FlatList
+        <LongList
           data={landmarks.filter(({ countryCode }) => country === ALL || countryCode === country)}
           keyExtractor={({ id }) => id}
-          initialNumToRender={20}
           renderItem={({ item }) => <LandmarkRow landmark={item} />}
         />
       </View>

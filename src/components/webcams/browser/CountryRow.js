@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "../../../state/languageStore";
 import { chooseCountry } from "../../../state/webcamBrowserStore";
 import { COLORS } from "../../../theme/tokens";
@@ -6,7 +7,7 @@ import AppText from "../../common/AppText";
 import Icon from "../../common/Icon";
 import ListRow from "../../common/ListRow";
 
-export default function CountryRow({ country, isFirst, isLast }) {
+export default memo(function CountryRow({ country, isFirst, isLast }) {
   const { t } = useTranslation();
   const total = t("webcams.cameras", { count: country.total });
   const live = t("webcams.liveCount", { count: country.live });
@@ -39,4 +40,4 @@ export default function CountryRow({ country, isFirst, isLast }) {
       ]}
     />
   );
-}
+});

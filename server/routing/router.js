@@ -13,6 +13,7 @@ const MAX_WAITING = 250;
 function startProcess(onEnd) {
   const child = fork(path.join(import.meta.dirname, "routerProcess.js"), {
     env: { ...process.env, UV_THREADPOOL_SIZE: THREADS },
+    // It keeps nothing between routes, so a small heap for new objects saves memory.
     execArgv: ["--max-semi-space-size=4"],
     serialization: "advanced",
   });

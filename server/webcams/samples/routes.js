@@ -5,12 +5,12 @@ import { newestSegmentAt, openRollingStream } from "./rollingStream.js";
 
 export default async function sampleRoutes(app) {
   for (const { id, scene } of SAMPLE_CAMERAS) {
-    let stream;
+    let stream, thumbnail;
     app.get(`/v1/webcams/${id}/thumbnail.jpg`, async (_request, reply) =>
       reply
         .type("image/jpeg")
         .header("cache-control", "max-age=86400")
-        .send(await fs.promises.readFile(sampleFile(scene, "jpg"))),
+        .send((thumbnail ??= fs.readFileSync(sampleFile(scene, "jpg")))),
     );
     app.get(`/v1/webcams/${id}/hls/:file`, { compress: false }, async ({ params: { file } }, reply) => {
       stream ??= openRollingStream(scene);

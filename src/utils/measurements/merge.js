@@ -1,7 +1,8 @@
 import { createNamer } from "./names.js";
 
 const isLater = (a, b) => Date.parse(a.updatedAt) > Date.parse(b.updatedAt);
-const summaryOf = ({ name, notes, kind, lengthM, points }) => JSON.stringify([name, notes, kind, lengthM, points[0]]);
+const summaryOf = ({ name, notes, kind, areaM2, lengthM, points }) =>
+  JSON.stringify([name, notes, kind, areaM2, lengthM, points[0]]);
 
 /**
  * What restoring `incoming` over `existing` writes: the `added` measurements, and the `updated` ones that were edited

@@ -72,6 +72,9 @@ test("the file readers and writers, and a language", async () => {
   await tapControl(page, "Back");
 
   await openShare(page, "Field A");
+  suite.proxy.spoil("dead", /\.js\b/);
+  await control(page, /^KML/).tap();
+  await suite.seeFault(page, new RegExp(`^${OFFLINE}`));
   suite.proxy.spoil("html", /\.js\b/);
   await control(page, /^KML/).tap();
   await suite.seeFault(page, /^Could not share/);

@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native";
 import { pickFile } from "../../services/filePicker";
 import { openBackup, shareBackup } from "../../state/backup";
 import { useTranslation } from "../../state/languageStore";
-import { refusalText } from "../../state/refusalText";
+import { refusalText, shareFailureText } from "../../state/refusalText";
 import { useSingleAction } from "../../state/useSingleAction";
 import { COLORS } from "../../theme/tokens";
 import HintStrip from "../common/HintStrip";
@@ -19,7 +19,7 @@ export default function BackupRows() {
 
   const [backUp, isBackingUp] = useSingleAction(async () => {
     setFailure(null);
-    await shareBackup().catch(() => setFailure(t("files.share.failed")));
+    await shareBackup().catch((error) => setFailure(shareFailureText(error, t)));
   });
 
   const [open, isOpening] = useSingleAction((file) =>

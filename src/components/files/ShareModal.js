@@ -15,9 +15,9 @@ function OpenShare({ measurements, mapType, onDismiss }) {
   const picture = useRef(null);
   const [showPicture, setShowPicture] = useState(false);
 
-  const footer = (showPicture || share.hasFailed) && (
+  const footer = (showPicture || share.failure) && (
     <View className="flex-1 gap-2 pt-3">
-      {share.hasFailed && <HintStrip tone="danger" icon="alert-circle" text={t("files.share.failed")} />}
+      {share.failure && <HintStrip tone="danger" icon="alert-circle" text={share.failure} />}
       {showPicture && (
         <View className="flex-row flex-wrap gap-2">
           <Button title={t("common.back")} tone="neutral" className="grow" onPress={() => setShowPicture(false)} />

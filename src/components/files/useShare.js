@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { IS_SHEET_END_KNOWN, shareFile, shareText } from "../../services/sharing";
 import { useTranslation } from "../../state/languageStore";
+import { shareFailureText } from "../../state/refusalText";
 import { useSettingsStore } from "../../state/settingsStore";
 import { useSingleAction } from "../../state/useSingleAction";
 import { shapeColor } from "../../theme/shapeColor";
@@ -14,7 +15,7 @@ export function useShare(measurements, onShared) {
   const { t } = useTranslation();
   const words = useShareWords();
   const coordFormat = useSettingsStore((state) => state.coordFormat);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failure, setFailure] = useState(null);
 
   const items = useMemo(
     () =>
@@ -31,12 +32,12 @@ export function useShare(measurements, onShared) {
   const title = items.length === 1 ? items[0].name : t("files.measurementCount", { count: items.length });
 
   const [run, isBusy] = useSingleAction(async (send) => {
-    setHasFailed(false);
+    setFailure(null);
     try {
       await send();
       if (IS_SHEET_END_KNOWN) onShared();
-    } catch {
-      setHasFailed(true);
+    } catch (error) {
+      setFailure(shareFailureText(error, t));
     }
   });
 
@@ -52,7 +53,7 @@ export function useShare(measurements, onShared) {
     items,
     title,
     isBusy,
-    hasFailed,
+    failure,
     asFile: (extension) => run(() => sendFile(extension)),
     asText: () => run(() => shareText({ title, text: writeSummary(items, words, coordFormat) })),
     asPicture: (capture) => run(() => sendPicture(capture)),

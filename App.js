@@ -4,6 +4,7 @@ import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import LastTapShield from "./src/components/common/LastTapShield";
 import NoticeToast from "./src/components/common/NoticeToast";
 import RootNavigator from "./src/navigation/RootNavigator";
 import { queryClient } from "./src/state/queryClient";
@@ -20,6 +21,7 @@ export default function App() {
         <QueryClientProvider client={queryClient}>
           {hasStoredState && (hasFonts || fontError) ? <RootNavigator /> : null}
           <NoticeToast />
+          <LastTapShield />
           <StatusBar style="dark" />
         </QueryClientProvider>
       </SafeAreaProvider>

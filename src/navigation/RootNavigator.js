@@ -1,6 +1,9 @@
-import { NavigationContainer } from "@react-navigation/native";
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
 import CrashBoundary from "../components/common/CrashBoundary";
+import { shieldLastTap } from "../state/lastTapStore";
+import { followBrowserHistory } from "./followBrowserHistory";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
@@ -11,8 +14,10 @@ const guardScreen = ({ children, navigation }) => (
 
 /** A screen's code runs when it is first opened. All of it is in the first bundle, so every screen opens offline. */
 export default function RootNavigator() {
+  const navigation = useNavigationContainerRef();
+  useEffect(() => followBrowserHistory(navigation), [navigation]);
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigation} onStateChange={shieldLastTap} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Directions" getComponent={() => require("../screens/DirectionsScreen").default} />

@@ -1,6 +1,7 @@
 // Keeps a premium user's unsaved drawing across a restart. A free user's is never stored.
 import { AppState } from "react-native";
 import * as v from "valibot";
+import { askBeforeLeaving } from "../services/leaving";
 import { createCollection } from "../services/storage/collection";
 import { MAX_RADIUS_M } from "../utils/drawing/drawing";
 import { startHistory } from "../utils/drawing/history";
@@ -62,8 +63,17 @@ function followEdit({ past, present, future }) {
   else if (past.length + future.length > 0) store();
 }
 
+// Browser tabs share one draft, so the tab that is about to reload writes its own once more.
+function wouldLeavingLoseDrawing() {
+  if (currentDrawing().points.length === 0) return false;
+  const isUnstored = hasWarned || !useEntitlementStore.getState().isPremium;
+  store();
+  return isUnstored;
+}
+
 function followChanges() {
   const stops = [
+    askBeforeLeaving(wouldLeavingLoseDrawing),
     useDrawingStore.subscribe(followEdit),
     useEntitlementStore.subscribe(({ isPremium }, before) => isPremium && !before.isPremium && storeSoon()),
   ];

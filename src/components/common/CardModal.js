@@ -1,11 +1,14 @@
+import { useLayoutEffect } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslation } from "../../state/languageStore";
+import { shieldLastTap } from "../../state/lastTapStore";
 import { scaled } from "../../theme/scale";
 import { COLORS } from "../../theme/tokens";
 import AppText from "./AppText";
 import GlassPanel from "./GlassPanel";
 import Icon from "./Icon";
+import LastTapShield from "./LastTapShield";
 import RoundButton from "./RoundButton";
 
 /**
@@ -24,6 +27,11 @@ export default function CardModal({
 }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useLayoutEffect(() => {
+    if (!isVisible) return undefined;
+    shieldLastTap();
+    return shieldLastTap;
+  }, [isVisible]);
   if (!isVisible) return null;
   return (
     <Modal
@@ -64,6 +72,7 @@ export default function CardModal({
           </GlassPanel>
         </View>
       </KeyboardAvoidingView>
+      <LastTapShield />
     </Modal>
   );
 }

@@ -1,10 +1,12 @@
 import { Pressable } from "react-native";
 import { haptics } from "../../services/haptics";
+import { noteTap } from "../../state/lastTapStore";
 import { classes } from "../../theme/classes";
 
 /** The base of every control: a 44-point target that dims when pressed and gives a light haptic. */
 export default function Tappable({ label, role = "button", isDisabled = false, onPress, className, ...props }) {
   function handlePress(event) {
+    noteTap(event?.nativeEvent);
     haptics.light();
     onPress?.(event);
   }

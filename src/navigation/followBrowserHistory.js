@@ -1,0 +1,2 @@
+/** On phones the navigator answers the back button and the edge swipe itself. */
+export const followBrowserHistory = () => () => {};

@@ -1,0 +1,98 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { startCameraServer, writeCameraList } from "../server/testing/cameraServer.js";
+import { recordUsage } from "./support/globe.js";
+import { control, eventually, setUpSuite, tapControl } from "./support/suite.js";
+import { fingersOn } from "./support/touch.js";
+import { cameraRecord, currentCamera, swipe, waitForLive, watchByCountry } from "./support/webcams.js";
+
+// Each switch waits for its video. Set SWITCHES=200 for the full count, which takes minutes.
+const SWITCHES = Number(process.env.SWITCHES ?? 6);
+const CAMERA_COUNT = 6;
+
+const cameras = await startCameraServer();
+after(() => cameras.close());
+const RECORDS = Array.from({ length: CAMERA_COUNT }, (_, n) => cameraRecord(`Bay ${n}`, cameras.streamUrl(`b${n}`), n));
+const suite = setUpSuite({ add: [writeCameraList(RECORDS)] });
+
+// For `addInitScript`. Every hls.js instance makes one MediaSource.
+function recordPlayers(hasOwnHls) {
+  const made = (window.made = { videos: [], sources: [] });
+  if (!hasOwnHls) HTMLMediaElement.prototype.canPlayType = () => "";
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    made.videos.push(new WeakRef(this));
+    return play.call(this);
+  };
+  window.MediaSource = class extends MediaSource {
+    constructor() {
+      super();
+      made.sources.push(new WeakRef(this));
+    }
+  };
+}
+
+/** What the page still holds after collecting its garbage. */
+async function countHeld(page, session) {
+  await session.send("HeapProfiler.collectGarbage");
+  return page.evaluate(() => {
+    const alive = (references) => new Set(references.map((each) => each.deref()).filter(Boolean)).size;
+    const { made, usage } = window;
+    const contexts = usage.contexts.filter((gl) => !gl.isContextLost()).length;
+    return { videos: alive(made.videos), hlsPlayers: alive(made.sources), contexts, timers: usage.timers.size };
+  });
+}
+
+for (const hasOwnHls of [true, false]) {
+  test(`${SWITCHES} switches with ${hasOwnHls ? "the browser's HLS" : "hls.js"} leave no player, context or timer`, async (t) => {
+    await waitForLive(suite.backend, CAMERA_COUNT);
+    const prepare = async (tab) => (await tab.addInitScript(recordUsage), tab.addInitScript(recordPlayers, hasOwnHls));
+    const page = await suite.open({ prepare });
+    const [session, fingers] = [await page.context().newCDPSession(page), await fingersOn(page)];
+    const seePicture = () =>
+      eventually(async () =>
+        assert.ok(
+          await currentCamera(page)
+            .locator("video")
+            .evaluate((video) => video.readyState >= 2),
+        ),
+      );
+
+    await watchByCountry(page, "Bay");
+    await seePicture();
+    await tapControl(page, "Back");
+    await control(page, "Show on globe").waitFor();
+    const before = await countHeld(page, session);
+    const heapBefore = (await session.send("Runtime.getHeapUsage")).usedSize;
+
+    await page.getByTestId("webcam-grid").getByRole("button", { name: "Bay" }).first().tap();
+    for (let turn = 0; turn < SWITCHES; turn++) {
+      await seePicture();
+      const leaving = await currentCamera(page).elementHandle();
+      await swipe(page, fingers, Math.floor(turn / (CAMERA_COUNT - 1)) % 2 ? -1 : 1);
+      await eventually(async () => assert.equal(await leaving.getAttribute("data-testid"), null));
+      await leaving.dispose();
+      assert.ok((await page.locator("video").count()) <= 2);
+      if (turn % 50 === 49)
+        console.log(
+          turn,
+          JSON.stringify(await countHeld(page, session)),
+          (await session.send("Runtime.getHeapUsage")).usedSize,
+    }
+    // Chromium spends a tap that follows a flick at once on stopping the flick.
+    await eventually(async () => {
+      if (await currentCamera(page).isVisible()) await tapControl(page, "Back");
+      await currentCamera(page).waitFor({ state: "detached", timeout: 3000 });
+    });
+
+    await eventually(async () => {
+      const { timers, ...held } = await countHeld(page, session);
+      assert.deepEqual(held, { videos: 0, hlsPlayers: 0, contexts: before.contexts });
+      assert.ok(timers <= before.timers, `${timers} timers, and ${before.timers} before`);
+    });
+    const made = await page.evaluate(() => [window.made.videos.length, window.made.sources.length]);
+    assert.deepEqual(made.map((count) => count > SWITCHES), [true, !hasOwnHls], "the players were counted");
+    const heap = (await session.send("Runtime.getHeapUsage")).usedSize;
+    t.diagnostic(`Heap: ${(heapBefore / 1e6).toFixed(1)} MB before, ${(heap / 1e6).toFixed(1)} MB after`);
+  });
+}

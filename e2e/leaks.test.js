@@ -73,11 +73,6 @@ for (const hasOwnHls of [true, false]) {
       await eventually(async () => assert.equal(await leaving.getAttribute("data-testid"), null));
       await leaving.dispose();
       assert.ok((await page.locator("video").count()) <= 2);
-      if (turn % 50 === 49)
-        console.log(
-          turn,
-          JSON.stringify(await countHeld(page, session)),
-          (await session.send("Runtime.getHeapUsage")).usedSize,
     }
     // Chromium spends a tap that follows a flick at once on stopping the flick.
     await eventually(async () => {
@@ -91,7 +86,11 @@ for (const hasOwnHls of [true, false]) {
       assert.ok(timers <= before.timers, `${timers} timers, and ${before.timers} before`);
     });
     const made = await page.evaluate(() => [window.made.videos.length, window.made.sources.length]);
-    assert.deepEqual(made.map((count) => count > SWITCHES), [true, !hasOwnHls], "the players were counted");
+    assert.deepEqual(
+      made.map((count) => count > SWITCHES),
+      [true, !hasOwnHls],
+      "the players were counted",
+    );
     const heap = (await session.send("Runtime.getHeapUsage")).usedSize;
     t.diagnostic(`Heap: ${(heapBefore / 1e6).toFixed(1)} MB before, ${(heap / 1e6).toFixed(1)} MB after`);
   });

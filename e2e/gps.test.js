@@ -26,3 +26,13 @@ test("acceptance check 7: offline, heading, speed and altitude update, and the a
     for (const text of [...shown, "True heading", "36.0 km/h"]) await seeText(page, text);
   }
 });
+
+test("the position arrives whatever ids the browser gives its watches", async () => {
+  const skipAnId = () => navigator.geolocation.clearWatch(navigator.geolocation.watchPosition(() => {}));
+  const page = await suite.open({
+    position: { lat: 42.5, lng: 1.52 },
+    prepare: (blank) => blank.addInitScript(skipAnId),
+  });
+  await openTab(page, "GPS");
+  await seeText(page, "42.500000, 1.520000");
+});

@@ -1,14 +1,5 @@
 import * as Location from "expo-location";
-
-const WATCH_OPTIONS = {
-  accuracy: Location.Accuracy.BestForNavigation,
-  timeInterval: 1000,
-  distanceInterval: 0,
-  // Android would otherwise ask for network location, and give no GPS at all to someone who declines.
-  mayShowUserSettingsDialog: false,
-  // The web half hands these options to the browser as they are.
-  enableHighAccuracy: true,
-};
+import { watchReadings } from "./positionReadings";
 
 const permissionOf = ({ status }) => status;
 
@@ -31,7 +22,4 @@ const toFix = ({ coords, timestamp }) => ({
 });
 
 /** Calls `onFix` about once a second. Returns a function that stops it. */
-export function watchPosition(onFix) {
-  const started = Location.watchPositionAsync(WATCH_OPTIONS, (location) => onFix(toFix(location))).catch(() => null);
-  return () => started.then((subscription) => subscription?.remove());
-}
+export const watchPosition = (onFix) => watchReadings((reading) => onFix(toFix(reading)));

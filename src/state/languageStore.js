@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { create } from "zustand";
 import { createStartupTranslator, loadTranslator } from "../services/i18n";
 
@@ -15,5 +16,7 @@ export async function switchLanguage(language) {
   const translator = await loadTranslator(language);
   if (wantedLanguage !== language) return false;
   useTranslation.setState(translator);
+  // A screen reader picks its voice by this, and the browser the Japanese or Korean forms of shared characters.
+  if (Platform.OS === "web") document.documentElement.lang = language;
   return true;
 }

@@ -13,7 +13,17 @@ const TONES = {
   quiet: { fill: "", ink: COLORS.action },
 };
 
-export default function Button({ title, icon, tone = "action", isBusy = false, isDisabled, className, ...props }) {
+/** `mostTextScale` limits how far the title grows, for a button that cannot take a row of its own. */
+export default function Button({
+  title,
+  icon,
+  tone = "action",
+  isBusy = false,
+  isDisabled,
+  mostTextScale,
+  className,
+  ...props
+}) {
   const { fill, ink } = TONES[tone];
   return (
     <Tappable
@@ -24,7 +34,12 @@ export default function Button({ title, icon, tone = "action", isBusy = false, i
       {...props}
     >
       {isBusy ? <ActivityIndicator color={ink} /> : icon && <Icon name={icon} size={18} color={ink} />}
-      <AppText variant="strong" className="shrink text-center" style={{ color: ink }}>
+      <AppText
+        variant="strong"
+        maxFontSizeMultiplier={mostTextScale}
+        className="shrink text-center"
+        style={{ color: ink }}
+      >
         {title}
       </AppText>
     </Tappable>

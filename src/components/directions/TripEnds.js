@@ -13,7 +13,7 @@ function End({ label, name, icon, color, onPress }) {
     <Tappable
       label={`${label}: ${name}`}
       onPress={onPress}
-      className="flex-row items-center gap-2 rounded-field bg-white px-3"
+      className="flex-row items-center gap-2 rounded-field bg-white px-3 py-1"
     >
       <Icon name={icon} size={16} color={color} />
       <AppText variant="strong" numberOfLines={2} className="flex-1">

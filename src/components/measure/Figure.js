@@ -35,7 +35,7 @@ export default function Figure({ name, field, room }) {
         className="flex-1"
         onPress={() => setIsChoosing(true)}
       >
-        <AppText variant="tiny" numberOfLines={1}>
+        <AppText variant="tiny" maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         <View className="min-h-7 flex-row items-center gap-1">

@@ -41,10 +41,10 @@ export default function MeasureHeader() {
         {hasArea && <Figure name={holes.length > 0 ? "net" : "area"} field="areaM2" room={room} />}
         <Figure name={LENGTH_NAMES[kind]} field="lengthM" room={room} />
       </View>
-      <View className="-mt-0.5 min-h-4 flex-row gap-2" style={OWN_LAYER}>
+      <View className="-mt-0.5 min-h-4 flex-row flex-wrap gap-x-2" style={OWN_LAYER}>
         <FinerFigure field="areaM2" setting="areaUnit" />
         <FinerFigure field="lengthM" setting="lengthUnit" />
-        <AppText variant="tiny" numberOfLines={1} className="flex-1 font-regular">
+        <AppText variant="tiny" numberOfLines={1} className="shrink font-regular">
           {contents.filter(Boolean).join(" · ")}
         </AppText>
       </View>

@@ -33,6 +33,7 @@ export default function SaveButton() {
     <>
       <Button
         title={t("common.save")}
+        mostTextScale={1.2}
         className="ml-1 flex-1 px-1"
         isDisabled={!isComplete(drawing)}
         onPress={handlePress}

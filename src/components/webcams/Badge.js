@@ -15,7 +15,7 @@ export default function Badge({ text, icon, isLive = false }) {
     >
       {isLive && <View className="size-1.5 rounded-full bg-white" />}
       {icon && <Icon name={icon} size={11} color={COLORS.white} />}
-      <AppText variant="tiny" maxFontSizeMultiplier={1.3} className="shrink text-white">
+      <AppText variant="tiny" maxFontSizeMultiplier={1.15} className="shrink text-white">
         {text}
       </AppText>
     </View>

@@ -4,14 +4,18 @@ import AppText from "../../common/AppText";
 /** The map's credit, and a line about what it cannot show. They keep their size, as the map's own labels do. */
 export default function MapCaption({ credit, note, inset }) {
   return (
-    <View pointerEvents="none" className="absolute inset-x-1 items-start gap-0.5" style={{ bottom: inset + 2 }}>
+    <View pointerEvents="none" className="absolute inset-x-0.5 items-start gap-0.5" style={{ bottom: inset + 2 }}>
       {Boolean(note) && (
         <AppText variant="tiny" allowFontScaling={false} className="rounded-pill bg-smoke px-1.5 py-0.5 text-white">
           {note}
         </AppText>
       )}
       {Boolean(credit) && (
-        <AppText variant="tiny" allowFontScaling={false} className="rounded-pill bg-glass px-1 font-regular">
+        <AppText
+          variant="tiny"
+          allowFontScaling={false}
+          className="rounded-pill bg-glass px-1 font-regular tracking-tight"
+        >
           {credit}
         </AppText>
       )}

@@ -18,7 +18,7 @@ export default function GlobeFooter({ markers, trouble }) {
 
   if (pick) return <PickPanel pick={pick} />;
   if (trouble || markers.data?.lat.length === 0) {
-    return <GlassPanel>{trouble ? <QueryStatus query={trouble} /> : <NoCameras isCompact />}</GlassPanel>;
+    return <GlassPanel>{trouble ? <QueryStatus query={trouble} isCompact /> : <NoCameras isCompact />}</GlassPanel>;
   }
 
   const shortcut = (kind, icon, color) => (

@@ -2,10 +2,14 @@ import { ActivityIndicator, View } from "react-native";
 import { useTranslation } from "../../../state/languageStore";
 import { useSurprise } from "../../../state/useWatchWebcam";
 import { openSection } from "../../../state/webcamBrowserStore";
+import { scaled, textScale } from "../../../theme/scale";
 import { COLORS } from "../../../theme/tokens";
 import AppText from "../../common/AppText";
 import Icon from "../../common/Icon";
 import Tappable from "../../common/Tappable";
+
+// Two to a row on a phone, four on a tablet, and fewer with large text.
+const TILE_WIDTH = 146;
 
 const SECTIONS = [
   { kind: "nearest", icon: "navigate", color: COLORS.actionBright },
@@ -15,7 +19,7 @@ const SECTIONS = [
 
 function Tile({ title, icon, color, isBusy = false, onPress }) {
   return (
-    <View className="min-w-[50%] max-w-full grow p-1">
+    <View className="grow p-1" style={{ flexBasis: scaled(TILE_WIDTH) * textScale() }}>
       <Tappable
         label={title}
         isDisabled={isBusy}

@@ -90,12 +90,19 @@ function findFaults(usersWords) {
       return checkPlace(boxOf(element), element);
     }
     const own = boxOf(element);
-    const frame = boxOf(element.closest(CONTROLS) ?? element.parentElement);
+
     for (const line of linesOf(node)) {
       // A font's own height may pass the line's.
       checkPlace({ ...line, top: Math.max(line.top, own.top), bottom: Math.min(line.bottom, own.bottom) }, element);
     }
-    if (own.left < frame.left - SLACK || own.right > frame.right + SLACK) report("spills over", element);
+    // A browser lets a long word run into the padding, where a phone would break it.
+    const frame = boxOf(element.parentElement);
+    const { paddingLeft, paddingRight } = getComputedStyle(element.parentElement);
+    const overrun = Math.max(
+      frame.left + parseFloat(paddingLeft) - own.left,
+      own.right - frame.right + parseFloat(paddingRight),
+    );
+    if (overrun > SLACK) report("spills over", element);
     for (const { 0: word, index } of isUsers ? [] : node.data.matchAll(SPACED_WORD)) {
       const lines = linesOf(node, index, index + word.length);
       if (lines.length > 1 && lines.at(-1).top >= lines[0].top + lines[0].height / 2)

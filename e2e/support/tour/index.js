@@ -24,11 +24,16 @@ function answerLocally(page) {
 
 /**
  * Takes one of TOURS, and awaits `stop(name, page)` at each state. `open(options)` opens the app, on a backend that has
- * tourCameras. Each leg starts and ends with the tab bar in view.
+ * tourCameras. `fontSize` is the browser's text size. Each leg starts and ends with the tab bar in view.
  */
-export async function takeTour({ device, legs }, { open, language = "en", viewport, stop }) {
+export async function takeTour({ device, legs }, { open, language = "en", viewport, fontSize = 16, stop }) {
   const records = { ...device.records, settings: { language, areaUnit: "ha", lengthUnit: "m", speedUnit: "kmh" } };
-  const page = await open({ ...device, records, viewport, prepare: answerLocally });
+  async function prepare(blank) {
+    const browser = await blank.context().newCDPSession(blank);
+    await browser.send("Page.setFontSizes", { fontSizes: { standard: fontSize } });
+    await answerLocally(blank);
+  }
+  const page = await open({ ...device, records, viewport, prepare });
   const visitor = createVisitor(page, language, (name) => stop(name, page));
   for (const leg of Object.values(legs)) await leg(visitor);
   return page;

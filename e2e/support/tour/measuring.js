@@ -41,20 +41,19 @@ async function area(visitor) {
   await tap("common.cancel");
   await see("saved.form.discardMessage");
   await stop("measure-discard");
-  await closeDialog("common.cancel");
+  await tap("common.cancel");
   await page.getByRole("textbox").first().fill("Sample field");
   await tap("common.save");
   await visitor.visitToast("saved.form.saved", "measure-toast");
 }
 
 async function distance(visitor) {
-  const { page, tap, stop } = visitor;
+  const { tap, stop } = visitor;
   await tap("units.kind.distance", "radio");
   await useTool(visitor, "measure.tools.trace");
   await stop("measure-trace");
   await tap("common.cancel");
   await useTool(visitor, "measure.tools.position");
-  await page.context().setGeolocation({ latitude: 42.5001, longitude: 1.52, accuracy: 5 });
   await tap("measure.gps.addHere");
   await stop("measure-position");
   await tap("measure.done");
@@ -80,13 +79,18 @@ async function circle({ tap, see, stop, type }) {
   await tap("measure.unfold");
 }
 
-async function simplify({ tab, tap, see, stop, closeDialog }) {
+async function reopening({ tab, tap, see, stop, closeDialog }) {
   await tab("Saved");
   await tap(/Sample wood[^\d]*$/);
   await tap("saved.editShape");
   await see("measure.simplify.title");
   await stop("measure-simplify");
   await closeDialog();
+  await tab("Saved");
+  await tap(/Sample pasture[^\d]*$/);
+  await tap("saved.editShape");
+  await see("saved.size.net");
+  await stop("measure-reopened");
 }
 
-export const measuringLegs = { area, distance, circle, simplify };
+export const measuringLegs = { area, distance, circle, reopening };

@@ -1,4 +1,6 @@
+import assert from "node:assert/strict";
 import { tapGlobeAt } from "../globe.js";
+import { eventually } from "../suite.js";
 import { currentCamera, cameraRecord } from "../webcams.js";
 
 async function map({ tap, see, stop }) {
@@ -34,6 +36,13 @@ async function trip({ page, tap, find, see, stop, type, visitDialog }) {
   await tap("directions.start");
   await find("map.myLocation", "img").waitFor();
   await stop("navigation");
+  await page.route("**/v1/routes?*", (route) => route.abort(), { times: 1 });
+  let accuracy = 5;
+  await eventually(async () => {
+    await page.context().setGeolocation({ latitude: 42.5, longitude: 1.525, accuracy: (accuracy += 0.01) });
+    assert.ok(await page.getByRole("alert").isVisible());
+  });
+  await stop("navigation-off-route");
   await page.context().setGeolocation({ latitude: 42.52, longitude: 1.52, accuracy: 5 });
   await see("directions.arrived");
   await stop("navigation-arrived");
@@ -52,10 +61,12 @@ async function gps({ page, tab, tap, see, stop }) {
   await tap("gps.decimal", "radio");
 }
 
-async function saved({ tab, tap, stop, closeDialog, visitDialog }) {
+async function saved({ tab, tap, see, stop, type, closeDialog, visitDialog }) {
   await tab("Saved");
   await stop("saved");
   await visitDialog("saved.sort.title", "saved-sort");
+  await tap(/Sample wood[^\d]*$/);
+  await visitDialog("saved.details.title", "saved-many-edges");
   await tap(/Sample pasture[^\d]*$/);
   await stop("saved-actions");
   await visitDialog("saved.details.title", "saved-details");
@@ -66,6 +77,10 @@ async function saved({ tab, tap, stop, closeDialog, visitDialog }) {
   await tap("files.share.picture");
   await stop("share-picture");
   await closeDialog();
+  await type("zzz");
+  await see("saved.noMatch");
+  await stop("saved-no-match");
+  await tap("common.clearText");
   await tap("saved.select");
   await tap("saved.selectAll");
   await stop("saved-selection");
@@ -97,7 +112,7 @@ async function globe({ page, tab, tap, see, stop, visitToast, visitDialog }) {
   await tap("webcams.byCountry", "radio");
 }
 
-async function player({ page, tap, see, stop, back }) {
+async function player({ page, tap, see, stop, back, type }) {
   await tap(/^Sample video/);
   await currentCamera(page).locator("video").waitFor();
   await stop("player-video");
@@ -114,6 +129,11 @@ async function player({ page, tap, see, stop, back }) {
   await see("webcams.nearestLive");
   await stop("player-offline");
   await back();
+  await back();
+  await type("sample still");
+  await tap("webcams.category.mountain", "checkbox");
+  await see("webcams.clearFilters");
+  await stop("webcams-no-match");
 }
 
 export const regularLegs = { map, trip, gps, saved, globe, player };

@@ -28,9 +28,9 @@ export function createVisitor(page, language, stop) {
     control(within, typeof name === "string" ? pattern(name) : name, role).last();
   const tap = (name, role) => find(name, role).tap();
 
-  async function closeDialog(key = "common.close") {
+  async function closeDialog() {
     const dialog = await dialogs.last().elementHandle();
-    await find(key, "button", dialogs.last()).tap();
+    await find("common.close", "button", dialogs.last()).tap();
     await dialog.waitForElementState("hidden");
   }
 

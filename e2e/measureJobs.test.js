@@ -15,6 +15,7 @@ import {
   pickTool,
   readFigure,
   saveAs,
+  SQUARE,
   storedUnder,
   viewportOn,
 } from "./support/measure.js";
@@ -116,6 +117,14 @@ test("a dragged corner snaps to a saved field's, and a tap beside it does not", 
   const { points } = await saveAs(page, "Field B");
   assert.deepEqual(points[2], neighbor.points[0]);
   assert.notDeepEqual(points[0], neighbor.points[3]);
+});
+
+test("a tap just beside a corner adds none, and says why", async () => {
+  const page = await open(17);
+  const fingers = await drawShape(page);
+  await fingers.tap({ x: SQUARE[2].x + 15, y: SQUARE[2].y });
+  await seeText(page, "Too close to a point. Zoom in to add one here");
+  await seeText(page, "4 corners");
 });
 
 test("a round field is traced freehand, past where the finger started", async () => {

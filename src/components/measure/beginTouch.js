@@ -7,7 +7,7 @@ import { currentViewport, useMeasureViewStore } from "../../state/measureViewSto
 import { postNotice } from "../../state/noticeStore";
 import { useWalkStore } from "../../state/walkStore";
 import { removeCorner } from "../../utils/drawing/drawing";
-import { handleAt, handlesOf } from "../../utils/drawing/handles";
+import { handleAt, handlesOf, isBeside } from "../../utils/drawing/handles";
 import { addAt, placingStroke, splitEdge, strokeForHandle, tracingStroke } from "../../utils/drawing/strokes";
 import { metersPerPoint } from "../../utils/geo/viewport";
 import { runStroke } from "./runStroke";
@@ -43,12 +43,15 @@ function withStroke(scene, describe) {
   };
 }
 
-function touchHandle(scene, handle) {
+function touchHandle(scene, handle, spot) {
   const drawing = currentDrawing();
   let isDeleted = false;
   scene.map.setPanEnabled(false);
   return withStroke(scene, (start) => ({
-    onTap: () => handle.type === "midpoint" && addPoint((own) => splitEdge(own, handle)),
+    onTap() {
+      if (handle.type === "midpoint") addPoint((own) => splitEdge(own, handle));
+      else if (drawing.kind !== "circle" && isBeside(handle, spot)) postNotice(translate("measure.hint.tooClose"));
+    },
     onHold() {
       if (handle.type !== "corner" || drawing.kind === "circle" || drawing !== currentDrawing()) return;
       isDeleted = editDrawing((own) => removeCorner(own, handle));
@@ -90,5 +93,5 @@ export function beginTouch(scene, spot) {
   if (useWalkStore.getState().status !== "idle") return {};
   if (useMeasureOptionsStore.getState().task === "trace") return touchToTrace(scene, spot);
   const handle = handleAt(handlesOf(currentDrawing(), currentViewport()), spot);
-  return handle ? touchHandle(scene, handle) : touchGround(scene, spot);
+  return handle ? touchHandle(scene, handle, spot) : touchGround(scene, spot);
 }

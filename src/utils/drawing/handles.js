@@ -68,3 +68,6 @@ export function handleAt(handles, spot) {
   }
   return nearest;
 }
+
+/** Whether a touch that took hold of `handle` missed its dot, and so was likely meant for the ground beside it. */
+export const isBeside = (handle, spot) => gapBetween(handle, spot) > HANDLE_SIZE;

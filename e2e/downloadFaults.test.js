@@ -10,44 +10,48 @@ import { drawShape } from "./support/measure.js";
 import { control, eventually, openTab, seeText, tapControl } from "./support/suite.js";
 
 const NO_MAP = "The map could not be loaded. Trying again…";
-const MID_ATLANTIC = { lat: 30, lng: -40 };
+const SAHARA = { lat: 23, lng: 8 };
+const TILES = /^\/(v1\/tiles|earth)\//;
 const ON_PAGES = { dead: OFFLINE, html: FAILED, hang: SLOW, refuse: FAILED };
 
 const suite = setUpFaultySuite();
 
-async function seeTheSea(page) {
+// A map with no tiles is all sea.
+async function seeTheLand(page) {
   await waitForGl(page);
-  await eventually(async () => assert.equal(await page.getByText(NO_MAP).filter({ visible: true }).count(), 0));
   await eventually(async () => {
     const [red, , blue] = await colorAt(page, { x: 195, y: 400 });
-    assert.ok(blue > red + 20);
+    assert.ok(red >= blue);
   });
+  await page.getByTestId("map").getByText(NO_MAP).waitFor({ state: "detached" });
 }
 
 for (const [fault, zoom] of [
-  ["dead", 4],
+  ["dead", 9],
   ["garbage", 4],
   ["hang", 9],
 ]) {
   test(`tiles (${fault}): the map says so, and fills in by itself`, async () => {
-    suite.proxy.spoil(fault, /^\/(v1\/tiles|earth)\//);
-    const page = await suite.open({ records: openedAt({ ...MID_ATLANTIC, zoom }) });
+    suite.proxy.spoil(fault, TILES);
+    const page = await suite.open({ records: openedAt({ ...SAHARA, zoom }) });
     await suite.seeFault(page, NO_MAP, { isHanging: fault === "hang" });
+    suite.proxy.spoil("refuse", TILES);
+    await suite.seeFault(page, NO_MAP);
     suite.proxy.heal();
-    await seeTheSea(page);
+    await seeTheLand(page);
   });
 }
 
 test("before MapLibre or any answer has come, the map measures; MapLibre is fetched until it is whole", async () => {
   suite.proxy.spoil("hang", /^\/(maplibre|v1|earth)\//);
-  const page = await suite.open({ records: openedAt({ ...MID_ATLANTIC, zoom: 9 }) });
+  const page = await suite.open({ records: openedAt({ ...SAHARA, zoom: 9 }) });
   await drawShape(page);
   await suite.seeFault(page, NO_MAP, { isHanging: true });
   await openTab(page, "Map");
   suite.proxy.spoil("html", /maplibre-gl-worker/);
   await suite.seeFault(page, NO_MAP);
   suite.proxy.heal();
-  await seeTheSea(page);
+  await seeTheLand(page);
 });
 
 test("the pages of the 360° viewer and the globe", async () => {

@@ -17,9 +17,10 @@ export function followTiles(map, onTrouble) {
     retryTimer = null;
     retryMs = Math.min(2 * retryMs, RETRY_MS.longest);
     for (const { sourceId, tile } of failed) {
-      if (map.getSource(sourceId)) map.refreshTiles(sourceId, [tile.tileID.canonical]);
-      // MapLibre takes the tile for an old picture that it can draw meanwhile, and throws on finding none.
-      if (tile.state === "expired") tile.state = "loading";
+      const source = map.getSource(sourceId);
+      if (source) map.refreshTiles(sourceId, [tile.tileID.canonical]);
+      // MapLibre takes a raster tile for an old picture that it can draw meanwhile, and throws on finding none.
+      if (source?.type === "raster" && tile.state === "expired") tile.state = "loading";
     }
     failed = [];
     // The map then comes to rest again, even if the failed tiles have all left the view.

@@ -25,6 +25,11 @@
       #root {
         display: flex;
       }
+      /* Inter lacks these scripts, and its weights are separate families, so the system's font must be told the weight. */
+      :is(:lang(ja), :lang(ko), :lang(hi)) :is(.font-semibold, .font-bold) {
+        font-weight: bold;
+        font-synthesis: none;
+      }
       .maplibregl-canvas {
         position: absolute;
         top: 0;

@@ -41,6 +41,11 @@ test.each(Object.keys(LANGUAGES))("%s has every key, placeholder and plural form
   }
 });
 
+test.each(Object.keys(LANGUAGES))("%s tells Undo from Cancel and Back, for a screen reader", async (language) => {
+  const { measure, common } = (await TRANSLATIONS[language]()).default;
+  expect([common.cancel, common.back]).not.toContain(measure.undo);
+});
+
 test("every key that the code names exists", () => {
   const root = path.dirname(require.resolve("../../App")) + "/src";
   const files = fs.readdirSync(root, { recursive: true }).filter((file) => /(?<!\.test)\.js$/.test(file));

@@ -18,7 +18,7 @@ export default function Page({ title, actions, isTab = false, isScrolling = fals
       className="flex-1 bg-page"
       style={{ paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right }}
     >
-      <View className="w-full max-w-xl flex-1 self-center sm:pt-4">
+      <View className="w-full max-w-[38rem] flex-1 self-center sm:pt-4">
         <View className="min-h-14 flex-row items-center gap-1 px-2 pt-1">
           {!isTab && <RoundButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />}
           <AppText

@@ -6,8 +6,11 @@ import { strokesOf } from "../mapStyling";
 
 const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 
+const outlines = new WeakMap();
+
 function paintShape(context, viewport, shape) {
-  const { lines, fill } = drawnOutline(shape);
+  if (!outlines.has(shape)) outlines.set(shape, drawnOutline(shape));
+  const { lines, fill } = outlines.get(shape);
   if (lines.length === 0) return;
   const [startLng, startLat] = lines[0][0];
   const startX = viewport.project({ lat: startLat, lng: startLng }).x;

@@ -1,12 +1,13 @@
 // Screen tests drive the whole app through these.
 import { setConnected } from "@react-native-community/netinfo";
-import { act, cleanupAsync, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, cleanupAsync, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import fs from "node:fs";
 import path from "node:path";
 import { BackHandler, DeviceEventEmitter, Platform } from "react-native";
 import { resetStores } from "zustand";
 import App from "../App";
 import { queryClient } from "../src/state/queryClient";
+import { useStartupStore } from "../src/state/useStartup";
 
 // The app loads a screen when it opens, and on a cold cache Jest's compiling would outlast the wait for that screen.
 const SCREENS = path.join(__dirname, "../src/screens");
@@ -22,6 +23,7 @@ export async function launchApp() {
   resetStores();
   render(<App />);
   await screen.findByRole("tab", { name: "GPS" });
+  await waitFor(() => expect(useStartupStore.getState().isComplete).toBe(true));
 }
 
 /** Waits for a control, presses it, and lets what that started settle. */

@@ -3,13 +3,16 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
 import CrashBoundary from "../components/common/CrashBoundary";
 import { shieldLastTap } from "../state/lastTapStore";
+import AfterStartup from "./AfterStartup";
 import { followBrowserHistory } from "./followBrowserHistory";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
-const guardScreen = ({ children, navigation }) => (
-  <CrashBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashBoundary>
+const guardScreen = ({ children, navigation, route }) => (
+  <CrashBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
+    {route.name === "Tabs" ? children : <AfterStartup>{children}</AfterStartup>}
+  </CrashBoundary>
 );
 
 /** A screen's code runs when it is first opened. All of it is in the first bundle, so every screen opens offline. */

@@ -1,12 +1,15 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import CrashBoundary from "../components/common/CrashBoundary";
 import MapScreen from "../screens/MapScreen";
+import AfterStartup from "./AfterStartup";
 import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
 
 const renderTabBar = (props) => <TabBar {...props} />;
-const guardScreen = ({ children }) => <CrashBoundary>{children}</CrashBoundary>;
+const guardScreen = ({ children, route }) => (
+  <CrashBoundary>{route.name === "Map" ? children : <AfterStartup>{children}</AfterStartup>}</CrashBoundary>
+);
 
 export default function TabNavigator() {
   return (

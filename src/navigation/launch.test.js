@@ -1,10 +1,15 @@
 // This file renders the app itself, since test/launchApp.js loads every screen beforehand.
-import { render, screen } from "@testing-library/react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { resetStores } from "zustand";
 import App from "../../App";
+import { measurementRecords, sampleMeasurement } from "../../test/sampleMeasurements";
 import { storeRecords } from "../../test/storeRecords";
 
 const HEAVY =
   /\/(generated\/pages|components\/(pages|webcams)|utils\/(globe|files\/(read|write))|node_modules\/(three|htmlparser2|fflate|papaparse))\//;
+
+beforeEach(resetStores);
 
 test("a launch runs the Map screen and the chosen language, and no globe, panorama, player or importer", async () => {
   await storeRecords({ settings: { language: "de" } });
@@ -17,4 +22,25 @@ test("a launch runs the Map screen and the chosen language, and no globe, panora
   expect(namesIn(/\/src\/locales\/(.+)\.json$/)).toEqual(["de", "en"]);
   expect(namesIn(/\/i18n-iso-countries\/langs\/(.+)\.json$/)).toEqual(["de", "en"]);
   expect(loaded.filter((file) => HEAVY.test(file))).toEqual([]);
+});
+
+test("the map shows while the measurements are still being read, and Saved waits for them", async () => {
+  await storeRecords(measurementRecords([sampleMeasurement()]));
+  const { multiGet } = AsyncStorage;
+  let finishReading;
+  const reading = new Promise((resolve) => (finishReading = resolve));
+  AsyncStorage.multiGet = async (keys) => {
+    if (keys[0].startsWith("measurement:")) await reading;
+    return multiGet.call(AsyncStorage, keys);
+  };
+
+  render(<App />);
+  await screen.findByRole("button", { name: "Search places or coordinates" });
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Saved" })));
+  expect(screen.getByLabelText("Loading…")).toBeOnTheScreen();
+  expect(screen.queryByText("No saved items yet")).toBeNull();
+
+  await act(async () => finishReading());
+  AsyncStorage.multiGet = multiGet;
+  expect(await screen.findByRole("button", { name: "Actions for Field A" })).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { create } from "zustand";
 import { watchOtherTabs } from "../services/storage/otherTabs";
 import { loadCamera } from "./cameraStore";
 import { loadDraft } from "./draftStore";
@@ -14,7 +15,7 @@ import { loadWebcamShelf } from "./webcamShelfStore";
 // Each stage may rely on the one before. They read the device's storage only, and no screen shows (so nothing is
 // written) until all have ended.
 const STAGES = [
-  [loadSettings, loadCamera, loadFavorites, loadMeasurements, loadWebcamShelf, loadQuota, loadGpsStats],
+  [loadSettings, loadCamera, loadFavorites, loadWebcamShelf, loadQuota, loadGpsStats],
   [loadEntitlement],
   [loadDraft],
 ];
@@ -34,13 +35,24 @@ async function loadStoredState() {
   for (const loaders of STAGES) await Promise.allSettled(loaders.map((load) => load()));
 }
 
-/** Loads the stored state, and gives true once it is ready. */
+/** The measurements can be megabytes, so they load behind the map. `isComplete` once that has ended, well or badly. */
+export const useStartupStore = create(() => ({ isComplete: false }));
+
+async function completeStartup() {
+  await Promise.allSettled([loadMeasurements()]);
+  useStartupStore.setState({ isComplete: true });
+}
+
+/** Loads the stored state, and gives true once the map can show. */
 export function useStartup() {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     loadStoredState().then(() => setIsReady(true));
     return followConnection();
   }, []);
+  useEffect(() => {
+    if (isReady) completeStartup();
+  }, [isReady]);
   useEffect(() => watchOtherTabs(SHARED_BY_TABS), []);
   return isReady;
 }

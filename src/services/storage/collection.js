@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createPacer } from "../../utils/pacer";
 import { ownerOfPart, readParts, toRows } from "./parts";
 import { createQueue } from "./queue";
 import { unwrap } from "./records";
@@ -41,6 +42,7 @@ export function createCollection(prefix, parse = (data) => data) {
     const strayParts = new Set(allKeys.filter((key) => isOwn(ownerOfPart(key))));
     const records = [];
     const unreadable = [];
+    const pacer = createPacer();
     for (const keys of inBatches(allKeys.filter(isOwn))) {
       for (const [key, text] of await readRows(keys)) {
         try {
@@ -51,6 +53,7 @@ export function createCollection(prefix, parse = (data) => data) {
         } catch {
           unreadable.push(key);
         }
+        if (pacer.isDue()) await pacer.pause();
       }
     }
     partsOwnedBy(unreadable, allKeys).forEach((part) => strayParts.delete(part));

@@ -1,6 +1,6 @@
 import * as v from "valibot";
+import { createPacer } from "../pacer.js";
 import { BACKUP_FORMAT, BACKUP_VERSION } from "./backupFormat.js";
-import { createPacer } from "./read/pacer.js";
 import { textChunks } from "./read/text.js";
 import { FileRefusal } from "./refusal.js";
 

@@ -1,5 +1,5 @@
 import { findShapeProblems } from "../../geo/shapeProblems.js";
-import { createPacer } from "./pacer.js";
+import { createPacer } from "../../pacer.js";
 
 /** Resolves to a Map from id to problems, for each measurement whose area is doubtful. */
 export async function checkShapes(measurements, { onProgress, signal } = {}) {

@@ -3,10 +3,10 @@
 //   { feature }            { name?, description?, html?, attributes: [[key, value]], parts }; parts.js describes a part
 //   { link: {name, href} } a KML NetworkLink
 //   { overlay: true }      a picture laid over the map
+import { createPacer } from "../../pacer.js";
 import { MAX_FILE_MB, refuseAbove } from "../refusal.js";
 import { createCollector } from "./collector.js";
 import { readDocument } from "./document.js";
-import { createPacer } from "./pacer.js";
 import { isZip, readZip } from "./zip.js";
 
 /**

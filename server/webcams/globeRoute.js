@@ -9,8 +9,8 @@ import { listMarkers } from "./lists.js";
 import { FILTER_PARAMETERS } from "./parameters.js";
 
 const CACHED_ANSWERS = 8;
-// Higher levels take three times as long over digits, and save a twentieth.
-const GZIP = { level: 3 };
+// The default level takes over twice as long over digits, to save a twentieth.
+const GZIP = { level: 1 };
 
 const gzip = promisify(zlib.gzip);
 const jsonOf = ({ lat, lng, flags }) => `{"lat":[${lat}],"lng":[${lng}],"flags":[${flags}]}`;

@@ -10,17 +10,23 @@ const PEOPLE_PER_M2 = 0.006;
 const LARGEST_CITY_RADIUS_M = 15_000;
 const HALF_THE_EARTH_M = 20_004_000;
 
+// It takes 5 MB, so it is read only once a position is asked about.
+function readIndex(db) {
+  const { positions, labelZooms } = db.prepare("SELECT * FROM town_index").get();
+  return { positions: Flatbush.from(positions.buffer, positions.byteOffset), labelZooms };
+}
+
 /** The world's towns of 1,000 people or more, from GeoNames. The first call on a machine builds their index. */
 export function openTowns(dataDir) {
   const db = openCachedDatabase(dataDir, TOWNS);
-  const { positions, labelZooms } = db.prepare("SELECT * FROM town_index").get();
-  const index = Flatbush.from(positions.buffer, positions.byteOffset);
+  let index;
 
   /** Gives `rowsIn(box, parameters)`, for the towns in a box that are labelled by `parameters.zoom`, if it is given. */
   function inBox(columns, rest = "") {
     const select = db.prepare(`SELECT ${columns} FROM json_each(@ids) CROSS JOIN towns ON towns.id = value ${rest}`);
     return ({ west, south, east, north }, { zoom = Infinity, lat, lng } = {}) => {
-      const ids = index.search(west, south, east, north, (id) => labelZooms[id] <= zoom);
+      const { positions, labelZooms } = (index ??= readIndex(db));
+      const ids = positions.search(west, south, east, north, (id) => labelZooms[id] <= zoom);
       return ids.length > 0 ? select.all({ ids: `[${ids}]`, lat, lng }) : [];
     };
   }

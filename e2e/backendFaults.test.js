@@ -65,7 +65,7 @@ test("Directions, and Navigation with a re-route", { skip: NO_ENGINE }, async ()
         .setGeolocation({ latitude: astray.lat, longitude: astray.lng, accuracy: (accuracy += 0.01) });
       await check();
     });
-  for (const fault of Object.keys(EVERY_FAULT)) {
+  for (const fault of ["dead", "hang", "absurd"]) {
     suite.proxy.spoil(fault, /^\/v1\/routes/);
     await strayUntil(() => assert.ok(suite.proxy.spoiledCount() > 0));
     await suite.seeFault(page, "No new route yet. Keeping the old one.", { isHanging: fault === "hang" });

@@ -8,6 +8,7 @@ const BACKUP = fs.readFileSync(path.join(ROOT, "test/fixtures/backup-version-1.j
 async function refusedLocation({ tab, tap, see, stop, back, type, closeDialog }) {
   await stop("map-empty");
   await tap("map.locate");
+  await see("common.location.title");
   await tap("common.location.openSettings");
   await see("common.location.browserHelp");
   await stop("map-location-refused");

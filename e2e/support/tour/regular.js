@@ -87,6 +87,11 @@ async function saved({ tab, tap, see, stop, type, closeDialog, visitDialog }) {
   await tap("common.cancel");
   await tap("saved.favorites", "radio");
   await stop("favorites");
+  await tap(/^Sample inn, /);
+  await see("places.noStreetView");
+  await stop("favorite-sheet");
+  await tap("common.close");
+  await tab("Saved");
   await tap("saved.measurements", "radio");
 }
 

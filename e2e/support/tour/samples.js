@@ -24,7 +24,7 @@ const FAVORITE = {
   id: "inn",
   name: "Sample inn",
   ...near(320, 140),
-  address: "12 Sample Street, Sampleton",
+  address: "12 Sample Street, Old Mill Quarter, AD500 Sampleton, Andorra",
   createdAt: "2025-05-01T10:00:00.000Z",
 };
 

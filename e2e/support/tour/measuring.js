@@ -7,7 +7,7 @@ const BOW_TIE = [
   { x: 70, y: 300 },
 ];
 
-async function useTool({ tap }, key) {
+async function chooseTool({ tap }, key) {
   await tap("measure.more");
   await tap(key);
 }
@@ -29,7 +29,7 @@ async function area(visitor) {
   await tap("measure.tools.cutOut");
   await stop("measure-cut-out");
   await tap("measure.done");
-  await useTool(visitor, "measure.tools.type");
+  await chooseTool(visitor, "measure.tools.type");
   await tap("measure.typed.add");
   await stop("measure-typed-point");
   await closeDialog();
@@ -50,14 +50,14 @@ async function area(visitor) {
 async function distance(visitor) {
   const { tap, stop } = visitor;
   await tap("units.kind.distance", "radio");
-  await useTool(visitor, "measure.tools.trace");
+  await chooseTool(visitor, "measure.tools.trace");
   await stop("measure-trace");
   await tap("common.cancel");
-  await useTool(visitor, "measure.tools.position");
+  await chooseTool(visitor, "measure.tools.position");
   await tap("measure.gps.addHere");
   await stop("measure-position");
   await tap("measure.done");
-  await useTool(visitor, "measure.tools.walk");
+  await chooseTool(visitor, "measure.tools.walk");
   await tap("measure.gps.pause");
   await stop("measure-walk");
   await tap("measure.gps.finish");

@@ -23,6 +23,8 @@ export async function launchApp() {
   resetStores();
   render(<App />);
   await screen.findByRole("tab", { name: "GPS" });
+  // The map reports its first camera a moment after it shows.
+  await act(async () => {});
   await waitFor(() => expect(useStartupStore.getState().isComplete).toBe(true));
 }
 

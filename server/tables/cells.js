@@ -16,6 +16,13 @@ export function parseDecimal(cell) {
   return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN;
 }
 
+/** Whether a column's name says that it counts degrees west or south, as "Longitude (°W)" does. */
+export const countsBackwards = (name) => /[([][^/\p{L}]*(deg\w*\W+)?(w|west|s|south)\W*[)\]]/iu.test(name);
+
+/** A cell of the column `name`, with the minus sign that the name may stand for. */
+export const signedCell = (name, cell) =>
+  countsBackwards(name) && parseDecimal(cell) > 0 ? `-${parseDecimal(cell)}` : cell;
+
 /** The point in the cells `lat` and `lng`, or else in the one cell `position`, in any notation. Null if there is none. */
 export function parsePosition({ lat = "", lng = "", position = "" }) {
   const point = { lat: parseDecimal(lat), lng: parseDecimal(lng) };

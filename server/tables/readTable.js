@@ -2,6 +2,7 @@
 import Papa from "papaparse";
 import { foldText } from "../../src/utils/text/foldText.js";
 import { UserError } from "../UserError.js";
+import { countsBackwards, parseDecimal, signedCell } from "./cells.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_ROWS = 50;
@@ -46,6 +47,18 @@ function checkHeader({ places, cells }, columns, required) {
   if (repeated) throw new UserError(`The table has two columns named "${cells[repeated.at].trim()}". Remove one.`);
 }
 
+// Under "Longitude (W)", 122 and -122 both mean west, unless the column holds both signs.
+function checkSigns({ places, cells }, rows) {
+  for (const { at } of places.filter((place) => countsBackwards(cells[place.at]))) {
+    const values = rows.map((row) => parseDecimal(row[at]));
+    if (values.some((value) => value > 0) && values.some((value) => value < 0)) {
+      throw new UserError(
+        `The column "${cells[at].trim()}" holds both signs. Take the direction out of its name, and make west and south negative.`,
+      );
+    }
+  }
+}
+
 /**
  * `columns` maps each key to the names that its column may have, best first; `required` lists at least one key.
  * Gives `{ row, …key: trimmed text }` for each row that is not empty, `row` being its number in a spreadsheet.
@@ -57,6 +70,7 @@ export function readTable(source, columns, required) {
   checkHeader(header, columns, required);
   const { data, errors } = Papa.parse(text, { delimiter: header.delimiter });
   if (errors.length > 0) throw new UserError(`Row ${errors[0].row + 1} has a quotation mark that is not closed.`);
+  checkSigns(header, data.slice(header.index + 1));
 
   const headerText = header.cells.join();
   const width = header.cells.length;
@@ -67,7 +81,7 @@ export function readTable(source, columns, required) {
         `Row ${index + 1} has more cells than the header. Put quotation marks around cells that hold "${header.delimiter}".`,
       );
     }
-    const values = header.places.map(({ key, at }) => [key, cells[at]?.trim() ?? ""]);
+    const values = header.places.map(({ key, at }) => [key, signedCell(header.cells[at], cells[at]?.trim() ?? "")]);
     return { row: index + 1, ...Object.fromEntries(values) };
   });
 }

@@ -39,3 +39,12 @@ test("reads back any cells under any separator", () => {
     { seed: 1, numRuns: 300 },
   );
 });
+
+test("a column named for west or south counts that way, and is refused where its signs are mixed", () => {
+  const read = (text) => readTable(text, { lat: ["latitude"], lng: ["longitude"] }, ["lat"]);
+  const south = [{ row: 2, lat: "-33.45", lng: "-70.67" }];
+  assert.deepEqual(read("Latitude (°S);Longitude [deg W]\n33,45;70,67"), south);
+  assert.deepEqual(read("Latitude (South),Longitude (W)\n-33.45,-70.67"), south);
+  assert.deepEqual(read("Latitude (N/S),Longitude (degrees)\n33.45,70.67"), [{ row: 2, lat: "33.45", lng: "70.67" }]);
+  assert.throws(() => read("Latitude,Longitude (W)\n51.5,0.12\n48.85,-2.35"), /"Longitude \(W\)" holds both signs/);
+});

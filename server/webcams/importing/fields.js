@@ -1,5 +1,6 @@
 // A row is what every format is read into: text under the keys of FIELDS, and perhaps `listCredit` and
 // `isOpenList`.
+import { signedCell } from "../../tables/cells.js";
 import { plainName } from "../../tables/readTable.js";
 
 /** The names that each field may have as a column, property or attribute, best first. */
@@ -31,7 +32,9 @@ export function textOf(value) {
 export const isObject = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
 
 export function rowOf(record) {
-  const values = new Map(Object.entries(record ?? {}).map(([name, value]) => [plainName(name), textOf(value)]));
+  const values = new Map(
+    Object.entries(record ?? {}).map(([name, value]) => [plainName(name), signedCell(name, textOf(value))]),
+  );
   return Object.fromEntries(
     PLAIN_FIELDS.map(([key, names]) => [key, values.get(names.find((name) => values.get(name))) ?? ""]),
   );

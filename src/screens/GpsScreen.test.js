@@ -6,6 +6,8 @@ import { Linking, Platform } from "react-native";
 import { launchApp, openTab, press } from "../../test/launchApp";
 
 const TOWER = { lat: 48.858222, lng: 2.2945 };
+// Android counts from the ellipsoid, and in Paris sea level is this far above it.
+const SEA_LEVEL = Platform.select({ ios: 0, android: 44.9 });
 const move = (readings) => act(async () => emitPosition({ ...TOWER, ...readings }));
 const readout = (text) => screen.findByLabelText(text);
 
@@ -25,7 +27,7 @@ test("check 7: offline, heading, speed and altitude update, and the address says
   await readout("Speed: 36.0 km/h");
   await readout("Accuracy: ±4 m");
 
-  await move({ speed: 5, altitude: 120 });
+  await move({ speed: 5, altitude: SEA_LEVEL + 120 });
   act(() => emitHeading({ trueHeading: -3, magHeading: 1 }));
   await screen.findByText("357°");
   await readout("Speed: 18.0 km/h");
@@ -35,7 +37,7 @@ test("check 7: offline, heading, speed and altitude update, and the address says
 
 test("a position without a height is not shown as sea level", async () => {
   await openGps();
-  await move({ altitude: 0 });
+  await move({ altitude: SEA_LEVEL });
   await readout("Altitude: 0 m");
   await move({ accuracy: 30 });
   expect(await readout("Altitude: —")).toBeOnTheScreen();

@@ -9,13 +9,13 @@ export const askLocationPermission = () =>
   Location.requestForegroundPermissionsAsync().then(permissionOf, () => "denied");
 
 // With no height, as from Wi-Fi, phones give an altitude of 0 and an accuracy for it of 0 (Android) or -1 (iOS).
-const altitudeOf = ({ altitude, altitudeAccuracy }) => (altitude === 0 && altitudeAccuracy <= 0 ? null : altitude);
+const knownAltitude = ({ altitude, altitudeAccuracy }) => (altitude === 0 && altitudeAccuracy <= 0 ? null : altitude);
 
 const toFix = ({ coords, timestamp }) => ({
   lat: coords.latitude,
   lng: coords.longitude,
   accuracyM: coords.accuracy,
-  altitudeM: altitudeOf(coords),
+  altitudeM: knownAltitude(coords),
   speedMps: coords.speed,
   course: coords.heading,
   timestamp,

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { altitudeOf } from "../../services/altitude";
 import { resetMaxSpeed, useMaxSpeed } from "../../state/gpsStatsStore";
 import { useTranslation } from "../../state/languageStore";
 import { useSettingsStore } from "../../state/settingsStore";
@@ -32,7 +33,7 @@ export default function Readouts({ fix }) {
         />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Readout title={t("gps.altitude")} room={ROOM.heights} value={shown(fix?.altitudeM, heightUnit, 0)} />
+        <Readout title={t("gps.altitude")} room={ROOM.heights} value={shown(fix && altitudeOf(fix), heightUnit, 0)} />
         <Readout title={t("gps.accuracy")} room={ROOM.heights} value={accuracy && `±${accuracy}`} />
       </View>
     </View>

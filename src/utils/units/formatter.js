@@ -11,7 +11,8 @@ export function createFormatter(locale, symbolOf) {
       minimumFractionDigits: decimals,
       maximumFractionDigits: decimals,
     });
-    return formats[decimals].format(value);
+    // A hair below zero would read "-0".
+    return formats[decimals].format(value < 0 && -value < 0.5 / 10 ** decimals ? 0 : value);
   }
 
   /** A value in m, m² or m/s, shown in `unit`. */

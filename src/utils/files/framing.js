@@ -1,6 +1,7 @@
 // Lays out a still picture of some shapes.
 import { doBoxesOverlap, labelSize, layOutLabels } from "../drawing/labelLayout.js";
-import { boundsOf, cameraFitting, outlineOf } from "../geo/bounds.js";
+import { cameraFitting } from "../geo/bounds.js";
+import { footprintOf } from "../geo/footprint.js";
 import { pointAt } from "../geo/geodesic.js";
 import { gapBetween } from "../geo/plane.js";
 import { wrapLng } from "../geo/viewport.js";
@@ -19,12 +20,8 @@ export function drawableShapes(shapes) {
 }
 
 function cornersOf(shape) {
-  const { south, north, west, east } = boundsOf(outlineOf(shape));
-  return [
-    { lat: south, lng: west },
-    { lat: (south + north) / 2, lng: (west + east) / 2 },
-    { lat: north, lng: east },
-  ];
+  const { south, north, middle, halfSpan } = footprintOf(shape);
+  return [{ lat: south, lng: middle.lng - halfSpan }, middle, { lat: north, lng: middle.lng + halfSpan }];
 }
 
 export const cameraOnShapes = (shapes, size, padding) => cameraFitting(shapes.flatMap(cornersOf), size, padding);

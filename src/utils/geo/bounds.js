@@ -8,7 +8,12 @@ const SMALLEST_FIT_ROOM = 64;
 /** The points to draw for a shape: its own, or the rim of a circle. */
 export function outlineOf({ kind, points, radiusM }) {
   if (kind !== "circle") return points;
-  return Array.from({ length: CIRCLE_STEPS }, (_, step) => pointAt(points[0], (360 * step) / CIRCLE_STEPS, radiusM));
+  const [center] = points;
+  const rimAt = (_, step) => pointAt(center, (360 * step) / CIRCLE_STEPS, radiusM);
+  const eastHalf = Array.from({ length: CIRCLE_STEPS / 2 + 1 }, rimAt);
+  // The Earth is the same on both sides of a meridian, which halves the geodesics to solve.
+  const mirror = ({ lat, lng }) => ({ lat, lng: wrapLng(2 * center.lng - lng) });
+  return [...eastHalf, ...eastHalf.slice(1, -1).reverse().map(mirror)];
 }
 
 /** The box around a line of points. `east` is never below `west`, so one may pass ±180 at the antimeridian. */

@@ -13,6 +13,8 @@ export default function SavedList(list) {
   const { t } = useTranslation();
   return (
     <LongList
+      // Its rows are costly, and a search or a new order replaces them all.
+      windowSize={3}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: scaled(16), paddingBottom: scaled(16) }}
       onScrollToIndexFailed={stayInPlace}
       ItemSeparatorComponent={Gap}

@@ -2,6 +2,7 @@ import { Platform, useWindowDimensions, View } from "react-native";
 import { useDrawing } from "../../state/drawingStore";
 import { useTranslation } from "../../state/languageStore";
 import { useSettingsStore } from "../../state/settingsStore";
+import { scaled, textScale } from "../../theme/scale";
 import { shapeOf } from "../../utils/drawing/drawing";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import AppText from "../common/AppText";
@@ -12,8 +13,9 @@ import { useReopened } from "./useReopened";
 
 const LENGTH_NAMES = { area: "perimeter", circle: "circumference", distance: "distance" };
 const WIDEST = 420;
-// The screen's and the card's margins, and each figure's chevron and gap.
-const [MARGINS, BESIDE_FIGURE] = [44, 22];
+// The screen's and the card's margins with the gap between the figures, and each figure's chevron and gap.
+const [MARGINS, BESIDE_FIGURE] = [54, 22];
+const LETTER_WIDTH = 6;
 // A browser then repaints the changing figures without the card and the controls around them.
 const OWN_LAYER = Platform.select({ web: { contain: "layout", willChange: "transform" } });
 
@@ -32,8 +34,11 @@ export default function MeasureHeader() {
       ? points[0] && coordinateText(points[0], coordFormat)
       : t(hasArea ? "measure.corners" : "measure.points", { count: points.length }),
     holes.length > 0 && t("measure.cutOuts", { count: holes.length }),
-    reopened?.name,
-  ];
+  ]
+    .filter(Boolean)
+    .join(" · ");
+  // The line takes a row of its own only if the counts need it; a long name is shortened instead.
+  const flexBasis = scaled(contents.length * LETTER_WIDTH) * textScale();
 
   return (
     <GlassPanel className="px-3.5 py-1">
@@ -44,8 +49,8 @@ export default function MeasureHeader() {
       <View className="-mt-0.5 min-h-4 flex-row flex-wrap gap-x-2" style={OWN_LAYER}>
         <FinerFigure field="areaM2" setting="areaUnit" />
         <FinerFigure field="lengthM" setting="lengthUnit" />
-        <AppText variant="tiny" numberOfLines={1} className="shrink font-regular">
-          {contents.filter(Boolean).join(" · ")}
+        <AppText variant="tiny" numberOfLines={1} className="shrink grow font-regular" style={{ flexBasis }}>
+          {[contents, reopened?.name].filter(Boolean).join(" · ")}
         </AppText>
       </View>
     </GlassPanel>

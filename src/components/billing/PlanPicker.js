@@ -31,10 +31,12 @@ export default function PlanPicker({ plans, value, onChange }) {
               size={24}
               color={isChosen ? COLORS.premium : COLORS.subtle}
             />
-            <AppText variant="strong" className="flex-1">
-              {title}
-            </AppText>
-            <AppText variant="section">{priceText}</AppText>
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+              <AppText variant="strong" className="shrink">
+                {title}
+              </AppText>
+              <AppText variant="section">{priceText}</AppText>
+            </View>
           </Tappable>
         );
       })}

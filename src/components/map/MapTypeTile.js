@@ -52,7 +52,11 @@ export default function MapTypeTile({ type, isChosen, isLocked, onPress }) {
           )}
         </View>
       </View>
-      <AppText variant="label" className={classes("text-center", isChosen && "text-action")}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={1.15}
+        className={classes("text-center", isChosen && "text-action")}
+      >
         {title}
       </AppText>
     </Tappable>

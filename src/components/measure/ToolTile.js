@@ -5,9 +5,9 @@ import Tappable from "../common/Tappable";
 
 export default function ToolTile({ icon, title, ...press }) {
   return (
-    <Tappable label={title} className="w-1/2 flex-row items-center justify-start gap-2 px-2 py-1" {...press}>
+    <Tappable label={title} className="w-1/2 flex-row items-center justify-start gap-1.5 pl-2 py-1" {...press}>
       <Icon name={icon} color={COLORS.action} />
-      <AppText variant="label" className="flex-1 text-ink">
+      <AppText variant="label" maxFontSizeMultiplier={1.25} className="flex-1 text-ink">
         {title}
       </AppText>
     </Tappable>

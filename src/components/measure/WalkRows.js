@@ -36,15 +36,15 @@ export default function WalkRows({ mapRef }) {
         className="rounded-button py-1"
         {...(isPaused ? { text: t("measure.gps.paused") } : hint)}
       />
-      <View className="flex-row gap-1.5">
+      <View className="flex-row flex-wrap gap-1.5">
         <Button
           title={t(isPaused ? "measure.gps.resume" : "measure.gps.pause")}
           icon={isPaused ? "play" : "pause"}
           tone="neutral"
-          className="flex-1"
+          className="grow"
           onPress={isPaused ? resumeWalk : pauseWalk}
         />
-        <Button title={t("measure.gps.finish")} icon="checkmark" className="flex-1" onPress={handleFinish} />
+        <Button title={t("measure.gps.finish")} icon="checkmark" className="grow" onPress={handleFinish} />
       </View>
     </>
   );

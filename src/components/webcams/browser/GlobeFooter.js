@@ -31,7 +31,7 @@ export default function GlobeFooter({ markers, trouble }) {
     />
   );
   return (
-    <View pointerEvents="box-none" className="flex-row items-center justify-between gap-3">
+    <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2">
       {shortcut("favorites", "heart", COLORS.dangerBright)}
       <GlassPanel radius={44} shadow="control" style={{ flexShrink: 1 }}>
         <Button
@@ -40,7 +40,8 @@ export default function GlobeFooter({ markers, trouble }) {
           tone="quiet"
           isBusy={isPending || markers.isPending}
           onPress={surprise}
-          className="px-5"
+          mostTextScale={1.2}
+          className="px-4"
         />
       </GlassPanel>
       {shortcut("nearest", "navigate", COLORS.action)}

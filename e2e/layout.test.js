@@ -29,7 +29,7 @@ for (const [tour, language] of [
       stop,
     });
     assert.equal(await page.locator("html").getAttribute("lang"), language);
-    const caption = page.getByTestId("scale-bar").filter({ visible: true }).getByText(/\d/);
+    const caption = page.getByTestId("scale-bar").last().getByText(/\d/);
     assert.ok((await caption.evaluate((text) => parseFloat(getComputedStyle(text).fontSize))) > 14);
   });
 }

@@ -6,7 +6,7 @@ import { samplePoint, writeSampleRegion } from "../server/testing/sampleRegion.j
 import { scratchDir } from "../server/testing/scratch.js";
 import { FAILED, OFFLINE, setUpFaultySuite, SLOW, storedRows } from "./support/faults.js";
 import { restingGlobe } from "./support/globe.js";
-import { openedAt } from "./support/map.js";
+import { openedAt, waitForGl } from "./support/map.js";
 import { drawShape, saveAs } from "./support/measure.js";
 import { control, eventually, openTab, seeText, tapControl } from "./support/suite.js";
 import { fingersOn } from "./support/touch.js";
@@ -21,6 +21,7 @@ const openInTown = () => suite.open({ position: HERE, records: openedAt({ ...HER
 
 test("the place sheet, GPS and Search", async () => {
   const page = await openInTown();
+  await waitForGl(page);
   const fingers = await fingersOn(page);
   await suite.endure(page, /^\/v1\/(address|pano)\?/, WITHOUT_NUMBERS, () => fingers.hold({ x: 150, y: 300 }));
   await seeText(page, "No street view here");

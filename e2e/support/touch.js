@@ -1,5 +1,4 @@
 // Real touch events, through Chromium's input pipeline. Points are { x, y } in CSS pixels.
-import { setTimeout as sleep } from "node:timers/promises";
 
 const between = (a, b, share) => ({ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share });
 
@@ -25,9 +24,10 @@ export async function fingersOn(page) {
     // Both are queued at once, so that a busy machine cannot stretch a tap into a hold.
     tap: (point) => Promise.all([down(point), up()]),
     drag: (from, to, steps = 8) => sweep([from], [to], steps),
+    // By the page's own clock, so that a busy machine cannot shrink a hold into a tap.
     async hold(point, ms = 900) {
       await down(point);
-      await sleep(ms);
+      await page.evaluate((wait) => new Promise((resolve) => setTimeout(resolve, wait)), ms);
       await up();
     },
     pinch({ x, y }, fromGap, toGap, steps = 8) {

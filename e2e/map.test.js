@@ -4,6 +4,7 @@ import { samplePoint, writeSampleRegion } from "../server/testing/sampleRegion.j
 import { scratchDir } from "../server/testing/scratch.js";
 import { createViewport } from "../src/utils/geo/viewport.js";
 import { measurementRecords, sampleMeasurement, squareAt } from "../test/sampleMeasurements.js";
+import { SCREENS } from "./support/browser.js";
 import { colorAt, openedAt, storedCamera, waitForGl } from "./support/map.js";
 import { drawShape, openMeasure, readFigure } from "./support/measure.js";
 import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
@@ -82,6 +83,26 @@ test("a saved item flies the map to it, wherever Measure has left the camera", a
     .last()
     .tap();
   await eventually(async () => assert.ok((await storedCamera(page)).zoom > 17));
+});
+
+test("a measurement is framed above its sheet, however tall that is", async () => {
+  const wordy = {
+    ...FIELD,
+    name: "The long field between the railway line and the old mill",
+    notes: "Wet. ".repeat(40),
+  };
+  const records = { ...WITH_FIELD, ...measurementRecords([wordy]) };
+  const page = await suite.open({ records, viewport: SCREENS.small });
+  await openTab(page, "Saved");
+  await control(page, /^The long field/)
+    .last()
+    .tap();
+  await eventually(async () => {
+    const { project } = await viewportOf(page, await storedCamera(page));
+    const sheet = await page.getByTestId("measurement-sheet").boundingBox();
+    const [north, south] = [Math.min, Math.max].map((pick) => pick(...FIELD.points.map((point) => project(point).y)));
+    assert.ok(north > 100 && south < sheet.y - 32, `${north} to ${south}, above ${sheet.y}`);
+  });
 });
 
 test("a category finds places near the user, and text finds a city on another continent", async () => {

@@ -25,7 +25,7 @@ export default function MapScreen({ route }) {
   const [size, setSize] = useState(useWindowDimensions());
   const [sheetHeight, setSheetHeight] = useState(0);
   const { camera, cameraProps } = useSharedCamera(map);
-  const selection = useMapSelection(map, { request: route.params, camera, size, topInset: top });
+  const selection = useMapSelection(map, { request: route.params, camera, size, topInset: top, sheetHeight });
   const { place, measurement } = selection;
   const { shapes, inView } = useSavedShapes(camera, size, measurement?.id);
   const pins = usePins(camera, size, place);
@@ -69,7 +69,7 @@ export default function MapScreen({ route }) {
           <View
             pointerEvents="box-none"
             className="shrink"
-            onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
+            onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSheetHeight(layout.height)}
           >
             {place && <PlaceSheet place={place} onClose={selection.close} />}
             {measurement && <MeasurementSheet measurement={measurement} onClose={selection.close} />}

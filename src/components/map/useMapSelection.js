@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { haptics } from "../../services/haptics";
 import { useMeasurementsStore } from "../../state/measurementsStore";
 import { scaled } from "../../theme/scale";
@@ -15,16 +15,21 @@ const CROWD_PADDING = { top: scaled(190), bottom: scaled(110), left: scaled(48),
 const findMeasurement = (state, id) => (id ? state.measurements.find((each) => each.id === id) : undefined);
 const aboveSheet = ({ lat, lng }, zoom) => shiftCamera({ lat, lng, zoom }, 0, (COVERED.placeSheet - COVERED.top) / 2);
 
-function flyToTarget(map, { place, measurementId }, topInset) {
+function flyToTarget(map, { place, measurementId }, topInset, sheetHeight) {
   const measurement = findMeasurement(useMeasurementsStore.getState(), measurementId);
   const { top, side, measurementSheet } = COVERED;
-  const padding = { top: top + topInset, left: side, right: side, bottom: measurementSheet + side };
+  const padding = {
+    top: top + topInset,
+    left: side,
+    right: side,
+    bottom: Math.max(measurementSheet, sheetHeight) + side,
+  };
   if (measurement) map.fitPoints(outlineOf(measurement), padding);
   else if (place) map.flyTo(aboveSheet(place, ZOOM_BY_KIND[place.kind] ?? PLACE_ZOOM));
 }
 
 /** What the Map screen's sheet shows: a `place`, a `measurement` or neither. `request` comes from other screens. */
-export function useMapSelection(map, { request, camera, size, topInset }) {
+export function useMapSelection(map, { request, camera, size, topInset, sheetHeight }) {
   const [selection, setSelection] = useState({ request, target: request });
   if (selection.request !== request) setSelection({ request, target: request ?? selection.target });
   const select = useCallback((target) => setSelection((current) => ({ ...current, target })), []);
@@ -36,8 +41,14 @@ export function useMapSelection(map, { request, camera, size, topInset }) {
   useEffect(() => {
     if (!isFocused || !request || request === flownTo.current) return;
     flownTo.current = request;
-    flyToTarget(map.current, request, topInset);
-  }, [isFocused, request, map, topInset]);
+    flyToTarget(map.current, request, topInset, sheetHeight);
+  }, [isFocused, request, map, topInset, sheetHeight]);
+
+  // Notes and large text make the sheet taller, which is known only once it is laid out.
+  const frameAgain = useEffectEvent(() => {
+    if (isFocused && measurementId) flyToTarget(map.current, { measurementId }, topInset, sheetHeight);
+  });
+  useEffect(() => frameAgain(), [sheetHeight]);
 
   function openPlace(spot) {
     select({ place: spot });
@@ -47,7 +58,7 @@ export function useMapSelection(map, { request, camera, size, topInset }) {
 
   function openMeasurement(id) {
     select({ measurementId: id });
-    flyToTarget(map.current, { measurementId: id }, topInset);
+    flyToTarget(map.current, { measurementId: id }, topInset, sheetHeight);
   }
 
   // Pins on one spot fit the view long before they part, so each tap goes closer.

@@ -1,15 +1,20 @@
-// Moves Measure's map so that things show between the header and the panel, and clear of the side buttons.
+// Moves Measure's map so that things show between the header and the panel, and clear of the side buttons and the credit.
 import { currentViewport, useMeasureViewStore } from "../../state/measureViewStore";
 import { GRAB_RADIUS } from "../../utils/drawing/handles";
 import { cameraFitting, outlineOf } from "../../utils/geo/bounds";
-import { SIDE_BUTTONS } from "./useLabelOptions";
+import { CREDIT_HEIGHT, SIDE_BUTTONS } from "./useLabelOptions";
 
 const MARGIN = 44;
 const FIELD_ZOOM = 17;
 
 export function cameraFor(drawing) {
   const { size, top, bottom } = useMeasureViewStore.getState();
-  const padding = { top: top + MARGIN, bottom: bottom + MARGIN, left: MARGIN, right: SIDE_BUTTONS.width + GRAB_RADIUS };
+  const padding = {
+    top: top + MARGIN,
+    bottom: bottom + CREDIT_HEIGHT + GRAB_RADIUS,
+    left: MARGIN,
+    right: SIDE_BUTTONS.width + GRAB_RADIUS,
+  };
   return cameraFitting(outlineOf(drawing), size, padding);
 }
 

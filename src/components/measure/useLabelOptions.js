@@ -7,7 +7,7 @@ import { scaled } from "../../theme/scale";
 /** How much larger than on a phone the handles and labels are. */
 export const OVERLAY_SCALE = scaled(100) / 100;
 export const SIDE_BUTTONS = { width: scaled(56), height: scaled(160) };
-const CREDIT_HEIGHT = scaled(36);
+export const CREDIT_HEIGHT = scaled(36);
 
 /** The options for `labelEdges`: lengths in the chosen unit, clear of the header, the side buttons, the credit and the panel. */
 export function useLabelOptions() {

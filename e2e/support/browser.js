@@ -20,22 +20,35 @@ export const SCREENS = {
 export const launchBrowser = async (flags = []) =>
   chromium.launch({ executablePath: await findChromium(), args: [...FLAGS, ...flags] });
 
+async function blankPageAt(context, url) {
+  const page = await context.newPage();
+  await page.route("**", (route) => route.fulfill({ contentType: "text/html", body: "" }));
+  await page.goto(url);
+  return page;
+}
+
+// Chromium drops the last writes of a page that closes at once, as the one behind Playwright's `storageState` does.
+// So the writing page stays open until another page has seen every record.
+async function storeRecords(context, url, records) {
+  const entries = Object.entries(records).map(([key, data]) => [key, JSON.stringify({ version: 1, data })]);
+  if (entries.length === 0) return;
+  const [writer, reader] = await Promise.all([blankPageAt(context, url), blankPageAt(context, url)]);
+  await writer.evaluate((own) => own.forEach(([key, value]) => localStorage.setItem(key, value)), entries);
+  await reader.waitForFunction((count) => localStorage.length === count, entries.length);
+  await Promise.all([writer.close(), reader.close()]);
+}
+
 /**
  * Opens the app on a fresh touch phone. `records` are stored first, once, as { key: data }; `position` ({ lat, lng })
  * grants location; `prepare(page)` runs before the page loads; the rest goes to Playwright's `newContext`.
  * Uncaught errors collect in `page.errors`.
  */
 export async function openApp(browser, url, { records = {}, position, prepare, ...options } = {}) {
-  const localStorage = Object.entries(records).map(([name, data]) => ({
-    name,
-    value: JSON.stringify({ version: 1, data }),
-  }));
   const context = await browser.newContext({
     viewport: SCREENS.phone,
     hasTouch: true,
     isMobile: true,
     locale: "en-IE",
-    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
     ...(position && {
       permissions: ["geolocation"],
       geolocation: { latitude: position.lat, longitude: position.lng, accuracy: 5 },
@@ -43,6 +56,7 @@ export async function openApp(browser, url, { records = {}, position, prepare, .
     ...options,
   });
   context.setDefaultTimeout(45_000);
+  await storeRecords(context, url, records);
   const page = await context.newPage();
   page.errors = [];
   page.on("pageerror", (error) => page.errors.push(error));

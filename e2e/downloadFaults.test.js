@@ -8,6 +8,7 @@ import { restingGlobe } from "./support/globe.js";
 import { colorAt, openedAt, waitForGl } from "./support/map.js";
 import { drawShape } from "./support/measure.js";
 import { control, eventually, openTab, seeText, tapControl } from "./support/suite.js";
+import { currentCamera, watchByCountry } from "./support/webcams.js";
 
 const NO_MAP = "The map could not be loaded. Trying again…";
 const SAHARA = { lat: 23, lng: 8 };
@@ -64,6 +65,16 @@ test("the pages of the 360° viewer and the globe", async () => {
   await suite.endure(page, /\/globe\.\w+\.html/, ON_PAGES, () => openTab(page, "Webcams"));
   await restingGlobe(page);
   await control(page, "Surprise me").waitFor();
+});
+
+test("hls.js is fetched again by itself, in a browser with no HLS of its own", async () => {
+  const prepare = (tab) => tab.addInitScript(() => (HTMLMediaElement.prototype.canPlayType = () => ""));
+  const page = await suite.open({ prepare });
+  suite.proxy.spoil("dead", /\/hls-\w+\.js/);
+  await watchByCountry(page, "Bondi");
+  await suite.seeFault(page, "Camera is offline");
+  suite.proxy.heal();
+  await currentCamera(page).getByText("LIVE", { exact: true }).waitFor();
 });
 
 test("the file readers and writers, and a language", async () => {

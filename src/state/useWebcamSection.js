@@ -1,22 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
 import { nearQuery } from "../utils/webcams/queries";
 import { useLocationStore, useLocationUpdates } from "./locationStore";
+import { useSettledText } from "./useSettledText";
 import { useFilterQuery, useWebcamBrowserStore } from "./webcamBrowserStore";
 import { useWebcamShelfStore } from "./webcamShelfStore";
 
-const TYPING_PAUSE_MS = 200;
-
-/** The search text once typing pauses. Clearing it counts at once. */
-export function useSearchText() {
-  const text = useWebcamBrowserStore((state) => state.text.trim());
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(setSettled, TYPING_PAUSE_MS, text);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return text && settled;
-}
+export const useSearchText = () => useSettledText(useWebcamBrowserStore((state) => state.text.trim()));
 
 /** The backend query for the open list, or null while "nearest" has no position yet. */
 export function useSectionQuery({ kind, countryCode }) {

@@ -9,14 +9,12 @@ import ListRow from "../common/ListRow";
 import LocationNeeded from "../common/LocationNeeded";
 import SegmentedControl from "../common/SegmentedControl";
 import StatusMessage from "../common/StatusMessage";
-import TextField from "../common/TextField";
+import SearchField from "../common/SearchField";
 import NearbyResults from "./NearbyResults";
 import { CATEGORY_ICONS } from "./placeKinds";
 import SearchStart from "./SearchStart";
 import SearchStatus from "./SearchStatus";
 import { usePlaceSearch } from "./usePlaceSearch";
-
-const LONGEST_SEARCH = 100;
 
 /** Finds a place by name, category or coordinates, near the user or near `origin`. It fills its parent. */
 export default function PlaceSearch({ origin, onPick }) {
@@ -47,16 +45,11 @@ export default function PlaceSearch({ origin, onPick }) {
 
   return (
     <View className="flex-1 gap-1">
-      <TextField
+      <SearchField
         label={t("places.search")}
-        showLabel={false}
         placeholder={t("places.searchHint")}
-        icon="search"
         className="px-4"
         autoFocus
-        autoCorrect={false}
-        enterKeyHint="search"
-        maxLength={LONGEST_SEARCH}
         value={search.text}
         onChangeText={search.type}
         onSubmitEditing={() => typed && onPick(typed)}

@@ -1,9 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useLocationStore, useLocationUpdates } from "../../state/locationStore";
+import { useSettledText } from "../../state/useSettledText";
 import { parseCoordinates } from "../../utils/geo/parseCoordinates";
-
-const TYPING_PAUSE_MS = 200;
 
 /**
  * A search by text or by category, round the user (`scope` "me") or round `mapOrigin` ("map").
@@ -11,7 +10,6 @@ const TYPING_PAUSE_MS = 200;
  */
 export function usePlaceSearch(mapOrigin) {
   const [text, setText] = useState("");
-  const [settledText, setSettledText] = useState("");
   const [category, setCategory] = useState(null);
   const [scope, setScope] = useState("me");
 
@@ -23,10 +21,7 @@ export function usePlaceSearch(mapOrigin) {
 
   const point = parseCoordinates(text);
   const words = point ? "" : text.trim();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledText(words), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [words]);
+  const settledText = useSettledText(words);
 
   return {
     text,
@@ -35,7 +30,7 @@ export function usePlaceSearch(mapOrigin) {
     scope,
     setScope,
     hasScope: Boolean(category || (words && here)),
-    wanted: category ? { category } : words && settledText ? { text: settledText } : null,
+    wanted: category ? { category } : settledText ? { text: settledText } : null,
     origin: scope === "map" ? mapOrigin : (here ?? (category ? null : mapOrigin)),
     type(next) {
       setText(next);

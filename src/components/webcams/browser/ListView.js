@@ -2,12 +2,10 @@ import { View } from "react-native";
 import { useTranslation } from "../../../state/languageStore";
 import { closeSection, searchWebcams, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
 import RoundButton from "../../common/RoundButton";
-import TextField from "../../common/TextField";
+import SearchField from "../../common/SearchField";
 import { useBackButton } from "../../common/useBackButton";
 import CountryList from "./CountryList";
 import SectionGrid from "./SectionGrid";
-
-const LONGEST_SEARCH = 100;
 
 /** "By country": the search field above the countries or the open list. */
 export default function ListView() {
@@ -22,16 +20,11 @@ export default function ListView() {
     <View className="w-full max-w-2xl flex-1 self-center">
       <View className="flex-row items-center gap-2 px-4 pb-2">
         {section && <RoundButton icon="chevron-back" look="filled" label={t("common.back")} onPress={closeSection} />}
-        <TextField
+        <SearchField
           label={searchLabel}
           placeholder={section ? searchLabel : t("webcams.searchHint")}
-          showLabel={false}
-          icon="search"
           value={text}
           onChangeText={searchWebcams}
-          maxLength={LONGEST_SEARCH}
-          autoCorrect={false}
-          returnKeyType="search"
           className="flex-1"
         />
       </View>

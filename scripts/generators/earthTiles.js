@@ -4,6 +4,7 @@ import fs from "node:fs";
 import path from "node:path";
 import sharp from "sharp";
 import { latOfMercatorY } from "../../src/utils/geo/viewport.js";
+import { clamp, mix } from "../../src/utils/math.js";
 import { ROOT } from "../lib/run.js";
 
 const TEXTURE = "node_modules/three-globe/example/img/earth-blue-marble.jpg";
@@ -27,7 +28,7 @@ function toMercator(pixels, { width, height }) {
   return square;
 }
 
-const ramp = (value, from, to) => Math.max(0, Math.min(1, (value - from) / (to - from)));
+const ramp = (value, from, to) => clamp((value - from) / (to - from), 0, 1);
 
 /**
  * In the picture, land is both greener and redder than it is blue, and the redder the drier. Lakes, which the world's
@@ -35,7 +36,6 @@ const ramp = (value, from, to) => Math.max(0, Math.min(1, (value - from) / (to -
  */
 function toWash(pixels) {
   const wash = Buffer.alloc((pixels.length / 3) * 4);
-  const mix = (a, b, share) => a + (b - a) * share;
   for (let from = 0, to = 0; from < pixels.length; from += 3, to += 4) {
     const red = pixels[from];
     const green = pixels[from + 1];

@@ -2,12 +2,13 @@
 // from which the name has room.
 import fs from "node:fs";
 import path from "node:path";
+import { vectorOf } from "../../src/utils/geo/sphere.js";
 import { groupVectors } from "../../src/utils/globe/grouping.js";
-import { MAX_RADIUS, vectorOf } from "../../src/utils/globe/projection.js";
+import { MAX_RADIUS } from "../../src/utils/globe/projection.js";
 import { TOWNS } from "../../src/utils/globe/townLayout.js";
 import { ROOT } from "../lib/run.js";
 
-export const inputs = ["grouping", "projection", "townLayout"].map((name) => `src/utils/globe/${name}.js`);
+export const inputs = ["src/utils/globe", "src/utils/geo/sphere.js"];
 
 const MIN_WEIGHT = { farthest: 500_000, closest: 20_000 };
 const WEIGHTS = { PPLC: 8, PPLX: 0, PPLH: 0, PPLQ: 0, PPLW: 0 };

@@ -6,6 +6,7 @@ import { geoCentroid, geoEquirectangular } from "d3-geo";
 import { geoProject } from "d3-geo-projection";
 import { feature, mesh } from "topojson-client";
 import { latOfMercatorY } from "../../src/utils/geo/viewport.js";
+import { clamp, RADIANS } from "../../src/utils/math.js";
 import { positionInside, signedArea } from "../regions/geometry.js";
 import { writeCachedDatabase } from "../world/cachedDatabase.js";
 import { createFeatureWriter } from "./featureTable.js";
@@ -62,11 +63,11 @@ function asPolygons(rings) {
 
 function countryLabel({ id, properties, geometry }) {
   const code = iso1A2Code(id ?? properties.name, { level: "territory" });
-  const areaOf = ([ring]) => Math.abs(signedArea(ring)) / Math.cos((ring[0][1] * Math.PI) / 180) ** 0.5;
+  const areaOf = ([ring]) => Math.abs(signedArea(ring)) / Math.cos(ring[0][1] * RADIANS) ** 0.5;
   const mainland = flatPolygons(geometry).reduce((largest, next) => (areaOf(next) > areaOf(largest) ? next : largest));
   const [, lat] = geoCentroid({ type: "Polygon", coordinates: mainland });
   const area = areaOf(mainland);
-  const minZoom = Math.max(0, Math.min(6, Math.round(3.8 - Math.log2(area) / 2.2)));
+  const minZoom = clamp(Math.round(3.8 - Math.log2(area) / 2.2), 0, 6);
   return { properties: { code, rank: -Math.round(area) }, lines: [[positionInside(mainland, lat)]], minZoom };
 }
 

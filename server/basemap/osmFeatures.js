@@ -1,4 +1,5 @@
 // Decides what the map draws for each OpenStreetMap shape, and from which zoom.
+import { RADIANS } from "../../src/utils/math.js";
 import { LENGTH_UNITS } from "../../src/utils/units/units.js";
 import { positionInside, signedArea } from "../regions/geometry.js";
 import { isSet, namesOf, placeKind, roadKind, tagTable, townKind } from "../regions/tags.js";
@@ -57,7 +58,7 @@ const STOREY_M = 3;
 
 /** The zoom, with its fraction, at which a ring covers as much as a square of `points` on a side. */
 function zoomToFill(ring, points) {
-  const squareDegrees = Math.abs(signedArea(ring)) / Math.cos((ring[0][1] * Math.PI) / 180);
+  const squareDegrees = Math.abs(signedArea(ring)) / Math.cos(ring[0][1] * RADIANS);
   return Math.min(24, Math.log2((360 * points) / TILE_POINTS / Math.sqrt(squareDegrees)));
 }
 

@@ -1,6 +1,7 @@
 // One SQLite file a source, pictures included. Image 0 of a panorama is its preview; its tiles follow, row by row.
 import Database from "better-sqlite3";
 import { metersBetween, pointAt } from "../../src/utils/geo/geodesic.js";
+import { RADIANS } from "../../src/utils/math.js";
 
 export const DATABASE_FILE = "panoramas.sqlite";
 
@@ -26,7 +27,7 @@ function accessTo(db) {
     around({ lat, lng }, radiusM) {
       const latSpan = pointAt({ lat: 0, lng: 0 }, 0, radiusM).lat;
       return inBox
-        .all({ lat, lng, latSpan, lngSpan: latSpan / Math.cos((lat * Math.PI) / 180) })
+        .all({ lat, lng, latSpan, lngSpan: latSpan / Math.cos(lat * RADIANS) })
         .map((panorama) => ({ ...panorama, distanceM: metersBetween({ lat, lng }, panorama) }))
         .filter(({ distanceM }) => distanceM <= radiusM);
     },

@@ -1,6 +1,7 @@
 // What stands at a point in one region: its house, street and town.
 import { LRUCache } from "lru-cache";
 import { metersBetween } from "../../src/utils/geo/geodesic.js";
+import { clamp } from "../../src/utils/math.js";
 import { metersToLine } from "../regions/geometry.js";
 import { unpackLines } from "../regions/packedLines.js";
 import { boxesAround, byDistance, IN_BOX } from "../world/nearest.js";
@@ -16,8 +17,6 @@ export const ADDRESS_SCHEMA = `
   CREATE VIRTUAL TABLE houses USING rtree(id, west, east, south, north, +address, +lat, +lng);
   CREATE VIRTUAL TABLE streets USING rtree(id, west, east, south, north, +name, +line);
   CREATE VIRTUAL TABLE towns USING rtree(id, west, east, south, north, +name, +countryCode, +reachM, +lat, +lng);`;
-
-const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 
 export function openAddresses(db) {
   const [houses, streets, towns] = ["houses", "streets", "towns"].map((table) => {

@@ -1,5 +1,7 @@
 // Flat geometry for map data. A position is [lng, lat], a line is a list of them, and a ring ends where it starts.
-const RADIANS = Math.PI / 180;
+import { gapToSegment, ORIGIN } from "../../src/utils/geo/plane.js";
+import { RADIANS } from "../../src/utils/math.js";
+
 const METERS_PER_DEGREE = 111_195;
 
 export const isClosed = (line) => line.length > 3 && line[0][0] === line.at(-1)[0] && line[0][1] === line.at(-1)[1];
@@ -50,15 +52,12 @@ export function positionInside(rings, lat) {
 /** Metres from a point to a line, for distances of up to a few kilometres. */
 export function metersToLine({ lat, lng }, line) {
   const squeeze = Math.cos(lat * RADIANS);
+  const spots = line.map((position) => ({ x: (position[0] - lng) * squeeze, y: position[1] - lat }));
   let nearest = Infinity;
-  for (let i = 0; i < line.length; i++) {
-    const [from, to] = [line[i], line[i + 1] ?? line[i]];
-    const [x, y] = [(from[0] - lng) * squeeze, from[1] - lat];
-    const [dx, dy] = [(to[0] - from[0]) * squeeze, to[1] - from[1]];
-    const along = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
-    nearest = Math.min(nearest, (x + along * dx) ** 2 + (y + along * dy) ** 2);
+  for (let i = 0; i < spots.length; i++) {
+    nearest = Math.min(nearest, gapToSegment(spots[i], spots[i + 1] ?? spots[i], ORIGIN));
   }
-  return Math.sqrt(nearest) * METERS_PER_DEGREE;
+  return nearest * METERS_PER_DEGREE;
 }
 
 /** Joins lines that meet end to end, turning them round where needed unless `keepsDirection`. */

@@ -3,9 +3,10 @@
 import { fork } from "node:child_process";
 import os from "node:os";
 import path from "node:path";
+import { clamp } from "../../src/utils/math.js";
 import { createWorkQueue } from "../http/workQueue.js";
 
-const THREADS = Math.max(2, Math.min(4, os.availableParallelism() - 1));
+const THREADS = clamp(os.availableParallelism() - 1, 2, 4);
 // Routes that the process holds at once. The others wait here, where one whose client has left can be dropped.
 const HANDED_OVER = 16;
 const MAX_WAITING = 250;

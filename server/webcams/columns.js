@@ -1,13 +1,13 @@
 // What the lists and the schedule scan, as one typed array for each field, indexed like the catalogue. Reading 50,000
 // scattered objects instead takes several times as long.
 import { crc32 } from "node:zlib";
+import { vectorOf } from "../../src/utils/geo/sphere.js";
 import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
-import { unitVector } from "./sphere.js";
 
 export function columnsOf(cameras) {
   const column = (Type, valueOf) => new Type(cameras.map(valueOf));
-  const vectors = cameras.map(({ record }) => unitVector(record));
-  const [x, y, z] = [0, 1, 2].map((axis) => new Float64Array(vectors.map((vector) => vector[axis])));
+  const vectors = cameras.map(({ record }) => vectorOf(record));
+  const [x, y, z] = ["x", "y", "z"].map((axis) => new Float64Array(vectors.map((vector) => vector[axis])));
   const countryCodes = [...new Set(cameras.map(({ record }) => record.countryCode))];
   return {
     x,

@@ -1,8 +1,8 @@
+import { vectorOf } from "../../src/utils/geo/sphere.js";
 import { subsolarPoint, SUNRISE_SINE } from "../../src/utils/geo/sun.js";
 import { foldText } from "../../src/utils/text/foldText.js";
 import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
 import { parseBox } from "./parameters.js";
-import { unitVector } from "./sphere.js";
 
 // The globe's positions are rounded to 1e-4°, and a box drawn around them must hold the cameras themselves.
 const BOX_MARGIN = 0.6e-4;
@@ -27,7 +27,7 @@ export function filterCameras(columns, query, now, among = null) {
   const categories = chosenAmong(WEBCAM_CATEGORIES, query.category);
   const words = query.text ? [...new Set(foldText(query.text).split(/[\s,]+/))] : null;
   const box = query.box ? parseBox(query.box) : null;
-  const sun = query.daylight === "1" ? unitVector(subsolarPoint(new Date(now))) : null;
+  const sun = query.daylight === "1" ? vectorOf(subsolarPoint(new Date(now))) : null;
   const unwantedVideo = { video: 0, still: 1 }[query.media] ?? -1;
   const wantsLive = query.status ? query.status === "live" : null;
   const hidesRoads = query.roads === "0";
@@ -39,7 +39,7 @@ export function filterCameras(columns, query, now, among = null) {
     if (isVideo[at] === unwantedVideo || (hidesRoads && isRoad[at])) continue;
     if (wantsLive !== null && liveUntil[at] > now !== wantsLive) continue;
     if ((categories && !categories[category[at]]) || (countries && !countries[country[at]])) continue;
-    if (sun && x[at] * sun[0] + y[at] * sun[1] + z[at] * sun[2] <= SUNRISE_SINE) continue;
+    if (sun && x[at] * sun.x + y[at] * sun.y + z[at] * sun.z <= SUNRISE_SINE) continue;
     if ((box && !isInBox(lat[at], lng[at], box)) || (words && !hasWords(searchText[at], words))) continue;
     matches[count++] = at;
   }

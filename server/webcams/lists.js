@@ -1,9 +1,9 @@
 // The three views of the catalogue: a page of cameras, the countries, and the globe's markers.
+import { pointTowards } from "../../src/utils/geo/sphere.js";
 import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
 import { parsePoint } from "../http/parameters.js";
 import { filterCameras } from "./filters.js";
 import { pageInOrder, rankByChance, rankByDistance, rankEqually } from "./ordering.js";
-import { pointTowards } from "./sphere.js";
 
 function rankingFor({ near, shuffle }, columns) {
   if (near) return rankByDistance(columns, parsePoint("near", near));

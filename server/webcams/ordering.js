@@ -1,5 +1,5 @@
 // Picks one page out of many matches without sorting them all.
-import { unitVector } from "./sphere.js";
+import { vectorOf } from "../../src/utils/geo/sphere.js";
 
 // Offline (1 bit), rank (31) and index (21) are packed in one double, so that a typed array can sort them.
 const RANKS = 2 ** 31;
@@ -8,7 +8,7 @@ const INDEXES = 2 ** 21;
 export const rankEqually = () => 0;
 
 export function rankByDistance({ x, y, z }, point) {
-  const [px, py, pz] = unitVector(point);
+  const { x: px, y: py, z: pz } = vectorOf(point);
   return (at) => {
     const [dx, dy, dz] = [x[at] - px, y[at] - py, z[at] - pz];
     return Math.floor((Math.sqrt(dx * dx + dy * dy + dz * dz) / 2.001) * RANKS);

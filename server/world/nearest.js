@@ -1,7 +1,7 @@
 // Nearest-first look-ups in SQLite tables that have an R*Tree with the columns west, east, south and north.
 import { metersBetween } from "../../src/utils/geo/geodesic.js";
+import { RADIANS } from "../../src/utils/math.js";
 
-const RADIANS = Math.PI / 180;
 // The shortest degree of latitude, so that a box is never too small.
 const METERS_PER_DEGREE = 110_574;
 const GROWTH = 3;

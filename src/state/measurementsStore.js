@@ -10,7 +10,7 @@ import { parseMeasurement } from "../utils/measurements/schema";
 import { useEntitlementStore } from "./entitlementStore";
 
 /** `reason` is "premium", "invalid", "missing" or "write"; `saved.errors` has a message for each. */
-export class SaveError extends Error {
+class SaveError extends Error {
   constructor(reason, cause) {
     super(`The measurement was not stored: ${reason}`, { cause });
     this.reason = reason;

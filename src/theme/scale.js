@@ -1,3 +1,4 @@
+import { clamp } from "../utils/math";
 import "./global.css";
 import { rem } from "nativewind";
 import { Dimensions, PixelRatio, Platform } from "react-native";
@@ -9,7 +10,7 @@ const FACTOR = SHORT_SIDE >= TABLET.shortSide ? TABLET.factor : 1;
 
 // On the web, rem starts at the browser's own text size.
 const BROWSER_TEXT_SCALE = Platform.OS === "web" ? Math.max(1, rem.get() / BASE_REM) : 1;
-const MOST_TEXT_SCALE = Math.max(1, Math.min(TEXT_SCALE.most, SHORT_SIDE / TEXT_SCALE.narrowest));
+const MOST_TEXT_SCALE = clamp(SHORT_SIDE / TEXT_SCALE.narrowest, 1, TEXT_SCALE.most);
 
 // Classes are in rem, so they follow this.
 rem.set(BASE_REM * FACTOR);

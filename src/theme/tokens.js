@@ -23,7 +23,6 @@ export const COLORS = {
   successBright: "#34C759",
   successTint: "#F0FDF4",
   caution: "#92400E",
-  cautionBright: "#FF9500",
   cautionTint: "#FEF3C7",
   danger: "#B3170E",
   dangerBright: "#FF3B30",

@@ -1,7 +1,7 @@
 import { bearingBetween } from "../../../src/utils/geo/geodesic.js";
+import { compassPointOf } from "../../../src/utils/gps/heading.js";
 
 const MAX_LENGTH = 120;
-const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
 const SAYS_NOTHING = /^((live|traffic) ?)?(web ?)?([ck]am([eé]ra)?|cctv)?[\s\d#_.-]*$|^https?:/i;
 // Road authorities' own numbering, as in "TV118 -- ", "FULT-0033: ", "(86) " and "1-069-141-7-1 ".
 const INVENTORY_CODE = /^\w+ -- |^[A-Z]{3,}-[\w-]*\d{3,}: |\((C ?)?\d+\) |\b\d+(-\w+){4} /g;
@@ -38,5 +38,5 @@ export function readableTitle(row, isRoad) {
 export function titleFromPosition(point, town) {
   const kilometers = Math.round(town.distanceM / 1000);
   if (kilometers < 1) return town.name;
-  return `${town.name}, ${kilometers} km ${COMPASS_POINTS[Math.round(bearingBetween(town, point) / 45) % 8]}`;
+  return `${town.name}, ${kilometers} km ${compassPointOf(bearingBetween(town, point)).toUpperCase()}`;
 }

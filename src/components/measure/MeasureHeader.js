@@ -5,13 +5,13 @@ import { useSettingsStore } from "../../state/settingsStore";
 import { scaled, textScale } from "../../theme/scale";
 import { shapeOf } from "../../utils/drawing/drawing";
 import { coordinateText } from "../../utils/geo/coordinateText";
+import { LENGTH_NAMES } from "../../utils/measurements/sizes";
 import AppText from "../common/AppText";
 import GlassPanel from "../common/GlassPanel";
 import Figure from "./Figure";
 import FinerFigure from "./FinerFigure";
 import { useReopened } from "./useReopened";
 
-const LENGTH_NAMES = { area: "perimeter", circle: "circumference", distance: "distance" };
 const WIDEST = 420;
 // The screen's and the card's margins with the gap between the figures, and each figure's chevron and gap.
 const [MARGINS, BESIDE_FIGURE] = [54, 22];

@@ -10,8 +10,8 @@ import {
 } from "three";
 import dayJpeg from "../../../generated/globe/day.jpg";
 import lightsJpeg from "../../../generated/globe/lights.jpg";
+import { vectorOf } from "../../utils/geo/sphere.js";
 import { subsolarPoint } from "../../utils/geo/sun.js";
-import { vectorOf } from "../../utils/globe/projection.js";
 import { createGeometry, createLayer, createMaterial, ORDER, quadIndices, viewUniforms } from "./layer.js";
 import fragment from "./shaders/earth.frag.glsl";
 import vertex from "./shaders/earth.vert.glsl";

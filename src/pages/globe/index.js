@@ -3,15 +3,13 @@ import { clusterMarkers, clustersAt, levelAt } from "../../utils/globe/clusters.
 import { clusterUnder, layOutMarkers } from "../../utils/globe/markerLayout.js";
 import { approach } from "../../utils/globe/motion.js";
 import { openCluster, viewAround } from "../../utils/globe/picking.js";
-import { createPilot } from "../../utils/globe/pilot.js";
+import { createPilot, FRAME_MS } from "../../utils/globe/pilot.js";
 import { createProjection } from "../../utils/globe/projection.js";
 import { PAGE_STATUS } from "../../utils/pages/messages.js";
 import { send } from "../shared/bridge.js";
 import { watchGestures } from "../../utils/gestures/watchGestures.js";
 import { startPage } from "../shared/startPage.js";
 import { createScene } from "./scene.js";
-
-const FRAME_MS = 16;
 
 /** The clock tells roughly where the user is, with no need to ask: the sun crosses a degree in four minutes. */
 const homeView = () => ({ lat: 28, lng: -new Date().getTimezoneOffset() / 4 });

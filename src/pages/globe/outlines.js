@@ -1,8 +1,9 @@
 import { decode } from "@googlemaps/polyline-codec";
 import { Group, InvertStencilOp } from "three";
 import OUTLINES from "../../../generated/globe/outlines.json";
+import { vectorOf } from "../../utils/geo/sphere.js";
 import { isTileEdge, OUTLINE_PRECISION, ringTriangles, tilesInView } from "../../utils/globe/outlineTiles.js";
-import { clamp, vectorOf } from "../../utils/globe/projection.js";
+import { clamp } from "../../utils/math.js";
 import { createGeometry, createLayer, createMaterial, ORDER, quadIndices, viewUniforms } from "./layer.js";
 import landFragment from "./shaders/land.frag.glsl";
 import landVertex from "./shaders/land.vert.glsl";

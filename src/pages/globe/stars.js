@@ -1,5 +1,6 @@
 import { MathUtils, Points } from "three";
-import { RADIANS, vectorOf } from "../../utils/globe/projection.js";
+import { vectorOf } from "../../utils/geo/sphere.js";
+import { RADIANS } from "../../utils/math.js";
 import { createGeometry, createLayer, createMaterial, ORDER } from "./layer.js";
 import fragment from "./shaders/star.frag.glsl";
 import vertex from "./shaders/star.vert.glsl";

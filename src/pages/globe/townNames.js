@@ -1,5 +1,5 @@
 import TOWN_ROWS from "../../../generated/globe/towns.txt";
-import { vectorOf } from "../../utils/globe/projection.js";
+import { vectorOf } from "../../utils/geo/sphere.js";
 import { layOutTowns, TOWNS } from "../../utils/globe/townLayout.js";
 
 const STYLE = `position: absolute; left: 0; top: 0; pointer-events: none; white-space: nowrap; will-change: transform;

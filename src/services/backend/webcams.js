@@ -3,7 +3,7 @@ import { WEBCAM_CATEGORIES } from "../../utils/webcams/categories";
 import { getJson } from "./client";
 import { COUNT, COUNTRY_CODE, POINT } from "./fields";
 
-export const PAGE_SIZE = 48;
+const PAGE_SIZE = 48;
 
 const Address = v.pipe(v.string(), v.regex(/^https?:\/\//i));
 const Time = v.nullable(v.pipe(v.string(), v.isoTimestamp()));

@@ -1,12 +1,11 @@
 // A drawing is a shape that may be unfinished, with `activeRing` (where taps add: 0 is the outline, 1 the first
 // cut-out) and the `measurementId` that it was reopened from. A corner is named by { ring, index }.
 // Every edit returns a new drawing, or the same one where it changes nothing.
-import { ringsOf } from "./screenEdges.js";
+import { MIN_POINTS, ringsOf } from "../geo/shape.js";
 
 export { MAX_RADIUS_M } from "../measurements/schema.js";
 export const MAX_CORNERS = 100;
 const MAX_PATH_POINTS = 50_000;
-const MIN_POINTS = { area: 3, distance: 2, circle: 1 };
 
 export const emptyDrawing = (kind) => ({
   kind,

@@ -1,9 +1,8 @@
 // A drawing's area, length and problems: in full when it changes, and from two edges while a corner moves.
 import { enclosedArea, measureOutline, signedArea, triangleOn } from "../geo/geodesic.js";
-import { measureShape } from "../geo/shape.js";
+import { measureShape, ringsOf } from "../geo/shape.js";
 import { findShapeProblems, watchShapeProblems } from "../geo/shapeProblems.js";
 import { isComplete, pointOf, shapeOf } from "./drawing.js";
-import { ringsOf } from "./screenEdges.js";
 
 const known = new WeakMap();
 

@@ -1,8 +1,9 @@
 // What a finger can take hold of. A handle is { type: "corner" | "midpoint" | "rim", ring, index, x, y }.
 import { gapBetween } from "../geo/plane.js";
+import { ringsOf } from "../geo/shape.js";
 import { roomIn } from "./drawing.js";
 import { labelEdges, radiusEdge } from "./labelLayout.js";
-import { edgesInView, isOnScreen, middleOf, ringsOf } from "./screenEdges.js";
+import { edgesInView, isOnScreen, middleOf } from "./screenEdges.js";
 
 export const GRAB_RADIUS = 22;
 const SHORTEST_SPLIT_EDGE = 56;

@@ -1,7 +1,7 @@
 import fc from "fast-check";
+import { ringsOf } from "../geo/shape";
 import * as edits from "./drawing.js";
 import { record, startHistory, stepBack, stepForward } from "./history.js";
-import { ringsOf } from "./screenEdges.js";
 
 const onCorner = (edit) => (drawing, point, pick) => {
   const corners = ringsOf(drawing).flatMap((points, ring) => points.map((_point, index) => ({ ring, index })));

@@ -1,4 +1,5 @@
 // The labels of the edges that a drag is changing.
+import { clamp } from "../math.js";
 import { doBoxesOverlap, labelEdges, labelSize } from "./labelLayout.js";
 import { screenEdge } from "./screenEdges.js";
 
@@ -8,7 +9,7 @@ const GAP = 3;
 /** Above the crosshair, where the hand cannot cover it and an edge of any length has room. */
 function aimLabel(text, { aim, viewport }, scale) {
   const size = labelSize(text, scale * 1.15);
-  const x = Math.max(size.width / 2 + GAP, Math.min(viewport.width - size.width / 2 - GAP, aim.x));
+  const x = clamp(aim.x, size.width / 2 + GAP, viewport.width - size.width / 2 - GAP);
   return { key: "aim", text, x, y: aim.y - CROSSHAIR_RADIUS * scale - GAP - size.height / 2, ...size };
 }
 

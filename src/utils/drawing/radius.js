@@ -1,4 +1,5 @@
 import { metersBetween } from "../geo/geodesic.js";
+import { clamp } from "../math.js";
 import { LENGTH_UNITS } from "../units/units.js";
 import { MAX_RADIUS_M } from "./drawing.js";
 
@@ -30,8 +31,7 @@ export function parseRadius(text, unit, decimalMark) {
   return radiusM > 0 && radiusM <= MAX_RADIUS_M ? { radiusM } : { error: "outOfRange" };
 }
 
-export const radiusTo = (center, point) =>
-  Math.min(MAX_RADIUS_M, Math.max(SHORTEST_DRAGGED_M, metersBetween(center, point)));
+export const radiusTo = (center, point) => clamp(metersBetween(center, point), SHORTEST_DRAGGED_M, MAX_RADIUS_M);
 
 /** A round radius for a new circle, which puts its rim within easy reach. */
 export function startingRadius(center, viewport) {

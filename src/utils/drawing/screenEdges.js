@@ -1,11 +1,10 @@
 // A shape's edges as they lie on the screen. The map is known only as a viewport (see geo/viewport.js).
 import { pointBetween } from "../geo/geodesic.js";
 import { blend, gapBetween } from "../geo/plane.js";
+import { ringsOf } from "../geo/shape.js";
 
 // Beyond this share of the world's width, about 40 km, the shortest path visibly bends on the map.
 const STRAIGHT_SHARE = 0.001;
-
-export const ringsOf = ({ points, holes }) => [points, ...(holes ?? [])];
 
 export const isOnScreen = ({ x, y }, { width, height }) => x >= 0 && x <= width && y >= 0 && y <= height;
 

@@ -3,11 +3,11 @@
 // points) are only drawn, `faults` are the [from, to] of edges that cross, and `replaces` names the labels now stale.
 import { outlineOf } from "../geo/bounds.js";
 import { pointBetween } from "../geo/geodesic.js";
+import { ringsOf } from "../geo/shape.js";
 import { activePoints, addPoints, insertCorner, moveCorner, placeCircle, pointOf } from "./drawing.js";
 import { faultyLines, figuresOf, neighborsOf, watchFigures } from "./figures.js";
 import { edgeKey } from "./labelLayout.js";
 import { radiusTo, startingRadius } from "./radius.js";
-import { ringsOf } from "./screenEdges.js";
 import { addLine } from "./thinning.js";
 
 const NOTHING = { edges: [], lines: [], faults: [], replaces: [] };

@@ -5,6 +5,7 @@ import { footprintOf } from "../geo/footprint.js";
 import { pointAt } from "../geo/geodesic.js";
 import { gapBetween } from "../geo/plane.js";
 import { wrapLng } from "../geo/viewport.js";
+import { clamp } from "../math.js";
 import { fitName } from "../measurements/names.js";
 
 const MAX_DRAWN_SHAPES = 300;
@@ -60,7 +61,7 @@ export function pictureLabels(shapes, viewport, options) {
     const short = fitName(shape.name, MAX_LABEL_LENGTH);
     const text = short === shape.name ? short : `${short}…`;
     const label = { key: shape.id, text, ...viewport.project(cornersOf(shape)[1]), ...labelSize(text, options.scale) };
-    label.x = Math.max(label.width / 2, Math.min(viewport.width - label.width / 2, label.x));
+    label.x = clamp(label.x, label.width / 2, viewport.width - label.width / 2);
     if (!labels.some((other) => doBoxesOverlap(label, other))) labels.push(label);
   }
   return labels;

@@ -1,11 +1,11 @@
 // Surveyed outlines and GPS tracks have edges of a few metres. For those, Gauss's mid-latitude series gives the WGS84
 // geodesic to a part in a billion, at a small fraction of the cost of the general solution.
+import { RADIANS } from "../math.js";
 import { wrapLng } from "./viewport.js";
 
 const EQUATOR_RADIUS_M = 6378137;
 const FLATTENING = 1 / 298.257223563;
 const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING);
-const RADIANS = Math.PI / 180;
 const MAX_STEP_DEGREES = 0.02;
 
 /**

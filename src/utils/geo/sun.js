@@ -1,6 +1,6 @@
+import { RADIANS } from "../math.js";
 import { wrapLng } from "./viewport.js";
 
-const RADIANS = Math.PI / 180;
 const J2000_MS = Date.UTC(2000, 0, 1, 12);
 const DAY_MS = 86_400_000;
 // At sunrise the sun's centre is this far below the horizon, because of its width and of refraction.

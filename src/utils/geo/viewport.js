@@ -1,6 +1,7 @@
 // Web Mercator for a flat, north-up map. At zoom 0 the world is 256 points wide, as on Google Maps.
+import { clamp, RADIANS } from "../math.js";
+
 const WORLD_SIZE = 256;
-const RADIANS = Math.PI / 180;
 export const MAX_MAP_LAT = 85.0511287798;
 
 /** Brings a longitude, or a difference of two, into -180…180. */
@@ -8,7 +9,7 @@ export const wrapLng = (lng) => lng - 360 * Math.round(lng / 360);
 
 /** From 0 at the map's northern edge to 1 at its southern edge. */
 export function mercatorY(lat) {
-  const clamped = Math.max(-MAX_MAP_LAT, Math.min(MAX_MAP_LAT, lat));
+  const clamped = clamp(lat, -MAX_MAP_LAT, MAX_MAP_LAT);
   return 0.5 - Math.atanh(Math.sin(clamped * RADIANS)) / (2 * Math.PI);
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from "../math.js";
 import { createGestureReader } from "./gestureReader.js";
 
 // Wheel distance that doubles the size. A trackpad's pinch arrives as a slow wheel with Ctrl held.
@@ -34,7 +35,7 @@ export function watchGestures(element, handlers) {
     const at = locate(event);
     const distance = event.deltaY * (event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : LINE_HEIGHT);
     const doublings = -distance / (event.ctrlKey ? DOUBLING.trackpad : DOUBLING.wheel);
-    handlers.onMove?.({ from: at, to: at, scale: 2 ** Math.max(-1, Math.min(1, doublings)) });
+    handlers.onMove?.({ from: at, to: at, scale: 2 ** clamp(doublings, -1, 1) });
     handlers.onRelease?.({ at, velocity: { x: 0, y: 0 } });
   }
   element.addEventListener("wheel", turnWheel, { passive: false });

@@ -1,8 +1,10 @@
 // Cameras are clustered once for each halving of the globe's size. Level 0 is the closest view.
 // A cluster is a unit vector with { count, live, tally, members, parent }. It stands on one of its own cameras, so it
 // is never out at sea. `tally` counts by category, and `members` are clusters of the level below, or cameras.
+import { vectorOf } from "../geo/sphere.js";
+import { clamp } from "../math.js";
 import { groupVectors } from "./grouping.js";
-import { clamp, MAX_RADIUS, vectorOf } from "./projection.js";
+import { MAX_RADIUS } from "./projection.js";
 
 // The least distance between markers on screen, in points: a thumb's width.
 export const MARKER_SPACING = 44;

@@ -1,10 +1,11 @@
 // Clustering, layout and picking, which only make sense together.
 import fc from "fast-check";
 import { wrapLng } from "../geo/viewport";
+import { clamp } from "../math";
 import { camerasOf, clusterMarkers, clustersAt, levelAt, MARKER_SPACING, radiusOfLevel } from "./clusters";
 import { clusterUnder, layOutMarkers } from "./markerLayout";
 import { openCluster, viewAround } from "./picking";
-import { clamp, createProjection, MAX_RADIUS } from "./projection";
+import { createProjection, MAX_RADIUS } from "./projection";
 
 const FRAME = { x: 195, y: 422, width: 390, height: 844 };
 const HOME_RADIUS = 180;

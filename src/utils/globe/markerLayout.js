@@ -1,4 +1,5 @@
-import { clamp, dot } from "./projection.js";
+import { dot } from "../geo/sphere.js";
+import { clamp } from "../math.js";
 
 const DOT_RADIUS = { live: 8, other: 6.5 };
 // By the number of digits in the count.

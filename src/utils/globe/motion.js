@@ -1,12 +1,12 @@
 // A motion is { durationMs, viewAt(elapsedMs) }. It depends on time alone, so a slow device ends where a fast one does.
+import { angleBetween, vectorOf } from "../geo/sphere.js";
 import { wrapLng } from "../geo/viewport.js";
-import { angleBetween, clamp, rollView, vectorOf } from "./projection.js";
+import { clamp, mix } from "../math.js";
+import { rollView } from "./projection.js";
 
 // Speeds are in points a millisecond.
 const GLIDE = { decayMs: 420, minSpeed: 0.012, startSpeed: 0.08, maxSpeed: 3 };
 const FLIGHT = { minMs: 380, maxMs: 1500, msPerDoubling: 110, msPerScreen: 260 };
-
-const mix = (from, to, share) => from + (to - from) * share;
 
 /** The slowing roll after a flick, or null where the finger was all but still. */
 export function glide(view, velocity) {

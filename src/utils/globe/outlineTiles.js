@@ -1,5 +1,6 @@
 // Close up, coasts and borders come in square tiles of latitude and longitude. Points here are [lat, lng].
-import { angleBetween, RADIANS, vectorOf } from "./projection.js";
+import { angleBetween, vectorOf } from "../geo/sphere.js";
+import { RADIANS } from "../math.js";
 
 export const TILE_DEGREES = 10;
 // Decimal places that outlines are stored with: about 100 m.

@@ -1,6 +1,7 @@
 import fc from "fast-check";
+import { vectorOf } from "../geo/sphere";
 import { clipRing, ringTriangles, tilesInView } from "./outlineTiles";
-import { createProjection, MAX_RADIUS, vectorOf } from "./projection";
+import { createProjection, MAX_RADIUS } from "./projection";
 
 const check = (...property) => fc.assert(fc.property(...property), { seed: 3, numRuns: 200 });
 const whole = (min, max) => fc.integer({ min, max });

@@ -1,7 +1,9 @@
 import { boundsOf } from "../geo/bounds.js";
+import { angleBetween, vectorOf } from "../geo/sphere.js";
 import { wrapLng } from "../geo/viewport.js";
+import { clamp, RADIANS } from "../math.js";
 import { camerasOf, radiusOfLevel } from "./clusters.js";
-import { angleBetween, clamp, MAX_RADIUS, RADIANS, vectorOf } from "./projection.js";
+import { MAX_RADIUS } from "./projection.js";
 
 // The share of the home view's radius that cameras are fitted into.
 const FIT = 0.85;

@@ -1,11 +1,13 @@
+import { vectorOf } from "../geo/sphere.js";
+import { clamp } from "../math.js";
 import { approach, flight, glide } from "./motion.js";
-import { clamp, createProjection, dragView, MAX_RADIUS, vectorOf } from "./projection.js";
+import { createProjection, dragView, MAX_RADIUS } from "./projection.js";
 
 // The whole globe fills this share of the free space, and may be pinched down to this share of that.
 const HOME = { fill: 0.92, smallest: 0.7, minRadius: 100 };
 const DOUBLE_TAP_ZOOM = 2.5;
 const REVEAL_MARGIN = 32;
-const FRAME_MS = 16;
+export const FRAME_MS = 16;
 
 /**
  * Steers the view by gestures and flights. `size` is read for its current `width` and `height`.

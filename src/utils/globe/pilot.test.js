@@ -1,5 +1,6 @@
+import { vectorOf } from "../geo/sphere";
 import { createPilot } from "./pilot";
-import { createProjection, MAX_RADIUS, vectorOf } from "./projection";
+import { createProjection, MAX_RADIUS } from "./projection";
 
 const MIDDLE = { x: 200, y: 400 };
 const pilotAt = (start, isCalm = false) => createPilot({ size: { width: 400, height: 800 }, start, isCalm });

@@ -1,22 +1,13 @@
 // The globe is seen from far away, north up. A view is { lat, lng, radius }: the point that faces the user, and the
 // Earth's radius on screen in points. A frame is where that is drawn: { x, y, width, height }, x and y its centre.
+import { dot, vectorOf } from "../geo/sphere.js";
 import { wrapLng } from "../geo/viewport.js";
+import { clamp, RADIANS } from "../math.js";
 
-export const RADIANS = Math.PI / 180;
 // About 300 m a point. The Earth's picture has nothing more to show.
 export const MAX_RADIUS = 20_480;
 // Near the rim and the poles, keeping the ground under a finger would take a wild spin.
 const MIN_GRIP = 0.2;
-
-export const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
-export const dot = (a, b) => a.x * b.x + a.y * b.y + a.z * b.z;
-export const angleBetween = (a, b) => Math.acos(clamp(dot(a, b), -1, 1));
-
-/** A point on the unit sphere: y is north, and z passes through 0°, 0°. */
-export function vectorOf({ lat, lng }) {
-  const ring = Math.cos(lat * RADIANS);
-  return { x: ring * Math.sin(lng * RADIANS), y: Math.sin(lat * RADIANS), z: ring * Math.cos(lng * RADIANS) };
-}
 
 /** `project` takes a vector, and its `depth` runs from 1 in the middle through 0 at the rim to -1 at the back. */
 export function createProjection(view, frame) {

@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { createProjection, dragView, MAX_RADIUS, vectorOf } from "./projection";
+import { vectorOf } from "../geo/sphere";
+import { createProjection, dragView, MAX_RADIUS } from "./projection";
 
 const FRAME = { x: 195, y: 400, width: 390, height: 844 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });

@@ -1,4 +1,4 @@
-import { dot } from "./projection.js";
+import { dot } from "../geo/sphere.js";
 
 // Names appear once the globe is this large, and keep this many points from each other.
 export const TOWNS = { fromRadius: 1280, spacing: 96 };

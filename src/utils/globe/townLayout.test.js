@@ -1,4 +1,5 @@
-import { createProjection, vectorOf } from "./projection";
+import { vectorOf } from "../geo/sphere";
+import { createProjection } from "./projection";
 import { layOutTowns } from "./townLayout";
 
 const projection = createProjection({ lat: 0, lng: 0, radius: 3000 }, { x: 200, y: 400, width: 400, height: 800 });

@@ -1,4 +1,5 @@
-const RADIANS = Math.PI / 180;
+import { RADIANS } from "../math.js";
+
 const COMPASS_POINTS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"];
 
 export const wrapHeading = (degrees) => ((degrees % 360) + 360) % 360;

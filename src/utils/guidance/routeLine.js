@@ -1,5 +1,6 @@
 import { decode } from "@googlemaps/polyline-codec/dist/index.esm.js";
 import { measureOutline, pointAt } from "../geo/geodesic.js";
+import { blend, gapBetween, ORIGIN, shareAlong } from "../geo/plane.js";
 import { wrapLng } from "../geo/viewport.js";
 
 const OFF_ROUTE_M = 50;
@@ -54,9 +55,8 @@ export function locateOnRoute({ points, along }, position, alongM, movedM) {
     // Two comparisons rule out nearly all of a long route.
     if ((from.lat < south && to.lat < south) || (from.lat > north && to.lat > north)) continue;
     const [start, end] = [flatten(from), flatten(to)];
-    const [dx, dy] = [end.x - start.x, end.y - start.y];
-    const share = Math.max(0, Math.min(1, -(start.x * dx + start.y * dy) / (dx * dx + dy * dy) || 0));
-    const distanceM = Math.hypot(start.x + share * dx, start.y + share * dy);
+    const share = shareAlong(start, end, ORIGIN);
+    const distanceM = gapBetween(ORIGIN, blend(start, end, share));
     if (distanceM > OFF_ROUTE_M) continue;
     const here = along[index - 1] + share * (along[index] - along[index - 1]);
     const gained = here - alongM;

@@ -1,6 +1,6 @@
 import { bearingBetween, metersBetween } from "../geo/geodesic.js";
+import { ringsOf } from "../geo/shape.js";
 
-const ringsOf = ({ kind, points, holes = [] }) => (kind === "circle" ? [] : [points, ...holes]);
 const edgesIn = (ring, kind) => (kind === "area" ? ring.length : ring.length - 1);
 
 export const countEdges = (shape) => ringsOf(shape).reduce((sum, ring) => sum + edgesIn(ring, shape.kind), 0);

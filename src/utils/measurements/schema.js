@@ -1,6 +1,6 @@
 import * as v from "valibot";
+import { MIN_POINTS } from "../geo/shape.js";
 
-const MIN_POINTS = { area: 3, distance: 2, circle: 1 };
 export const MAX_RADIUS_M = 100_000;
 
 // A plain loop with no calls: a schema for each of a track's 50,000 points would slow every start of the app.

@@ -1,6 +1,6 @@
 import { measureShape } from "../geo/shape.js";
 
-const LENGTH_NAMES = { area: "perimeter", circle: "circumference", distance: "distance" };
+export const LENGTH_NAMES = { area: "perimeter", circle: "circumference", distance: "distance" };
 
 /** The sizes that describe a shape, as [{ name, value, isArea }] in m² and m. */
 export function listSizes(shape) {

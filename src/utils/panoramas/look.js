@@ -1,11 +1,9 @@
 // Where the viewer looks: { heading, pitch, fov } in degrees, `fov` being across the screen's longer side.
 import { wrapHeading } from "../gps/heading.js";
+import { clamp, RADIANS } from "../math.js";
 
-const RADIANS = Math.PI / 180;
 const FOV = { min: 25, start: 90, max: 110 };
 const MAX_PITCH = 85;
-
-const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
 
 export const lookTowards = (heading) => ({ heading, pitch: 0, fov: FOV.start });
 

@@ -2,9 +2,8 @@ import { COLORS, SHAPE_FILL_OPACITY } from "../../../theme/tokens";
 import { drawnOutline } from "../../../utils/geo/drawnOutline";
 import { createViewport, MAX_MAP_LAT, MAX_ZOOM, MIN_ZOOM, shiftCamera } from "../../../utils/geo/viewport";
 import { watchGestures } from "../../../utils/gestures/watchGestures";
+import { clamp } from "../../../utils/math";
 import { strokesOf } from "../mapStyling";
-
-const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 
 const outlines = new WeakMap();
 

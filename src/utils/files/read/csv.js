@@ -3,9 +3,8 @@ import Papa from "papaparse";
 import { FileRefusal } from "../refusal.js";
 import { unguardCell } from "../spreadsheetText.js";
 import { partsOf } from "./geojson.js";
-import { wholeText } from "./text.js";
+import { progressInText, wholeText } from "./text.js";
 
-const DECODING_SHARE = 0.2;
 const HEADER = /^(?:[^\r\n]*([,;\t|]))?[ "]*wkt[ "]*(?:([,;\t|])|$)/im;
 const NUMBER = String.raw`[-+.\de]+`;
 const POSITION = new RegExp(String.raw`([(,])\s*(${NUMBER})\s+(${NUMBER})(?:\s+${NUMBER}){0,2}`, "gi");
@@ -22,7 +21,7 @@ function wktParts(wkt) {
 }
 
 export function* readCsv(bytes) {
-  const text = yield* wholeText(bytes, DECODING_SHARE);
+  const text = yield* wholeText(bytes);
   // Looking for the header passes over any title above it, and tells the separator.
   const header = HEADER.exec(text.slice(0, 8192));
   if (!header) throw new FileRefusal("unknownFormat");
@@ -35,7 +34,7 @@ export function* readCsv(bytes) {
   for (const [index, row] of rows.entries()) {
     const attributes = columns.map((column, place) => [column.trim(), unguardCell(row[place] ?? "")]);
     attributes.splice(wktColumn, 1);
-    const progress = DECODING_SHARE + ((1 - DECODING_SHARE) * index) / rows.length;
+    const progress = progressInText(index / rows.length);
     yield { feature: { attributes, parts: wktParts((row[wktColumn] ?? "").trim()) }, progress };
   }
 }

@@ -2,9 +2,8 @@ import { BACKUP_FORMAT } from "../backupFormat.js";
 import { FileRefusal } from "../refusal.js";
 import { requireDegrees } from "./crs.js";
 import { toNumber } from "./numbers.js";
-import { wholeText } from "./text.js";
+import { progressInText, wholeText } from "./text.js";
 
-const DECODING_SHARE = 0.2;
 const MAX_DEPTH = 20;
 
 const listOf = (value) => (Array.isArray(value) ? value : []);
@@ -61,14 +60,14 @@ function featuresIn(root) {
 }
 
 export function* readGeoJson(bytes) {
-  const features = parse(yield* wholeText(bytes, DECODING_SHARE)).flatMap(featuresIn);
+  const features = parse(yield* wholeText(bytes)).flatMap(featuresIn);
   for (let index = 0; index < features.length; index++) {
     const { properties, geometry, crs } = features[index] ?? {};
     // Let go as it is read, a large file is never in memory twice.
     features[index] = null;
     requireDegrees(crs);
     const attributes = typeof properties === "object" ? Object.entries(properties ?? {}) : [];
-    const progress = DECODING_SHARE + ((1 - DECODING_SHARE) * index) / features.length;
+    const progress = progressInText(index / features.length);
     yield { feature: { attributes, parts: partsOf(geometry) }, progress };
   }
 }

@@ -1,7 +1,9 @@
 import { getBOMEncoding, isomorphicDecode, TextDecoder } from "@exodus/bytes/encoding-lite.js";
+import { mix } from "../../math.js";
 import { FileRefusal } from "../refusal.js";
 
 const CHUNK_BYTES = 2 ** 15;
+const DECODING_SHARE = 0.2;
 const XML_DECLARATION = /^\s*<\?xml[^>]*encoding\s*=\s*["'](?!utf-?16)([^"']+)/i;
 
 /** Yields `{ text, progress }` in the encoding that the file states for itself, which by default is UTF-8. */
@@ -20,12 +22,15 @@ export function* textChunks(bytes) {
   }
 }
 
-/** Yields progress up to `share`, and returns the whole text. */
-export function* wholeText(bytes, share) {
+/** Yields the first part of the progress, and returns the whole text. */
+export function* wholeText(bytes) {
   const texts = [];
   for (const { text, progress } of textChunks(bytes)) {
     texts.push(text);
-    yield { progress: progress * share };
+    yield { progress: progress * DECODING_SHARE };
   }
   return texts.join("");
 }
+
+/** The progress once `share` of what `wholeText` returned has been read. */
+export const progressInText = (share) => mix(DECODING_SHARE, 1, share);

@@ -1,0 +1,8 @@
+/** One degree, in radians. */
+export const RADIANS = Math.PI / 180;
+
+/** `low` wins where the limits cross. */
+export const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
+
+/** The number `share` (0 to 1) of the way between two others. */
+export const mix = (from, to, share) => from + (to - from) * share;

@@ -41,6 +41,8 @@ export default ({ projectRoot }) => ({
   platforms: ["ios", "android", "web"],
   // The webcam player lifts this lock while it is open.
   orientation: "portrait",
+  // On Android this takes expo-system-ui.
+  userInterfaceStyle: "light",
   icon: icon("app"),
   locales: Object.fromEntries(
     Object.keys(LANGUAGES).map((language) => [language, { ios: promptsIn(language, projectRoot) }]),
@@ -48,7 +50,6 @@ export default ({ projectRoot }) => ({
   ios: {
     bundleIdentifier: "app.mapexplorer",
     supportsTablet: true,
-    userInterfaceStyle: "light",
     infoPlist: {
       ...promptsIn("en", projectRoot),
       CFBundleLocalizations: Object.keys(LANGUAGES),

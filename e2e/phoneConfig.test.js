@@ -11,7 +11,13 @@ async function nativeConfig(settings) {
   const { stdout } = await promisify(execFile)(process.execPath, command, { cwd: ROOT, env });
   const { extra, _internal } = JSON.parse(stdout);
   const { android, ios } = _internal.modResults;
-  return { extra, gradle: android.gradleProperties, manifest: android.manifest.manifest, plist: ios.infoPlist };
+  return {
+    extra,
+    gradle: android.gradleProperties,
+    manifest: android.manifest.manifest,
+    strings: android.strings.resources.string,
+    plist: ios.infoPlist,
+  };
 }
 
 const release = await nativeConfig({ GOOGLE_MAPS_KEY: "sample-key", BACKEND_URL: "https://maps.example" });
@@ -38,6 +44,11 @@ test("the app asks for location while in use and for motion, and nothing else", 
 test("records have room on Android, and stay out of its cloud backup", () => {
   assert.equal(release.gradle.find(({ key }) => key === "AsyncStorage_db_size_in_MB").value, "256");
   assert.equal(application.$["android:allowBackup"], "false");
+});
+
+test("the system's bars and dialogs stay light in dark mode, as the app does", () => {
+  assert.equal(release.plist.UIUserInterfaceStyle, "Light");
+  assert.equal(release.strings.find(({ $ }) => $.name === "expo_system_ui_user_interface_style")._, "light");
 });
 
 test("a release takes https only, and a development build may reach a backend on the local network", async () => {

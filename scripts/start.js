@@ -1,6 +1,6 @@
 import { buildWeb } from "./lib/build.js";
 import { installPackages } from "./lib/install.js";
 
-await installPackages();
+installPackages();
 await buildWeb();
 await import("../bin/map-explorer.js");

@@ -31,7 +31,7 @@ if (unknown) {
   process.exit(1);
 }
 
-await installPackages();
+installPackages();
 await generateAssets();
 for (const name of wanted) {
   console.log(`\n== ${name} ==`);

@@ -12,18 +12,22 @@ import { currentCamera, watchByCountry } from "./support/webcams.js";
 
 const NO_MAP = "The map could not be loaded. Trying again…";
 const SAHARA = { lat: 23, lng: 8 };
+const ATLANTIC = { lat: 0, lng: -25 };
 const TILES = /^\/(v1\/tiles|earth)\//;
 const ON_PAGES = { dead: OFFLINE, html: FAILED, hang: SLOW, refuse: FAILED };
 
 const suite = setUpFaultySuite();
 
-// A map with no tiles is all sea.
-async function seeTheLand(page) {
+async function seeSurface(page, surface) {
   await waitForGl(page);
   await eventually(async () => {
     const [red, , blue] = await colorAt(page, { x: 195, y: 400 });
-    assert.ok(red >= blue);
+    assert.equal(red >= blue ? "land" : blue - red < 15 ? "blank" : "sea", surface);
   });
+}
+
+async function seeTheLand(page) {
+  await seeSurface(page, "land");
   await page.getByTestId("map").getByText(NO_MAP).waitFor({ state: "detached" });
 }
 
@@ -42,6 +46,15 @@ for (const [fault, zoom] of [
     await seeTheLand(page);
   });
 }
+
+test("only a tile that has come shows as sea", async () => {
+  suite.proxy.spoil("refuse", TILES);
+  const page = await suite.open({ records: openedAt({ ...ATLANTIC, zoom: 9 }) });
+  await suite.seeFault(page, NO_MAP);
+  await seeSurface(page, "blank");
+  suite.proxy.heal();
+  await seeSurface(page, "sea");
+});
 
 test("before MapLibre or any answer has come, the map measures; MapLibre is fetched until it is whole", async () => {
   suite.proxy.spoil("hang", /^\/(maplibre|v1|earth)\//);

@@ -18,6 +18,18 @@ function boxOfTile({ z, x, y }) {
   return { west: lngAt(from), east: lngAt(to), north: latAt(from), south: latAt(to) };
 }
 
+// Each tile brings the sea under its land, so that a missing tile does not look like water.
+function seaOver({ west, east, south, north }) {
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return { type: "Feature", layer: "sea", properties: {}, geometry: { type: "Polygon", coordinates: [ring] } };
+}
+
 function townLabel({ name, rank, population, isCapital, lat, lng }) {
   const size = population >= CITY_POPULATION ? "city" : population >= TOWN_POPULATION ? "town" : "village";
   const properties = { name, rank, kind: isCapital ? "capital" : size };
@@ -36,7 +48,7 @@ export function renderTile(tile, { worldMap, towns, regions }) {
   for (const town of towns.labelsIn(box, z)) if (!isNamedByExtract(town)) features.push(townLabel(town));
 
   const layers = {};
-  for (const feature of features) (layers[feature.layer] ??= []).push(feature);
+  for (const feature of [seaOver(box), ...features]) (layers[feature.layer] ??= []).push(feature);
   const options = { extent: EXTENT, buffer: BUFFER, tolerance: TOLERANCE, maxZoom: MAX_TILE_ZOOM, clip: true };
   const cut = ([name, list]) => [name, geoJSONToTile({ type: "FeatureCollection", features: list }, z, x, y, options)];
   return fromGeojsonVt(Object.fromEntries(Object.entries(layers).map(cut)), { version: 2, extent: EXTENT });

@@ -10,7 +10,8 @@ const seamless = (color) => ({ paint: { "fill-color": color, "fill-antialias": f
 
 /** Sea, land, land use and water, from the bottom up. */
 export const groundLayers = (colors) => [
-  { id: "sea", type: "background", paint: { "background-color": colors.water } },
+  { id: "blank", type: "background", paint: { "background-color": colors.blank } },
+  tileLayer("sea", "fill", "sea", seamless(colors.water)),
   tileLayer("land", "fill", "land", seamless(colors.land)),
   tileLayer("shore-sea", "fill", "shore", { filter: kindIn("sea"), ...seamless(colors.water) }),
   tileLayer("shore-land", "fill", "shore", { filter: kindIn("land"), ...seamless(colors.land) }),

@@ -2,6 +2,7 @@
 // imagery, so it keeps the ground's own hues and gives buildings and fields the brightest edges.
 export const PALETTES = {
   light: {
+    blank: "#E3E5E9",
     land: "#F5F3EE",
     water: "#A9D3EC",
     border: "#B3A9BC",
@@ -34,6 +35,7 @@ export const PALETTES = {
     places: { restaurant: "#A24E0C", hotel: "#A03A72", gas_station: "#34609E", attraction: "#6A48A8", park: "#2C6B35" },
   },
   dark: {
+    blank: "#1C1E22",
     land: "#222A27",
     water: "#0E2742",
     border: "#A9B1BC",

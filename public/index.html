@@ -30,6 +30,13 @@
         font-weight: bold;
         font-synthesis: none;
       }
+      /* Lines break between phrases or words, not inside them. */
+      html:lang(ja) {
+        word-break: auto-phrase;
+      }
+      html:lang(ko) {
+        word-break: keep-all;
+      }
       .maplibregl-canvas {
         position: absolute;
         top: 0;

@@ -95,7 +95,7 @@ async function saved({ tab, tap, see, stop, type, closeDialog, visitDialog }) {
   await tap("saved.measurements", "radio");
 }
 
-async function globe({ page, tab, tap, see, stop, visitToast, visitDialog }) {
+async function globe({ page, tab, tap, tapCountry, see, stop, visitToast, visitDialog }) {
   await tab("Webcams");
   await see("webcams.surprise");
   await stop("globe");
@@ -106,7 +106,7 @@ async function globe({ page, tab, tap, see, stop, visitToast, visitDialog }) {
   await tap("webcams.byCountry", "radio");
   await see("webcams.liveCount");
   await stop("countries");
-  await tap(/^(Austral|Австрал|オーストラリア)/);
+  await tapCountry(cameraRecord().countryCode);
   await see(/^Sample still/);
   await stop("country");
   await tap("webcams.showOnGlobe");

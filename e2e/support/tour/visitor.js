@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
+import countries from "i18n-iso-countries";
 import { ROOT } from "../../../scripts/lib/run.js";
 import { chooseFile } from "../files.js";
 import { control, seeText } from "../suite.js";
@@ -42,6 +43,7 @@ export function createVisitor(page, language, stop) {
     closeDialog,
     see: (text) => seeText(page, typeof text === "string" ? pattern(text) : text),
     tab: (name) => tap(`common.tabs.${name}`, "tab"),
+    tapCountry: (code) => tap(new RegExp(`^${escaped(countries.getName(code, new Intl.Locale(language).language))}`)),
     back: () => tap("common.back"),
     type: (text) => page.getByRole("textbox").filter({ visible: true }).last().fill(text),
     chooseFile: (key, name, content) => chooseFile(page, pattern(key), name, content),

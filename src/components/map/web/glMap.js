@@ -41,6 +41,7 @@ export function createGlMap(maplibre, container, { camera, scene: firstScene, on
     for (const handler of [map.touchZoomRotate, map.keyboard])
       handler[isTilted ? "enableRotation" : "disableRotation"]();
     // A tap and then a drag would zoom, which is how a corner is placed and then adjusted.
+    // MapLibre's public switch would turn off pinching too.
     toggle(map.touchZoomRotate._tapDragZoom, !isFlat);
   }
 

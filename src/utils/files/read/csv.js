@@ -8,6 +8,10 @@ import { progressInText, wholeText } from "./text.js";
 const HEADER = /^(?:[^\r\n]*([,;\t|]))?[ "]*wkt[ "]*(?:([,;\t|])|$)/im;
 const NUMBER = String.raw`[-+.\de]+`;
 const POSITION = new RegExp(String.raw`([(,])\s*(${NUMBER})\s+(${NUMBER})(?:\s+${NUMBER}){0,2}`, "gi");
+const QUOTED_CELL_OR_RETURN = /(?<![^,;\t|\r\n])((?:"[^"]*")+)|\r\n?/g;
+
+// Papa Parse takes one kind of line end for a whole table, and would join the rows that end in another.
+const withUnixRowEnds = (table) => table.replace(QUOTED_CELL_OR_RETURN, (_, cell) => cell ?? "\n");
 
 function wktParts(wkt) {
   if (wkt === "" || /empty$/i.test(wkt)) return [];
@@ -26,7 +30,8 @@ export function* readCsv(bytes) {
   const header = HEADER.exec(text.slice(0, 8192));
   if (!header) throw new FileRefusal("unknownFormat");
   const delimiter = header[1] ?? header[2] ?? ";";
-  const { data, errors } = Papa.parse(text.slice(header.index), { delimiter, skipEmptyLines: "greedy" });
+  const table = withUnixRowEnds(text.slice(header.index));
+  const { data, errors } = Papa.parse(table, { delimiter, newline: "\n", skipEmptyLines: "greedy" });
   if (errors.length > 0) throw new FileRefusal("damaged");
 
   const [columns, ...rows] = data;

@@ -82,6 +82,11 @@ test.each(
   expect([skipped, trimmed]).toEqual([[], {}]);
 });
 
+test("a CSV whose rows end in different ways gives every row", async () => {
+  const { measurements } = await read(`name,WKT,crop\r\nA,${WKT},oats\nB,${WKT},rye\rC,${WKT},hay\r\n`);
+  expect(measurements.map(({ name }) => name)).toEqual(["A", "B", "C"]);
+});
+
 test.each(
   Object.entries({
     "a GPX route": `<gpx><metadata><name>No</name></metadata><rte><name>Walk</name>${gpxPoints("rtept")}</rte></gpx>`,

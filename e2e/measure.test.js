@@ -200,3 +200,17 @@ test("on a small phone the map keeps most of the screen, and a swipe folds the p
   await control(page, "Area", "radio").waitFor();
   await seeText(page, "4 corners");
 });
+
+test("a swipe that stutters still folds the panel on its way down, and unfolds it on its way up", async () => {
+  const page = await open({}, CAMERA, { viewport: SCREENS.small });
+  const fingers = await drawShape(page);
+  async function swipe(travel) {
+    const { y } = await page.getByTestId("control-panel").boundingBox();
+    await fingers.dragInJerks({ x: 160, y: y + 14 }, { x: 160, y: y + 14 + travel });
+  }
+  await swipe(76);
+  await control(page, "Unfold the panel").waitFor();
+  await swipe(-76);
+  await control(page, "Area", "radio").waitFor();
+  await seeText(page, "4 corners");
+});

@@ -10,10 +10,15 @@ export async function fingersOn(page) {
   const move = (...points) => send("touchMove", points);
   const up = () => send("touchEnd", []);
 
-  async function sweep(starts, ends, steps) {
+  // By the page's own clock, so that a busy machine cannot shrink a hold into a tap.
+  const rest = (ms) => page.evaluate((wait) => new Promise((resolve) => setTimeout(resolve, wait)), ms);
+
+  async function sweep(starts, ends, steps, restMs) {
     await down(...starts);
-    for (let step = 1; step <= steps; step++)
+    for (let step = 1; step <= steps; step++) {
+      if (restMs) await rest(restMs);
       await move(...starts.map((start, i) => between(start, ends[i], step / steps)));
+    }
     await up();
   }
 
@@ -24,10 +29,11 @@ export async function fingersOn(page) {
     // Both are queued at once, so that a busy machine cannot stretch a tap into a hold.
     tap: (point) => Promise.all([down(point), up()]),
     drag: (from, to, steps = 8) => sweep([from], [to], steps),
-    // By the page's own clock, so that a busy machine cannot shrink a hold into a tap.
+    // Moves this far apart have no velocity, as on a device that drops frames.
+    dragInJerks: (from, to) => sweep([from], [to], 4, 60),
     async hold(point, ms = 900) {
       await down(point);
-      await page.evaluate((wait) => new Promise((resolve) => setTimeout(resolve, wait)), ms);
+      await rest(ms);
       await up();
     },
     pinch({ x, y }, fromGap, toGap, steps = 8) {

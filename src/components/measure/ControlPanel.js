@@ -15,11 +15,13 @@ import WalkRows from "./WalkRows";
 
 const SWIPE = 28;
 
-const swipeToFold = () =>
+// One pan per direction: as a pan starts its translation is reset, and its velocity is 0 after a dropped frame.
+// The fold waits for the release, since it takes away the row that the finger is on.
+const swipeToFold = (isFolded) =>
   Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetY([-SWIPE, SWIPE])
-    .onStart(({ velocityY }) => setMeasureOptions({ isFolded: velocityY > 0 }));
+    .activeOffsetY(isFolded ? SWIPE : -SWIPE)
+    .onEnd((event, isCompleted) => isCompleted && setMeasureOptions({ isFolded }));
 
 export default function ControlPanel({ mapRef, isMoreOpen, onMore }) {
   const { t } = useTranslation();
@@ -27,7 +29,7 @@ export default function ControlPanel({ mapRef, isMoreOpen, onMore }) {
   const isFolded = useMeasureOptionsStore((state) => state.isFolded);
   const isCuttingOut = useDrawingStore((state) => state.present.activeRing > 0);
   const isWalking = useIsWalking();
-  const swipe = useMemo(() => swipeToFold(), []);
+  const swipe = useMemo(() => Gesture.Race(swipeToFold(true), swipeToFold(false)), []);
 
   function renderTop() {
     if (task === "position") return <PositionRows mapRef={mapRef} />;

@@ -172,12 +172,17 @@ test("the map scrolls while a drag rests at the screen's edge", async () => {
   await eventually(async () => assert.ok((await storedUnder(page, "camera"))[0].camera.lng > CAMERA.lng));
 });
 
-test("a mouse adds, drags with no offset, and deletes", async () => {
+async function drawByMouse() {
   const page = await open({}, CAMERA, { hasTouch: false, isMobile: false, viewport: { width: 900, height: 590 } });
   await control(page, "Measure", "tab").click();
   await page.getByTestId("measure-canvas").locator("canvas").waitFor();
   for (const { x, y } of SQUARE) await page.mouse.click(x, y);
   await seeText(page, "4 corners");
+  return page;
+}
+
+test("a mouse adds, drags with no offset, and deletes", async () => {
+  const page = await drawByMouse();
   const area = await readFigure(page, "area");
   await page.mouse.move(220, 340);
   await page.mouse.down();
@@ -213,4 +218,19 @@ test("a swipe that stutters still folds the panel on its way down, and unfolds i
   await swipe(-76);
   await control(page, "Area", "radio").waitFor();
   await seeText(page, "4 corners");
+});
+
+test("a mouse's swipe does not press the button that it starts on, and the keyboard still does", async () => {
+  const page = await drawByMouse();
+  await control(page, "Fold the panel").click();
+  await control(page, "Unfold the panel").waitFor();
+  const { x, y } = await control(page, "Clear").boundingBox();
+  await page.mouse.move(x + 20, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y - 60, { steps: 4 });
+  await page.mouse.up();
+  await control(page, "Area", "radio").waitFor();
+  await seeText(page, "4 corners");
+  await control(page, "Undo").press("Enter");
+  await seeText(page, "3 corners");
 });

@@ -9,11 +9,13 @@ import { endCutOut } from "../../utils/drawing/drawing";
 import GlassPanel from "../common/GlassPanel";
 import ActionRow from "./ActionRow";
 import PositionRows from "./PositionRows";
+import { dropSwipeClicks } from "./swipeClicks";
 import TaskRow from "./TaskRow";
 import ToolRows from "./ToolRows";
 import WalkRows from "./WalkRows";
 
 const SWIPE = 28;
+const panelRef = dropSwipeClicks(SWIPE);
 
 // One pan per direction: as a pan starts its translation is reset, and its velocity is 0 after a dropped frame.
 // The fold waits for the release, since it takes away the row that the finger is on.
@@ -46,7 +48,7 @@ export default function ControlPanel({ mapRef, isMoreOpen, onMore }) {
 
   return (
     <GestureDetector gesture={swipe}>
-      <View collapsable={false} testID="control-panel">
+      <View ref={panelRef} collapsable={false} testID="control-panel">
         <GlassPanel className="gap-1 p-1.5">
           {isWalking ? (
             <WalkRows mapRef={mapRef} />

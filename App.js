@@ -7,8 +7,8 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import LastTapShield from "./src/components/common/LastTapShield";
 import NoticeToast from "./src/components/common/NoticeToast";
 import RootNavigator from "./src/navigation/RootNavigator";
-import { queryClient } from "./src/state/queryClient";
-import { useStartup } from "./src/state/useStartup";
+import { queryClient } from "./src/state/app/queryClient";
+import { useStartup } from "./src/state/app/useStartup";
 import { FONT_FILES } from "./src/theme/fonts";
 
 export default function App() {

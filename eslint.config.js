@@ -1,11 +1,21 @@
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
+import fs from "node:fs";
 
 // Imports run one way along this list.
 const LAYERS = ["navigation", "screens", "components", "state", "services", "utils"];
 const NODE_FILES = ["server/**", "bin/**", "scripts/**", "e2e/**", "bench/**", "*.config.{js,cjs}"];
 
+// Among components, a feature may use the shared ones after it in this list, and no other.
+const SHARED_COMPONENTS = ["files", "places", "panoramas", "measurements", "billing", "map", "pages", "common"];
+const sharedWith = (feature) => SHARED_COMPONENTS.slice(SHARED_COMPONENTS.indexOf(feature) + 1);
+
 const zones = [
+  ...fs.readdirSync(new URL("src/components", import.meta.url)).map((feature) => ({
+    target: `./src/components/${feature}`,
+    from: "./src/components",
+    except: [feature, ...sharedWith(feature)].map((name) => `./${name}`),
+  })),
   ...LAYERS.slice(1).map((layer, index) => ({
     target: `./src/${layer}`,
     from: [...LAYERS.slice(0, index + 1).map((above) => `./src/${above}`), "./server", "./src/pages"],

@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
-import { guardLazyCode } from "./src/services/lazyCode";
+import { guardLazyCode } from "./src/services/app/lazyCode";
 
 guardLazyCode();
 registerRootComponent(App);

@@ -5,7 +5,7 @@ import { scratchDir } from "../server/testing/scratch.js";
 import { createViewport } from "../src/utils/geo/viewport.js";
 import { measurementRecords, sampleMeasurement, squareAt } from "../test/sampleMeasurements.js";
 import { SCREENS } from "./support/browser.js";
-import { colorAt, openedAt, storedCamera, waitForGl } from "./support/map.js";
+import { colorAt, openedAt, storedViewpoint, waitForGl } from "./support/map.js";
 import { drawShape, openMeasure, readFigure } from "./support/measure.js";
 import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
 import { fingersOn } from "./support/touch.js";
@@ -52,7 +52,7 @@ test("acceptance check 10: a favorite outlasts a restart, and opens with one tap
     .tap();
   await page.getByTestId("place-sheet").getByText(coordinates).waitFor();
   await page.getByRole("checkbox", { name: "Favorite", checked: true }).waitFor();
-  await eventually(async () => assert.equal((await storedCamera(page)).zoom, 17));
+  await eventually(async () => assert.equal((await storedViewpoint(page)).zoom, 17));
 });
 
 test("a pan and a pinch keep a pin on its ground, and a tap on it opens its card", async () => {
@@ -62,7 +62,7 @@ test("a pan and a pinch keep a pin on its ground, and a tap on it opens its card
   await fingers.drag({ x: 200, y: 500 }, { x: 230, y: 520 });
   await fingers.pinch({ x: 200, y: 400 }, 160, 120);
   await eventually(async () => {
-    const camera = await storedCamera(page);
+    const camera = await storedViewpoint(page);
     assert.ok(camera.zoom < 15.9);
     assert.ok(
       isNear(await tipOf(page, "Field A"), (await viewportOf(page, camera)).project(samplePoint(-100, 100)), 1.5),
@@ -76,13 +76,13 @@ test("a saved item flies the map to it, wherever Measure has left the camera", a
   const page = await suite.open({ records: WITH_FIELD });
   const fingers = await openMeasure(page);
   await fingers.pinch({ x: 200, y: 300 }, 240, 40);
-  await eventually(async () => assert.ok((await storedCamera(page)).zoom < 15));
+  await eventually(async () => assert.ok((await storedViewpoint(page)).zoom < 15));
   await openTab(page, "Saved");
   await page
     .getByRole("button", { name: /^Field A/ })
     .last()
     .tap();
-  await eventually(async () => assert.ok((await storedCamera(page)).zoom > 17));
+  await eventually(async () => assert.ok((await storedViewpoint(page)).zoom > 17));
 });
 
 test("a measurement is framed above its sheet, however tall that is", async () => {
@@ -98,7 +98,7 @@ test("a measurement is framed above its sheet, however tall that is", async () =
     .last()
     .tap();
   await eventually(async () => {
-    const { project } = await viewportOf(page, await storedCamera(page));
+    const { project } = await viewportOf(page, await storedViewpoint(page));
     const sheet = await page.getByTestId("measurement-sheet").boundingBox();
     const [north, south] = [Math.min, Math.max].map((pick) => pick(...FIELD.points.map((point) => project(point).y)));
     assert.ok(north > 100 && south < sheet.y - 32, `${north} to ${south}, above ${sheet.y}`);
@@ -117,7 +117,7 @@ test("a category finds places near the user, and text finds a city on another co
     .getByRole("button", { name: /^São Paulo, / })
     .first()
     .tap();
-  await eventually(async () => assert.ok(Math.abs((await storedCamera(page)).lat + 23.55) < 0.1));
+  await eventually(async () => assert.ok(Math.abs((await storedViewpoint(page)).lat + 23.55) < 0.1));
 });
 
 test("typed coordinates lead to their spot with no connection", async () => {
@@ -127,13 +127,13 @@ test("typed coordinates lead to their spot with no connection", async () => {
   await search(page, "33°51′24,5″S 151°12′55,1″E");
   await page.keyboard.press("Enter");
   await page.getByTestId("place-sheet").getByText("You're offline").waitFor();
-  await eventually(async () => assert.equal((await storedCamera(page)).lng.toFixed(4), "151.2153"));
+  await eventually(async () => assert.equal((await storedViewpoint(page)).lng.toFixed(4), "151.2153"));
 });
 
 async function expectFieldDrawnAfterPan(page) {
   await (await fingersOn(page)).drag({ x: 200, y: 500 }, { x: 230, y: 530 });
   await eventually(async () => {
-    const camera = await storedCamera(page);
+    const camera = await storedViewpoint(page);
     assert.ok(camera.lng < TOWN.lng);
     const edge = (await viewportOf(page, camera)).project(samplePoint(-100, 50));
     assert.deepEqual(await colorAt(page, edge), [0x14, 0xb8, 0xa6]);

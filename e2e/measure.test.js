@@ -19,8 +19,8 @@ import {
 import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
 
 const suite = setUpSuite();
-const CAMERA = { ...SAMPLE_ORIGIN, zoom: 17 };
-const open = (records, camera = CAMERA, options) =>
+const VIEWPOINT = { ...SAMPLE_ORIGIN, zoom: 17 };
+const open = (records, camera = VIEWPOINT, options) =>
   suite.open({ records: { camera: { camera }, ...records }, ...options });
 
 test("check 1: a free user's Save opens the Paywall and stores nothing, and a purchase returns to the drawing", async () => {
@@ -38,7 +38,7 @@ test("check 1: a free user's Save opens the Paywall and stores nothing, and a pu
 test("check 2: a 100 m square is saved as Field A, listed as 1.00 ha and pinned on the map", async () => {
   const page = await open(PREMIUM_RECORDS);
   const fingers = await openMeasure(page);
-  const { project } = await viewportOn(page, CAMERA);
+  const { project } = await viewportOn(page, VIEWPOINT);
   for (const corner of squareAt(SAMPLE_ORIGIN, 100)) await fingers.tap(project(corner));
   await seeText(page, "1.00 ha");
   const saved = await saveAs(page, "Field A", "North of the barn");
@@ -150,11 +150,11 @@ test("the map pans and zooms under the drawing without adding points, and labels
   const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
   assert.ok(labels.every((a) => labels.every((b) => a === b || !overlap(a, b))));
 
-  const cameraNow = async () => (await storedUnder(page, "camera"))[0].camera;
-  await eventually(async () => assert.ok((await cameraNow()).zoom > 17.5));
-  const { lng } = await cameraNow();
+  const viewpointNow = async () => (await storedUnder(page, "camera"))[0].camera;
+  await eventually(async () => assert.ok((await viewpointNow()).zoom > 17.5));
+  const { lng } = await viewpointNow();
   await fingers.drag({ x: 100, y: 600 }, { x: 200, y: 600 });
-  await eventually(async () => assert.ok((await cameraNow()).lng < lng));
+  await eventually(async () => assert.ok((await viewpointNow()).lng < lng));
   await tapControl(page, "Hide labels");
   assert.deepEqual(await labelsOn(page), []);
   await seeText(page, "7 points");
@@ -169,11 +169,11 @@ test("the map scrolls while a drag rests at the screen's edge", async () => {
   // The screen is 343 m wide.
   await eventually(async () => assert.ok((await readFigure(page, "distance")) > 600));
   await fingers.up();
-  await eventually(async () => assert.ok((await storedUnder(page, "camera"))[0].camera.lng > CAMERA.lng));
+  await eventually(async () => assert.ok((await storedUnder(page, "camera"))[0].camera.lng > VIEWPOINT.lng));
 });
 
 async function drawByMouse() {
-  const page = await open({}, CAMERA, { hasTouch: false, isMobile: false, viewport: { width: 900, height: 590 } });
+  const page = await open({}, VIEWPOINT, { hasTouch: false, isMobile: false, viewport: { width: 900, height: 590 } });
   await control(page, "Measure", "tab").click();
   await page.getByTestId("measure-canvas").locator("canvas").waitFor();
   for (const { x, y } of SQUARE) await page.mouse.click(x, y);
@@ -195,7 +195,7 @@ test("a mouse adds, drags with no offset, and deletes", async () => {
 });
 
 test("on a small phone the map keeps most of the screen, and a swipe folds the panel", async () => {
-  const page = await open({}, CAMERA, { viewport: SCREENS.small });
+  const page = await open({}, VIEWPOINT, { viewport: SCREENS.small });
   const fingers = await drawShape(page);
   const panel = await page.getByTestId("control-panel").boundingBox();
   const header = await page.getByText("4 corners").boundingBox();
@@ -207,7 +207,7 @@ test("on a small phone the map keeps most of the screen, and a swipe folds the p
 });
 
 test("a swipe that stutters still folds the panel on its way down, and unfolds it on its way up", async () => {
-  const page = await open({}, CAMERA, { viewport: SCREENS.small });
+  const page = await open({}, VIEWPOINT, { viewport: SCREENS.small });
   const fingers = await drawShape(page);
   async function swipe(travel) {
     const { y } = await page.getByTestId("control-panel").boundingBox();

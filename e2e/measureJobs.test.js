@@ -23,14 +23,14 @@ import { eventually, openTab, seeText, setUpSuite, tapControl } from "./support/
 
 const suite = setUpSuite();
 const at = (eastM, northM) => pointAt(pointAt(SAMPLE_ORIGIN, 90, eastM), 0, northM);
-const cameraAt = (zoom) => ({ ...SAMPLE_ORIGIN, zoom });
+const viewpointAt = (zoom) => ({ ...SAMPLE_ORIGIN, zoom });
 const open = (zoom, { records = PREMIUM_RECORDS, ...options } = {}) =>
-  suite.open({ records: { camera: { camera: cameraAt(zoom) }, ...records }, ...options });
+  suite.open({ records: { camera: { camera: viewpointAt(zoom) }, ...records }, ...options });
 
 test("a 30 ha field with a pond is measured and sent to a contractor, for free", async () => {
   const page = await open(15.5, { records: {} });
   const fingers = await openMeasure(page);
-  const { project } = await viewportOn(page, cameraAt(15.5));
+  const { project } = await viewportOn(page, viewpointAt(15.5));
   for (const corner of [at(-250, -300), at(250, -300), at(250, 300), at(-250, 300)]) await fingers.tap(project(corner));
   await seeText(page, "30.00 ha");
 
@@ -88,7 +88,7 @@ test("a fence line is walked, through bad fixes and a pause", async () => {
 test("an irrigation circle is sized by its rim, then to a typed radius", async () => {
   const page = await open(15);
   const fingers = await openMeasure(page, "Circle");
-  const { project } = await viewportOn(page, cameraAt(15));
+  const { project } = await viewportOn(page, viewpointAt(15));
   await fingers.tap(project(SAMPLE_ORIGIN));
   await seeText(page, "300.00 m");
   await fingers.drag(project(at(300, 0)), project(at(0, -450)));
@@ -108,7 +108,7 @@ test("a dragged corner snaps to a saved field's, and a tap beside it does not", 
   const neighbor = sampleMeasurement();
   const page = await open(17, { records: { ...PREMIUM_RECORDS, ...measurementRecords([neighbor]) } });
   const fingers = await openMeasure(page);
-  const { project } = await viewportOn(page, cameraAt(17));
+  const { project } = await viewportOn(page, viewpointAt(17));
   const beside = (point, down) => ({ x: project(point).x - 5, y: project(point).y + down });
   for (const spot of [beside(neighbor.points[3], 0), project(at(-100, 50)), project(at(-40, -60))])
     await fingers.tap(spot);
@@ -130,7 +130,7 @@ test("a tap just beside a corner adds none, and says why", async () => {
 test("a round field is traced freehand, past where the finger started", async () => {
   const page = await open(17);
   const fingers = await openMeasure(page);
-  const { project } = await viewportOn(page, cameraAt(17));
+  const { project } = await viewportOn(page, viewpointAt(17));
   const rim = (degrees) => project(pointAt(SAMPLE_ORIGIN, degrees, 100));
   await pickTool(page, "Trace freehand");
   await fingers.down(rim(0));

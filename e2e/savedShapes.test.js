@@ -5,13 +5,13 @@ import { metersBetween, pointAt } from "../src/utils/geo/geodesic.js";
 import { PREMIUM_RECORDS } from "../test/premiumRecords.js";
 import { measurementRecords, SAMPLE_ORIGIN, sampleMeasurement, squareAt } from "../test/sampleMeasurements.js";
 import { download } from "./support/files.js";
-import { openedAt, storedCamera } from "./support/map.js";
+import { openedAt, storedViewpoint } from "./support/map.js";
 import { assertNear, drawShape, readFigure, saveAs, storedUnder, viewportOn } from "./support/measure.js";
 import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
 import { fingersOn } from "./support/touch.js";
 
 const suite = setUpSuite();
-const CAMERA = { ...SAMPLE_ORIGIN, zoom: 17 };
+const VIEWPOINT = { ...SAMPLE_ORIGIN, zoom: 17 };
 const FIELD = sampleMeasurement({ notes: "Oats", holes: [squareAt(pointAt(SAMPLE_ORIGIN, 45, 30), 20)] });
 const FENCE = sampleMeasurement({
   id: "fence",
@@ -23,7 +23,7 @@ const FENCE = sampleMeasurement({
 const LIFT = 52;
 
 const open = (records) =>
-  suite.open({ records: { ...openedAt(CAMERA), ...measurementRecords([FIELD, FENCE]), ...records } });
+  suite.open({ records: { ...openedAt(VIEWPOINT), ...measurementRecords([FIELD, FENCE]), ...records } });
 
 test("a dragged corner snaps onto a saved field's edge, unless the switch is off", async () => {
   const page = await open(PREMIUM_RECORDS);
@@ -34,7 +34,7 @@ test("a dragged corner snaps onto a saved field's edge, unless the switch is off
   ];
   async function gapAfterDrag(name) {
     const fingers = await drawShape(page, spots);
-    const border = (await viewportOn(page, CAMERA)).project(pointAt(SAMPLE_ORIGIN, 0, 50));
+    const border = (await viewportOn(page, VIEWPOINT)).project(pointAt(SAMPLE_ORIGIN, 0, 50));
     await fingers.drag(spots[2], { x: border.x - 5, y: border.y + LIFT });
     const corner = (await saveAs(page, name)).points[2];
     return metersBetween(corner, { ...corner, lng: SAMPLE_ORIGIN.lng });
@@ -54,8 +54,8 @@ test("Edit shape changes that measurement in place, and keeps its pond, notes an
   await seeText(page, /Field A$/);
   const fingers = await fingersOn(page);
   const camera = await eventually(async () => {
-    const stored = await storedCamera(page);
-    assert.notDeepEqual(stored, CAMERA);
+    const stored = await storedViewpoint(page);
+    assert.notDeepEqual(stored, VIEWPOINT);
     return stored;
   });
   const { project } = await viewportOn(page, camera);

@@ -5,7 +5,7 @@ import { test } from "node:test";
 import { ROOT } from "../scripts/lib/run.js";
 import { filesIn } from "../scripts/lib/stale.js";
 import { SAMPLE_ORIGIN } from "../test/sampleMeasurements.js";
-import { openedAt, storedCamera, waitForGl } from "./support/map.js";
+import { openedAt, storedViewpoint, waitForGl } from "./support/map.js";
 import { eventually, seeText, setUpSuite } from "./support/suite.js";
 import { fingersOn } from "./support/touch.js";
 
@@ -61,7 +61,7 @@ test("the map pans and takes a pin before the backend answers", async () => {
   const page = await suite.open({ records: openedAt({ ...SAMPLE_ORIGIN, zoom: 15 }), prepare });
   const fingers = await fingersOn(page);
   await fingers.drag({ x: 300, y: 400 }, { x: 100, y: 400 });
-  await eventually(async () => assert.ok((await storedCamera(page)).lng > SAMPLE_ORIGIN.lng));
+  await eventually(async () => assert.ok((await storedViewpoint(page)).lng > SAMPLE_ORIGIN.lng));
   await fingers.down({ x: 200, y: 300 });
   await seeText(page, "Dropped pin");
 });

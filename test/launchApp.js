@@ -6,8 +6,8 @@ import path from "node:path";
 import { BackHandler, DeviceEventEmitter, Platform } from "react-native";
 import { resetStores } from "zustand";
 import App from "../App";
-import { queryClient } from "../src/state/queryClient";
-import { useStartupStore } from "../src/state/useStartup";
+import { queryClient } from "../src/state/app/queryClient";
+import { useStartupStore } from "../src/state/app/useStartup";
 
 // The app loads a screen when it opens, and on a cold cache Jest's compiling would outlast the wait for that screen.
 const SCREENS = path.join(__dirname, "../src/screens");

@@ -4,7 +4,7 @@ import sharp from "sharp";
 export const openedAt = (camera) => ({ camera: { camera } });
 
 /** Where the map last came to rest. */
-export const storedCamera = (page) => page.evaluate(() => JSON.parse(localStorage.camera).data.camera);
+export const storedViewpoint = (page) => page.evaluate(() => JSON.parse(localStorage.camera).data.camera);
 
 /** Waits until MapLibre has taken over the Map screen. */
 export const waitForGl = (page) => page.getByTestId("map").locator(".maplibregl-canvas").waitFor();

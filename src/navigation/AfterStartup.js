@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from "react-native";
-import { useTranslation } from "../state/languageStore";
-import { useStartupStore } from "../state/useStartup";
+import { useTranslation } from "../state/app/languageStore";
+import { useStartupStore } from "../state/app/useStartup";
 import { COLORS } from "../theme/tokens";
 
 /** Holds a screen back until the measurements have loaded, so that none takes them for missing or backs up without them. */

@@ -2,7 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from "@react-navigatio
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect } from "react";
 import CrashBoundary from "../components/common/CrashBoundary";
-import { shieldLastTap } from "../state/lastTapStore";
+import { shieldLastTap } from "../state/app/lastTapStore";
 import AfterStartup from "./AfterStartup";
 import { followBrowserHistory } from "./followBrowserHistory";
 import TabNavigator from "./TabNavigator";

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import AppText from "../components/common/AppText";
 import Icon from "../components/common/Icon";
 import Tappable from "../components/common/Tappable";
-import { useTranslation } from "../state/languageStore";
+import { useTranslation } from "../state/app/languageStore";
 import { COLORS } from "../theme/tokens";
 
 const ICONS = { Map: "map", Measure: "shapes", Webcams: "earth", Gps: "compass", Saved: "bookmark" };

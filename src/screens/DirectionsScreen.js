@@ -6,9 +6,9 @@ import OverMap from "../components/directions/OverMap";
 import RouteMap from "../components/directions/RouteMap";
 import RouteResults from "../components/directions/RouteResults";
 import TripEnds from "../components/directions/TripEnds";
-import { useTranslation } from "../state/languageStore";
-import { startTrip } from "../state/tripStore";
-import { useRoutePlan } from "../state/useRoutePlan";
+import { useTranslation } from "../state/app/languageStore";
+import { startTrip } from "../state/directions/tripStore";
+import { useRoutePlan } from "../state/directions/useRoutePlan";
 import { routePoints } from "../utils/guidance/routeLine";
 
 const GAP = 36;

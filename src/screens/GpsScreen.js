@@ -6,8 +6,8 @@ import Page from "../components/common/Page";
 import Compass from "../components/gps/Compass";
 import PositionCard from "../components/gps/PositionCard";
 import Readouts from "../components/gps/Readouts";
-import { useTranslation } from "../state/languageStore";
-import { useLocationStore, useLocationUpdates } from "../state/locationStore";
+import { useTranslation } from "../state/app/languageStore";
+import { useLocationStore, useLocationUpdates } from "../state/gps/locationStore";
 
 export default function GpsScreen() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import Page from "../components/common/Page";
-import ImportPreview from "../components/files/ImportPreview";
-import ImportRefusal from "../components/files/ImportRefusal";
-import ReadingProgress from "../components/files/ReadingProgress";
-import { useTranslation } from "../state/languageStore";
-import { useMapFile } from "../state/useMapFile";
+import ImportPreview from "../components/files/import/ImportPreview";
+import ImportRefusal from "../components/files/import/ImportRefusal";
+import ReadingProgress from "../components/files/import/ReadingProgress";
+import { useTranslation } from "../state/app/languageStore";
+import { useMapFile } from "../state/files/useMapFile";
 
 export default function ImportScreen({ route }) {
   const { t } = useTranslation();

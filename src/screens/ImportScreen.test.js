@@ -12,7 +12,7 @@ import {
   squareAt,
 } from "../../test/sampleMeasurements";
 import { storeRecords } from "../../test/storeRecords";
-import { useMeasurementsStore } from "../state/measurementsStore";
+import { useMeasurementsStore } from "../state/saved/measurementsStore";
 
 const savedNames = () =>
   useMeasurementsStore

@@ -1,8 +1,8 @@
 import Page from "../components/common/Page";
 import QueryStatus from "../components/common/QueryStatus";
 import LandmarkList from "../components/panoramas/LandmarkList";
-import { useTranslation } from "../state/languageStore";
-import { useLandmarks } from "../state/useLandmarks";
+import { useTranslation } from "../state/app/languageStore";
+import { useLandmarks } from "../state/panoramas/useLandmarks";
 
 export default function LandmarksScreen() {
   const { t } = useTranslation();

@@ -4,18 +4,18 @@ import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import NoticeSpot from "../components/common/NoticeSpot";
 import LocateButton from "../components/map/LocateButton";
-import MapHeader from "../components/map/MapHeader";
+import MapHeader from "../components/home/MapHeader";
 import MapSurface from "../components/map/MapSurface";
-import MeasurementSheet from "../components/map/MeasurementSheet";
+import MeasurementSheet from "../components/home/MeasurementSheet";
 import ScaleBar from "../components/map/ScaleBar";
-import ShapeLegend from "../components/map/ShapeLegend";
+import ShapeLegend from "../components/measurements/ShapeLegend";
 import { useLayers } from "../components/map/useLayers";
-import { useMapSelection } from "../components/map/useMapSelection";
-import { usePins } from "../components/map/usePins";
-import { useSavedShapes } from "../components/map/useSavedShapes";
-import { useSharedCamera } from "../components/map/useSharedCamera";
+import { useMapSelection } from "../components/home/useMapSelection";
+import { usePins } from "../components/home/usePins";
+import { useSavedShapes } from "../components/measurements/useSavedShapes";
+import { useSharedViewpoint } from "../components/home/useSharedViewpoint";
 import PlaceSheet from "../components/places/PlaceSheet";
-import { useLocationStore, useLocationUpdates } from "../state/locationStore";
+import { useLocationStore, useLocationUpdates } from "../state/gps/locationStore";
 
 const STREET_ZOOM = 16;
 
@@ -24,11 +24,11 @@ export default function MapScreen({ route }) {
   const { top, left, right } = useSafeAreaInsets();
   const [size, setSize] = useState(useWindowDimensions());
   const [sheetHeight, setSheetHeight] = useState(0);
-  const { camera, cameraProps } = useSharedCamera(map);
-  const selection = useMapSelection(map, { request: route.params, camera, size, topInset: top, sheetHeight });
+  const { viewpoint, viewpointProps } = useSharedViewpoint(map);
+  const selection = useMapSelection(map, { request: route.params, viewpoint, size, topInset: top, sheetHeight });
   const { place, measurement } = selection;
-  const { shapes, inView } = useSavedShapes(camera, size, measurement?.id);
-  const pins = usePins(camera, size, place);
+  const { shapes, inView } = useSavedShapes(viewpoint, size, measurement?.id);
+  const pins = usePins(viewpoint, size, place);
   const layers = useLayers();
   const isFocused = useIsFocused();
   const fix = useLocationStore((state) => (isFocused ? state.fix : null));
@@ -39,7 +39,7 @@ export default function MapScreen({ route }) {
     <View className="flex-1 bg-page" onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
       <MapSurface
         ref={map}
-        {...cameraProps}
+        {...viewpointProps}
         {...layers}
         shapes={shapes}
         pins={pins}
@@ -59,10 +59,10 @@ export default function MapScreen({ route }) {
           <View pointerEvents="box-none" className="flex-1 items-start gap-2">
             <NoticeSpot />
             {!hasSheet && <ShapeLegend measurements={inView} onPick={selection.openMeasurement} />}
-            <ScaleBar camera={camera} />
+            <ScaleBar viewpoint={viewpoint} />
           </View>
           <LocateButton
-            onLocate={({ lat, lng }) => map.current.flyTo({ lat, lng, zoom: Math.max(camera.zoom, STREET_ZOOM) })}
+            onLocate={({ lat, lng }) => map.current.flyTo({ lat, lng, zoom: Math.max(viewpoint.zoom, STREET_ZOOM) })}
           />
         </View>
         {hasSheet && (

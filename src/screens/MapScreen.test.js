@@ -2,7 +2,7 @@ import { storageDevice } from "@react-native-async-storage/async-storage";
 import { setConnected } from "@react-native-community/netinfo";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { countWatchers, emitPosition, resetLocation } from "expo-location";
-import { cameraOfMap, longPressMap, panMap, pressMap } from "react-native-maps";
+import { viewpointOfMap, longPressMap, panMap, pressMap } from "react-native-maps";
 import { launchApp, openTab, press } from "../../test/launchApp";
 import { PREMIUM_RECORDS } from "../../test/premiumRecords";
 import { measurementRecords, SAMPLE_ORIGIN, sampleMeasurement, squareAt } from "../../test/sampleMeasurements";
@@ -29,7 +29,7 @@ test("acceptance check 10: a favorite outlasts a restart, and opens with one tap
   await press(new RegExp(`^${ADDRESS}`));
   expect(placeSheet().getByText(ADDRESS)).toBeVisible();
   expect(favoriteToggle()).toBeChecked();
-  expect(cameraOfMap()).toEqual({
+  expect(viewpointOfMap()).toEqual({
     lat: expect.closeTo(42.5, 2),
     lng: expect.closeTo(1.52, 6),
     zoom: expect.closeTo(17),
@@ -97,7 +97,7 @@ test("the locate button asks for location, flies to the first fix and shows the 
   await press("Go to my location");
   await waitFor(() => expect(countWatchers()).toBe(1));
   act(() => emitPosition(SAMPLE_ORIGIN));
-  expect(cameraOfMap()).toEqual({ lat: expect.closeTo(42.5, 6), lng: 1.52, zoom: 16 });
+  expect(viewpointOfMap()).toEqual({ lat: expect.closeTo(42.5, 6), lng: 1.52, zoom: 16 });
   expect(pinLabels()).toEqual(["My location"]);
   await longPressMap({ lat: 42.501, lng: 1.52 });
   await placeSheet().findByText("111 m away");
@@ -129,5 +129,5 @@ test("the map reopens where it was left", async () => {
   await panMap({ lat: 50, lng: 8, zoom: 12 });
   await waitFor(async () => expect((await readRecord("camera")).camera.zoom).toBeCloseTo(12));
   await launchApp();
-  expect(cameraOfMap()).toEqual({ lat: expect.closeTo(50, 6), lng: expect.closeTo(8, 6), zoom: expect.closeTo(12) });
+  expect(viewpointOfMap()).toEqual({ lat: expect.closeTo(50, 6), lng: expect.closeTo(8, 6), zoom: expect.closeTo(12) });
 });

@@ -1,9 +1,9 @@
 import { useRef } from "react";
 import { View } from "react-native";
-import MeasureCanvas from "../components/measure/MeasureCanvas";
+import MeasureCanvas from "../components/measure/canvas/MeasureCanvas";
 import MeasureControls from "../components/measure/MeasureControls";
-import SimplifyModal from "../components/measure/SimplifyModal";
-import { useNeighbors } from "../components/measure/useNeighbors";
+import SimplifyModal from "../components/measure/tools/SimplifyModal";
+import { useNeighbors } from "../components/measure/canvas/useNeighbors";
 import { useReopening } from "../components/measure/useReopening";
 
 export default function MeasureScreen() {

@@ -3,19 +3,20 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { takeHaptics } from "expo-haptics";
 import { emitPosition, resetLocation } from "expo-location";
 import { Dimensions } from "react-native";
-import { cameraOfMap, panMap } from "react-native-maps";
+import { viewpointOfMap, panMap } from "react-native-maps";
 import { launchApp, openTab, press } from "../../test/launchApp";
 import { PREMIUM_RECORDS } from "../../test/premiumRecords";
 import { measurementRecords, SAMPLE_ORIGIN, sampleMeasurement, squareAt } from "../../test/sampleMeasurements";
 import { storeRecords } from "../../test/storeRecords";
-import { useMeasurementsStore } from "../state/measurementsStore";
+import { useMeasurementsStore } from "../state/saved/measurementsStore";
 import { pointAt } from "../utils/geo/geodesic";
 import { createViewport } from "../utils/geo/viewport";
 
-const CAMERA = { ...SAMPLE_ORIGIN, zoom: 17 };
+const VIEWPOINT = { ...SAMPLE_ORIGIN, zoom: 17 };
 const SQUARE = squareAt(SAMPLE_ORIGIN, 100);
 
-const spotOf = (point) => createViewport({ ...Dimensions.get("window"), ...cameraOfMap("measure-map") }).project(point);
+const spotOf = (point) =>
+  createViewport({ ...Dimensions.get("window"), ...viewpointOfMap("measure-map") }).project(point);
 const touch = (name, { x, y }, fingers = 1) =>
   fireEvent(screen.getByTestId("measure-canvas"), name, {
     nativeEvent: { pageX: x, pageY: y, touches: Array(fingers).fill({}) },
@@ -25,7 +26,7 @@ const tap = (...points) =>
 const saved = () => useMeasurementsStore.getState().measurements;
 const keysLike = async (pattern) => (await AsyncStorage.getAllKeys()).filter((key) => pattern.test(key));
 
-async function openMeasure(records, camera = CAMERA) {
+async function openMeasure(records, camera = VIEWPOINT) {
   await storeRecords({ camera: { camera }, ...records });
   await launchApp();
   await openTab("Measure");
@@ -86,7 +87,7 @@ test("check 3: a midpoint's tap adds a corner and a label at once", async () => 
 });
 
 test("check 4: miles change the display only", async () => {
-  await openMeasure(PREMIUM_RECORDS, { ...CAMERA, zoom: 14 });
+  await openMeasure(PREMIUM_RECORDS, { ...VIEWPOINT, zoom: 14 });
   await press("Distance", "radio");
   tap(SAMPLE_ORIGIN, pointAt(SAMPLE_ORIGIN, 90, 1609));
   expect(screen.getByText("1,609.00 m")).toBeTruthy();
@@ -114,7 +115,7 @@ test("Measure opens where the map was, with satellite imagery for a free user's 
   await openTab("Map");
   await panMap({ lat: 48, lng: 2, zoom: 15 });
   await openTab("Measure");
-  expect(cameraOfMap("measure-map")).toMatchObject({ lat: expect.closeTo(48, 2), lng: expect.closeTo(2, 5) });
+  expect(viewpointOfMap("measure-map")).toMatchObject({ lat: expect.closeTo(48, 2), lng: expect.closeTo(2, 5) });
 });
 
 test("every handle is shielded from the map, and a second finger calls a drag off", async () => {

@@ -6,9 +6,9 @@ import ManeuverBanner from "../components/directions/ManeuverBanner";
 import OverMap from "../components/directions/OverMap";
 import RouteMap from "../components/directions/RouteMap";
 import TripBar from "../components/directions/TripBar";
-import { useLocationStore } from "../state/locationStore";
-import { useTripStore, useTripTracking } from "../state/tripStore";
-import { useVoiceGuidance } from "../state/useVoiceGuidance";
+import { useLocationStore } from "../state/gps/locationStore";
+import { useTripStore, useTripTracking } from "../state/directions/tripStore";
+import { useVoiceGuidance } from "../state/directions/useVoiceGuidance";
 import { progressOf } from "../utils/guidance/progress";
 
 const ZOOMS = { drive: 16.5, walk: 18 };

@@ -7,10 +7,10 @@ import QueryStatus from "../components/common/QueryStatus";
 import RoundButton from "../components/common/RoundButton";
 import StatusMessage from "../components/common/StatusMessage";
 import PanoramaViewer from "../components/panoramas/PanoramaViewer";
-import { useIsPremium } from "../state/entitlementStore";
-import { useTranslation } from "../state/languageStore";
-import { useFreeViewsLeft } from "../state/quotaStore";
-import { usePanoramaWalk } from "../state/usePanoramaWalk";
+import { useIsPremium } from "../state/billing/entitlementStore";
+import { useTranslation } from "../state/app/languageStore";
+import { useFreeViewsLeft } from "../state/panoramas/quotaStore";
+import { usePanoramaWalk } from "../state/panoramas/usePanoramaWalk";
 
 export default function PanoramaScreen({ route, navigation }) {
   const { t } = useTranslation();

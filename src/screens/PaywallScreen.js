@@ -1,6 +1,6 @@
 import PlanOffer from "../components/billing/PlanOffer";
 import Page from "../components/common/Page";
-import { useTranslation } from "../state/languageStore";
+import { useTranslation } from "../state/app/languageStore";
 
 export default function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -3,14 +3,14 @@ import Button from "../components/common/Button";
 import Page from "../components/common/Page";
 import RoundButton from "../components/common/RoundButton";
 import SegmentedControl from "../components/common/SegmentedControl";
-import ImportButton from "../components/files/ImportButton";
+import ImportButton from "../components/files/import/ImportButton";
 import FavoriteList from "../components/saved/FavoriteList";
 import MeasurementList from "../components/saved/MeasurementList";
 import UnreadableNotice from "../components/saved/UnreadableNotice";
 import { useSelection } from "../components/saved/useSelection";
-import { useFavoritesStore } from "../state/favoritesStore";
-import { useTranslation } from "../state/languageStore";
-import { useMeasurementsStore } from "../state/measurementsStore";
+import { useFavoritesStore } from "../state/saved/favoritesStore";
+import { useTranslation } from "../state/app/languageStore";
+import { useMeasurementsStore } from "../state/saved/measurementsStore";
 import { COLORS } from "../theme/tokens";
 
 const LISTS = ["measurements", "favorites"];

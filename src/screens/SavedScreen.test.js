@@ -1,7 +1,7 @@
 import AsyncStorage, { storageDevice } from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
-import { cameraOfMap } from "react-native-maps";
+import { viewpointOfMap } from "react-native-maps";
 import { launchApp, openTab, press, pressBack, testOnAndroid } from "../../test/launchApp";
 import {
   measurementRecords,
@@ -191,7 +191,7 @@ test("a favorite opens with one tap, and can be deleted", async () => {
   const favorite = { id: "f", name: "Harbour", lat: -33.85, lng: 151.21, createdAt: field.createdAt };
   await openSaved([], { "favorite:f": favorite });
   await press(/^Harbour/);
-  expect(cameraOfMap()).toMatchObject({ lat: expect.closeTo(-33.85, 1), lng: expect.closeTo(151.21, 1) });
+  expect(viewpointOfMap()).toMatchObject({ lat: expect.closeTo(-33.85, 1), lng: expect.closeTo(151.21, 1) });
   await openTab("Saved");
   await press("Delete Harbour");
   await pressInDialog("Delete");

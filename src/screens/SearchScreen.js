@@ -1,14 +1,17 @@
 import Page from "../components/common/Page";
 import PlaceSearch from "../components/places/PlaceSearch";
-import { useCameraStore } from "../state/cameraStore";
-import { useTranslation } from "../state/languageStore";
+import { useViewpointStore } from "../state/map/viewpointStore";
+import { useTranslation } from "../state/app/languageStore";
 
 export default function SearchScreen({ navigation }) {
   const { t } = useTranslation();
-  const camera = useCameraStore((state) => state.camera);
+  const viewpoint = useViewpointStore((state) => state.viewpoint);
   return (
     <Page title={t("places.title")}>
-      <PlaceSearch origin={camera} onPick={(place) => navigation.popTo("Tabs", { screen: "Map", params: { place } })} />
+      <PlaceSearch
+        origin={viewpoint}
+        onPick={(place) => navigation.popTo("Tabs", { screen: "Map", params: { place } })}
+      />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { setConnected } from "@react-native-community/netinfo";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { countWatchers, emitPosition, resetLocation } from "expo-location";
-import { cameraOfMap, panMap } from "react-native-maps";
+import { viewpointOfMap, panMap } from "react-native-maps";
 import { launchApp, press } from "../../test/launchApp";
 import { SAMPLE_ORIGIN } from "../../test/sampleMeasurements";
 import { REQUEST_TIMEOUT_MS } from "../services/backend/client";
@@ -34,7 +34,7 @@ test("a category lists places nearest first, with distance and any rating, and o
   const sheet = within(await screen.findByTestId("place-sheet"));
   await sheet.findByText("No street view here");
   expect(sheet.getByText("444 m away")).toBeVisible();
-  expect(cameraOfMap().lat).toBeCloseTo(42.504, 2);
+  expect(viewpointOfMap().lat).toBeCloseTo(42.504, 2);
 });
 
 test("an empty result says so", async () => {
@@ -50,7 +50,7 @@ test("outside the server's regions a category has no map data, and a town is sti
   type("SAMPLETON");
   await press(/^Sampleton, Andorra/);
   await screen.findByText("No street view here");
-  expect(cameraOfMap().zoom).toBeCloseTo(12.5);
+  expect(viewpointOfMap().zoom).toBeCloseTo(12.5);
 });
 
 test("the best-known city of a name comes before nearer namesakes", async () => {
@@ -87,7 +87,7 @@ test("offline, a search says so, and typed coordinates still lead to their spot"
   await screen.findByText("You're offline");
   type("48°51′29,6″N 2°17′40,2″E");
   await press("48.858222, 2.294500, Go to these coordinates");
-  expect(cameraOfMap().lng).toBeCloseTo(2.2945, 6);
+  expect(viewpointOfMap().lng).toBeCloseTo(2.2945, 6);
   expect(fetch.backend.requests).toEqual([]);
 });
 

@@ -1,10 +1,10 @@
 import Card from "../components/common/Card";
 import Page from "../components/common/Page";
-import BackupRows from "../components/files/BackupRows";
+import BackupRows from "../components/files/backup/BackupRows";
 import AboutCards from "../components/settings/AboutCards";
 import PreferenceCards from "../components/settings/PreferenceCards";
 import SubscriptionCard from "../components/settings/SubscriptionCard";
-import { useTranslation } from "../state/languageStore";
+import { useTranslation } from "../state/app/languageStore";
 
 export default function SettingsScreen() {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { launchApp, openTab, press } from "../../test/launchApp";
 import { measurementRecords, sampleMeasurement } from "../../test/sampleMeasurements";
 import { storeRecords } from "../../test/storeRecords";
-import { useTranslation } from "../state/languageStore";
-import { useSettingsStore } from "../state/settingsStore";
+import { useTranslation } from "../state/app/languageStore";
+import { useSettingsStore } from "../state/app/settingsStore";
 
 async function openSettings() {
   await launchApp();

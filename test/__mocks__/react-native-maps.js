@@ -3,7 +3,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Component } from "react";
 import { Dimensions, Platform, View } from "react-native";
-import { boxOfCamera, wrapLng } from "../../src/utils/geo/viewport";
+import { boxOfViewpoint, wrapLng } from "../../src/utils/geo/viewport";
 
 export const PROVIDER_GOOGLE = "google";
 export const Marker = (props) => <View testID="map-marker" {...props} />;
@@ -69,7 +69,7 @@ export default class MapView extends Component {
     const { center, zoom } = this.camera;
     const { top = 0, bottom = 0 } = this.props.mapPadding ?? {};
     const padded = { width: this.size.width, height: this.size.height - top - bottom };
-    const { south, north, west, east } = boxOfCamera({ lat: center.latitude, lng: center.longitude, zoom }, padded);
+    const { south, north, west, east } = boxOfViewpoint({ lat: center.latitude, lng: center.longitude, zoom }, padded);
     const region = {
       latitude: (south + north) / 2,
       longitude: center.longitude,
@@ -113,7 +113,7 @@ export const panMap = ({ zoom, ...point }, testID = "map") =>
   );
 
 /** Where Google's camera aims. */
-export function cameraOfMap(testID = "map") {
+export function viewpointOfMap(testID = "map") {
   const { center, zoom } = screen.getByTestId(testID).props.nativeMap().camera;
   return { lat: center.latitude, lng: center.longitude, zoom };
 }

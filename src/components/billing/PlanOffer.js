@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { billing } from "../../services/billing";
-import { useTranslation } from "../../state/languageStore";
-import { usePlans } from "../../state/usePlans";
+import { useTranslation } from "../../state/app/languageStore";
+import { usePlans } from "../../state/billing/usePlans";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import HintStrip from "../common/HintStrip";

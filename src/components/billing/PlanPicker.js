@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { classes } from "../../theme/classes";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";

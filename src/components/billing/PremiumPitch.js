@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";

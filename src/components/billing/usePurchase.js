@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { haptics } from "../../services/haptics";
-import { purchasePlan, restorePurchases } from "../../state/entitlementStore";
-import { useTranslation } from "../../state/languageStore";
-import { postNotice } from "../../state/noticeStore";
-import { useSingleAction } from "../../state/useSingleAction";
+import { haptics } from "../../services/device/haptics";
+import { purchasePlan, restorePurchases } from "../../state/billing/entitlementStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { postNotice } from "../../state/app/noticeStore";
+import { useSingleAction } from "../../state/app/useSingleAction";
 
 /** `buy(productId)` and `restore()`, one at a time. `problem` says why the last one left the user free. */
 export function usePurchase(onUnlocked) {

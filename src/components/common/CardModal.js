@@ -1,8 +1,8 @@
 import { useLayoutEffect } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useTranslation } from "../../state/languageStore";
-import { shieldLastTap } from "../../state/lastTapStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { shieldLastTap } from "../../state/app/lastTapStore";
 import { scaled } from "../../theme/scale";
 import { COLORS } from "../../theme/tokens";
 import AppText from "./AppText";

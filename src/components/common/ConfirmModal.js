@@ -1,4 +1,4 @@
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
 import AppText from "./AppText";
 import Button from "./Button";

@@ -1,6 +1,6 @@
 import { Component } from "react";
 import { View } from "react-native";
-import { translate } from "../../state/languageStore";
+import { translate } from "../../state/app/languageStore";
 import Button from "./Button";
 import StatusMessage from "./StatusMessage";
 

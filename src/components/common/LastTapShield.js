@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useLastTapStore } from "../../state/lastTapStore";
+import { useLastTapStore } from "../../state/app/lastTapStore";
 
 const REACH = 24;
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Linking, Platform } from "react-native";
-import { useTranslation } from "../../state/languageStore";
-import { requestLocation, useLocationStore } from "../../state/locationStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { requestLocation, useLocationStore } from "../../state/gps/locationStore";
 import StatusMessage from "./StatusMessage";
 
 /** Explains why location is needed, and asks for it or, once refused, opens the system's settings. */

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { clearNotice, useNoticeStore } from "../../state/noticeStore";
+import { clearNotice, useNoticeStore } from "../../state/app/noticeStore";
 import { scaled } from "../../theme/scale";
 import { MOTION } from "../../theme/tokens";
 import NoticeBubble from "./NoticeBubble";

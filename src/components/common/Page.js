@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import AppText from "./AppText";
 import RoundButton from "./RoundButton";
 

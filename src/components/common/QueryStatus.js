@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
 import StatusMessage from "./StatusMessage";
 

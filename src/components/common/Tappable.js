@@ -1,6 +1,6 @@
 import { Pressable } from "react-native";
-import { haptics } from "../../services/haptics";
-import { noteTap } from "../../state/lastTapStore";
+import { haptics } from "../../services/device/haptics";
+import { noteTap } from "../../state/app/lastTapStore";
 import { classes } from "../../theme/classes";
 
 /** The base of every control: a 44-point target that dims when pressed and gives a light haptic. */

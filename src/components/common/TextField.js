@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { TextInput, View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { classes } from "../../theme/classes";
 import { growingText } from "../../theme/scale";
 import { COLORS } from "../../theme/tokens";

@@ -1,5 +1,5 @@
 import { View, useWindowDimensions } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import CardModal from "../common/CardModal";
 import ListRow from "../common/ListRow";
 import PlaceSearch from "../places/PlaceSearch";

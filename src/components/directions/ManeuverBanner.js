@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
-import { useNetworkStore } from "../../state/networkStore";
-import { useSettingsStore } from "../../state/settingsStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { useNetworkStore } from "../../state/app/networkStore";
+import { useSettingsStore } from "../../state/app/settingsStore";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import HintStrip from "../common/HintStrip";

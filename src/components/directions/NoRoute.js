@@ -1,5 +1,5 @@
-import { useTranslation } from "../../state/languageStore";
-import { useCoverage } from "../../state/useCoverage";
+import { useTranslation } from "../../state/app/languageStore";
+import { useCoverage } from "../../state/places/useCoverage";
 import StatusMessage from "../common/StatusMessage";
 
 /** Says why there is no route: an end lies outside the map data, or the two are not connected. */

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
-import { useSettingsStore } from "../../state/settingsStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { useSettingsStore } from "../../state/app/settingsStore";
 import { classes } from "../../theme/classes";
 import AppText from "../common/AppText";
 import Tappable from "../common/Tappable";

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
-import { useLocationStore } from "../../state/locationStore";
-import { useSettingsStore } from "../../state/settingsStore";
-import { useMapType } from "../../state/useMapType";
+import { useLocationStore } from "../../state/gps/locationStore";
+import { useSettingsStore } from "../../state/app/settingsStore";
+import { useMapType } from "../../state/map/useMapType";
 import { COLORS } from "../../theme/tokens";
 import { routePoints } from "../../utils/guidance/routeLine";
 import MapSurface from "../map/MapSurface";
@@ -13,7 +13,7 @@ export default function RouteMap({ routes, chosen, destination, ...surface }) {
   const mapType = useMapType();
   const traffic = useSettingsStore((state) => state.traffic);
   const fix = useLocationStore((state) => state.fix);
-  const [initialCamera] = useState({ lat: destination.lat, lng: destination.lng, zoom: START_ZOOM });
+  const [initialViewpoint] = useState({ lat: destination.lat, lng: destination.lng, zoom: START_ZOOM });
   const pins = useMemo(
     () => [
       {
@@ -39,6 +39,11 @@ export default function RouteMap({ routes, chosen, destination, ...surface }) {
     [routes, chosen],
   );
   return (
-    <MapSurface testID="route-map" userFix={fix} {...{ initialCamera, mapType, traffic, shapes, pins }} {...surface} />
+    <MapSurface
+      testID="route-map"
+      userFix={fix}
+      {...{ initialViewpoint, mapType, traffic, shapes, pins }}
+      {...surface}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
-import { useLocationStore } from "../../state/locationStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { useLocationStore } from "../../state/gps/locationStore";
 import Button from "../common/Button";
 import LocationNeeded from "../common/LocationNeeded";
 import QueryStatus from "../common/QueryStatus";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
-import { updateSettings, useSettingsStore } from "../../state/settingsStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { updateSettings, useSettingsStore } from "../../state/app/settingsStore";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import RoundButton from "../common/RoundButton";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";

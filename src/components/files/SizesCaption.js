@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { listSizes, listTotals } from "../../utils/measurements/sizes";
 import AppText from "../common/AppText";
 import { useShareWords } from "./useShareWords";

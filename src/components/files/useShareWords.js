@@ -1,7 +1,7 @@
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { findShapeProblems } from "../../utils/geo/shapeProblems";
 import { sizeTitleKey } from "../../utils/measurements/sizes";
-import { useSizeText } from "../saved/useSizeText";
+import { useSizeText } from "../measurements/useSizeText";
 
 // Checking a long outline is slow, and a dialog renders many times.
 const checked = new WeakMap();

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
-import { useTranslation } from "../../state/languageStore";
-import { useHeading } from "../../state/useHeading";
+import { useTranslation } from "../../state/app/languageStore";
+import { useHeading } from "../../state/gps/useHeading";
 import { COLORS, MOTION } from "../../theme/tokens";
 import { wrapLng } from "../../utils/geo/viewport";
 import { compassPointOf } from "../../utils/gps/heading";

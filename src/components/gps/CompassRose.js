@@ -1,6 +1,6 @@
 import { memo } from "react";
 import Svg, { Circle, G, Line, Path, Text } from "react-native-svg";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { COLORS, FONTS } from "../../theme/tokens";
 
 const TICKS = Array.from({ length: 72 }, (_, index) => index * 5);

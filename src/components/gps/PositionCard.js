@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
-import { useNetworkStore } from "../../state/networkStore";
-import { updateSettings, useSettingsStore } from "../../state/settingsStore";
-import { useAddress } from "../../state/useAddress";
+import { useTranslation } from "../../state/app/languageStore";
+import { useNetworkStore } from "../../state/app/networkStore";
+import { updateSettings, useSettingsStore } from "../../state/app/settingsStore";
+import { useAddress } from "../../state/places/useAddress";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import { metersBetween } from "../../utils/geo/geodesic";
 import AppText from "../common/AppText";

@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { altitudeOf } from "../../services/altitude";
-import { resetMaxSpeed, useMaxSpeed } from "../../state/gpsStatsStore";
-import { useTranslation } from "../../state/languageStore";
-import { useSettingsStore } from "../../state/settingsStore";
+import { altitudeOf } from "../../services/gps/altitude";
+import { resetMaxSpeed, useMaxSpeed } from "../../state/gps/gpsStatsStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { useSettingsStore } from "../../state/app/settingsStore";
 import { COLORS } from "../../theme/tokens";
 import { speedOf } from "../../utils/gps/speed";
 import { isImperial } from "../../utils/units/units";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import RoundButton from "../common/RoundButton";
 import LayersModal from "./LayersModal";
 

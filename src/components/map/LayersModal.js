@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { haptics } from "../../services/haptics";
-import { useIsPremium } from "../../state/entitlementStore";
-import { useTranslation } from "../../state/languageStore";
-import { updateSettings } from "../../state/settingsStore";
+import { haptics } from "../../services/device/haptics";
+import { useIsPremium } from "../../state/billing/entitlementStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { updateSettings } from "../../state/app/settingsStore";
 import CardModal from "../common/CardModal";
 import HintStrip from "../common/HintStrip";
 import SwitchRow from "../common/SwitchRow";

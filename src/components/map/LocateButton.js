@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "../../state/languageStore";
-import { requestLocation, useLocationStore, useLocationUpdates } from "../../state/locationStore";
-import { postNotice } from "../../state/noticeStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { requestLocation, useLocationStore, useLocationUpdates } from "../../state/gps/locationStore";
+import { postNotice } from "../../state/app/noticeStore";
 import { COLORS } from "../../theme/tokens";
 import CardModal from "../common/CardModal";
 import LocationNeeded from "../common/LocationNeeded";

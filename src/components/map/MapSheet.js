@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { ScrollView, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { scaled } from "../../theme/scale";
 import { MOTION } from "../../theme/tokens";
 import AppText from "../common/AppText";

@@ -1,17 +1,17 @@
 import { Fragment, useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { Circle, PROVIDER_GOOGLE } from "react-native-maps";
-import { buildSettings } from "../../services/device";
-import { useTranslation } from "../../state/languageStore";
+import { buildSettings } from "../../services/device/device";
+import { useTranslation } from "../../state/app/languageStore";
 import { MAX_ZOOM } from "../../utils/geo/viewport";
 import StatusMessage from "../common/StatusMessage";
 import LocationDot from "./LocationDot";
 import MapPin from "./MapPin";
 import { ACCURACY_FILL } from "./mapStyling";
-import { fromLatLng, toLatLng } from "./phone/googleCamera";
+import { fromLatLng, toLatLng } from "./phone/googleViewpoint";
 import GoogleMarker from "./phone/GoogleMarker";
 import GoogleShape from "./phone/GoogleShape";
-import { useGoogleCamera } from "./phone/useGoogleCamera";
+import { useGoogleViewpoint } from "./phone/useGoogleViewpoint";
 import { useTapZoomGuard } from "./phone/useTapZoomGuard";
 
 // A tap on one of Google's own places never reaches the map, so a map that is drawn on shows none.
@@ -24,14 +24,14 @@ const WITHOUT_PLACES = ["poi", "transit.station"].map((featureType) => ({
 /**
  * The map, filling its parent: Google Maps here, MapLibre in MapSurface.web.js, behind the same props.
  *
- * A camera is { lat, lng, zoom } of the view's true centre. `shapes` are { id, …shape, color, isGlowing? } and `pins`
+ * A viewpoint is { lat, lng, zoom } of the view's true centre. `shapes` are { id, …shape, color, isGlowing? } and `pins`
  * { id, lat, lng, color, icon?, count?, label }. The map is north-up and flat unless `buildings3d` is on; `isFlat`
  * overrules that and turns off zooming by double tap. `creditInset` lifts the credit above a panel.
- * The ref has flyTo(camera), jumpTo(camera), fitPoints(points, padding), setPanEnabled(flag) and snapshot().
+ * The ref has flyTo(viewpoint), jumpTo(viewpoint), fitPoints(points, padding), setPanEnabled(flag) and snapshot().
  */
 export default function MapSurface({
   ref,
-  initialCamera,
+  initialViewpoint,
   mapType = "standard",
   traffic = false,
   buildings3d = false,
@@ -41,8 +41,8 @@ export default function MapSurface({
   pins = [],
   userFix,
   creditInset = 0,
-  onCameraChange,
-  onCameraIdle,
+  onViewpointChange,
+  onViewpointIdle,
   onPress,
   onLongPress,
   onPinPress,
@@ -51,10 +51,16 @@ export default function MapSurface({
   const { t } = useTranslation();
   const view = useRef(null);
   const isTilted = buildings3d && !isFlat;
-  const camera = useGoogleCamera(view, { initialCamera, creditInset, isTilted, onCameraChange, onCameraIdle });
+  const viewpoint = useGoogleViewpoint(view, {
+    initialViewpoint,
+    creditInset,
+    isTilted,
+    onViewpointChange,
+    onViewpointIdle,
+  });
   const zoomProps = useTapZoomGuard(isFlat);
 
-  useImperativeHandle(ref, () => camera.controls, [camera.controls]);
+  useImperativeHandle(ref, () => viewpoint.controls, [viewpoint.controls]);
 
   // Without a key, Google's view crashes on Android and is not linked on iOS.
   if (!buildSettings().googleMapsKey) {
@@ -75,7 +81,7 @@ export default function MapSurface({
       testID={testID}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
-      {...camera.viewProps}
+      {...viewpoint.viewProps}
       {...zoomProps}
       mapType={mapType}
       userInterfaceStyle="light"
@@ -85,7 +91,7 @@ export default function MapSurface({
       showsBuildings={isTilted}
       rotateEnabled={isTilted}
       pitchEnabled={isTilted}
-      scrollEnabled={isPanEnabled && !camera.isHeld}
+      scrollEnabled={isPanEnabled && !viewpoint.isHeld}
       showsCompass={false}
       showsIndoors={false}
       showsMyLocationButton={false}
@@ -96,7 +102,7 @@ export default function MapSurface({
       onLongPress={({ nativeEvent }) => onLongPress?.(fromLatLng(nativeEvent.coordinate))}
     >
       {/* When its screen returns, Android draws each shape as it was first mounted. */}
-      <Fragment key={camera.readyCount}>
+      <Fragment key={viewpoint.readyCount}>
         {shapes.map((shape) => (
           <GoogleShape key={shape.id} shape={shape} />
         ))}

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { createRef } from "react";
-import { cameraOfMap, returnToMap } from "react-native-maps";
+import { viewpointOfMap, returnToMap } from "react-native-maps";
 import { sampleMeasurement, squareAt } from "../../../test/sampleMeasurements";
 import MapSurface from "./MapSurface";
 import { DOUBLE_TAP_MS } from "./phone/useTapZoomGuard";
@@ -14,11 +14,17 @@ const near = ({ lat, lng, zoom }) => ({
 });
 
 function showMap(props) {
-  const [map, onCameraChange] = [createRef(), jest.fn()];
-  const draw = (more) => <MapSurface ref={map} initialCamera={START} {...{ onCameraChange, ...props, ...more }} />;
+  const [map, onViewpointChange] = [createRef(), jest.fn()];
+  const draw = (more) => (
+    <MapSurface ref={map} initialViewpoint={START} {...{ onViewpointChange, ...props, ...more }} />
+  );
   render(draw());
   fireEvent(screen.getByTestId("map"), "layout", { nativeEvent: { layout: { width: 320, height: 500 } } });
-  return { map, lastCamera: () => onCameraChange.mock.lastCall[0], update: (more) => screen.rerender(draw(more)) };
+  return {
+    map,
+    lastViewpoint: () => onViewpointChange.mock.lastCall[0],
+    update: (more) => screen.rerender(draw(more)),
+  };
 }
 
 describe.each([0, 120, 330])("with %i points kept clear for the credit", (creditInset) => {
@@ -26,19 +32,19 @@ describe.each([0, 120, 330])("with %i points kept clear for the credit", (credit
     ["far north and far out", { lat: 68, lng: 20, zoom: 4.25 }],
     ["on the antimeridian", { lat: -16.8, lng: 179.9999, zoom: 15 }],
     ["at the closest zoom", { lat: 42.5, lng: 1.52, zoom: 21 }],
-  ])("it reports the true centre and zoom %s", (_where, camera) => {
-    const { map, lastCamera } = showMap({ creditInset });
-    act(() => map.current.jumpTo(camera));
-    expect(lastCamera()).toEqual(near(camera));
+  ])("it reports the true centre and zoom %s", (_where, viewpoint) => {
+    const { map, lastViewpoint } = showMap({ creditInset });
+    act(() => map.current.jumpTo(viewpoint));
+    expect(lastViewpoint()).toEqual(near(viewpoint));
   });
 });
 
 test("a panel taller than half the map lifts Google's logo, and the view stays where it was", () => {
-  const { lastCamera, update } = showMap();
+  const { lastViewpoint, update } = showMap();
   update({ creditInset: 330 });
   expect(screen.getByTestId("map").props.mapPadding.bottom).toBe(330);
-  expect(cameraOfMap().lat).toBeGreaterThan(START.lat);
-  expect(lastCamera()).toEqual(near(START));
+  expect(viewpointOfMap().lat).toBeGreaterThan(START.lat);
+  expect(lastViewpoint()).toEqual(near(START));
 });
 
 test("a flat map neither turns nor tilts, even with 3D buildings chosen", () => {

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import GroundAnchors from "./web/GroundAnchors";
 import MapCaption from "./web/MapCaption";
 import { useGround } from "./web/useGround";
@@ -12,7 +12,7 @@ const NONE = [];
 /** The web's half of the map. MapSurface.js describes the props. */
 export default function MapSurface({
   ref,
-  initialCamera,
+  initialViewpoint,
   mapType = "standard",
   traffic = false,
   buildings3d = false,
@@ -29,20 +29,20 @@ export default function MapSurface({
   const isFocused = useIsFocused();
   const frame = useRef(null);
   const [ground, setGround] = useState("drawn");
-  const [map] = useState(() => createWebMap(initialCamera));
+  const [map] = useState(() => createWebMap(initialViewpoint));
   const isTilted = buildings3d && !isFlat;
   const size = useWindowDimensions();
-  const [restingCamera, setRestingCamera] = useState(initialCamera);
-  const view = { camera: restingCamera, size };
+  const [restingViewpoint, setRestingViewpoint] = useState(initialViewpoint);
+  const view = { viewpoint: restingViewpoint, size };
   const { style, credit, note, isDark } = useGround({ mapType, traffic, isTilted, view, isActive: isFocused });
   const label = t("common.tabs.Map");
 
   useLayoutEffect(() => {
-    function onCameraIdle(camera) {
-      setRestingCamera(camera);
-      listeners.onCameraIdle?.(camera);
+    function onViewpointIdle(viewpoint) {
+      setRestingViewpoint(viewpoint);
+      listeners.onViewpointIdle?.(viewpoint);
     }
-    map.listen({ ...listeners, onCameraIdle, onGroundChange: setGround });
+    map.listen({ ...listeners, onViewpointIdle, onGroundChange: setGround });
   }, [map, listeners]);
   useLayoutEffect(() => map.mount(frame.current), [map]);
   // A hidden map is told nothing, so it draws nothing.

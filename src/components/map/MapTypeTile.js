@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { classes } from "../../theme/classes";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";

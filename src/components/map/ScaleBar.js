@@ -1,16 +1,16 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
-import { useSettingsStore } from "../../state/settingsStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { useSettingsStore } from "../../state/app/settingsStore";
 import { scaled } from "../../theme/scale";
 import { scaleLength } from "../../utils/geo/scaleLength";
 import AppText from "../common/AppText";
 
 const WIDEST_BAR = 84;
 
-export default function ScaleBar({ camera }) {
+export default function ScaleBar({ viewpoint }) {
   const { format } = useTranslation();
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
-  const { meters, unit, width } = scaleLength(camera, scaled(WIDEST_BAR), lengthUnit);
+  const { meters, unit, width } = scaleLength(viewpoint, scaled(WIDEST_BAR), lengthUnit);
   return (
     <View pointerEvents="none" testID="scale-bar" className="items-center rounded-pill bg-glass px-1.5 pb-1 pt-0.5">
       <AppText variant="tiny" className="text-ink">

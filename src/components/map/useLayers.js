@@ -1,5 +1,5 @@
-import { useSettingsStore } from "../../state/settingsStore";
-import { useMapType } from "../../state/useMapType";
+import { useSettingsStore } from "../../state/app/settingsStore";
+import { useMapType } from "../../state/map/useMapType";
 
 /** The user's choice of layers, as props for MapSurface. */
 export function useLayers() {

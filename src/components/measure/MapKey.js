@@ -1,17 +1,17 @@
-import { useDrawingStore } from "../../state/drawingStore";
-import { useMeasureViewStore } from "../../state/measureViewStore";
+import { useDrawingStore } from "../../state/measure/drawingStore";
+import { useMeasureViewStore } from "../../state/measure/measureViewStore";
 import ScaleBar from "../map/ScaleBar";
-import ShapeLegend from "../map/ShapeLegend";
-import { cameraFor } from "./framing";
+import ShapeLegend from "../measurements/ShapeLegend";
+import { viewpointFor } from "./canvas/framing";
 
 /** The scale, and the legend of the saved `measurements` in view, which makes way once drawing starts. */
 export default function MapKey({ mapRef, measurements }) {
-  const camera = useMeasureViewStore((state) => state.restingCamera);
+  const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const isBlank = useDrawingStore((state) => state.present.points.length === 0);
-  const handlePick = (id) => mapRef.current.flyTo(cameraFor(measurements.find((own) => own.id === id)));
+  const handlePick = (id) => mapRef.current.flyTo(viewpointFor(measurements.find((own) => own.id === id)));
   return (
     <>
-      <ScaleBar camera={camera} />
+      <ScaleBar viewpoint={viewpoint} />
       {isBlank && <ShapeLegend measurements={measurements} onPick={handlePick} />}
     </>
   );

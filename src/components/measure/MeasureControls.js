@@ -1,15 +1,15 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { setMeasureView } from "../../state/measureViewStore";
+import { setMeasureView } from "../../state/measure/measureViewStore";
 import NoticeSpot from "../common/NoticeSpot";
-import ControlPanel from "./ControlPanel";
+import ControlPanel from "./panel/ControlPanel";
 import MapKey from "./MapKey";
-import MeasureHeader from "./MeasureHeader";
-import ProblemStrip from "./ProblemStrip";
+import MeasureHeader from "./header/MeasureHeader";
+import ProblemStrip from "./header/ProblemStrip";
 import SideButtons from "./SideButtons";
-import ToolMenu from "./ToolMenu";
-import ToolModals from "./ToolModals";
-import { useTools } from "./useTools";
+import ToolMenu from "./tools/ToolMenu";
+import ToolModals from "./tools/ToolModals";
+import { useTools } from "./tools/useTools";
 
 const COLUMN = "w-full max-w-md self-center px-2";
 

@@ -1,37 +1,37 @@
 import { useMemo } from "react";
 import { View } from "react-native";
-import { useDrawing } from "../../state/drawingStore";
-import { useTranslation } from "../../state/languageStore";
-import { setMeasureOptions, useMeasureOptionsStore } from "../../state/measureOptionsStore";
-import { useMeasureViewStore, viewportOf } from "../../state/measureViewStore";
-import { isOnScreen } from "../../utils/drawing/screenEdges";
+import { useDrawing } from "../../state/measure/drawingStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { setMeasureOptions, useMeasureOptionsStore } from "../../state/measure/measureOptionsStore";
+import { useMeasureViewStore, viewportOf } from "../../state/measure/measureViewStore";
+import { isOnScreen } from "../../utils/measure/overlay/screenEdges";
 import RoundButton from "../common/RoundButton";
 import LayerButton from "../map/LayerButton";
 import LocateButton from "../map/LocateButton";
-import { cameraAt, cameraFor } from "./framing";
+import { viewpointAt, viewpointFor } from "./canvas/framing";
 
 /** The buttons that float at the right. Labels can be hidden while the drawing is in view; else it can be found. */
 export default function SideButtons({ mapRef }) {
   const { t } = useTranslation();
   const drawing = useDrawing();
-  const camera = useMeasureViewStore((state) => state.restingCamera);
+  const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const size = useMeasureViewStore((state) => state.size);
   const showLabels = useMeasureOptionsStore((state) => state.showLabels);
   const isInView = useMemo(() => {
-    const viewport = viewportOf(camera, size);
+    const viewport = viewportOf(viewpoint, size);
     return drawing.points.some((point) => isOnScreen(viewport.project(point), viewport));
-  }, [drawing, camera, size]);
+  }, [drawing, viewpoint, size]);
 
   return (
     <View pointerEvents="box-none" className="gap-2">
-      <LocateButton onLocate={(fix) => mapRef.current.flyTo(cameraAt(fix))} />
+      <LocateButton onLocate={(fix) => mapRef.current.flyTo(viewpointAt(fix))} />
       {drawing.kind !== "area" && <LayerButton />}
       {drawing.points.length > 0 && !isInView ? (
         <RoundButton
           look="glass"
           icon="scan-outline"
           label={t("measure.showDrawing")}
-          onPress={() => mapRef.current.flyTo(cameraFor(drawing))}
+          onPress={() => mapRef.current.flyTo(viewpointFor(drawing))}
         />
       ) : (
         <RoundButton

@@ -1,5 +1,5 @@
-import { useDrawingStore } from "../../state/drawingStore";
-import { useMeasurementsStore } from "../../state/measurementsStore";
+import { useDrawingStore } from "../../state/measure/drawingStore";
+import { useMeasurementsStore } from "../../state/saved/measurementsStore";
 
 /** The saved measurement that the drawing was reopened from, unless it has been deleted since. */
 export function useReopened() {

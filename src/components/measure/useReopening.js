@@ -1,22 +1,22 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
-import { editDrawing } from "../../state/drawingStore";
-import { useMeasurementsStore } from "../../state/measurementsStore";
-import { setMeasureOptions } from "../../state/measureOptionsStore";
-import { settleCamera } from "../../state/measureViewStore";
-import { finishWalk } from "../../state/walkStore";
-import { drawingOf } from "../../utils/drawing/drawing";
-import { hasTooManyCorners } from "../../utils/drawing/thinning";
-import { cameraFor } from "./framing";
+import { editDrawing } from "../../state/measure/drawingStore";
+import { useMeasurementsStore } from "../../state/saved/measurementsStore";
+import { setMeasureOptions } from "../../state/measure/measureOptionsStore";
+import { settleViewpoint } from "../../state/measure/measureViewStore";
+import { finishWalk } from "../../state/measure/walkStore";
+import { drawingOf } from "../../utils/measure/drawing";
+import { hasTooManyCorners } from "../../utils/measure/thinning";
+import { viewpointFor } from "./canvas/framing";
 
 // One step of the history, so Undo brings back whatever was being drawn.
 function open(map, drawing) {
   finishWalk();
   setMeasureOptions({ task: null });
   editDrawing(() => drawing);
-  const camera = cameraFor(drawing);
-  settleCamera(camera);
-  map.jumpTo(camera);
+  const viewpoint = viewpointFor(drawing);
+  settleViewpoint(viewpoint);
+  map.jumpTo(viewpoint);
 }
 
 /**

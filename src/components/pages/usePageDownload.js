@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { REQUEST_TIMEOUT_MS } from "../../services/backend/client";
-import { useNetworkStore } from "../../state/networkStore";
-import { failedQuery } from "../../state/queryTrouble";
+import { useNetworkStore } from "../../state/app/networkStore";
+import { failedQuery } from "../../state/app/queryTrouble";
 
 /**
  * On the web a page comes from the backend. Each `attempt` needs a new frame, which reports to `onLoad` and `onHeard`.

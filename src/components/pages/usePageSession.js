@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { useIsInForeground } from "../../state/useIsInForeground";
+import { useIsInForeground } from "../../state/app/useIsInForeground";
 import { PAGE_STATUS, readMessage } from "../../utils/pages/messages";
 
 // A page that keeps dying would drain the battery, so it is given up.

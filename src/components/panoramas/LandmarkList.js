@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
 import { flagOf } from "../../utils/text/countries";
 import AppText from "../common/AppText";

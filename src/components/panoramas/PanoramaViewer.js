@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { compassPointOf } from "../../utils/gps/heading";
 import LocalPage from "../pages/LocalPage";
 

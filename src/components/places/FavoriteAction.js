@@ -1,8 +1,8 @@
-import { haptics } from "../../services/haptics";
-import { addFavorite, findFavorite, removeFavorite, useFavoritesStore } from "../../state/favoritesStore";
-import { useTranslation } from "../../state/languageStore";
-import { postNotice } from "../../state/noticeStore";
-import { useSingleAction } from "../../state/useSingleAction";
+import { haptics } from "../../services/device/haptics";
+import { addFavorite, findFavorite, removeFavorite, useFavoritesStore } from "../../state/saved/favoritesStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { postNotice } from "../../state/app/noticeStore";
+import { useSingleAction } from "../../state/app/useSingleAction";
 import { COLORS } from "../../theme/tokens";
 import SheetAction from "../map/SheetAction";
 

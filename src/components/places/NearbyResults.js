@@ -1,6 +1,6 @@
-import { useTranslation } from "../../state/languageStore";
-import { useCoverage } from "../../state/useCoverage";
-import { useNearby } from "../../state/useNearby";
+import { useTranslation } from "../../state/app/languageStore";
+import { useCoverage } from "../../state/places/useCoverage";
+import { useNearby } from "../../state/places/useNearby";
 import QueryStatus from "../common/QueryStatus";
 import StatusMessage from "../common/StatusMessage";
 import PlaceList from "./PlaceList";

@@ -1,7 +1,7 @@
 import { Keyboard, View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
-import { useLocationStore } from "../../state/locationStore";
-import { useSettingsStore } from "../../state/settingsStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { useLocationStore } from "../../state/gps/locationStore";
+import { useSettingsStore } from "../../state/app/settingsStore";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";

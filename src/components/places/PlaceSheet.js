@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
-import { useLocationStore } from "../../state/locationStore";
-import { useSettingsStore } from "../../state/settingsStore";
-import { useAddress } from "../../state/useAddress";
-import { usePanoramaAt } from "../../state/usePanoramaAt";
+import { useTranslation } from "../../state/app/languageStore";
+import { useLocationStore } from "../../state/gps/locationStore";
+import { useSettingsStore } from "../../state/app/settingsStore";
+import { useAddress } from "../../state/places/useAddress";
+import { usePanoramaAt } from "../../state/panoramas/usePanoramaAt";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import { metersBetween } from "../../utils/geo/geodesic";
 import AppText from "../common/AppText";

@@ -1,5 +1,5 @@
-import { useFavoritesStore } from "../../state/favoritesStore";
-import { useTranslation } from "../../state/languageStore";
+import { useFavoritesStore } from "../../state/saved/favoritesStore";
+import { useTranslation } from "../../state/app/languageStore";
 import AppText from "../common/AppText";
 import PlaceList from "./PlaceList";
 

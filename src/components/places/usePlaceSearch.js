@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { useLocationStore, useLocationUpdates } from "../../state/locationStore";
-import { useSettledText } from "../../state/useSettledText";
+import { useLocationStore, useLocationUpdates } from "../../state/gps/locationStore";
+import { useSettledText } from "../../state/app/useSettledText";
 import { parseCoordinates } from "../../utils/geo/parseCoordinates";
 
 /**

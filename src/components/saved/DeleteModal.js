@@ -1,7 +1,7 @@
-import { haptics } from "../../services/haptics";
-import { useTranslation } from "../../state/languageStore";
-import { postNotice } from "../../state/noticeStore";
-import { useSingleAction } from "../../state/useSingleAction";
+import { haptics } from "../../services/device/haptics";
+import { useTranslation } from "../../state/app/languageStore";
+import { postNotice } from "../../state/app/noticeStore";
+import { useSingleAction } from "../../state/app/useSingleAction";
 import ConfirmModal from "../common/ConfirmModal";
 
 /** Asks before deleting `items`. `onDelete()` resolves once storage has let them go. */

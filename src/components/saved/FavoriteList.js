@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
-import { removeFavorite, useFavoritesStore } from "../../state/favoritesStore";
-import { useTranslation } from "../../state/languageStore";
-import { useSettingsStore } from "../../state/settingsStore";
+import { removeFavorite, useFavoritesStore } from "../../state/saved/favoritesStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { useSettingsStore } from "../../state/app/settingsStore";
 import { COLORS } from "../../theme/tokens";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import { searchItems } from "../../utils/measurements/listing";

@@ -1,8 +1,8 @@
-import { removeMeasurements } from "../../state/measurementsStore";
-import ShareModal from "../files/ShareModal";
+import { removeMeasurements } from "../../state/saved/measurementsStore";
+import ShareModal from "../files/share/ShareModal";
 import DeleteModal from "./DeleteModal";
-import DetailsModal from "./DetailsModal";
-import SaveMeasurementModal from "./SaveMeasurementModal";
+import DetailsModal from "../measurements/DetailsModal";
+import SaveMeasurementModal from "../measurements/SaveMeasurementModal";
 
 /** The dialog for `action` ("details", "edit", "share" or "delete") on `measurements`. */
 export default function MeasurementDialogs({ action, measurements, onDeleted, onDismiss }) {

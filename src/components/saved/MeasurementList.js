@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useRef, useState } from "react";
-import { useTranslation } from "../../state/languageStore";
-import { useMeasurementsStore } from "../../state/measurementsStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { useMeasurementsStore } from "../../state/saved/measurementsStore";
 import { searchItems, sortMeasurements } from "../../utils/measurements/listing";
-import ImportButton from "../files/ImportButton";
+import ImportButton from "../files/import/ImportButton";
 import MeasurementDialogs from "./MeasurementDialogs";
 import MeasurementRow from "./MeasurementRow";
 import NothingSaved from "./NothingSaved";

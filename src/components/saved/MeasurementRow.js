@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { classes } from "../../theme/classes";
 import { shapeColor } from "../../theme/shapeColor";
 import { COLORS } from "../../theme/tokens";
@@ -9,8 +9,8 @@ import Chip from "../common/Chip";
 import Icon from "../common/Icon";
 import RoundButton from "../common/RoundButton";
 import Tappable from "../common/Tappable";
-import ShapeThumbnail from "./ShapeThumbnail";
-import { useSizeText } from "./useSizeText";
+import ShapeThumbnail from "../measurements/ShapeThumbnail";
+import { useSizeText } from "../measurements/useSizeText";
 
 const ACTIONS = [
   { action: "details", titleKey: "saved.details.title", icon: "list" },

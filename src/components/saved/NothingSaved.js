@@ -1,5 +1,5 @@
 import { ScrollView } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import StatusMessage from "../common/StatusMessage";
 
 export default function NothingSaved(status) {

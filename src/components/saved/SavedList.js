@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { scaled } from "../../theme/scale";
 import LongList from "../common/LongList";
 import StatusMessage from "../common/StatusMessage";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import SearchField from "../common/SearchField";
 
 export default function SearchRow({ query, onChange, children }) {

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
 import { listTotals, sizeTitleKey } from "../../utils/measurements/sizes";
 import AppText from "../common/AppText";
 import RoundButton from "../common/RoundButton";
-import { useSizeText } from "./useSizeText";
+import { useSizeText } from "../measurements/useSizeText";
 
 /** The totals of the `selected` measurements, and what can be done with them. */
 export default function SelectionBar({ selected, onSelectAll, onAction }) {

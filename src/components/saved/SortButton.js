@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
 import { ORDERS } from "../../utils/measurements/listing";
 import ChoiceModal from "../common/ChoiceModal";

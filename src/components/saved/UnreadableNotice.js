@@ -1,5 +1,5 @@
-import { useTranslation } from "../../state/languageStore";
-import { useMeasurementsStore } from "../../state/measurementsStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { useMeasurementsStore } from "../../state/saved/measurementsStore";
 import HintStrip from "../common/HintStrip";
 
 /** Says so when the list is shorter than what the device holds. */

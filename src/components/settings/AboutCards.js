@@ -1,5 +1,5 @@
 import { version } from "../../../package.json";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import Card from "../common/Card";
 import ListRow from "../common/ListRow";
 

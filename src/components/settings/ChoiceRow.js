@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "../../state/languageStore";
-import { updateSettings, useSettingsStore } from "../../state/settingsStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { updateSettings, useSettingsStore } from "../../state/app/settingsStore";
 import { COLORS } from "../../theme/tokens";
 import ChoiceModal from "../common/ChoiceModal";
 import Icon from "../common/Icon";

@@ -1,5 +1,5 @@
-import { useTranslation } from "../../state/languageStore";
-import { updateSettings, useSettingsStore } from "../../state/settingsStore";
+import { useTranslation } from "../../state/app/languageStore";
+import { updateSettings, useSettingsStore } from "../../state/app/settingsStore";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import { LANGUAGES } from "../../utils/languages";
 import { AREA_UNITS, LENGTH_UNITS, SPEED_UNITS } from "../../utils/units/units";

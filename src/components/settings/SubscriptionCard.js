@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { useEntitlementStore, useIsPremium } from "../../state/entitlementStore";
-import { useTranslation } from "../../state/languageStore";
+import { useEntitlementStore, useIsPremium } from "../../state/billing/entitlementStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
 import { usePurchase } from "../billing/usePurchase";
 import Button from "../common/Button";

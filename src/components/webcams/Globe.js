@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useTranslation } from "../../state/languageStore";
-import { useIsInForeground } from "../../state/useIsInForeground";
+import { useTranslation } from "../../state/app/languageStore";
+import { useIsInForeground } from "../../state/app/useIsInForeground";
 import { COLORS, WEBCAM_COLORS } from "../../theme/tokens";
 import { WEBCAM_CATEGORIES } from "../../utils/webcams/categories";
 import LocalPage from "../pages/LocalPage";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useTranslation } from "../../state/languageStore";
+import { useTranslation } from "../../state/app/languageStore";
 import AppText from "../common/AppText";
 import LocalTime from "./LocalTime";
 import { useWebcamLabels } from "./useWebcamLabels";

@@ -1,5 +1,5 @@
-import { useTranslation } from "../../state/languageStore";
-import { useMinuteClock } from "../../state/useMinuteClock";
+import { useTranslation } from "../../state/app/languageStore";
+import { useMinuteClock } from "../../state/app/useMinuteClock";
 import { isDaylight, subsolarPoint } from "../../utils/geo/sun";
 import { flagOf } from "../../utils/text/countries";
 import { ageOf, standingOf } from "../../utils/webcams/labels";

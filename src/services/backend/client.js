@@ -1,5 +1,5 @@
 import { safeParse } from "valibot";
-import { buildSettings } from "../device";
+import { buildSettings } from "../device/device";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 

@@ -1,6 +1,6 @@
 // Android cannot read back a row over 2 MB, so a long record is cut into parts, and its own key names them.
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { newId } from "../ids";
+import { newId } from "../app/ids";
 import { unwrap, wrap } from "./records";
 
 // A UTF-16 unit takes at most three bytes.

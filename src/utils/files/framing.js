@@ -1,6 +1,6 @@
 // Lays out a still picture of some shapes.
-import { doBoxesOverlap, labelSize, layOutLabels } from "../drawing/labelLayout.js";
-import { cameraFitting } from "../geo/bounds.js";
+import { doBoxesOverlap, labelSize, layOutLabels } from "../measure/overlay/labelLayout.js";
+import { viewpointFitting } from "../geo/bounds.js";
 import { footprintOf } from "../geo/footprint.js";
 import { pointAt } from "../geo/geodesic.js";
 import { gapBetween } from "../geo/plane.js";
@@ -25,7 +25,7 @@ function cornersOf(shape) {
   return [{ lat: south, lng: middle.lng - halfSpan }, middle, { lat: north, lng: middle.lng + halfSpan }];
 }
 
-export const cameraOnShapes = (shapes, size, padding) => cameraFitting(shapes.flatMap(cornersOf), size, padding);
+export const viewpointOnShapes = (shapes, size, padding) => viewpointFitting(shapes.flatMap(cornersOf), size, padding);
 
 /** A pin for each spot where shapes are too small to see. */
 export function pinsOnSpecks(shapes, viewport) {

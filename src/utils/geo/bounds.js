@@ -1,5 +1,5 @@
 import { pointAt } from "./geodesic.js";
-import { cameraOfBox, mercatorY, MIN_ZOOM, shiftCamera, wrapLng, zoomSpanning } from "./viewport.js";
+import { viewpointOfBox, mercatorY, MIN_ZOOM, shiftViewpoint, wrapLng, zoomSpanning } from "./viewport.js";
 
 const CIRCLE_STEPS = 96;
 const CLOSEST_FIT_ZOOM = 19;
@@ -33,8 +33,8 @@ export function boundsOf(points) {
   return bounds;
 }
 
-/** The camera that shows all of `points` on a flat map of `size`, inside `padding`. */
-export function cameraFitting(points, size, { top = 0, right = 0, bottom = 0, left = 0 } = {}) {
+/** The viewpoint that shows all of `points` on a flat map of `size`, inside `padding`. */
+export function viewpointFitting(points, size, { top = 0, right = 0, bottom = 0, left = 0 } = {}) {
   const box = boundsOf(points);
   const room = (length) => Math.max(SMALLEST_FIT_ROOM, length);
   const zoom = Math.min(
@@ -42,6 +42,6 @@ export function cameraFitting(points, size, { top = 0, right = 0, bottom = 0, le
     zoomSpanning((box.east - box.west) / 360, room(size.width - left - right)),
     zoomSpanning(mercatorY(box.south) - mercatorY(box.north), room(size.height - top - bottom)),
   );
-  const middle = { ...cameraOfBox(box, size.width), zoom: Math.max(MIN_ZOOM, zoom) };
-  return shiftCamera(middle, (right - left) / 2, (bottom - top) / 2);
+  const middle = { ...viewpointOfBox(box, size.width), zoom: Math.max(MIN_ZOOM, zoom) };
+  return shiftViewpoint(middle, (right - left) / 2, (bottom - top) / 2);
 }

@@ -1,7 +1,7 @@
 // Where saved shapes lie on the map. Each shape is worked out once, as long as the same object is passed.
 import { boundsOf } from "./bounds.js";
 import { pointAt } from "./geodesic.js";
-import { boxOfCamera, createViewport, mercatorY, wrapLng } from "./viewport.js";
+import { boxOfViewpoint, createViewport, mercatorY, wrapLng } from "./viewport.js";
 
 // A ring or path with fewer points is drawn whole at any zoom.
 const FEW_POINTS = 200;
@@ -53,13 +53,13 @@ function traceFootprint(shape) {
 export const footprintOf = (shape) => footprints.get(shape) ?? traceFootprint(shape);
 
 /** Those of `shapes` whose box meets the view and is at least `smallest` points across. */
-export function shapesInView(shapes, camera, size, smallest = 0) {
-  const view = boxOfCamera(camera, size);
-  const leastExtent = smallest / createViewport({ ...camera, ...size }).worldSize;
+export function shapesInView(shapes, viewpoint, size, smallest = 0) {
+  const view = boxOfViewpoint(viewpoint, size);
+  const leastExtent = smallest / createViewport({ ...viewpoint, ...size }).worldSize;
   return shapes.filter((shape) => {
     const { south, north, middle, halfSpan, extent } = footprintOf(shape);
     if (extent < leastExtent || south > view.north || north < view.south) return false;
-    return Math.abs(wrapLng(middle.lng - camera.lng)) <= halfSpan + (view.east - view.west) / 2;
+    return Math.abs(wrapLng(middle.lng - viewpoint.lng)) <= halfSpan + (view.east - view.west) / 2;
   });
 }
 

@@ -38,20 +38,20 @@ export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 21;
 const EQUATOR_M = 40_075_016.686;
 
-/** The ground covered by one point at the camera's centre. */
+/** The ground covered by one point at the viewpoint's centre. */
 export const metersPerPoint = ({ lat, zoom }) => (EQUATOR_M * Math.cos(lat * RADIANS)) / (WORLD_SIZE * 2 ** zoom);
 
 /** The zoom at which `share` of the world's width or height spans `points`. */
 export const zoomSpanning = (share, points) => Math.log2(points / (share * WORLD_SIZE));
 
-/** The camera whose centre lies `x` points to the right of this one's and `y` points below. */
-export const shiftCamera = (camera, x, y) => ({
-  ...createViewport({ ...camera, width: 0, height: 0 }).unproject({ x, y }),
-  zoom: camera.zoom,
+/** The viewpoint whose centre lies `x` points to the right of this one's and `y` points below. */
+export const shiftViewpoint = (viewpoint, x, y) => ({
+  ...createViewport({ ...viewpoint, width: 0, height: 0 }).unproject({ x, y }),
+  zoom: viewpoint.zoom,
 });
 
-/** The camera of a flat map `width` points wide, from the box that it shows. */
-export function cameraOfBox({ south, north, west, east }, width) {
+/** The viewpoint of a flat map `width` points wide, from the box that it shows. */
+export function viewpointOfBox({ south, north, west, east }, width) {
   return {
     lat: latOfMercatorY((mercatorY(south) + mercatorY(north)) / 2),
     lng: wrapLng((west + east) / 2),
@@ -60,13 +60,13 @@ export function cameraOfBox({ south, north, west, east }, width) {
 }
 
 /** The box that a flat map shows. `west` and `east` may pass ±180. */
-export function boxOfCamera(camera, { width, height }) {
-  const { worldSize, unproject } = createViewport({ ...camera, width, height });
+export function boxOfViewpoint(viewpoint, { width, height }) {
+  const { worldSize, unproject } = createViewport({ ...viewpoint, width, height });
   const halfSpan = (180 * width) / worldSize;
   return {
     south: unproject({ x: 0, y: height }).lat,
     north: unproject({ x: 0, y: 0 }).lat,
-    west: camera.lng - halfSpan,
-    east: camera.lng + halfSpan,
+    west: viewpoint.lng - halfSpan,
+    east: viewpoint.lng + halfSpan,
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { Marker } from "react-native-maps";
-import { toLatLng } from "./googleCamera";
+import { toLatLng } from "./googleViewpoint";
 
 const SETTLE_MS = 600;
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { createTouchReader } from "../../../utils/drawing/touchReader";
-import { touchProps } from "../../measure/touchProps";
+import { createTouchReader } from "../../../utils/gestures/touchReader";
+import { touchProps } from "../touchProps";
 
 // A little over the time within which the systems take two taps for a double tap.
 export const DOUBLE_TAP_MS = 400;

@@ -1,6 +1,6 @@
 import { memo, useLayoutEffect } from "react";
 import { createPortal } from "react-dom";
-import { useTranslation } from "../../../state/languageStore";
+import { useTranslation } from "../../../state/app/languageStore";
 import Tappable from "../../common/Tappable";
 import LocationDot from "../LocationDot";
 import MapPin from "../MapPin";

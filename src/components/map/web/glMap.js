@@ -12,12 +12,12 @@ const isSameList = (a, b) => a.length === b.length && a.every((item, index) => i
 const toggle = (handler, isOn) => (isOn ? handler.enable() : handler.disable());
 
 /** The map drawn by MapLibre, with the methods of plainMap.js. Throws where there is no WebGL. */
-export function createGlMap(maplibre, container, { camera, scene: firstScene, onMove, onIdle, onLost, onTrouble }) {
+export function createGlMap(maplibre, container, { viewpoint, scene: firstScene, onMove, onIdle, onLost, onTrouble }) {
   let scene = firstScene;
   const pitch = () => (scene.isTilted ? TILT_DEGREES : 0);
   const map = new maplibre.Map({
     container,
-    ...placeOf(camera),
+    ...placeOf(viewpoint),
     pitch: pitch(),
     style: withShapes(scene.style, scene.shapes),
     minZoom: MIN_ZOOM - ZOOM_OFFSET,
@@ -56,7 +56,7 @@ export function createGlMap(maplibre, container, { camera, scene: firstScene, on
 
   return {
     overlayParent: map.getCanvasContainer(),
-    getCamera() {
+    getViewpoint() {
       const { lat, lng } = map.getCenter();
       return { lat, lng: wrapLng(lng), zoom: map.getZoom() + ZOOM_OFFSET };
     },

@@ -1,4 +1,4 @@
-import { addressForNextTry } from "../../../services/lazyCode";
+import { addressForNextTry } from "../../../services/app/lazyCode";
 
 // MapLibre is served as it ships: see scripts/generators/maplibre.js.
 const addressOf = (name) => `${location.origin}/maplibre/${name}.mjs`;

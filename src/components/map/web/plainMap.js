@@ -1,6 +1,6 @@
 import { COLORS, SHAPE_FILL_OPACITY } from "../../../theme/tokens";
 import { drawnOutline } from "../../../utils/geo/drawnOutline";
-import { createViewport, MAX_MAP_LAT, MAX_ZOOM, MIN_ZOOM, shiftCamera } from "../../../utils/geo/viewport";
+import { createViewport, MAX_MAP_LAT, MAX_ZOOM, MIN_ZOOM, shiftViewpoint } from "../../../utils/geo/viewport";
 import { watchGestures } from "../../../utils/gestures/watchGestures";
 import { clamp } from "../../../utils/math";
 import { strokesOf } from "../mapStyling";
@@ -33,12 +33,12 @@ function paintShape(context, viewport, shape) {
 }
 
 /** A map with no ground: shapes on a 2D canvas that pans and zooms, so that measuring goes on without WebGL. */
-export function createPlainMap(container, { camera: firstCamera, scene: firstScene, onMove, onIdle }) {
-  let [camera, scene] = [firstCamera, firstScene];
+export function createPlainMap(container, { viewpoint: firstViewpoint, scene: firstScene, onMove, onIdle }) {
+  let [viewpoint, scene] = [firstViewpoint, firstScene];
   let size;
   const canvas = container.appendChild(document.createElement("canvas"));
   canvas.style.cssText = "position:absolute;inset:0;width:100%;height:100%";
-  const viewport = () => createViewport({ ...camera, ...size });
+  const viewport = () => createViewport({ ...viewpoint, ...size });
 
   function paint() {
     const context = canvas.getContext("2d");
@@ -55,7 +55,7 @@ export function createPlainMap(container, { camera: firstCamera, scene: firstSce
   }
 
   function place({ lat, lng, zoom }) {
-    camera = { lat: clamp(lat, -MAX_MAP_LAT, MAX_MAP_LAT), lng, zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM) };
+    viewpoint = { lat: clamp(lat, -MAX_MAP_LAT, MAX_MAP_LAT), lng, zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM) };
     paint();
     onMove();
   }
@@ -63,8 +63,8 @@ export function createPlainMap(container, { camera: firstCamera, scene: firstSce
   // The ground that was under `from` ends up under `to`.
   function handleGesture({ from, to, scale }) {
     if (!scene.isPanEnabled) return;
-    const held = { ...viewport().unproject(from), zoom: clamp(camera.zoom + Math.log2(scale), MIN_ZOOM, MAX_ZOOM) };
-    place(shiftCamera(held, size.width / 2 - to.x, size.height / 2 - to.y));
+    const held = { ...viewport().unproject(from), zoom: clamp(viewpoint.zoom + Math.log2(scale), MIN_ZOOM, MAX_ZOOM) };
+    place(shiftViewpoint(held, size.width / 2 - to.x, size.height / 2 - to.y));
   }
 
   resize();
@@ -72,7 +72,7 @@ export function createPlainMap(container, { camera: firstCamera, scene: firstSce
 
   return {
     overlayParent: container,
-    getCamera: () => camera,
+    getViewpoint: () => viewpoint,
     isTilted: () => false,
     project: (point) => viewport().project(point),
     unproject: (position) => viewport().unproject(position),

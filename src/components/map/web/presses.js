@@ -1,4 +1,4 @@
-import { createTouchReader } from "../../../utils/drawing/touchReader";
+import { createTouchReader } from "../../../utils/gestures/touchReader";
 import { locatorFor } from "../../../utils/gestures/watchGestures";
 
 /** Reports taps and holds (or right clicks) on the map's ground, as positions inside `element`. */

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from "react";
-import { useTranslation } from "../../../state/languageStore";
-import { useGoogleTiles } from "../../../state/useGoogleTiles";
+import { useTranslation } from "../../../state/app/languageStore";
+import { useGoogleTiles } from "../../../state/map/useGoogleTiles";
 import { COLORS } from "../../../theme/tokens";
 import { MAX_ZOOM } from "../../../utils/geo/viewport";
 import { googleCredit, noteGoogleCredit, OPEN_MAP_CREDIT } from "../mapCredit";

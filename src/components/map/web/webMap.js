@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from "../../../services/backend/client";
-import { cameraFitting } from "../../../utils/geo/bounds";
+import { viewpointFitting } from "../../../utils/geo/bounds";
 import { metersPerPoint } from "../../../utils/geo/viewport";
 import { createGlMap } from "./glMap";
 import { loadMapLibre } from "./loadMapLibre";
@@ -22,10 +22,10 @@ function createLayer(parent, css = "") {
  * over again if WebGL is lost. Children of `overlay` with data-lat and data-lng stay on that spot of the ground.
  * `onGroundChange` is told "drawn", "notLoaded" (it keeps trying) or "noWebGl".
  */
-export function createWebMap(firstCamera) {
+export function createWebMap(firstViewpoint) {
   const element = createLayer(null, "overflow:hidden;touch-action:none;user-select:none;-webkit-user-select:none");
   const overlay = createLayer(null, "pointer-events:none;will-change:transform");
-  let camera = firstCamera;
+  let viewpoint = firstViewpoint;
   let scene, engine, host, placedAt, retryTimer;
   let size = { width: 0, height: 0 };
   let [isHeld, isGlWanted, isGl] = [false, false, false];
@@ -37,19 +37,19 @@ export function createWebMap(firstCamera) {
 
   function placeAnchors() {
     if (!engine) return;
-    placedAt = camera;
+    placedAt = viewpoint;
     overlay.style.transform = "";
     for (const { dataset, style } of overlay.children) {
       const { x, y } = engine.project({ lat: Number(dataset.lat), lng: Number(dataset.lng) });
       style.transform = `translate(${x}px, ${y}px) translate(-50%, ${dataset.rise})`;
       if (!dataset.radius) continue;
-      style.width = style.height = `${Math.min(WIDEST_ANCHOR, (2 * dataset.radius) / metersPerPoint(camera))}px`;
+      style.width = style.height = `${Math.min(WIDEST_ANCHOR, (2 * dataset.radius) / metersPerPoint(viewpoint))}px`;
     }
   }
 
   // A flat pan moves every anchor alike, so their layer slides as one, however many they are.
   function slideAnchors() {
-    if (!placedAt || engine.isTilted() || Math.abs(camera.zoom - placedAt.zoom) > 1e-6) return false;
+    if (!placedAt || engine.isTilted() || Math.abs(viewpoint.zoom - placedAt.zoom) > 1e-6) return false;
     const { x, y } = engine.project(placedAt);
     const [right, down] = [x - size.width / 2, y - size.height / 2];
     if (Math.hypot(right, down) > LONGEST_SLIDE) return false;
@@ -58,15 +58,15 @@ export function createWebMap(firstCamera) {
   }
 
   function handleMove() {
-    camera = engine.getCamera();
+    viewpoint = engine.getViewpoint();
     if (!slideAnchors()) placeAnchors();
-    emit("onCameraChange", camera);
+    emit("onViewpointChange", viewpoint);
   }
 
   function handleIdle() {
-    camera = engine.getCamera();
+    viewpoint = engine.getViewpoint();
     placeAnchors();
-    emit("onCameraIdle", camera);
+    emit("onViewpointIdle", viewpoint);
   }
 
   function switchEngine(create) {
@@ -74,7 +74,7 @@ export function createWebMap(firstCamera) {
     let next;
     try {
       next = create(nextHost, {
-        camera,
+        viewpoint,
         scene: currentScene(),
         onMove: handleMove,
         onIdle: handleIdle,
@@ -131,7 +131,7 @@ export function createWebMap(firstCamera) {
 
   function move(target, isFlying) {
     if (engine) engine.moveTo(target, isFlying);
-    else camera = target;
+    else viewpoint = target;
   }
 
   const resizes = new ResizeObserver(resize);
@@ -174,7 +174,7 @@ export function createWebMap(firstCamera) {
       jumpTo: (target) => move(target, false),
       fitPoints(points, padding) {
         resize();
-        move(cameraFitting(points, size, padding), true);
+        move(viewpointFitting(points, size, padding), true);
       },
       setPanEnabled(isEnabled) {
         isHeld = !isEnabled;

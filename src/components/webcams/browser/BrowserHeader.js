@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useTranslation } from "../../../state/languageStore";
+import { useTranslation } from "../../../state/app/languageStore";
 import {
   closeSection,
   showView,
   toggleCategory,
   useChosenCountry,
   useWebcamBrowserStore,
-} from "../../../state/webcamBrowserStore";
+} from "../../../state/webcams/webcamBrowserStore";
 import { scaled } from "../../../theme/scale";
 import { RADII, WEBCAM_COLORS } from "../../../theme/tokens";
 import { WEBCAM_CATEGORIES } from "../../../utils/webcams/categories";

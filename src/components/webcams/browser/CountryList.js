@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { View } from "react-native";
-import { useTranslation } from "../../../state/languageStore";
-import { useSearchText } from "../../../state/useWebcamSection";
-import { useFilterQuery } from "../../../state/webcamBrowserStore";
-import { useWebcamCountries } from "../../../state/webcamQueries";
+import { useTranslation } from "../../../state/app/languageStore";
+import { useSearchText } from "../../../state/webcams/useWebcamSection";
+import { useFilterQuery } from "../../../state/webcams/webcamBrowserStore";
+import { useWebcamCountries } from "../../../state/webcams/webcamQueries";
 import { findCountries } from "../../../utils/webcams/queries";
 import AppText from "../../common/AppText";
 import LongList from "../../common/LongList";

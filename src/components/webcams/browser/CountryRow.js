@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { useTranslation } from "../../../state/languageStore";
-import { chooseCountry } from "../../../state/webcamBrowserStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { chooseCountry } from "../../../state/webcams/webcamBrowserStore";
 import { COLORS } from "../../../theme/tokens";
 import { flagOf } from "../../../utils/text/countries";
 import AppText from "../../common/AppText";

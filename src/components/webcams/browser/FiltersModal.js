@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { useTranslation } from "../../../state/languageStore";
-import { changeFilters, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { changeFilters, useWebcamBrowserStore } from "../../../state/webcams/webcamBrowserStore";
 import CardModal from "../../common/CardModal";
 import SwitchRow from "../../common/SwitchRow";
 

@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { useTranslation } from "../../../state/languageStore";
-import { useSurprise } from "../../../state/useWatchWebcam";
-import { openSection, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { useSurprise } from "../../../state/webcams/useWatchWebcam";
+import { openSection, useWebcamBrowserStore } from "../../../state/webcams/webcamBrowserStore";
 import { COLORS } from "../../../theme/tokens";
 import Button from "../../common/Button";
 import GlassPanel from "../../common/GlassPanel";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { useTranslation } from "../../../state/languageStore";
-import { closeSection, searchWebcams, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { closeSection, searchWebcams, useWebcamBrowserStore } from "../../../state/webcams/webcamBrowserStore";
 import RoundButton from "../../common/RoundButton";
 import SearchField from "../../common/SearchField";
 import { useBackButton } from "../../common/useBackButton";

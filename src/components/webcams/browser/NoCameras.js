@@ -1,5 +1,5 @@
-import { useTranslation } from "../../../state/languageStore";
-import { changeFilters, clearFilters, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { changeFilters, clearFilters, useWebcamBrowserStore } from "../../../state/webcams/webcamBrowserStore";
 import { isNarrowed } from "../../../utils/webcams/queries";
 import StatusMessage from "../../common/StatusMessage";
 

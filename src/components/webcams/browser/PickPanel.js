@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from "react-native";
-import { useTranslation } from "../../../state/languageStore";
-import { useWatchWebcam } from "../../../state/useWatchWebcam";
-import { pickMarker, useGlobeQuery } from "../../../state/webcamBrowserStore";
-import { useWebcamList } from "../../../state/webcamQueries";
+import { useTranslation } from "../../../state/app/languageStore";
+import { useWatchWebcam } from "../../../state/webcams/useWatchWebcam";
+import { pickMarker, useGlobeQuery } from "../../../state/webcams/webcamBrowserStore";
+import { useWebcamList } from "../../../state/webcams/webcamQueries";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
 import GlassPanel from "../../common/GlassPanel";

@@ -1,8 +1,8 @@
 import { ScrollView, View } from "react-native";
-import { useTranslation } from "../../../state/languageStore";
-import { useLocationStore } from "../../../state/locationStore";
-import { useSectionQuery } from "../../../state/useWebcamSection";
-import { showFocusOnGlobe, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { useLocationStore } from "../../../state/gps/locationStore";
+import { useSectionQuery } from "../../../state/webcams/useWebcamSection";
+import { showFocusOnGlobe, useWebcamBrowserStore } from "../../../state/webcams/webcamBrowserStore";
 import { COLORS } from "../../../theme/tokens";
 import { flagOf } from "../../../utils/text/countries";
 import AppText from "../../common/AppText";

@@ -1,7 +1,7 @@
 import { ActivityIndicator, View } from "react-native";
-import { useTranslation } from "../../../state/languageStore";
-import { useSurprise } from "../../../state/useWatchWebcam";
-import { openSection } from "../../../state/webcamBrowserStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { useSurprise } from "../../../state/webcams/useWatchWebcam";
+import { openSection } from "../../../state/webcams/webcamBrowserStore";
 import { scaled, textScale } from "../../../theme/scale";
 import { COLORS } from "../../../theme/tokens";
 import AppText from "../../common/AppText";

@@ -2,10 +2,15 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { View } from "react-native";
-import { firstInTrouble } from "../../../state/queryTrouble";
-import { useIsInForeground } from "../../../state/useIsInForeground";
-import { giveUpGlobe, pickMarker, useGlobeQuery, useWebcamBrowserStore } from "../../../state/webcamBrowserStore";
-import { useWebcamMarkers } from "../../../state/webcamQueries";
+import { firstInTrouble } from "../../../state/app/queryTrouble";
+import { useIsInForeground } from "../../../state/app/useIsInForeground";
+import {
+  giveUpGlobe,
+  pickMarker,
+  useGlobeQuery,
+  useWebcamBrowserStore,
+} from "../../../state/webcams/webcamBrowserStore";
+import { useWebcamMarkers } from "../../../state/webcams/webcamQueries";
 import { classes } from "../../../theme/classes";
 import Globe from "../Globe";
 import BrowserHeader from "./BrowserHeader";

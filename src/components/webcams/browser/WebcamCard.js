@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { useTranslation } from "../../../state/languageStore";
-import { useSettingsStore } from "../../../state/settingsStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { useSettingsStore } from "../../../state/app/settingsStore";
 import { metersBetween } from "../../../utils/geo/geodesic";
 import AppText from "../../common/AppText";
 import Tappable from "../../common/Tappable";

@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from "react-native";
-import { useWatchWebcam } from "../../../state/useWatchWebcam";
-import { useWebcamList } from "../../../state/webcamQueries";
+import { useWatchWebcam } from "../../../state/webcams/useWatchWebcam";
+import { useWebcamList } from "../../../state/webcams/webcamQueries";
 import { scaled } from "../../../theme/scale";
 import { TABLET } from "../../../theme/tokens";
 import { useSteadyCallback } from "../../common/useSteadyCallback";

@@ -1,4 +1,4 @@
-import { useFreshWebcam } from "../../../state/webcamQueries";
+import { useFreshWebcam } from "../../../state/webcams/webcamQueries";
 import Stage from "./Stage";
 import StillPage from "./StillPage";
 import VideoPage from "./VideoPage";

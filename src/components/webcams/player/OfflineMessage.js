@@ -1,8 +1,8 @@
 import { ScrollView, View } from "react-native";
-import { useTranslation } from "../../../state/languageStore";
-import { useNetworkStore } from "../../../state/networkStore";
-import { useSettingsStore } from "../../../state/settingsStore";
-import { useNearestLiveWebcam } from "../../../state/webcamQueries";
+import { useTranslation } from "../../../state/app/languageStore";
+import { useNetworkStore } from "../../../state/app/networkStore";
+import { useSettingsStore } from "../../../state/app/settingsStore";
+import { useNearestLiveWebcam } from "../../../state/webcams/webcamQueries";
 import { scaled } from "../../../theme/scale";
 import { COLORS } from "../../../theme/tokens";
 import { metersBetween } from "../../../utils/geo/geodesic";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { useTranslation } from "../../../state/languageStore";
-import { toggleFavoriteWebcam, useWebcamShelfStore } from "../../../state/webcamShelfStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { toggleFavoriteWebcam, useWebcamShelfStore } from "../../../state/webcams/webcamShelfStore";
 import { classes } from "../../../theme/classes";
 import { COLORS } from "../../../theme/tokens";
 import AppText from "../../common/AppText";

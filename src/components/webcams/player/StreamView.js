@@ -1,7 +1,7 @@
 import { useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { startStream, streamSource } from "../../../services/stream";
+import { startStream, streamSource } from "../../../services/webcams/stream";
 
 const REPORT_INTERVAL_S = 0.25;
 const FILL = { position: "absolute", width: "100%", height: "100%" };

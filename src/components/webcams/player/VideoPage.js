@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { usePlayback } from "../../../state/usePlayback";
+import { usePlayback } from "../../../state/webcams/usePlayback";
 import OfflineMessage from "./OfflineMessage";
 import Stage from "./Stage";
 import StreamView from "./StreamView";

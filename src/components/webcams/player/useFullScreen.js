@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { watchFullScreenEnd } from "../../../services/fullScreen";
-import { followDevice, holdLandscape, holdPortrait } from "../../../services/orientation";
+import { watchFullScreenEnd } from "../../../services/device/fullScreen";
+import { followDevice, holdLandscape, holdPortrait } from "../../../services/device/orientation";
 
 /** The player turns with the device, holds landscape in full screen, and leaves the app in portrait. */
 export function useFullScreen() {

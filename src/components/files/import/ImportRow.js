@@ -1,0 +1,48 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { useTranslation } from "../../../state/app/languageStore";
+import { shapeColor } from "../../../theme/shapeColor";
+import { COLORS } from "../../../theme/tokens";
+import HintStrip from "../../common/HintStrip";
+import ListRow from "../../common/ListRow";
+import RoundButton from "../../common/RoundButton";
+import ShapeThumbnail from "../../measurements/ShapeThumbnail";
+import { useSizeText } from "../../measurements/useSizeText";
+
+/** One shape of a file. The row opens its details, and its tick chooses whether it is saved. */
+export default memo(function ImportRow({ measurement, problems = [], isChosen, onToggle, onOpen }) {
+  const { t } = useTranslation();
+  const { area, length } = useSizeText();
+  const { name, holes, areaM2, lengthM } = measurement;
+  const cutOuts = holes && t("files.import.holes", { count: holes.length });
+  return (
+    <View className="mx-4 mb-2 rounded-button border border-divider bg-white">
+      <View className="flex-row items-center pr-1">
+        <ListRow
+          className="flex-1 pl-2 pr-0"
+          leading={<ShapeThumbnail shape={measurement} color={shapeColor(measurement)} />}
+          title={name}
+          detail={[areaM2 !== null && area(areaM2), length(lengthM), cutOuts].filter(Boolean).join(" · ")}
+          onPress={() => onOpen(measurement)}
+        />
+        <RoundButton
+          role="checkbox"
+          aria-checked={isChosen}
+          label={name}
+          icon={isChosen ? "checkmark-circle" : "ellipse-outline"}
+          color={isChosen ? COLORS.action : COLORS.subtle}
+          onPress={() => onToggle(measurement.id)}
+        />
+      </View>
+      {problems.map((problem) => (
+        <HintStrip
+          key={problem}
+          tone="caution"
+          icon="warning"
+          text={t(`measure.problems.${problem}`)}
+          className="mx-2 mb-2"
+        />
+      ))}
+    </View>
+  );
+});

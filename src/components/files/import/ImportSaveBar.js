@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+import { haptics } from "../../../services/device/haptics";
+import { useIsPremium } from "../../../state/billing/entitlementStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { saveMeasurements } from "../../../state/saved/measurementsStore";
+import { postNotice } from "../../../state/app/noticeStore";
+import { useSingleAction } from "../../../state/app/useSingleAction";
+import AppText from "../../common/AppText";
+import Button from "../../common/Button";
+import HintStrip from "../../common/HintStrip";
+
+export default function ImportSaveBar({ chosen }) {
+  const { t, format } = useTranslation();
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const [failure, setFailure] = useState(null);
+  const [savedCount, setSavedCount] = useState(0);
+  const count = chosen.length;
+
+  const [save, isSaving] = useSingleAction(async () => {
+    setFailure(null);
+    setSavedCount(0);
+    try {
+      await saveMeasurements(chosen, { onProgress: (done) => setSavedCount(done) });
+    } catch (error) {
+      return setFailure(error.reason);
+    }
+    haptics.success();
+    postNotice(t("files.import.saved", { count }));
+    return navigation.isFocused() && navigation.popTo("Tabs", { screen: "Saved" });
+  });
+
+  return (
+    <View className="gap-2 border-t border-divider px-4 py-3">
+      {failure && <HintStrip tone="danger" icon="alert-circle" text={t(`saved.errors.${failure}`)} />}
+      {!isPremium && (
+        <AppText variant="caption" className="text-center">
+          {t("saved.errors.premium")}
+        </AppText>
+      )}
+      <Button
+        title={isSaving ? `${format.number(savedCount)} / ${format.number(count)}` : t("files.import.save", { count })}
+        icon={isPremium ? "bookmark" : "star"}
+        tone={isPremium ? "action" : "premium"}
+        className="min-h-12"
+        isBusy={isSaving}
+        isDisabled={count === 0}
+        onPress={() => (isPremium ? save() : navigation.navigate("Paywall", { reason: "save" }))}
+      />
+    </View>
+  );
+}

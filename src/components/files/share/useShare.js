@@ -1,0 +1,61 @@
+import { useMemo, useState } from "react";
+import { IS_SHEET_END_KNOWN, shareFile, shareText } from "../../../services/files/sharing";
+import { useTranslation } from "../../../state/app/languageStore";
+import { shareFailureText } from "../../../state/files/refusalText";
+import { useSettingsStore } from "../../../state/app/settingsStore";
+import { useSingleAction } from "../../../state/app/useSingleAction";
+import { shapeColor } from "../../../theme/shapeColor";
+import { safeFileName } from "../../../utils/files/fileName";
+import { writeSummary } from "../../../utils/files/summary";
+import { measureShape } from "../../../utils/geo/shape";
+import { useShareWords } from "../useShareWords";
+
+/** Sends `measurements` out, and calls `onShared` once the sheet has gone. An unsaved shape goes under the name of its kind. */
+export function useShare(measurements, onShared) {
+  const { t } = useTranslation();
+  const words = useShareWords();
+  const coordFormat = useSettingsStore((state) => state.coordFormat);
+  const [failure, setFailure] = useState(null);
+
+  const items = useMemo(
+    () =>
+      measurements.map((item) => ({
+        id: "unsaved",
+        ...item,
+        ...(!item.updatedAt && measureShape(item)),
+        name: item.name || t(`units.kind.${item.kind}`),
+        notes: item.notes ?? "",
+        color: shapeColor(item),
+      })),
+    [measurements, t],
+  );
+  const title = items.length === 1 ? items[0].name : t("files.measurementCount", { count: items.length });
+
+  const [run, isBusy] = useSingleAction(async (send) => {
+    setFailure(null);
+    try {
+      await send();
+      if (IS_SHEET_END_KNOWN) onShared();
+    } catch (error) {
+      setFailure(shareFailureText(error, t));
+    }
+  });
+
+  async function sendFile(extension) {
+    const { mimeType, write } = (await import("../../../utils/files/codecs")).FORMATS[extension];
+    await shareFile({ name: safeFileName(title, extension), mimeType, text: write(items) });
+  }
+
+  const sendPicture = async (capture) =>
+    shareFile({ name: safeFileName(title, "jpg"), mimeType: "image/jpeg", base64: await capture() });
+
+  return {
+    items,
+    title,
+    isBusy,
+    failure,
+    asFile: (extension) => run(() => sendFile(extension)),
+    asText: () => run(() => shareText({ title, text: writeSummary(items, words, coordFormat) })),
+    asPicture: (capture) => run(() => sendPicture(capture)),
+  };
+}

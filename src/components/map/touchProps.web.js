@@ -1,0 +1,44 @@
+// Pointer events cover fingers and the mouse alike.
+import { usePreviewStore } from "../../state/measure/previewStore";
+
+/** The web's map stops panning the moment it is told to. */
+export const NEEDS_SHIELDS = false;
+
+const spotOf = ({ clientX, clientY, pointerType }) => ({ x: clientX, y: clientY, isMouse: pointerType !== "touch" });
+
+// Moves are heard at the window, ahead of React and the map, which have no use for a drag's and are spared them.
+function followMoves(element, reader) {
+  const listening = new AbortController();
+  function listen(type, handle) {
+    function hear(event) {
+      if (!element.contains(event.target)) return;
+      handle(event);
+      if (usePreviewStore.getState().preview) event.stopPropagation();
+    }
+    window.addEventListener(type, hear, { capture: true, passive: false, signal: listening.signal });
+  }
+  listen("pointermove", (event) => reader.move(spotOf(event)));
+  // Chromium takes an unclaimed quick drag for a fling, and swallows the next tap on a button to stop it.
+  listen("touchmove", (event) => event.preventDefault());
+  return () => listening.abort();
+}
+
+export function touchProps(reader) {
+  let stop;
+  return {
+    // react-native-web drops the clean-up that a ref returns.
+    ref(element) {
+      stop?.();
+      stop = element && followMoves(element, reader);
+    },
+    onPointerDown(event) {
+      if (event.button !== 0) return;
+      // A drag goes on over the panel and beyond the window.
+      event.target.setPointerCapture(event.pointerId);
+      reader.down(spotOf(event), event.isPrimary ? 1 : 2);
+    },
+    onPointerUp: reader.up,
+    onPointerCancel: reader.cancel,
+    onContextMenu: (event) => event.preventDefault(),
+  };
+}

@@ -1,0 +1,63 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useMemo } from "react";
+import { View } from "react-native";
+import { useDrawing } from "../../../state/measure/drawingStore";
+import { useLocationStore, useLocationUpdates } from "../../../state/gps/locationStore";
+import { setMeasureView, useMeasureViewStore } from "../../../state/measure/measureViewStore";
+import { shapeColor } from "../../../theme/shapeColor";
+import { mapShapesOf } from "../../../utils/measure/drawing";
+import MapSurface from "../../map/MapSurface";
+import LiveLayer from "../overlay/LiveLayer";
+import RestingLayer from "../overlay/RestingLayer";
+import { useCanvasMapType } from "./useCanvasMapType";
+import { useCanvasTouches } from "../touch/useCanvasTouches";
+import { useLabelOptions } from "../overlay/useLabelOptions";
+import { useCanvasViewpoint } from "./useCanvasViewpoint";
+
+// A hidden tab is laid out with no size on the web.
+const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && setMeasureView({ size: layout });
+
+/** The map with the drawing on it. `saved` holds the saved `shapes` to draw and those `inView` to snap to. */
+export default function MeasureCanvas({ mapRef, saved }) {
+  const drawing = useDrawing();
+  const mapType = useCanvasMapType();
+  const isFocused = useIsFocused();
+  const fix = useLocationStore((state) => (isFocused ? state.fix : null));
+  const bottom = useMeasureViewStore((state) => state.bottom);
+  const labelOptions = useLabelOptions();
+  const viewpointProps = useCanvasViewpoint(mapRef);
+  const touchProps = useCanvasTouches(mapRef, saved.inView, labelOptions);
+  useLocationUpdates(isFocused);
+
+  const color = shapeColor({ kind: drawing.kind });
+  const own = useMemo(
+    () => mapShapesOf(drawing).map((shape) => ({ ...shape, color, isGlowing: true })),
+    [drawing, color],
+  );
+  const shapes = useMemo(() => [...saved.shapes, ...own], [saved.shapes, own]);
+
+  return (
+    <View
+      testID="measure-canvas"
+      collapsable={false}
+      className="absolute inset-0 overflow-hidden"
+      onLayout={handleLayout}
+      {...touchProps}
+    >
+      <MapSurface
+        ref={mapRef}
+        testID="measure-map"
+        isFlat
+        mapType={mapType}
+        shapes={shapes}
+        userFix={fix}
+        creditInset={bottom}
+        {...viewpointProps}
+      />
+      {isFocused && mapType !== "standard" && <StatusBar style="light" />}
+      <RestingLayer drawing={drawing} color={color} labelOptions={labelOptions} />
+      <LiveLayer color={color} />
+    </View>
+  );
+}

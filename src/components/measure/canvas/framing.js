@@ -1,0 +1,34 @@
+// Moves Measure's map so that things show between the header and the panel, and clear of the side buttons and the credit.
+import { currentViewport, useMeasureViewStore } from "../../../state/measure/measureViewStore";
+import { GRAB_RADIUS } from "../../../utils/measure/touch/handles";
+import { viewpointFitting, outlineOf } from "../../../utils/geo/bounds";
+import { CREDIT_HEIGHT, SIDE_BUTTONS } from "../overlay/useLabelOptions";
+
+const MARGIN = 44;
+const FIELD_ZOOM = 17;
+
+export function viewpointFor(drawing) {
+  const { size, top, bottom } = useMeasureViewStore.getState();
+  const padding = {
+    top: top + MARGIN,
+    bottom: bottom + CREDIT_HEIGHT + GRAB_RADIUS,
+    left: MARGIN,
+    right: SIDE_BUTTONS.width + GRAB_RADIUS,
+  };
+  return viewpointFitting(outlineOf(drawing), size, padding);
+}
+
+/** Keeps the zoom, unless it is too far out to see a field. */
+export const viewpointAt = ({ lat, lng }) => ({
+  lat,
+  lng,
+  zoom: Math.max(FIELD_ZOOM, useMeasureViewStore.getState().viewpoint.zoom),
+});
+
+/** Brings the map to a walker who is out of sight, or too small to see. */
+export function keepInSight(map, point) {
+  const { viewpoint, size, top, bottom } = useMeasureViewStore.getState();
+  const { x, y } = currentViewport().project(point);
+  const isInSight = x > MARGIN && x < size.width - MARGIN && y > top && y < size.height - bottom;
+  if (!isInSight || viewpoint.zoom < FIELD_ZOOM - 4) map.flyTo(viewpointAt(point));
+}

@@ -1,0 +1,48 @@
+import { useMemo } from "react";
+import { Path } from "react-native-svg";
+import { useMeasureOptionsStore } from "../../../state/measure/measureOptionsStore";
+import { useMeasureViewStore, viewportOf } from "../../../state/measure/measureViewStore";
+import { useIsWalking } from "../../../state/measure/walkStore";
+import { faultyLines, figuresOf } from "../../../utils/measure/figures";
+import { layOutDrawing } from "../../../utils/measure/touch/handles";
+import { linesPath } from "../../../utils/measure/overlay/svgPaths";
+import FollowMap from "./FollowMap";
+import Handles from "./Handles";
+import { faultStrokes } from "./markStrokes";
+import RestingLabels from "./RestingLabels";
+import Sheet from "./Sheet";
+import Strokes from "./Strokes";
+import { NEEDS_SHIELDS } from "../../map/touchProps";
+import TouchShields from "../touch/TouchShields";
+
+/** The handles, labels and warnings of the drawing at rest. The map itself draws its lines. */
+export default function RestingLayer({ drawing, color, labelOptions }) {
+  const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
+  const size = useMeasureViewStore((state) => state.size);
+  const showLabels = useMeasureOptionsStore((state) => state.showLabels);
+  const isWalking = useIsWalking();
+  const viewport = useMemo(() => viewportOf(viewpoint, size), [viewpoint, size]);
+  const { handles, labels, radius } = useMemo(
+    () => layOutDrawing(drawing, viewport, labelOptions),
+    [drawing, viewport, labelOptions],
+  );
+
+  return (
+    <FollowMap>
+      <Sheet viewport={viewport} testID="resting-layer">
+        {radius && (
+          <Path
+            d={linesPath([[radius.from, radius.to]], viewport)}
+            stroke={color}
+            strokeWidth={2}
+            strokeDasharray="5 5"
+          />
+        )}
+        <Strokes strokes={faultStrokes(faultyLines(drawing, figuresOf(drawing).edges), viewport)} />
+        {!isWalking && <Handles handles={handles} color={color} />}
+        {showLabels && <RestingLabels labels={labels} viewpoint={viewpoint} />}
+      </Sheet>
+      {NEEDS_SHIELDS && !isWalking && <TouchShields handles={handles} />}
+    </FollowMap>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { finishDrawing, useDrawing } from "../../../state/measure/drawingStore";
+import { useIsPremium } from "../../../state/billing/entitlementStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { setMeasureOptions } from "../../../state/measure/measureOptionsStore";
+import { isComplete, shapeOf } from "../../../utils/measure/drawing";
+import Button from "../../common/Button";
+import SaveMeasurementModal from "../../measurements/SaveMeasurementModal";
+import { useReopened } from "../useReopened";
+
+/** A new measurement needs premium; changing one that is already saved does not. */
+export default function SaveButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const drawing = useDrawing();
+  const reopened = useReopened();
+  const isPremium = useIsPremium();
+  const [shape, setShape] = useState(null);
+
+  function handlePress() {
+    if (isPremium || reopened) setShape(shapeOf(drawing));
+    else navigation.navigate("Paywall", { reason: "save" });
+  }
+
+  function handleSaved({ id }) {
+    setShape(null);
+    finishDrawing(id);
+    setMeasureOptions({ task: null });
+  }
+
+  return (
+    <>
+      <Button
+        title={t("common.save")}
+        mostTextScale={1.2}
+        className="ml-1 flex-1 px-1"
+        isDisabled={!isComplete(drawing)}
+        onPress={handlePress}
+      />
+      <SaveMeasurementModal
+        isVisible={shape !== null}
+        shape={shape}
+        measurementId={reopened?.id}
+        onSaved={handleSaved}
+        onDismiss={() => setShape(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { View } from "react-native";
+import { chooseKind, useDrawing } from "../../../state/measure/drawingStore";
+import { useTranslation } from "../../../state/app/languageStore";
+import { setMeasureOptions } from "../../../state/measure/measureOptionsStore";
+import { shapeColor } from "../../../theme/shapeColor";
+import { nextStep } from "../../../utils/measure/nextStep";
+import HintStrip from "../../common/HintStrip";
+import RoundButton from "../../common/RoundButton";
+import SegmentedControl from "../../common/SegmentedControl";
+import RadiusButton from "../tools/RadiusButton";
+
+const ICONS = { area: "shapes-outline", distance: "analytics-outline", circle: "disc-outline" };
+const TONES = { adjust: "success", radius: "success", full: "caution" };
+
+/** The panel's usual top: the hint for the next step, and the tool picker. */
+export default function ToolRows({ mapRef }) {
+  const { t } = useTranslation();
+  const drawing = useDrawing();
+  const step = nextStep(drawing);
+  const tools = Object.entries(ICONS).map(([kind, icon]) => ({
+    value: kind,
+    title: t(`units.kind.${kind}`),
+    icon,
+    color: shapeColor({ kind }),
+  }));
+
+  return (
+    <>
+      <View className="flex-row gap-1">
+        <HintStrip className="flex-1 rounded-button py-1" tone={TONES[step]} text={t(`measure.hint.${step}`)} />
+        {drawing.kind === "circle" && <RadiusButton mapRef={mapRef} />}
+      </View>
+      <View className="flex-row items-center">
+        <SegmentedControl
+          label={t("measure.tool")}
+          className="flex-1"
+          options={tools}
+          value={drawing.kind}
+          onChange={chooseKind}
+        />
+        <RoundButton
+          icon="chevron-down"
+          label={t("measure.fold")}
+          onPress={() => setMeasureOptions({ isFolded: true })}
+        />
+      </View>
+    </>
+  );
+}

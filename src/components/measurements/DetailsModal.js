@@ -1,0 +1,64 @@
+import { useMemo } from "react";
+import { useTranslation } from "../../state/app/languageStore";
+import { useSettingsStore } from "../../state/app/settingsStore";
+import { coordinateText } from "../../utils/geo/coordinateText";
+import { findShapeProblems } from "../../utils/geo/shapeProblems";
+import { listSizes, sizeTitleKey } from "../../utils/measurements/sizes";
+import { AREA_UNITS, LENGTH_UNITS } from "../../utils/units/units";
+import AppText from "../common/AppText";
+import CardModal from "../common/CardModal";
+import HintStrip from "../common/HintStrip";
+import EdgeList from "./EdgeList";
+import { useCopy } from "./useCopy";
+import ValueTiles from "./ValueTiles";
+
+function OpenDetails({ measurement, onDismiss }) {
+  const { t, format } = useTranslation();
+  const areaUnit = useSettingsStore((state) => state.areaUnit);
+  const lengthUnit = useSettingsStore((state) => state.lengthUnit);
+  const coordFormat = useSettingsStore((state) => state.coordFormat);
+  const sizes = useMemo(() => listSizes(measurement), [measurement]);
+  const { problems } = useMemo(() => findShapeProblems(measurement), [measurement]);
+  const [copy, outcome] = useCopy();
+
+  function inEveryUnit({ value, isArea }) {
+    const units = isArea ? [areaUnit, ...Object.keys(AREA_UNITS)] : [lengthUnit, ...Object.keys(LENGTH_UNITS)];
+    return [...new Set(units)].map((unit) => format.inUnit(value, unit));
+  }
+
+  // A dialog covers the app's toast, so the outcome of a copy shows here.
+  const footer = (
+    <HintStrip
+      className="mt-2 flex-1"
+      icon={outcome?.isCopied ? "checkmark" : "copy-outline"}
+      tone={outcome ? (outcome.isCopied ? "success" : "danger") : "action"}
+      text={outcome?.text ?? t("saved.details.hint")}
+    />
+  );
+
+  return (
+    <CardModal isVisible title={measurement.name || t("saved.details.title")} footer={footer} onDismiss={onDismiss}>
+      {Boolean(measurement.notes) && <AppText selectable>{measurement.notes}</AppText>}
+      {problems.map((problem) => (
+        <HintStrip key={problem} tone="caution" icon="warning" text={t(`measure.problems.${problem}`)} />
+      ))}
+      {sizes.map((size) => (
+        <ValueTiles key={size.name} title={t(sizeTitleKey(size.name))} texts={inEveryUnit(size)} onCopy={copy} />
+      ))}
+      {measurement.kind === "circle" ? (
+        <ValueTiles
+          title={t("saved.details.center")}
+          texts={[coordinateText(measurement.points[0], coordFormat)]}
+          onCopy={copy}
+        />
+      ) : (
+        <EdgeList shape={measurement} onCopy={copy} />
+      )}
+    </CardModal>
+  );
+}
+
+/** Every size of `measurement` (any complete shape) in every unit, and its edges. */
+export default function DetailsModal({ isVisible, ...details }) {
+  return isVisible ? <OpenDetails {...details} /> : null;
+}

@@ -1,0 +1,58 @@
+import { useEffect, useState } from "react";
+import { create } from "zustand";
+import { watchOtherTabs } from "../../services/storage/otherTabs";
+import { loadViewpoint } from "../map/viewpointStore";
+import { loadDraft } from "../measure/draftStore";
+import { loadEntitlement } from "../billing/entitlementStore";
+import { loadFavorites } from "../saved/favoritesStore";
+import { loadGpsStats } from "../gps/gpsStatsStore";
+import { loadMeasurements } from "../saved/measurementsStore";
+import { followConnection } from "./networkStore";
+import { loadQuota } from "../panoramas/quotaStore";
+import { loadSettings } from "./settingsStore";
+import { loadWebcamShelf } from "../webcams/webcamShelfStore";
+
+// Each stage may rely on the one before. They read the device's storage only, and no screen shows (so nothing is
+// written) until all have ended.
+const STAGES = [
+  [loadSettings, loadViewpoint, loadFavorites, loadWebcamShelf, loadQuota, loadGpsStats],
+  [loadEntitlement],
+  [loadDraft],
+];
+
+// By storage key. A tab that kept its old copy would write it over what another tab has changed. The viewpoint and the
+// drawing are each tab's own.
+const SHARED_BY_TABS = {
+  measurement: () => loadMeasurements({ keepsStrays: true }),
+  favorite: loadFavorites,
+  settings: loadSettings,
+  webcamShelf: loadWebcamShelf,
+  quota: loadQuota,
+  gpsStats: loadGpsStats,
+};
+
+async function loadStoredState() {
+  for (const loaders of STAGES) await Promise.allSettled(loaders.map((load) => load()));
+}
+
+/** The measurements can be megabytes, so they load behind the map. `isComplete` once that has ended, well or badly. */
+export const useStartupStore = create(() => ({ isComplete: false }));
+
+async function completeStartup() {
+  await Promise.allSettled([loadMeasurements()]);
+  useStartupStore.setState({ isComplete: true });
+}
+
+/** Loads the stored state, and gives true once the map can show. */
+export function useStartup() {
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    loadStoredState().then(() => setIsReady(true));
+    return followConnection();
+  }, []);
+  useEffect(() => {
+    if (isReady) completeStartup();
+  }, [isReady]);
+  useEffect(() => watchOtherTabs(SHARED_BY_TABS), []);
+  return isReady;
+}

@@ -1,6 +1,0 @@
-import { create } from "zustand";
-import { watchConnection } from "../services/network";
-
-export const useNetworkStore = create(() => ({ isOnline: true }));
-
-export const followConnection = () => watchConnection((isOnline) => useNetworkStore.setState({ isOnline }));

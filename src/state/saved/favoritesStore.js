@@ -1,0 +1,76 @@
+// The store changes only after storage has, so it never shows a favorite that a restart would lose.
+import { check, maxValue, minValue, nonEmpty, nullish, number, object, parse, pipe, string } from "valibot";
+import { create } from "zustand";
+import { newId } from "../../services/app/ids";
+import { createCollection } from "../../services/storage/collection";
+import { createQueue } from "../../services/storage/queue";
+import { coordinateText } from "../../utils/geo/coordinateText";
+
+export const FavoriteSchema = object({
+  id: pipe(string(), nonEmpty()),
+  name: pipe(string(), nonEmpty()),
+  lat: pipe(number(), minValue(-90), maxValue(90)),
+  lng: pipe(number(), minValue(-180), maxValue(180)),
+  address: nullish(string(), null),
+  placeId: nullish(string(), null),
+  createdAt: pipe(
+    string(),
+    check((text) => !Number.isNaN(Date.parse(text))),
+  ),
+});
+
+const toFavorite = (data) => parse(FavoriteSchema, data);
+const collection = createCollection("favorite", toFavorite);
+const inTurn = createQueue();
+
+/** `favorites` are in order of creation, oldest first. */
+export const useFavoritesStore = create(() => ({ favorites: [] }));
+
+const current = () => useFavoritesStore.getState().favorites;
+const show = (favorites) =>
+  useFavoritesStore.setState({
+    favorites: favorites.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
+  });
+
+// Two shops may share a spot, so the spot decides only where one of the two has no place id.
+const isSamePlace = (a, b) =>
+  a.placeId && b.placeId ? a.placeId === b.placeId : Math.abs(a.lat - b.lat) < 1e-6 && Math.abs(a.lng - b.lng) < 1e-6;
+
+export const findFavorite = (favorites, place) => favorites.find((favorite) => isSamePlace(favorite, place));
+
+async function put(records) {
+  if (records.length === 0) return;
+  await collection.write(records);
+  show([...current(), ...records]);
+}
+
+export const loadFavorites = () => inTurn(async () => show((await collection.readAll()).records));
+
+/** Resolves to the favorite for `place`, new or already there. Like the others, it rejects if the write fails. */
+export const addFavorite = (place) =>
+  inTurn(async () => {
+    const existing = findFavorite(current(), place);
+    if (existing) return existing;
+    const name = place.name || place.address || coordinateText(place, "decimal");
+    const favorite = toFavorite({ ...place, name, id: newId(), createdAt: new Date().toISOString() });
+    await put([favorite]);
+    return favorite;
+  });
+
+export const removeFavorite = (id) =>
+  inTurn(async () => {
+    await collection.remove([id]);
+    show(current().filter((favorite) => favorite.id !== id));
+  });
+
+/** Adds those of a backup's favorites that are not here yet, and resolves to them. One invalid record rejects all. */
+export const restoreFavorites = (records) =>
+  inTurn(async () => {
+    const known = [...current()];
+    for (const record of records.map(toFavorite)) {
+      if (!known.some((favorite) => favorite.id === record.id || isSamePlace(favorite, record))) known.push(record);
+    }
+    const added = known.slice(current().length);
+    await put(added);
+    return added;
+  });

@@ -1,0 +1,105 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { resetStores } from "zustand";
+import {
+  measurementRecords,
+  SAMPLE_ORIGIN,
+  sampleMeasurement,
+  sampleTrack,
+  squareAt,
+} from "../../../test/sampleMeasurements";
+import { storeRecords } from "../../../test/storeRecords";
+import { useEntitlementStore } from "../billing/entitlementStore";
+import {
+  editMeasurement,
+  loadMeasurements,
+  removeMeasurements,
+  restoreMeasurements,
+  saveMeasurements,
+  useMeasurementsStore,
+} from "./measurementsStore";
+
+const field = sampleMeasurement();
+const square = (name) => ({ name, kind: "area", points: field.points });
+const listed = () => useMeasurementsStore.getState().measurements;
+const names = () => listed().map(({ name }) => name);
+
+async function restart({ isPremium = true } = {}) {
+  resetStores();
+  useEntitlementStore.setState({ isPremium });
+  await loadMeasurements();
+}
+
+beforeEach(async () => {
+  await storeRecords(measurementRecords([field]));
+  await restart();
+});
+
+test("saves made at once get their own numbers", async () => {
+  await Promise.all([saveMeasurements([square(" Field A ")]), saveMeasurements([square("Field A")])]);
+  expect(names()).toEqual(["Field A", "Field A (2)", "Field A (3)"]);
+});
+
+test("a save waits for the stored measurements", async () => {
+  useMeasurementsStore.setState(useMeasurementsStore.getInitialState());
+  await saveMeasurements([square("Field A")]);
+  expect(names()).toEqual(["Field A", "Field A (2)"]);
+});
+
+test("a free user can edit and delete, but not save or restore anything new", async () => {
+  await restart({ isPremium: false });
+  await expect(saveMeasurements([square("New")])).rejects.toMatchObject({ reason: "premium" });
+  await expect(restoreMeasurements([{ ...field, id: "b", name: "B" }])).rejects.toMatchObject({ reason: "premium" });
+  expect(await AsyncStorage.getAllKeys()).toEqual(["measurement:field-a"]);
+  expect(await editMeasurement(field.id, { notes: "Barley" })).toMatchObject({ name: "Field A", notes: "Barley" });
+  await removeMeasurements([field.id]);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test.each([
+  { ...square("Two corners"), points: field.points.slice(0, 2) },
+  { name: "Too wide", kind: "circle", points: [SAMPLE_ORIGIN], radiusM: 100_001 },
+  square("   "),
+])("one invalid draft stores none (%#)", async (draft) => {
+  await expect(saveMeasurements([square("Good"), draft])).rejects.toMatchObject({ reason: "invalid" });
+  await restart();
+  expect(names()).toEqual(["Field A"]);
+});
+
+test("a new shape replaces the old one's cut-outs and sizes; a new name keeps them", async () => {
+  await editMeasurement(field.id, { points: field.points, holes: [squareAt(SAMPLE_ORIGIN, 10)] });
+  expect((await editMeasurement(field.id, { name: "Renamed" })).areaM2).toBeCloseTo(9900, 0);
+  const edited = await editMeasurement(field.id, { points: squareAt(SAMPLE_ORIGIN, 50) });
+  expect(edited).toMatchObject({ id: field.id, createdAt: field.createdAt, areaM2: expect.closeTo(2500, 0) });
+  await restart();
+  expect(listed()).toEqual([edited]);
+});
+
+test("a track of 50,000 points comes back exactly", async () => {
+  const points = sampleTrack(50_000);
+  expect(JSON.stringify(points).length).toBeGreaterThan(2 * 1024 * 1024);
+  const [saved] = await saveMeasurements([{ name: "Hike", kind: "distance", points }]);
+  await restart();
+  expect(JSON.stringify(listed()[1])).toBe(JSON.stringify({ ...saved, points }));
+});
+
+test("a record that is not a measurement is counted and kept", async () => {
+  await storeRecords({ "measurement:bad": { ...field, id: "bad", points: [{ lat: "x" }] } });
+  await restart();
+  await saveMeasurements([square("New")]);
+  await removeMeasurements(listed().map(({ id }) => id));
+  expect(useMeasurementsStore.getState().unreadableCount).toBe(1);
+  expect(await AsyncStorage.getAllKeys()).toEqual(["measurement:bad"]);
+});
+
+test("restoring twice adds each measurement once, and keeps the later edit", async () => {
+  const backup = [
+    { ...field, id: "same-file-on-another-phone" },
+    sampleMeasurement({ id: "namesake", points: squareAt(SAMPLE_ORIGIN, 50) }),
+    { ...field, notes: "Older", updatedAt: "2020-01-01T00:00:00.000Z" },
+  ];
+  expect(await restoreMeasurements(backup)).toHaveLength(1);
+  expect(await restoreMeasurements(backup)).toHaveLength(0);
+  expect(listed()).toMatchObject([{ name: "Field A", notes: "" }, { name: "Field A (2)" }]);
+  await restoreMeasurements([{ ...field, notes: "Newer", updatedAt: "2026-01-01T00:00:00.000Z" }]);
+  expect(listed()).toMatchObject([{ name: "Field A", notes: "Newer" }, { name: "Field A (2)" }]);
+});

@@ -1,9 +1,0 @@
-import { useIsPremium } from "./entitlementStore";
-import { useSettingsStore } from "./settingsStore";
-
-/** The chosen map type, or "standard" without premium. */
-export function useMapType() {
-  const isPremium = useIsPremium();
-  const mapType = useSettingsStore((state) => state.mapType);
-  return isPremium ? mapType : "standard";
-}

@@ -1,0 +1,91 @@
+import { useIsFocused } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { getWebcam, getWebcamMarkers, listWebcamCountries, listWebcams } from "../../services/backend/webcams";
+import { nearQuery, withoutRepeats } from "../../utils/webcams/queries";
+import { useNetworkStore } from "../app/networkStore";
+import { useIsInForeground } from "../app/useIsInForeground";
+
+const LIST_REFRESH_MS = 20_000;
+const MARKER_REFRESH_MS = 60_000;
+const WATCH_REFRESH_MS = 4000;
+// A stream that has just opened is not called live until the backend has checked it again.
+const OPENING = { refreshMs: 1000, answers: 12 };
+
+// Statuses go out of date, so they are asked for again while, and only while, somebody can see them.
+function useFreshWhileSeen(isEnabled = true) {
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  return { enabled: isEnabled && isFocused && isInForeground, staleTime: WATCH_REFRESH_MS };
+}
+
+// An answer that could not be renewed is withdrawn, or its LIVE badges would outlast their truth.
+function useWithoutOldAnswer(query) {
+  const isOnline = useNetworkStore((state) => state.isOnline);
+  return isOnline && !query.isRefetchError ? query : { ...query, data: undefined, isPaused: !isOnline };
+}
+
+const joinPages = ({ pages }) => ({
+  cameras: withoutRepeats(pages.flatMap((page) => page.cameras)),
+  next: pages.at(-1).next,
+});
+
+/** A paged query whose data is `{ cameras, next }`. A null `query` asks for nothing. */
+export const useWebcamList = (query) =>
+  useWithoutOldAnswer(
+    useInfiniteQuery({
+      ...useFreshWhileSeen(query !== null),
+      queryKey: ["webcams", "list", query],
+      queryFn: ({ pageParam, signal }) => listWebcams(pageParam, signal),
+      initialPageParam: query,
+      getNextPageParam: (page) => page.next,
+      select: joinPages,
+      // A refresh fetches every loaded page again.
+      refetchInterval: ({ state }) => LIST_REFRESH_MS * (state.data?.pages.length ?? 1),
+    }),
+  );
+
+export const useWebcamCountries = (query) =>
+  useWithoutOldAnswer(
+    useQuery({
+      ...useFreshWhileSeen(),
+      queryKey: ["webcams", "countries", query],
+      queryFn: ({ signal }) => listWebcamCountries(query, signal),
+      refetchInterval: LIST_REFRESH_MS,
+    }),
+  );
+
+export const useWebcamMarkers = (query, isEnabled) =>
+  useWithoutOldAnswer(
+    useQuery({
+      ...useFreshWhileSeen(isEnabled),
+      queryKey: ["webcams", "markers", query],
+      queryFn: ({ signal }) => getWebcamMarkers(query, signal),
+      placeholderData: keepPreviousData,
+      refetchInterval: MARKER_REFRESH_MS,
+    }),
+  );
+
+/**
+ * Follows a camera closely. Gives it with its latest status and picture; the same as `verdict`, but only while the
+ * backend answers; and otherwise the `failure`'s reason.
+ */
+export function useFreshWebcam(camera) {
+  const { data, error, isFetchedAfterMount, isPaused } = useQuery({
+    ...useFreshWhileSeen(),
+    queryKey: ["webcams", "one", camera.id],
+    queryFn: ({ signal }) => getWebcam(camera.id, signal),
+    refetchInterval: ({ state }) =>
+      camera.media === "video" && !state.error && state.dataUpdateCount < OPENING.answers
+        ? OPENING.refreshMs
+        : WATCH_REFRESH_MS,
+    gcTime: 0,
+  });
+  const isPresent = isFetchedAfterMount && !error && !isPaused;
+  return { camera: data ?? camera, verdict: isPresent ? data : undefined, failure: error?.reason };
+}
+
+/** The live camera nearest to `camera`, or undefined. A road camera is offered only in place of another. */
+export function useNearestLiveWebcam(camera) {
+  const query = { ...nearQuery(camera), status: "live", roads: camera.tags.includes("road") ? null : 0 };
+  return useWebcamList(query).data?.cameras.find(({ id }) => id !== camera.id);
+}

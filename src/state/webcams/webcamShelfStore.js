@@ -1,0 +1,25 @@
+import { array, string } from "valibot";
+import { createStoredValue } from "../app/storedValue";
+
+const RECENT_LIMIT = 30;
+
+// Only ids are kept, newest first: titles and statuses always come fresh from the backend.
+const shelf = createStoredValue("webcamShelf", { favoriteIds: array(string()), recentIds: array(string()) }, () => ({
+  favoriteIds: [],
+  recentIds: [],
+}));
+
+export const useWebcamShelfStore = shelf.useStore;
+export const loadWebcamShelf = shelf.load;
+
+const without = (ids, id) => ids.filter((other) => other !== id);
+
+export function toggleFavoriteWebcam(id) {
+  const { favoriteIds } = useWebcamShelfStore.getState();
+  return shelf.update({ favoriteIds: favoriteIds.includes(id) ? without(favoriteIds, id) : [id, ...favoriteIds] });
+}
+
+export function rememberWatched(id) {
+  const { recentIds } = useWebcamShelfStore.getState();
+  return shelf.update({ recentIds: [id, ...without(recentIds, id)].slice(0, RECENT_LIMIT) });
+}

@@ -1,0 +1,76 @@
+// Places a pill with its length beside each edge. Pills never overlap: those that do not fit wait for a closer zoom.
+import { metersBetween, pointAt } from "../../geo/geodesic.js";
+import { blend, gapBetween } from "../../geo/plane.js";
+import { clipToScreen, edgesInView, isOnScreen, middleOf, screenEdge } from "./screenEdges.js";
+
+export const LABEL = { fontSize: 11, height: 18, padding: 5 };
+const CLEARANCE = 10;
+const SPACING = 2;
+const SHORTEST_EDGE = 30;
+const MAX_CANDIDATES = 150;
+
+// Widths of Inter SemiBold in ems, rounded up, since text cannot be measured before it is drawn.
+const emsOf = (letter) => (/[\s.,]/.test(letter) ? 0.3 : /[\dk-lt-yfi]/.test(letter) ? 0.65 : 0.95);
+
+export function labelSize(text, scale = 1) {
+  const ems = [...text].reduce((sum, letter) => sum + emsOf(letter), 0);
+  return { width: (ems * LABEL.fontSize + 2 * LABEL.padding) * scale, height: LABEL.height * scale };
+}
+
+export const edgeKey = ({ ring = 0, index }) => `${ring}:${index}`;
+
+/** Boxes are { x, y, width, height }, with x and y at their centre. */
+export const doBoxesOverlap = (a, b) =>
+  Math.abs(a.x - b.x) < (a.width + b.width) / 2 + SPACING && Math.abs(a.y - b.y) < (a.height + b.height) / 2 + SPACING;
+
+const isWithin = ({ x, y, width, height }, viewport) =>
+  isOnScreen({ x: x - width / 2, y: y - height / 2 }, viewport) &&
+  isOnScreen({ x: x + width / 2, y: y + height / 2 }, viewport);
+
+/** The places to try: beside the edge's middle, then beside the middle of the part in view; the outer side first. */
+function placesFor(edge, size, viewport, scale) {
+  const { a, b, outward = 1 } = edge;
+  const length = gapBetween(a, b);
+  const normal = { x: (b.y - a.y) / length, y: (a.x - b.x) / length };
+  const reach = (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2 + CLEARANCE * scale;
+  const visible = clipToScreen(a, b, viewport);
+  return [middleOf(edge, viewport), ...(visible ? [blend(...visible, 0.5)] : [])].flatMap(({ x, y }) =>
+    [outward, -outward].map((side) => ({ x: x + normal.x * reach * side, y: y + normal.y * reach * side, ...size })),
+  );
+}
+
+/**
+ * Labels for screen edges, longest first, as { key, text, x, y, width, height }. `textOf(meters)` words a length,
+ * `avoid` lists boxes to keep clear of, and `scale` enlarges the pills.
+ */
+export function labelEdges(edges, viewport, { textOf, avoid = [], scale = 1 }) {
+  const candidates = edges
+    .map((edge) => ({ edge, length: gapBetween(edge.a, edge.b) }))
+    .filter(({ length }) => length >= SHORTEST_EDGE * scale)
+    .sort((first, second) => second.length - first.length)
+    .slice(0, MAX_CANDIDATES);
+
+  const labels = [];
+  for (const { edge } of candidates) {
+    const text = textOf(edge.meters ?? metersBetween(edge.from, edge.to));
+    const isFree = (box) => {
+      const overlaps = (other) => doBoxesOverlap(box, other);
+      return isWithin(box, viewport) && !labels.some(overlaps) && !avoid.some(overlaps);
+    };
+    const place = placesFor(edge, labelSize(text, scale), viewport, scale).find(isFree);
+    if (place) labels.push({ key: edgeKey(edge), text, ...place });
+  }
+  return labels;
+}
+
+/** A circle's one edge runs from its centre to its rim. */
+export const radiusEdge = ({ points: [center], radiusM }, viewport, bearing = 90) => ({
+  ...screenEdge(center, pointAt(center, bearing, radiusM), viewport),
+  ring: 0,
+  index: 0,
+  meters: radiusM,
+});
+
+/** As `labelEdges`, for a whole shape. */
+export const layOutLabels = (shape, viewport, options) =>
+  labelEdges(shape.kind === "circle" ? [radiusEdge(shape, viewport)] : edgesInView(shape, viewport), viewport, options);

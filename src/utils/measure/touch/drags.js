@@ -1,0 +1,104 @@
+// A drag runs from a finger's first move to its lift. `move(point)` gives a preview without changing the drawing, and `finish()` the new drawing.
+// A preview is { figures, edges, lines, faults, replaces }: `edges` ({ from, to, meters }) get labels, `lines` (lists of
+// points) are only drawn, `faults` are the [from, to] of edges that cross, and `replaces` names the labels now stale.
+import { outlineOf } from "../../geo/bounds.js";
+import { pointBetween } from "../../geo/geodesic.js";
+import { ringsOf } from "../../geo/shape.js";
+import { activePoints, addPoints, insertCorner, moveCorner, placeCircle, pointOf } from "../drawing.js";
+import { faultyLines, figuresOf, neighborsOf, watchFigures } from "../figures.js";
+import { edgeKey } from "../overlay/labelLayout.js";
+import { radiusTo, startingRadius } from "../radius.js";
+import { addLine } from "../thinning.js";
+
+const NOTHING = { edges: [], lines: [], faults: [], replaces: [] };
+
+/** `isNew` tells that the corner is not in the drawing at rest, where it replaces one edge and not two. */
+function cornerDrag(drawing, corner, isNew) {
+  const { ring, index } = corner;
+  const restingCount = ringsOf(drawing)[ring].length - (isNew ? 1 : 0);
+  const replaced = [index === 0 ? restingCount - 1 : index - 1, ...(isNew ? [] : [index])];
+  const replaces = replaced.map((start) => edgeKey({ ring, index: start }));
+  const neighbors = neighborsOf(drawing, corner);
+  const figuresAt = watchFigures(drawing, corner);
+  const isMoving = (own) => own.ring === ring && own.index === index;
+  let place = pointOf(drawing, corner);
+  return {
+    isAimed: true,
+    move(point) {
+      place = point;
+      const figures = figuresAt(point);
+      return {
+        ...NOTHING,
+        figures,
+        replaces,
+        edges: neighbors.map((from, side) => ({ from, to: point, meters: figures.sidesM[side] })),
+        faults: faultyLines(drawing, figures.edges, (own) => (isMoving(own) ? point : pointOf(drawing, own))),
+      };
+    },
+    finish: () => moveCorner(drawing, corner, place),
+  };
+}
+
+function circleDrag(drawing, { isAimed, circleAt }) {
+  let circle = drawing;
+  return {
+    isAimed,
+    move(point) {
+      circle = circleAt(point);
+      const rim = outlineOf(circle);
+      const edges = isAimed ? [] : [{ from: circle.points[0], to: point, meters: circle.radiusM }];
+      const figures = { ...figuresOf(circle), radiusM: circle.radiusM };
+      return { ...NOTHING, figures, replaces: [edgeKey({ index: 0 })], edges, lines: [[...rim, rim[0]]] };
+    },
+    finish: () => circle,
+  };
+}
+
+const centerDrag = (drawing, radiusM) =>
+  circleDrag(drawing, { isAimed: true, circleAt: (point) => placeCircle(drawing, point, radiusM) });
+
+/** What a tap at `point` does: a new corner, or a circle's centre. */
+export function addAt(drawing, point, viewport) {
+  if (drawing.kind !== "circle") return addPoints(drawing, [point]);
+  return placeCircle(drawing, point, drawing.radiusM ?? startingRadius(point, viewport));
+}
+
+/** The new corner lies on the edge, so the shape keeps its size until the corner is moved. */
+export const splitEdge = (drawing, { edge, ring, index }) =>
+  insertCorner(drawing, { ring, index }, pointBetween(edge.from, edge.to, 0.5));
+
+/** Aims a new point, starting at `point`. Null where there is no room for one. */
+export function placingDrag(drawing, point, viewport) {
+  const added = addAt(drawing, point, viewport);
+  if (added === drawing) return null;
+  if (drawing.kind === "circle") return centerDrag(added, added.radiusM);
+  return cornerDrag(added, { ring: added.activeRing, index: activePoints(added).length - 1 }, true);
+}
+
+export function dragForHandle(drawing, handle) {
+  const [center] = drawing.points;
+  if (handle.type === "rim") {
+    const circleAt = (point) => placeCircle(drawing, center, radiusTo(center, point));
+    return circleDrag(drawing, { isAimed: false, circleAt });
+  }
+  if (drawing.kind === "circle") return centerDrag(drawing, drawing.radiusM);
+  const isNew = handle.type === "midpoint";
+  return cornerDrag(isNew ? splitEdge(drawing, handle) : drawing, handle, isNew);
+}
+
+/** Follows the finger freehand, and keeps the points that are off the line by more than `toleranceM`. */
+export function tracingDrag(drawing, toleranceM) {
+  const traced = [];
+  const finish = () => addLine(drawing, traced, toleranceM);
+  return {
+    isAimed: false,
+    move(point) {
+      traced.push(point);
+      const { areaM2, lengthM } = figuresOf(finish());
+      // The edge that would close an area crosses the line at times, which is no news until the finger lifts.
+      const figures = { areaM2, lengthM, problems: [] };
+      return { ...NOTHING, figures, lines: [[...activePoints(drawing).slice(-1), ...traced]] };
+    },
+    finish,
+  };
+}

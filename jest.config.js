@@ -17,17 +17,31 @@ const UNTRANSPILED = [
   "make-plural",
 ];
 
-const project = (platform) => ({
+const transformIgnorePatterns = [`/node_modules/(?!(${UNTRANSPILED.join("|")})/)`];
+
+// src/utils knows nothing of React or of the platform, so its tests run once.
+const logic = {
+  displayName: "logic",
+  roots: ["<rootDir>/src/utils"],
+  testMatch: ["**/*.test.js"],
+  transform: { "\\.m?js$": "babel-jest" },
+  transformIgnorePatterns,
+  // A global is slow to look up from inside Jest's sandbox, and geometry calls this one all the time.
+  sandboxInjectedGlobals: ["Math"],
+};
+
+const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ["<rootDir>/src", "<rootDir>/test"],
   testMatch: ["**/*.test.js"],
+  testPathIgnorePatterns: ["<rootDir>/src/utils/"],
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   moduleNameMapper: { "\\.css$": "<rootDir>/test/emptyModule.js" },
   transform: { "\\.mjs$": "babel-jest" },
-  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join("|")})/)`],
+  transformIgnorePatterns,
 });
 
-export default { projects: [project("ios"), project("android")], testTimeout: 240_000 };
+export default { projects: [logic, phone("ios"), phone("android")], testTimeout: 240_000 };

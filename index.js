@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
-import { guardLazyCode } from "./src/services/app/lazyCode";
+import { guardLazyCode, keepCodeForOffline } from "./src/services/app/lazyCode";
 
 guardLazyCode();
+keepCodeForOffline();
 registerRootComponent(App);

@@ -9,6 +9,8 @@
     <meta name="theme-color" content="#F2F2F7" />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/192.png" />
+    <link rel="manifest" href="/app.webmanifest" />
     <link rel="modulepreload" href="/maplibre/maplibre-gl.mjs" />
     <style>
       html,

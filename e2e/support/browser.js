@@ -49,6 +49,8 @@ export async function openApp(browser, url, { records = {}, position, prepare, .
     hasTouch: true,
     isMobile: true,
     locale: "en-IE",
+    // It would answer for the backend, whose faults the tests stage.
+    serviceWorkers: "block",
     ...(position && {
       permissions: ["geolocation"],
       geolocation: { latitude: position.lat, longitude: position.lng, accuracy: 5 },

@@ -45,6 +45,26 @@ const rounded = (drawing) => `
 const toSvg = (drawing) =>
   Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="-512 -512 ${SIZE} ${SIZE}">${drawing}</svg>`);
 
+// What a browser needs to install the web app.
+async function writeWebManifest(drawing) {
+  const icons = [192, 512].map((size) => ({ src: `icons/${size}.png`, sizes: `${size}x${size}`, type: "image/png" }));
+  fs.mkdirSync(path.join(ROOT, "public/icons"), { recursive: true });
+  for (const { src, sizes } of icons) {
+    await sharp(toSvg(drawing))
+      .resize(parseInt(sizes))
+      .png({ palette: true })
+      .toFile(path.join(ROOT, "public", src));
+  }
+  const manifest = {
+    name: "Map Explorer",
+    start_url: "/",
+    display: "standalone",
+    background_color: COLORS.page,
+    icons,
+  };
+  fs.writeFileSync(path.join(ROOT, "public/app.webmanifest"), JSON.stringify(manifest));
+}
+
 export default async function drawIcons() {
   const whole = globe(1) + field(1);
   const pictures = {
@@ -60,4 +80,5 @@ export default async function drawIcons() {
     Object.entries(pictures).map(([name, drawing]) => sharp(toSvg(drawing)).toFile(path.join(folder, `${name}.png`))),
   );
   fs.writeFileSync(path.join(ROOT, "public/favicon.svg"), toSvg(rounded(whole)));
+  await writeWebManifest(whole);
 }

@@ -2,6 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 import { gzipSync } from "node:zlib";
+import { writeServiceWorker } from "./offlineShell.js";
 import { ROOT, runTool } from "./run.js";
 import { filesIn, whenStale } from "./stale.js";
 
@@ -28,8 +29,9 @@ export async function buildWeb() {
   await generateAssets();
   const files = shipped("App.js", "index.js", "src", "assets", "generated", "public", ...CONFIG);
   const settings = [process.env.GOOGLE_MAPS_KEY, process.env.GOOGLE_TILES_URL, process.env.BACKEND_URL];
-  await whenStale({ stamp: "dist/web/.built", files, settings }, () => {
+  await whenStale({ stamp: "dist/web/.built", files, settings }, async () => {
     exportApp("web");
+    await writeServiceWorker("dist/web");
     for (const file of filesIn("dist/web").filter((name) => /\.(m?js|css|html|ttf|json)$/.test(name))) {
       fs.writeFileSync(path.join(ROOT, `${file}.gz`), gzipSync(fs.readFileSync(path.join(ROOT, file))));
     }

@@ -4,6 +4,9 @@ import { BackendError, REQUEST_TIMEOUT_MS } from "../backend/client";
 // Metro's hook for fetching a chunk. It is called only while the module that is wanted is still missing.
 const LOADER = `${globalThis.__METRO_GLOBAL_PREFIX__ ?? ""}__loadBundleAsync`;
 
+// The first map has the line to itself for this long.
+const QUIET_START_MS = 4000;
+
 const tries = new Map();
 
 /** Expo and the browser both remember what an address gave, even an error page, so each try has its own. */
@@ -30,4 +33,11 @@ export function guardLazyCode() {
   }
 
   globalThis[LOADER] = (path) => underWay.get(path) ?? underWay.set(path, loadInTime(path)).get(path);
+}
+
+/** Has the browser keep all of the app's code, so that it opens with no connection. Browsers allow it on https only. */
+export function keepCodeForOffline() {
+  if (__DEV__) return;
+  // Where this fails, the app still works online, and the next visit tries again.
+  setTimeout(() => navigator.serviceWorker?.register("/service-worker.js").catch(() => {}), QUIET_START_MS);
 }

@@ -24,6 +24,32 @@ const zones = [
   { target: "./src/pages", from: "./src", except: ["./utils", "./pages"] },
 ];
 
+// Node and browsers have all of these, so no test would notice one. Hermes, the phones' engine, has none.
+const NOT_ON_HERMES = "Phones run Hermes, which lacks it.";
+const HERMES_LACKS = [
+  { property: "toSorted" },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Intl", property: "PluralRules" },
+  { object: "Intl", property: "DisplayNames" },
+];
+const ITERATOR_HELPER = "/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/";
+const ITERATORS = [
+  "[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]",
+  "[object.callee.property.name='matchAll']",
+];
+const hermesRules = {
+  "no-restricted-properties": ["error", ...HERMES_LACKS.map((lack) => ({ ...lack, message: NOT_ON_HERMES }))],
+  "no-restricted-globals": ["error", ...["Iterator", "DOMParser"].map((name) => ({ name, message: NOT_ON_HERMES }))],
+  "no-restricted-syntax": [
+    "error",
+    ...ITERATORS.map((iterator) => ({
+      selector: `MemberExpression${iterator}[property.name=${ITERATOR_HELPER}]`,
+      message: "Phones run Hermes, which lacks iterator helpers. Spread the iterator into an array first.",
+    })),
+  ],
+};
+
 export default [
   { ignores: ["dist", "generated", "public", "ios", "android", ".expo"] },
   ...expo,
@@ -45,6 +71,11 @@ export default [
     files: ["src/utils/**"],
     ignores: ["**/*.test.js"],
     rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-native*", "expo*", "node:*"] }] },
+  },
+  {
+    files: ["App.js", "index.js", "src/**"],
+    ignores: ["**/*.test.js", "**/*.web.js", "src/**/web/**", "src/pages/**"],
+    rules: hermesRules,
   },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
   { files: ["src/**/*.test.js", "test/**"], languageOptions: { globals: { ...globals.jest, ...globals.node } } },

@@ -3,7 +3,8 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react"
 import { haptics } from "../../services/device/haptics";
 import { useMeasurementsStore } from "../../state/saved/measurementsStore";
 import { scaled } from "../../theme/scale";
-import { viewpointFitting, outlineOf } from "../../utils/geo/bounds";
+import { viewpointFitting } from "../../utils/geo/bounds";
+import { outlineOf } from "../../utils/geo/shape";
 import { createViewport, MAX_ZOOM, shiftViewpoint } from "../../utils/geo/viewport";
 
 // Roughly what the search bar and the sheets cover.

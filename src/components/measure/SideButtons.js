@@ -4,7 +4,8 @@ import { useDrawing } from "../../state/measure/drawingStore";
 import { useTranslation } from "../../state/app/languageStore";
 import { setMeasureOptions, useMeasureOptionsStore } from "../../state/measure/measureOptionsStore";
 import { useMeasureViewStore, viewportOf } from "../../state/measure/measureViewStore";
-import { isOnScreen } from "../../utils/measure/overlay/screenEdges";
+import { isOnScreen } from "../../utils/geo/screenEdges";
+import { isPolygon } from "../../utils/measure/drawing";
 import RoundButton from "../common/RoundButton";
 import LayerButton from "../map/LayerButton";
 import LocateButton from "../map/LocateButton";
@@ -25,7 +26,7 @@ export default function SideButtons({ mapRef }) {
   return (
     <View pointerEvents="box-none" className="gap-2">
       <LocateButton onLocate={(fix) => mapRef.current.flyTo(viewpointAt(fix))} />
-      {drawing.kind !== "area" && <LayerButton />}
+      {!isPolygon(drawing) && <LayerButton />}
       {drawing.points.length > 0 && !isInView ? (
         <RoundButton
           look="glass"

@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "../../state/app/languageStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
 import { coordinateText } from "../../utils/geo/coordinateText";
+import { kindOf } from "../../utils/geo/shape";
 import { findShapeProblems } from "../../utils/geo/shapeProblems";
 import { listSizes, sizeTitleKey } from "../../utils/measurements/sizes";
 import { AREA_UNITS, LENGTH_UNITS } from "../../utils/units/units";
@@ -45,14 +46,14 @@ function OpenDetails({ measurement, onDismiss }) {
       {sizes.map((size) => (
         <ValueTiles key={size.name} title={t(sizeTitleKey(size.name))} texts={inEveryUnit(size)} onCopy={copy} />
       ))}
-      {measurement.kind === "circle" ? (
+      {kindOf(measurement).hasCorners ? (
+        <EdgeList shape={measurement} onCopy={copy} />
+      ) : (
         <ValueTiles
           title={t("saved.details.center")}
           texts={[coordinateText(measurement.points[0], coordFormat)]}
           onCopy={copy}
         />
-      ) : (
-        <EdgeList shape={measurement} onCopy={copy} />
       )}
     </CardModal>
   );

@@ -2,8 +2,8 @@
 import { doBoxesOverlap, labelSize, layOutLabels } from "../measure/overlay/labelLayout.js";
 import { viewpointFitting } from "../geo/bounds.js";
 import { footprintOf } from "../geo/footprint.js";
-import { pointAt } from "../geo/geodesic.js";
 import { gapBetween } from "../geo/plane.js";
+import { kindOf } from "../geo/shape.js";
 import { wrapLng } from "../geo/viewport.js";
 import { clamp } from "../math.js";
 import { fitName } from "../measurements/names.js";
@@ -42,15 +42,10 @@ export function pinsOnSpecks(shapes, viewport) {
 
 /** On a picture, a lone shape glows, and a lone circle gets the radius that its label measures. */
 export function pictureShapes(shapes) {
-  const [{ kind, points, radiusM, color }] = shapes;
   if (shapes.length > 1) return shapes;
-  const radius = kind === "circle" && {
-    id: "radius",
-    kind: "distance",
-    points: [points[0], pointAt(points[0], 90, radiusM)],
-    color,
-  };
-  return [{ ...shapes[0], isGlowing: true }, radius].filter(Boolean);
+  const [shape] = shapes;
+  const guideOf = (points, number) => ({ id: `guide-${number}`, kind: "distance", points, color: shape.color });
+  return [{ ...shape, isGlowing: true }, ...kindOf(shape).guides(shape).map(guideOf)];
 }
 
 /** One shape gets its outer edges' lengths, and several get their names. `options` are those of `layOutLabels`. */

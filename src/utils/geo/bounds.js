@@ -1,20 +1,7 @@
-import { pointAt } from "./geodesic.js";
 import { viewpointOfBox, mercatorY, MIN_ZOOM, shiftViewpoint, wrapLng, zoomSpanning } from "./viewport.js";
 
-const CIRCLE_STEPS = 96;
 const CLOSEST_FIT_ZOOM = 19;
 const SMALLEST_FIT_ROOM = 64;
-
-/** The points to draw for a shape: its own, or the rim of a circle. */
-export function outlineOf({ kind, points, radiusM }) {
-  if (kind !== "circle") return points;
-  const [center] = points;
-  const rimAt = (_, step) => pointAt(center, (360 * step) / CIRCLE_STEPS, radiusM);
-  const eastHalf = Array.from({ length: CIRCLE_STEPS / 2 + 1 }, rimAt);
-  // The Earth is the same on both sides of a meridian, which halves the geodesics to solve.
-  const mirror = ({ lat, lng }) => ({ lat, lng: wrapLng(2 * center.lng - lng) });
-  return [...eastHalf, ...eastHalf.slice(1, -1).reverse().map(mirror)];
-}
 
 /** The box around a line of points. `east` is never below `west`, so one may pass ±180 at the antimeridian. */
 export function boundsOf(points) {

@@ -1,5 +1,5 @@
-import { outlineOf } from "./bounds.js";
 import { bearingBetween, metersBetween, pointAt } from "./geodesic.js";
+import { kindOf, outlineOf } from "./shape.js";
 import { MAX_MAP_LAT, wrapLng } from "./viewport.js";
 
 // Over less than this many degrees, a geodesic is as good as straight on the map.
@@ -38,7 +38,7 @@ function closeOverPole(ring) {
 export function drawnOutline(shape) {
   const outline = shape.points.length > 0 ? outlineOf(shape) : [];
   if (outline.length < 2) return { lines: [], fill: [] };
-  const isClosed = shape.kind !== "distance" && outline.length > 2;
+  const isClosed = kindOf(shape).hasArea && outline.length > 2;
   const rings = [outline, ...(shape.holes ?? []).filter((hole) => hole.length > 1)];
   const lines = rings.map((ring) => trace(ring, isClosed && ring.length > 2, outline[0].lng));
   return { lines, fill: isClosed ? lines.filter((_, index) => rings[index].length > 2).map(closeOverPole) : [] };

@@ -1,50 +1,20 @@
 // Where saved shapes lie on the map. Each shape is worked out once, as long as the same object is passed.
 import { boundsOf } from "./bounds.js";
-import { pointAt } from "./geodesic.js";
+import { kindOf } from "./shape.js";
 import { boxOfViewpoint, createViewport, mercatorY, wrapLng } from "./viewport.js";
 
 // A ring or path with fewer points is drawn whole at any zoom.
 const FEW_POINTS = 200;
 const FINEST_STEP = 0.5;
 
-/** The middle of the widest stretch of an area along the parallel `lat`, which lies inside it whatever its form. */
-function middleOfWidestStretch({ points, holes = [] }, { lat, lng }) {
-  const crossings = [];
-  for (const ring of [points, ...holes]) {
-    for (let index = 0; index < ring.length; index++) {
-      const a = ring[index];
-      const b = ring[(index + 1) % ring.length];
-      if (a.lat > lat === b.lat > lat) continue;
-      crossings.push(wrapLng(a.lng - lng) + (wrapLng(b.lng - a.lng) * (lat - a.lat)) / (b.lat - a.lat));
-    }
-  }
-  crossings.sort((a, b) => a - b);
-  let widest = 0;
-  let offset = 0;
-  for (let index = 1; index < crossings.length; index += 2) {
-    const width = crossings[index] - crossings[index - 1];
-    if (width <= widest) continue;
-    widest = width;
-    offset = crossings[index] - width / 2;
-  }
-  return { lat, lng: wrapLng(lng + offset) };
-}
-
-function pinPointOf(shape, middle) {
-  if (shape.kind === "area") return middleOfWidestStretch(shape, middle);
-  return shape.points[shape.kind === "circle" ? 0 : Math.floor(shape.points.length / 2)];
-}
-
-const extremesOf = ({ kind, points, radiusM }) =>
-  kind === "circle" ? [0, 90, 180, 270].map((bearing) => pointAt(points[0], bearing, radiusM)) : points;
-
 const footprints = new WeakMap();
 
 function traceFootprint(shape) {
-  const { south, north, west, east } = boundsOf(extremesOf(shape));
+  const kind = kindOf(shape);
+  const { south, north, west, east } = boundsOf(kind.extremes(shape));
   const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const extent = Math.max((east - west) / 360, mercatorY(south) - mercatorY(north));
-  const footprint = { south, north, middle, halfSpan: (east - west) / 2, extent, pin: pinPointOf(shape, middle) };
+  const footprint = { south, north, middle, halfSpan: (east - west) / 2, extent, pin: kind.pin(shape, middle) };
   footprints.set(shape, footprint);
   return footprint;
 }

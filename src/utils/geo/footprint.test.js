@@ -1,5 +1,6 @@
 import { sampleTrack, squareAt } from "../../../test/sampleMeasurements";
-import { boundsOf, outlineOf } from "./bounds";
+import { boundsOf } from "./bounds";
+import { outlineOf } from "./shape";
 import { footprintOf, shapesInView, thinForZoom } from "./footprint";
 
 const SIZE = { width: 390, height: 790 };

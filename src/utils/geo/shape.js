@@ -1,16 +1,42 @@
-// A shape is the geometry of a Measurement: { kind, points, holes, radiusM }. Rings do not repeat their first point.
-import { measureOutline } from "./geodesic.js";
+// A shape is the geometry of a Measurement: { kind, points, holes, radiusM }. All that differs by kind is in one
+// module of ./kinds, which gives:
+//
+//   minPoints, maxPoints      in a ring that is drawn
+//   hasArea, hasCorners       it encloses ground; its points are corners, joined by edges
+//   lengthName                what its length is called
+//   geometry(shape)           the fields that this kind keeps
+//   isWhole(shape)            whether it can be measured
+//   sizes(shape)              { areaM2, lengthM }
+//   dimensions(shape)         further lengths, by name
+//   outline(shape)            the points of its outer line
+//   extremes(shape)           enough points to give its box
+//   pin(shape, middle)        a point on it or in it, near the middle of that box
+//   fields(shape)             what an exported file needs beside the outline
+//   edges(shape, viewport)    the screen edges that carry a length (see screenEdges.js)
+//   guides(shape)             lines that a picture shows beside the outline
+//   handles(shape, edges, viewport)      what a finger can take: { type, ring, index, x, y }
+//   moveHandle(shape, handle, point)     the shape with that handle at `point`
+//   addPoint(drawing, point, viewport?)  what a tap, a typed point or a fix does
+//   nextStep(drawing)         the name of the hint to show
+import { area } from "./kinds/area.js";
+import { circle } from "./kinds/circle.js";
+import { distance } from "./kinds/distance.js";
 
-export const MIN_POINTS = { area: 3, distance: 2, circle: 1 };
+export { ringsOf } from "./rings.js";
 
-/** The outline, then the holes. */
-export const ringsOf = ({ points, holes }) => [points, ...(holes ?? [])];
+const KINDS = new Map(Object.entries({ area, distance, circle }));
 
-/** `areaM2` is net of the holes and never negative; `lengthM` is the outer edge. */
-export function measureShape({ kind, points, holes = [], radiusM }) {
-  if (kind === "circle") return { areaM2: Math.PI * radiusM ** 2, lengthM: 2 * Math.PI * radiusM };
-  const { areaM2, lengthM } = measureOutline(points, kind === "area");
-  if (kind === "distance") return { areaM2: null, lengthM };
-  const holesM2 = holes.reduce((sum, hole) => sum + measureOutline(hole, true).areaM2, 0);
-  return { areaM2: Math.max(0, areaM2 - holesM2), lengthM };
+export const KIND_NAMES = [...KINDS.keys()];
+
+export const MIN_POINTS = Object.fromEntries(KIND_NAMES.map((name) => [name, KINDS.get(name).minPoints]));
+
+export function kindOf({ kind }) {
+  const own = KINDS.get(kind);
+  if (!own) throw new Error(`Unknown kind of shape: ${kind}`);
+  return own;
 }
+
+/** `areaM2` is net of the holes, never negative, and null for a path; `lengthM` is the outer edge. */
+export const measureShape = (shape) => kindOf(shape).sizes(shape);
+
+export const outlineOf = (shape) => kindOf(shape).outline(shape);

@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
-import { measureShape } from "./shape.js";
+import { KIND_NAMES, kindOf, measureShape } from "./shape.js";
 
 const toPoints = (positions) => positions.map(([lng, lat]) => ({ lat, lng }));
 const OCTANT = toPoints([
@@ -39,4 +39,18 @@ const root = process.env.REAL_DATA_DIR;
     expect(Math.abs(areaM2 - wanted.areaM2)).toBeLessThanOrEqual(Math.max(0.01, wanted.areaM2 / 1e6));
     expect(Math.abs(lengthM - wanted.lengthM)).toBeLessThanOrEqual(Math.max(0.001, wanted.lengthM / 1e6));
   }
+});
+
+test("an unknown kind is an error", () => {
+  for (const kind of ["blob", "constructor", undefined]) {
+    expect(() => measureShape({ kind, points: OCTANT })).toThrow(`Unknown kind of shape: ${kind}`);
+  }
+});
+
+test("every kind meets the same contract", () => {
+  const partsOf = (kind) =>
+    Object.entries(kindOf({ kind }))
+      .map(([name, part]) => `${name}: ${typeof part}`)
+      .sort();
+  for (const kind of KIND_NAMES) expect(partsOf(kind)).toEqual(partsOf("area"));
 });

@@ -1,11 +1,12 @@
 // A drawing is a shape that may be unfinished, with `activeRing` (where taps add: 0 is the outline, 1 the first
 // cut-out) and the `measurementId` that it was reopened from. A corner is named by { ring, index }.
 // Every edit returns a new drawing, or the same one where it changes nothing.
-import { MIN_POINTS, ringsOf } from "../geo/shape.js";
+import { area } from "../geo/kinds/area.js";
+import { changeRing, ringsOf } from "../geo/rings.js";
+import { kindOf } from "../geo/shape.js";
 
-export { MAX_RADIUS_M } from "../measurements/schema.js";
-export const MAX_CORNERS = 100;
-const MAX_PATH_POINTS = 50_000;
+export { MAX_RADIUS_M } from "../geo/kinds/circle.js";
+export const MAX_CORNERS = area.maxPoints;
 
 export const emptyDrawing = (kind) => ({
   kind,
@@ -24,7 +25,7 @@ export const drawingOf = ({ id = null, kind, points, holes = [], radiusM = null 
   measurementId: id,
 });
 
-const finishedHoles = ({ holes }) => holes.filter((hole) => hole.length >= MIN_POINTS.area);
+const finishedHoles = ({ holes }) => holes.filter((hole) => hole.length >= area.minPoints);
 
 /** What a drawing is once saved or shared: its shape, without cut-outs that were only begun. */
 export function shapeOf(drawing) {
@@ -32,25 +33,24 @@ export function shapeOf(drawing) {
   return { kind, points, holes: finishedHoles(drawing), radiusM };
 }
 
-export const isComplete = ({ kind, points }) => points.length >= MIN_POINTS[kind];
+export const isComplete = (drawing) => kindOf(drawing).isWhole(drawing);
+
+/** Whether it is an outline of corners that encloses ground, the one sort that can have cut-outs. */
+export const isPolygon = (shape) => kindOf(shape).hasArea && kindOf(shape).hasCorners;
 
 export const pointOf = (drawing, { ring, index }) => ringsOf(drawing)[ring][index];
 
 export const activePoints = (drawing) => ringsOf(drawing)[drawing.activeRing];
 
 /** How many more points `ring` can take. */
-export function roomIn(drawing, ring = drawing.activeRing) {
-  const limit = drawing.kind === "area" ? MAX_CORNERS : MAX_PATH_POINTS;
-  return Math.max(0, limit - ringsOf(drawing)[ring].length);
-}
+export const roomIn = (drawing, ring = drawing.activeRing) =>
+  Math.max(0, kindOf(drawing).maxPoints - ringsOf(drawing)[ring].length);
 
-function changeRing(drawing, ring, change) {
-  const [points, ...holes] = ringsOf(drawing).map((own, number) => (number === ring ? change(own) : own));
-  return { ...drawing, points, holes };
-}
+/** What a tap at `point` does: a new corner, or a circle's centre. A point from off the screen has no `viewport`. */
+export const addAt = (drawing, point, viewport) => kindOf(drawing).addPoint(drawing, point, viewport);
 
 export function addPoints(drawing, added) {
-  if (added.length === 0 || added.length > roomIn(drawing)) return drawing;
+  if (!kindOf(drawing).hasCorners || added.length === 0 || added.length > roomIn(drawing)) return drawing;
   return changeRing(drawing, drawing.activeRing, (points) => points.concat(added));
 }
 
@@ -60,14 +60,13 @@ export function insertCorner(drawing, { ring, index }, point) {
   return changeRing(drawing, ring, (points) => [...points.slice(0, index), point, ...points.slice(index)]);
 }
 
-export const moveCorner = (drawing, { ring, index }, point) =>
-  changeRing(drawing, ring, (points) => points.map((own, number) => (number === index ? point : own)));
+export const moveHandle = (drawing, handle, point) => kindOf(drawing).moveHandle(drawing, handle, point);
 
 /** A finished cut-out goes with its third corner, and the whole drawing with the outline's last. */
-export function removeCorner(drawing, { ring, index }) {
+export function removeHandle(drawing, { ring, index }) {
   const next = changeRing(drawing, ring, (points) => points.filter((_point, number) => number !== index));
   if (next.points.length === 0) return emptyDrawing(drawing.kind);
-  if (ring === 0 || ring === drawing.activeRing || next.holes[ring - 1].length >= MIN_POINTS.area) return next;
+  if (ring === 0 || ring === drawing.activeRing || next.holes[ring - 1].length >= area.minPoints) return next;
   const holes = next.holes.filter((_hole, number) => number !== ring - 1);
   return { ...next, holes, activeRing: drawing.activeRing && holes.length };
 }
@@ -78,7 +77,7 @@ export const endCutOut = (drawing) =>
   drawing.activeRing === 0 ? drawing : { ...drawing, holes: finishedHoles(drawing), activeRing: 0 };
 
 export function beginCutOut(drawing) {
-  if (drawing.kind !== "area" || !isComplete(drawing)) return drawing;
+  if (!isPolygon(drawing) || !isComplete(drawing)) return drawing;
   const holes = [...finishedHoles(drawing), []];
   return { ...drawing, holes, activeRing: holes.length };
 }
@@ -90,3 +89,6 @@ export function mapShapesOf(drawing) {
   const isBegun = drawing.activeRing > 0 && activePoints(drawing).length === 2;
   return isBegun ? [shape, { id: "cut-out", kind: "distance", points: activePoints(drawing) }] : [shape];
 }
+
+/** The name of the hint for what to do next. */
+export const nextStep = (drawing) => (roomIn(drawing) === 0 ? "full" : kindOf(drawing).nextStep(drawing));

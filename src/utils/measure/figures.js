@@ -1,13 +1,13 @@
 // A drawing's area, length and problems: in full when it changes, and from two edges while a corner moves.
 import { enclosedArea, measureOutline, signedArea, triangleOn } from "../geo/geodesic.js";
-import { measureShape, ringsOf } from "../geo/shape.js";
+import { kindOf, measureShape, ringsOf } from "../geo/shape.js";
 import { findShapeProblems, watchShapeProblems } from "../geo/shapeProblems.js";
-import { isComplete, pointOf, shapeOf } from "./drawing.js";
+import { isComplete, isPolygon, pointOf, shapeOf } from "./drawing.js";
 
 const known = new WeakMap();
 
-function measureUnfinished({ kind, points }) {
-  return { areaM2: kind === "distance" ? null : 0, lengthM: measureOutline(points, false).lengthM };
+function measureUnfinished(drawing) {
+  return { areaM2: kindOf(drawing).hasArea ? 0 : null, lengthM: measureOutline(drawing.points, false).lengthM };
 }
 
 /** { areaM2, lengthM, problems, edges }; the last two are those of `findShapeProblems`. */
@@ -22,7 +22,7 @@ export function figuresOf(drawing) {
 /** The points joined to a corner: two, or fewer at the end of a line. */
 export function neighborsOf(drawing, { ring, index }) {
   const points = ringsOf(drawing)[ring];
-  const isClosed = drawing.kind === "area" && points.length >= 3;
+  const isClosed = isPolygon(drawing) && points.length >= 3;
   const neighbors = isClosed
     ? [points.at(index - 1), points[(index + 1) % points.length]]
     : [points[index - 1], points[index + 1]];
@@ -32,7 +32,7 @@ export function neighborsOf(drawing, { ring, index }) {
 // Moving a corner swaps one triangle of its ring for another.
 function watchArea(drawing, corner, neighbors) {
   const rings = ringsOf(drawing);
-  if (drawing.kind !== "area" || !isComplete(drawing) || rings[corner.ring].length < 3) {
+  if (!isPolygon(drawing) || !isComplete(drawing) || rings[corner.ring].length < 3) {
     return () => figuresOf(drawing).areaM2;
   }
   const sizes = rings.map((ring) => measureOutline(ring, true));

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { pointAt } from "../geo/geodesic.js";
-import { drawingOf, moveCorner } from "./drawing.js";
+import { drawingOf, moveHandle } from "./drawing.js";
 import { figuresOf, watchFigures } from "./figures.js";
 
 const ORIGINS = [
@@ -32,7 +32,7 @@ test("figures kept up during a drag equal a full recomputation", () => {
       const figuresAt = watchFigures(drawing, corner);
 
       for (const point of moves.map(place)) {
-        const [live, full] = [figuresAt(point), figuresOf(moveCorner(drawing, corner, point))];
+        const [live, full] = [figuresAt(point), figuresOf(moveHandle(drawing, corner, point))];
         // Near a pole, edges sweep areas so large that their sum is only good to a fraction of a square meter.
         const slackM2 = origin.lat > 89 ? 0.5 : 0.01;
         expect(Math.abs(live.areaM2 - full.areaM2)).toBeLessThanOrEqual(slackM2 + full.areaM2 / 1e8);

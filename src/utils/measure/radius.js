@@ -1,9 +1,6 @@
-import { metersBetween } from "../geo/geodesic.js";
-import { clamp } from "../math.js";
+import { MAX_RADIUS_M } from "../geo/kinds/circle.js";
 import { LENGTH_UNITS } from "../units/units.js";
-import { MAX_RADIUS_M } from "./drawing.js";
 
-const SHORTEST_DRAGGED_M = 0.01;
 const GROUPED = { ",": /^\d{1,3}(,\d{3})+(\.\d*)?$/, ".": /^\d{1,3}(\.\d{3})+(,\d*)?$/ };
 
 /** The number in `digits`, NaN if there is none, or null where a mark could be a decimal point or group thousands. */
@@ -29,13 +26,4 @@ export function parseRadius(text, unit, decimalMark) {
   if (Number.isNaN(number)) return { error: "notANumber" };
   const radiusM = number * LENGTH_UNITS[typedUnit];
   return radiusM > 0 && radiusM <= MAX_RADIUS_M ? { radiusM } : { error: "outOfRange" };
-}
-
-export const radiusTo = (center, point) => clamp(metersBetween(center, point), SHORTEST_DRAGGED_M, MAX_RADIUS_M);
-
-/** A round radius for a new circle, which puts its rim within easy reach. */
-export function startingRadius(center, viewport) {
-  const { x, y } = viewport.project(center);
-  const reach = viewport.unproject({ x: x + Math.min(viewport.width, viewport.height) / 4, y });
-  return Number(radiusTo(center, reach).toPrecision(1));
 }

@@ -1,6 +1,6 @@
 // Fewer points for the same line, by the Douglas-Peucker rule. The points kept are the line's own.
 import { gapBetween, gapToSegment, planeAround } from "../geo/plane.js";
-import { activePoints, addPoints, MAX_CORNERS, roomIn } from "./drawing.js";
+import { activePoints, addPoints, isPolygon, MAX_CORNERS, roomIn } from "./drawing.js";
 
 /** Each inner point that strays more than `tolerance`, ranked never above the point that split its stretch. */
 function rankPoints(spots, tolerance) {
@@ -47,12 +47,12 @@ function withoutOvershoot(points) {
 
 /** `drawing` with a traced or walked `line` added, thinned to points that can be edited. */
 export function addLine(drawing, line, toleranceM) {
-  const isWholeRing = drawing.kind === "area" && activePoints(drawing).length === 0 && line.length > 3;
+  const isWholeRing = isPolygon(drawing) && activePoints(drawing).length === 0 && line.length > 3;
   const points = isWholeRing ? withoutOvershoot(line) : line;
   return addPoints(drawing, thinPoints(points, { toleranceM, maxCount: roomIn(drawing) }));
 }
 
-export const hasTooManyCorners = ({ kind, points }) => kind === "area" && points.length > MAX_CORNERS;
+export const hasTooManyCorners = (shape) => isPolygon(shape) && shape.points.length > MAX_CORNERS;
 
 /** A new, unsaved drawing whose rings are within the limit on corners. */
 export function simplifiedCopy(drawing) {

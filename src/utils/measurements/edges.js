@@ -1,9 +1,9 @@
 import { bearingBetween, metersBetween } from "../geo/geodesic.js";
-import { ringsOf } from "../geo/shape.js";
+import { kindOf, ringsOf } from "../geo/shape.js";
 
-const edgesIn = (ring, kind) => (kind === "area" ? ring.length : ring.length - 1);
+const edgesIn = (ring, shape) => (kindOf(shape).hasArea ? ring.length : ring.length - 1);
 
-export const countEdges = (shape) => ringsOf(shape).reduce((sum, ring) => sum + edgesIn(ring, shape.kind), 0);
+export const countEdges = (shape) => ringsOf(shape).reduce((sum, ring) => sum + edgesIn(ring, shape), 0);
 
 /**
  * Up to `count` edges from the `start`th on, the outline's first and then each cut-out's. Only those are measured.
@@ -13,7 +13,7 @@ export function listEdges(shape, start, count) {
   const edges = [];
   let skip = start;
   ringsOf(shape).forEach((points, ring) => {
-    const total = edgesIn(points, shape.kind);
+    const total = edgesIn(points, shape);
     for (let index = skip; index < total && edges.length < count; index++) {
       const next = (index + 1) % points.length;
       const lengthM = metersBetween(points[index], points[next]);

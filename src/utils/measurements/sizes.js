@@ -1,6 +1,4 @@
-import { measureShape } from "../geo/shape.js";
-
-export const LENGTH_NAMES = { area: "perimeter", circle: "circumference", distance: "distance" };
+import { kindOf, measureShape } from "../geo/shape.js";
 
 /** The sizes that describe a shape, as [{ name, value, isArea }] in m² and m. */
 export function listSizes(shape) {
@@ -8,7 +6,7 @@ export function listSizes(shape) {
   const { areaM2, lengthM } = shape.updatedAt ? shape : measureShape(shape);
   const grossM2 = shape.holes?.length > 0 ? measureShape({ ...shape, holes: [] }).areaM2 : null;
   const areas = grossM2 === null ? { area: areaM2 } : { net: areaM2, gross: grossM2, holes: grossM2 - areaM2 };
-  const lengths = { radius: shape.kind === "circle" ? shape.radiusM : null, [LENGTH_NAMES[shape.kind]]: lengthM };
+  const lengths = { ...kindOf(shape).dimensions(shape), [kindOf(shape).lengthName]: lengthM };
   return Object.entries({ ...areas, ...lengths })
     .filter(([, value]) => value !== null)
     .map(([name, value]) => ({ name, value, isArea: name in areas }));
@@ -18,9 +16,10 @@ export function listSizes(shape) {
 export function listTotals(measurements) {
   const totals = {};
   const add = (name, value) => (totals[name] = (totals[name] ?? 0) + value);
-  for (const { kind, areaM2, lengthM } of measurements) {
-    if (kind !== "distance") add("area", areaM2);
-    add(kind === "distance" ? "distance" : "perimeter", lengthM);
+  for (const measurement of measurements) {
+    const { hasArea } = kindOf(measurement);
+    if (hasArea) add("area", measurement.areaM2);
+    add(hasArea ? "perimeter" : "distance", measurement.lengthM);
   }
   return ["area", "perimeter", "distance"]
     .filter((name) => name in totals)

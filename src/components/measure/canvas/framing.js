@@ -1,7 +1,8 @@
 // Moves Measure's map so that things show between the header and the panel, and clear of the side buttons and the credit.
 import { currentViewport, useMeasureViewStore } from "../../../state/measure/measureViewStore";
 import { GRAB_RADIUS } from "../../../utils/measure/touch/handles";
-import { viewpointFitting, outlineOf } from "../../../utils/geo/bounds";
+import { viewpointFitting } from "../../../utils/geo/bounds";
+import { outlineOf } from "../../../utils/geo/shape";
 import { CREDIT_HEIGHT, SIDE_BUTTONS } from "../overlay/useLabelOptions";
 
 const MARGIN = 44;

@@ -5,7 +5,7 @@ import { useSettingsStore } from "../../../state/app/settingsStore";
 import { scaled, textScale } from "../../../theme/scale";
 import { shapeOf } from "../../../utils/measure/drawing";
 import { coordinateText } from "../../../utils/geo/coordinateText";
-import { LENGTH_NAMES } from "../../../utils/measurements/sizes";
+import { kindOf } from "../../../utils/geo/shape";
 import AppText from "../../common/AppText";
 import GlassPanel from "../../common/GlassPanel";
 import Figure from "./Figure";
@@ -26,13 +26,13 @@ export default function MeasureHeader() {
   const reopened = useReopened();
   const coordFormat = useSettingsStore((state) => state.coordFormat);
   const { width } = useWindowDimensions();
-  const { kind, points, holes } = shapeOf(drawing);
-  const hasArea = kind !== "distance";
+  const { points, holes } = shapeOf(drawing);
+  const { hasArea, hasCorners, lengthName } = kindOf(drawing);
   const room = (Math.min(width, WIDEST) - MARGINS) / (hasArea ? 2 : 1) - BESIDE_FIGURE;
   const contents = [
-    kind === "circle"
-      ? points[0] && coordinateText(points[0], coordFormat)
-      : t(hasArea ? "measure.corners" : "measure.points", { count: points.length }),
+    hasCorners
+      ? t(hasArea ? "measure.corners" : "measure.points", { count: points.length })
+      : points[0] && coordinateText(points[0], coordFormat),
     holes.length > 0 && t("measure.cutOuts", { count: holes.length }),
   ]
     .filter(Boolean)
@@ -44,7 +44,7 @@ export default function MeasureHeader() {
     <GlassPanel className="px-3.5 py-1">
       <View className="flex-row gap-2" style={OWN_LAYER}>
         {hasArea && <Figure name={holes.length > 0 ? "net" : "area"} field="areaM2" room={room} />}
-        <Figure name={LENGTH_NAMES[kind]} field="lengthM" room={room} />
+        <Figure name={lengthName} field="lengthM" room={room} />
       </View>
       <View className="-mt-0.5 min-h-4 flex-row flex-wrap gap-x-2" style={OWN_LAYER}>
         <FinerFigure field="areaM2" setting="areaUnit" />

@@ -22,7 +22,7 @@ export default function RestingLayer({ drawing, color, labelOptions }) {
   const showLabels = useMeasureOptionsStore((state) => state.showLabels);
   const isWalking = useIsWalking();
   const viewport = useMemo(() => viewportOf(viewpoint, size), [viewpoint, size]);
-  const { handles, labels, radius } = useMemo(
+  const { handles, labels, guides } = useMemo(
     () => layOutDrawing(drawing, viewport, labelOptions),
     [drawing, viewport, labelOptions],
   );
@@ -30,13 +30,8 @@ export default function RestingLayer({ drawing, color, labelOptions }) {
   return (
     <FollowMap>
       <Sheet viewport={viewport} testID="resting-layer">
-        {radius && (
-          <Path
-            d={linesPath([[radius.from, radius.to]], viewport)}
-            stroke={color}
-            strokeWidth={2}
-            strokeDasharray="5 5"
-          />
+        {guides.length > 0 && (
+          <Path d={linesPath(guides, viewport)} stroke={color} strokeWidth={2} strokeDasharray="5 5" />
         )}
         <Strokes strokes={faultStrokes(faultyLines(drawing, figuresOf(drawing).edges), viewport)} />
         {!isWalking && <Handles handles={handles} color={color} />}

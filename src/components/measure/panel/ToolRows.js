@@ -3,7 +3,8 @@ import { chooseKind, useDrawing } from "../../../state/measure/drawingStore";
 import { useTranslation } from "../../../state/app/languageStore";
 import { setMeasureOptions } from "../../../state/measure/measureOptionsStore";
 import { shapeColor } from "../../../theme/shapeColor";
-import { nextStep } from "../../../utils/measure/nextStep";
+import { KIND_NAMES, kindOf } from "../../../utils/geo/shape";
+import { nextStep } from "../../../utils/measure/drawing";
 import HintStrip from "../../common/HintStrip";
 import RoundButton from "../../common/RoundButton";
 import SegmentedControl from "../../common/SegmentedControl";
@@ -17,10 +18,10 @@ export default function ToolRows({ mapRef }) {
   const { t } = useTranslation();
   const drawing = useDrawing();
   const step = nextStep(drawing);
-  const tools = Object.entries(ICONS).map(([kind, icon]) => ({
+  const tools = KIND_NAMES.map((kind) => ({
     value: kind,
     title: t(`units.kind.${kind}`),
-    icon,
+    icon: ICONS[kind],
     color: shapeColor({ kind }),
   }));
 
@@ -28,7 +29,7 @@ export default function ToolRows({ mapRef }) {
     <>
       <View className="flex-row gap-1">
         <HintStrip className="flex-1 rounded-button py-1" tone={TONES[step]} text={t(`measure.hint.${step}`)} />
-        {drawing.kind === "circle" && <RadiusButton mapRef={mapRef} />}
+        {"radius" in kindOf(drawing).dimensions(drawing) && <RadiusButton mapRef={mapRef} />}
       </View>
       <View className="flex-row items-center">
         <SegmentedControl

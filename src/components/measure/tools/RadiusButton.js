@@ -19,7 +19,7 @@ export default function RadiusButton({ mapRef }) {
   const { t, format } = useTranslation();
   const unit = useSettingsStore((state) => state.lengthUnit);
   const resting = useDrawing().radiusM;
-  const radiusM = useFigure((figures) => figures.radiusM) ?? resting;
+  const radiusM = useFigure((figures) => figures.radius) ?? resting;
   const [isTyping, setIsTyping] = useState(false);
 
   function handleSubmit(text) {

@@ -6,9 +6,9 @@ import { setMeasureOptions, useMeasureOptionsStore } from "../../../state/measur
 import { currentViewport, useMeasureViewStore } from "../../../state/measure/measureViewStore";
 import { postNotice } from "../../../state/app/noticeStore";
 import { useWalkStore } from "../../../state/measure/walkStore";
-import { removeCorner } from "../../../utils/measure/drawing";
+import { addAt, removeHandle } from "../../../utils/measure/drawing";
 import { handleAt, handlesOf, isBeside } from "../../../utils/measure/touch/handles";
-import { addAt, placingDrag, splitEdge, dragForHandle, tracingDrag } from "../../../utils/measure/touch/drags";
+import { placingDrag, splitEdge, dragForHandle, tracingDrag } from "../../../utils/measure/touch/drags";
 import { metersPerPoint } from "../../../utils/geo/viewport";
 import { runDrag } from "./runDrag";
 
@@ -50,11 +50,11 @@ function touchHandle(scene, handle, spot) {
   return withDrag(scene, (start) => ({
     onTap() {
       if (handle.type === "midpoint") addPoint((own) => splitEdge(own, handle));
-      else if (drawing.kind !== "circle" && isBeside(handle, spot)) postNotice(translate("measure.hint.tooClose"));
+      else if (handle.type === "corner" && isBeside(handle, spot)) postNotice(translate("measure.hint.tooClose"));
     },
     onHold() {
-      if (handle.type !== "corner" || drawing.kind === "circle" || drawing !== currentDrawing()) return;
-      isDeleted = editDrawing((own) => removeCorner(own, handle));
+      if (handle.type !== "corner" || drawing !== currentDrawing()) return;
+      isDeleted = editDrawing((own) => removeHandle(own, handle));
       haptics.heavy();
       // The touched shield may go with the corner, and then the lift is never heard of.
       scene.map.setPanEnabled(true);

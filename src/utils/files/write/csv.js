@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { kindOf } from "../../geo/shape.js";
 import { FIELDS, fieldsOf } from "../fields.js";
 import { guardCell } from "../spreadsheetText.js";
 import { linesOf, pairsText } from "./rings.js";
@@ -10,7 +11,7 @@ const BYTE_ORDER_MARK = "\ufeff";
 
 function wellKnownText(shape) {
   const lists = linesOf(shape).map((line) => `(${pairsText(line, " ", ",")})`);
-  return shape.kind === "distance" ? `LINESTRING ${lists[0]}` : `POLYGON (${lists.join(",")})`;
+  return kindOf(shape).hasArea ? `POLYGON (${lists.join(",")})` : `LINESTRING ${lists[0]}`;
 }
 
 const rowOf = (measurement) => ({

@@ -1,12 +1,13 @@
+import { kindOf } from "../../geo/shape.js";
 import { fieldsOf } from "../fields.js";
 import { linesOf, withRightHandRule } from "./rings.js";
 
 const positionsOf = (line) => line.map(({ lat, lng }) => [lng, lat]);
 
 const geometryOf = (shape) =>
-  shape.kind === "distance"
-    ? { type: "LineString", coordinates: positionsOf(shape.points) }
-    : { type: "Polygon", coordinates: withRightHandRule(linesOf(shape)).map(positionsOf) };
+  kindOf(shape).hasArea
+    ? { type: "Polygon", coordinates: withRightHandRule(linesOf(shape)).map(positionsOf) }
+    : { type: "LineString", coordinates: positionsOf(shape.points) };
 
 const featureOf = (measurement) => ({
   type: "Feature",

@@ -1,10 +1,11 @@
+import { kindOf } from "../../geo/shape.js";
 import { fieldsOf } from "../fields.js";
 import { linesOf, pairsText } from "./rings.js";
 import { element, escapeMarkup, XML_HEADER } from "./xmlText.js";
 
 function geometry(shape) {
   const lines = linesOf(shape).map((line) => `<coordinates>${pairsText(line, ",", " ")}</coordinates>`);
-  if (shape.kind === "distance") return `<LineString><tessellate>1</tessellate>${lines[0]}</LineString>`;
+  if (!kindOf(shape).hasArea) return `<LineString><tessellate>1</tessellate>${lines[0]}</LineString>`;
   const boundaries = lines.map((line, index) => {
     const tag = index === 0 ? "outerBoundaryIs" : "innerBoundaryIs";
     return `<${tag}><LinearRing>${line}</LinearRing></${tag}>`;

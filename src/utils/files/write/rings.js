@@ -1,4 +1,4 @@
-import { outlineOf } from "../../geo/bounds.js";
+import { kindOf, outlineOf } from "../../geo/shape.js";
 import { wrapLng } from "../../geo/viewport.js";
 
 function isClockwise(ring) {
@@ -14,7 +14,7 @@ const closed = (ring) => [...ring, ring[0]];
 
 /** A path's one line, or an area's or circle's closed rings, the outline first. */
 export const linesOf = (shape) =>
-  shape.kind === "distance" ? [shape.points] : [outlineOf(shape), ...(shape.holes ?? [])].map(closed);
+  kindOf(shape).hasArea ? [outlineOf(shape), ...(shape.holes ?? [])].map(closed) : [outlineOf(shape)];
 
 /** Closed rings wound as GeoJSON requires: the outline counterclockwise, and holes clockwise. */
 export const withRightHandRule = (rings) =>

@@ -1,7 +1,8 @@
 // Places a pill with its length beside each edge. Pills never overlap: those that do not fit wait for a closer zoom.
-import { metersBetween, pointAt } from "../../geo/geodesic.js";
+import { metersBetween } from "../../geo/geodesic.js";
 import { blend, gapBetween } from "../../geo/plane.js";
-import { clipToScreen, edgesInView, isOnScreen, middleOf, screenEdge } from "./screenEdges.js";
+import { clipToScreen, isOnScreen, middleOf } from "../../geo/screenEdges.js";
+import { kindOf } from "../../geo/shape.js";
 
 export const LABEL = { fontSize: 11, height: 18, padding: 5 };
 const CLEARANCE = 10;
@@ -63,14 +64,6 @@ export function labelEdges(edges, viewport, { textOf, avoid = [], scale = 1 }) {
   return labels;
 }
 
-/** A circle's one edge runs from its centre to its rim. */
-export const radiusEdge = ({ points: [center], radiusM }, viewport, bearing = 90) => ({
-  ...screenEdge(center, pointAt(center, bearing, radiusM), viewport),
-  ring: 0,
-  index: 0,
-  meters: radiusM,
-});
-
 /** As `labelEdges`, for a whole shape. */
 export const layOutLabels = (shape, viewport, options) =>
-  labelEdges(shape.kind === "circle" ? [radiusEdge(shape, viewport)] : edgesInView(shape, viewport), viewport, options);
+  labelEdges(kindOf(shape).edges(shape, viewport), viewport, options);

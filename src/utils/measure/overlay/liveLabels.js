@@ -1,7 +1,7 @@
 // The labels of the edges that a drag is changing.
 import { clamp } from "../../math.js";
 import { doBoxesOverlap, labelEdges, labelSize } from "./labelLayout.js";
-import { screenEdge } from "./screenEdges.js";
+import { screenEdge } from "../../geo/screenEdges.js";
 
 export const CROSSHAIR_RADIUS = 26;
 const GAP = 3;

@@ -1,5 +1,5 @@
 // SVG path text. Many handles or edges share one path, since each element is a native view on a phone.
-import { clipToScreen, joinEnds } from "./screenEdges.js";
+import { clipToScreen, joinEnds } from "../../geo/screenEdges.js";
 
 const OVERHANG = 20;
 

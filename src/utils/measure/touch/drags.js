@@ -1,13 +1,11 @@
 // A drag runs from a finger's first move to its lift. `move(point)` gives a preview without changing the drawing, and `finish()` the new drawing.
 // A preview is { figures, edges, lines, faults, replaces }: `edges` ({ from, to, meters }) get labels, `lines` (lists of
 // points) are only drawn, `faults` are the [from, to] of edges that cross, and `replaces` names the labels now stale.
-import { outlineOf } from "../../geo/bounds.js";
 import { pointBetween } from "../../geo/geodesic.js";
-import { ringsOf } from "../../geo/shape.js";
-import { activePoints, addPoints, insertCorner, moveCorner, placeCircle, pointOf } from "../drawing.js";
+import { kindOf, ringsOf } from "../../geo/shape.js";
+import { activePoints, addAt, insertCorner, moveHandle, pointOf } from "../drawing.js";
 import { faultyLines, figuresOf, neighborsOf, watchFigures } from "../figures.js";
 import { edgeKey } from "../overlay/labelLayout.js";
-import { radiusTo, startingRadius } from "../radius.js";
 import { addLine } from "../thinning.js";
 
 const NOTHING = { edges: [], lines: [], faults: [], replaces: [] };
@@ -35,32 +33,26 @@ function cornerDrag(drawing, corner, isNew) {
         faults: faultyLines(drawing, figures.edges, (own) => (isMoving(own) ? point : pointOf(drawing, own))),
       };
     },
-    finish: () => moveCorner(drawing, corner, place),
+    finish: () => moveHandle(drawing, corner, place),
   };
 }
 
-function circleDrag(drawing, { isAimed, circleAt }) {
-  let circle = drawing;
+/** For a kind without corners, which is measured and drawn whole on each move. A rim shows its radius, not a crosshair. */
+function wholeDrag(drawing, handle) {
+  const kind = kindOf(drawing);
+  const isAimed = handle.type !== "rim";
+  let moved = drawing;
   return {
     isAimed,
     move(point) {
-      circle = circleAt(point);
-      const rim = outlineOf(circle);
-      const edges = isAimed ? [] : [{ from: circle.points[0], to: point, meters: circle.radiusM }];
-      const figures = { ...figuresOf(circle), radiusM: circle.radiusM };
-      return { ...NOTHING, figures, replaces: [edgeKey({ index: 0 })], edges, lines: [[...rim, rim[0]]] };
+      moved = moveHandle(drawing, handle, point);
+      const outline = kind.outline(moved);
+      const figures = { ...figuresOf(moved), ...kind.dimensions(moved) };
+      const edges = isAimed ? [] : [{ from: moved.points[0], to: point, meters: figures.radius }];
+      return { ...NOTHING, figures, replaces: [edgeKey({ index: 0 })], edges, lines: [[...outline, outline[0]]] };
     },
-    finish: () => circle,
+    finish: () => moved,
   };
-}
-
-const centerDrag = (drawing, radiusM) =>
-  circleDrag(drawing, { isAimed: true, circleAt: (point) => placeCircle(drawing, point, radiusM) });
-
-/** What a tap at `point` does: a new corner, or a circle's centre. */
-export function addAt(drawing, point, viewport) {
-  if (drawing.kind !== "circle") return addPoints(drawing, [point]);
-  return placeCircle(drawing, point, drawing.radiusM ?? startingRadius(point, viewport));
 }
 
 /** The new corner lies on the edge, so the shape keeps its size until the corner is moved. */
@@ -71,17 +63,12 @@ export const splitEdge = (drawing, { edge, ring, index }) =>
 export function placingDrag(drawing, point, viewport) {
   const added = addAt(drawing, point, viewport);
   if (added === drawing) return null;
-  if (drawing.kind === "circle") return centerDrag(added, added.radiusM);
+  if (!kindOf(drawing).hasCorners) return wholeDrag(added, { type: "center" });
   return cornerDrag(added, { ring: added.activeRing, index: activePoints(added).length - 1 }, true);
 }
 
 export function dragForHandle(drawing, handle) {
-  const [center] = drawing.points;
-  if (handle.type === "rim") {
-    const circleAt = (point) => placeCircle(drawing, center, radiusTo(center, point));
-    return circleDrag(drawing, { isAimed: false, circleAt });
-  }
-  if (drawing.kind === "circle") return centerDrag(drawing, drawing.radiusM);
+  if (!kindOf(drawing).hasCorners) return wholeDrag(drawing, handle);
   const isNew = handle.type === "midpoint";
   return cornerDrag(isNew ? splitEdge(drawing, handle) : drawing, handle, isNew);
 }

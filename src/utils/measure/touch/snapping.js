@@ -2,7 +2,7 @@
 import Flatbush from "flatbush";
 import { pointBetween } from "../../geo/geodesic.js";
 import { blend, gapBetween, shareAlong } from "../../geo/plane.js";
-import { edgesInView } from "../overlay/screenEdges.js";
+import { kindOf } from "../../geo/shape.js";
 
 const REACH = { corner: 12, edge: 7 };
 // A snap lets go a little later than it takes hold, so that it does not flicker.
@@ -20,7 +20,11 @@ const nearest = (choices, reach) => choices.filter(({ gap }) => gap <= reach).so
 
 /** Gives a function from a screen spot to the point that it snaps to, or null. Corners win over edges. */
 export function createSnapper(shapes, viewport) {
-  const edges = shapes.flatMap((shape) => (shape.kind === "circle" ? [] : edgesInView(shape, viewport)));
+  const edges = shapes.flatMap((shape) =>
+    kindOf(shape)
+      .edges(shape, viewport)
+      .filter((edge) => !edge.isGuide),
+  );
   if (edges.length === 0) return () => null;
   const index = indexOf(edges);
   let isHolding = false;

@@ -1,7 +1,6 @@
-// A shape's edges as they lie on the screen. The map is known only as a viewport (see geo/viewport.js).
-import { pointBetween } from "../../geo/geodesic.js";
-import { blend, gapBetween } from "../../geo/plane.js";
-import { ringsOf } from "../../geo/shape.js";
+// A shape's edges as they lie on the screen. The map is known only as a viewport (see viewport.js).
+import { pointBetween } from "./geodesic.js";
+import { blend, gapBetween } from "./plane.js";
 
 // Beyond this share of the world's width, about 40 km, the shortest path visibly bends on the map.
 const STRAIGHT_SHARE = 0.001;
@@ -49,11 +48,11 @@ const isPast = (a, b, size) => (a < 0 && b < 0) || (a > size && b > size);
  * The edges of a path or an area that may be in view, each with the { ring, index } of the corner it leaves.
  * `outward` is 1 or -1: the side of the edge that lies outside the area.
  */
-export function edgesInView(shape, viewport) {
+export function edgesInView(rings, isClosed, viewport) {
   const edges = [];
-  ringsOf(shape).forEach((points, ring) => {
+  rings.forEach((points, ring) => {
     const spots = points.map(viewport.project);
-    const count = shape.kind === "area" && points.length >= 3 ? points.length : points.length - 1;
+    const count = isClosed && points.length >= 3 ? points.length : points.length - 1;
     const own = [];
     let winding = 0;
     for (let index = 0; index < count; index++) {
@@ -64,7 +63,7 @@ export function edgesInView(shape, viewport) {
       own.push({ ring, index, from: points[index], to: points[next], a, b, outward: 1 });
     }
     for (const edge of own) {
-      if (shape.kind === "area" && winding > 0) edge.outward = -1;
+      if (isClosed && winding > 0) edge.outward = -1;
       edges.push(edge);
     }
   });

@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { outlineOf } from "./bounds";
-import { metersBetween, pointAt } from "./geodesic";
+import { outlineOf } from "../shape";
+import { metersBetween, pointAt } from "../geodesic";
 
 const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
 const centers = fc.record({ lat: degrees(89.9), lng: degrees(180) });

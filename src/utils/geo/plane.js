@@ -1,15 +1,15 @@
 import { clamp, RADIANS } from "../math.js";
+import { ECCENTRICITY_SQUARED, EQUATOR_RADIUS_M } from "./shortEdges.js";
 import { pointTowards, vectorOf } from "./sphere.js";
+import { wrapLng } from "./viewport.js";
 
-const EARTH_RADIUS_M = 6_371_000;
 // The projection ends at the horizon; points beyond it are kept finite.
-const MIN_DEPTH = 0.01;
+const MIN_DEPTH_M = 64_000;
+const SQUASH = 1 - ECCENTRICITY_SQUARED;
 
-/**
- * Gives a function from a point to { x, y } in meters on the plane that touches the Earth amid `points`. Shortest
- * paths are straight on it (it is gnomonic), also across the antimeridian and round a pole.
- */
-export function planeAround(points) {
+const normalRadius = (sinLat) => EQUATOR_RADIUS_M / Math.sqrt(1 - ECCENTRICITY_SQUARED * sinLat * sinLat);
+
+function middleOf(points) {
   const sum = { x: 0, y: 0, z: 0 };
   const stride = Math.ceil(points.length / 64);
   for (let index = 0; index < points.length; index += stride) {
@@ -18,18 +18,49 @@ export function planeAround(points) {
     sum.y += y;
     sum.z += z;
   }
-  const { lat, lng } = pointTowards(sum);
-  const [sinLat, cosLat] = [Math.sin(lat * RADIANS), Math.cos(lat * RADIANS)];
+  return pointTowards(sum);
+}
 
-  return (point) => {
-    const ring = Math.cos(point.lat * RADIANS);
-    const height = Math.sin(point.lat * RADIANS);
+/**
+ * The plane that touches the ellipsoid amid `points`: `toPlane(point)` gives { x, y } in meters east and north, and
+ * `toPoint(spot)` leads back. It is gnomonic, seen from where the middle's vertical meets the Earth's axis, so shortest
+ * paths are straight on it, also across the antimeridian and round a pole.
+ */
+export function flatMapAround(points) {
+  const { lat, lng } = middleOf(points);
+  const [sinLat, cosLat] = [Math.sin(lat * RADIANS), Math.cos(lat * RADIANS)];
+  const eyeDepth = normalRadius(sinLat);
+  const eyeDrop = eyeDepth * ECCENTRICITY_SQUARED * sinLat;
+
+  function toPlane(point) {
+    const sine = Math.sin(point.lat * RADIANS);
+    const radius = normalRadius(sine);
+    const ring = radius * Math.cos(point.lat * RADIANS);
+    const height = radius * SQUASH * sine + eyeDrop;
     const turn = (point.lng - lng) * RADIANS;
     const ahead = ring * Math.cos(turn);
-    const scale = EARTH_RADIUS_M / Math.max(MIN_DEPTH, sinLat * height + cosLat * ahead);
+    const scale = eyeDepth / Math.max(MIN_DEPTH_M, sinLat * height + cosLat * ahead);
     return { x: ring * Math.sin(turn) * scale, y: (cosLat * height - sinLat * ahead) * scale };
-  };
+  }
+
+  function toPoint({ x, y }) {
+    const ahead = eyeDepth * cosLat - y * sinLat;
+    const height = eyeDepth * sinLat + y * cosLat;
+    const ring = Math.hypot(ahead, x);
+    // Where the ray from the eye leaves the ellipsoid.
+    const a = SQUASH * ring * ring + height * height;
+    const b = height * eyeDrop;
+    const reach = (b + Math.sqrt(b * b - a * (eyeDrop * eyeDrop - SQUASH * EQUATOR_RADIUS_M ** 2))) / a;
+    return {
+      lat: Math.atan2(reach * height - eyeDrop, SQUASH * reach * ring) / RADIANS,
+      lng: wrapLng(lng + Math.atan2(x, ahead) / RADIANS),
+    };
+  }
+
+  return { toPlane, toPoint };
 }
+
+export const planeAround = (points) => flatMapAround(points).toPlane;
 
 export const ORIGIN = { x: 0, y: 0 };
 

@@ -3,9 +3,9 @@
 import { RADIANS } from "../math.js";
 import { wrapLng } from "./viewport.js";
 
-const EQUATOR_RADIUS_M = 6378137;
+export const EQUATOR_RADIUS_M = 6378137;
 const FLATTENING = 1 / 298.257223563;
-const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING);
+export const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING);
 const MAX_STEP_DEGREES = 0.02;
 
 /**

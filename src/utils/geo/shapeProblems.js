@@ -2,11 +2,14 @@
 import Flatbush from "flatbush";
 import { crossingAtLevel, doEdgesCross, isSamePlace } from "./crossings.js";
 import { planeAround } from "./plane.js";
+import { sweepMeetings } from "./sweep.js";
 
 const NO_PROBLEMS = { problems: [], edges: [] };
 const PROBLEMS = ["crossing", "holeOutside", "holesOverlap"];
 // A scribble can cross itself millions of times; this many are enough to show it.
 const MAX_PAIRS = 10_000;
+// Only a tangle takes this many tests of two edges.
+const MAX_TESTS = 1_000_000;
 const MARGIN_M = 0.002;
 // An uneven share of a ring's height, so that the level misses the corners of symmetric shapes.
 const PROBE_LEVEL = 0.4871;
@@ -30,19 +33,39 @@ const boxOf = ({ x, y, next }) => [
   Math.max(y, next.y) + MARGIN_M,
 ];
 
-function indexEdges(edges) {
-  if (edges.length === 0) return () => [];
-  const index = new Flatbush(edges.length);
-  for (const edge of edges) index.add(...boxOf(edge));
-  index.finish();
-  return (box) => index.search(...box).map((position) => edges[position]);
+/** Gives a function from a box to the edges near it. Most shapes never ask, so the index is built on first use. */
+function indexEdges(rings, leftOut) {
+  let edges, index;
+  return (box) => {
+    edges ??= rings.flat().filter((edge) => !leftOut.includes(edge));
+    if (edges.length === 0) return [];
+    if (!index) {
+      index = new Flatbush(edges.length);
+      for (const edge of edges) index.add(...boxOf(edge));
+      index.finish();
+    }
+    return index.search(...box).map((position) => edges[position]);
+  };
 }
 
-function crossingPairs(edges, edgesIn) {
+const crossingsOf = (edge, others) => others.filter((other) => doEdgesCross(edge, other)).map((other) => [edge, other]);
+
+/** Yields each edge that may cross, with the edges to test it against. */
+function* suspectsIn(rings, edgesIn) {
+  for (const { touching, crossing } of sweepMeetings(rings)) {
+    // A ring that passes through another at a corner is told by the edge that leaves that corner.
+    const edges = [...new Set((touching ?? crossing).flatMap((edge) => [edge, edge.next]))];
+    for (const edge of edges) yield [edge, touching ? edges : edgesIn(boxOf(edge))];
+  }
+}
+
+function crossingPairs(rings, edgesIn) {
   const pairs = [];
-  for (const edge of edges) {
-    for (const other of edgesIn(boxOf(edge))) if (doEdgesCross(edge, other)) pairs.push([edge, other]);
-    if (pairs.length > MAX_PAIRS) break;
+  let testCount = 0;
+  for (const [edge, others] of suspectsIn(rings, edgesIn)) {
+    for (const pair of crossingsOf(edge, others)) pairs.push(pair);
+    testCount += others.length;
+    if (pairs.length > MAX_PAIRS || testCount > MAX_TESTS) break;
   }
   return pairs;
 }
@@ -111,14 +134,14 @@ export function watchShapeProblems({ kind, points, holes }, loose) {
   const corner = loose && allRings[loose.ring].length >= 3 ? allRings[loose.ring][loose.index] : null;
 
   const moving = corner ? edgesMovedBy(corner) : [];
-  const fixed = rings.flat().filter((edge) => !moving.includes(edge));
-  const fixedIn = indexEdges(fixed);
+  const fixedIn = indexEdges(rings, moving);
   const edgesIn = (box) => fixedIn(box).concat(moving);
-  const fixedPairs = crossingPairs(fixed, fixedIn);
+  const fixedPairs = crossingPairs(rings, edgesIn).filter((pair) => !pair.some((edge) => moving.includes(edge)));
 
   return (point) => {
     if (corner) Object.assign(corner, toPlane(point));
-    return report(fixedPairs.concat(crossingPairs(moving, edgesIn)), rings, edgesIn);
+    const movingPairs = moving.flatMap((edge) => crossingsOf(edge, edgesIn(boxOf(edge))));
+    return report(fixedPairs.concat(movingPairs), rings, edgesIn);
   };
 }
 

@@ -1,3 +1,5 @@
+import fc from "fast-check";
+import * as crossings from "./crossings.js";
 import { pointAt } from "./geodesic.js";
 import { findShapeProblems } from "./shapeProblems.js";
 
@@ -37,4 +39,28 @@ test.each([
     findShapeProblems({ kind: "area", points: bearings.map((bearing) => pointAt(center, bearing, 5000)) }).problems;
   expect(problemsOf([40, 130, 220, 310])).toEqual([]);
   expect(problemsOf([40, 220, 130, 310])).toEqual(["crossing"]);
+});
+
+test("edges are found to cross exactly where a test of every pair says so", () => {
+  const spot = fc.record({ x: fc.nat(5), y: fc.nat(5) });
+  const property = fc.property(fc.array(spot, { minLength: 3, maxLength: 9 }), (corners) => {
+    const edges = corners.map((corner) => ({ ...corner }));
+    edges.forEach((edge, index) =>
+      Object.assign(edge, { previous: edges.at(index - 1), next: edges[(index + 1) % edges.length] }),
+    );
+    const isCrossing = edges.some((a) => edges.some((b) => crossings.doEdgesCross(a, b)));
+    expect(check(corners.map(({ x, y }) => `${x},${y}`).join(" ")).problems).toEqual(isCrossing ? ["crossing"] : []);
+  });
+  fc.assert(property, { seed: 3, numRuns: 3000 });
+});
+
+test.each([
+  ["valid", "2000,-100 0,-100", []],
+  ["crossed", "2000,-100 0,200", ["crossing"]],
+])("a %s comb of 12,500 long slanted edges takes a few tests an edge", (_name, back, problems) => {
+  const teeth = Array.from({ length: 12_500 }, (_, step) => `${step / 50 + (step % 2) * 500},${(step % 2) * 500}`);
+  const tests = jest.spyOn(crossings, "doEdgesCross");
+  expect(check(`${teeth.join(" ")} ${back}`).problems).toEqual(problems);
+  expect(tests.mock.calls.length).toBeLessThan(100_000);
+  tests.mockRestore();
 });

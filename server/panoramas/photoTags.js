@@ -1,5 +1,6 @@
 import exifr from "exifr";
 import sharp from "sharp";
+import { isOnEarth } from "../../src/utils/geo/point.js";
 
 const RATIO_TOLERANCE = 0.02;
 const WHOLE_HEIGHT = { top: 0, height: 1 };
@@ -22,7 +23,7 @@ export async function readPhotoTags(bytes) {
   const tags = (await exifr.parse(bytes, { xmp: true }).catch(() => null)) ?? {};
   // Cameras with no GPS fix write zeros.
   const hasPosition =
-    Math.abs(tags.latitude) <= 90 && Math.abs(tags.longitude) <= 180 && Boolean(tags.latitude || tags.longitude);
+    isOnEarth({ lat: tags.latitude, lng: tags.longitude }) && Boolean(tags.latitude || tags.longitude);
   return {
     width,
     band: bandOf(width, height, tags),

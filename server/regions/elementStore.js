@@ -1,6 +1,7 @@
 // An extract's elements wait in SQLite while their shapes are put together, so memory does not grow with the file.
 import fs from "node:fs";
 import Database from "better-sqlite3";
+import { isOnEarth } from "../../src/utils/geo/point.js";
 import { isClosed, joinLines, nestRings } from "./geometry.js";
 
 /** A database that is thrown away if anything fails, and so needs no journal. Everything is one transaction. */
@@ -18,7 +19,6 @@ const SCHEMA = `
 
 const isArea = (tags) => tags.type === "multipolygon" || ["national_park", "protected_area"].includes(tags.boundary);
 const isCountry = (tags) => tags.boundary === "administrative" && tags.admin_level === "2";
-const isOnEarth = ({ lon, lat }) => Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
 
 export function createElementStore(file) {
   const db = createDraftDatabase(file, SCHEMA);
@@ -53,7 +53,8 @@ export function createElementStore(file) {
     add(element) {
       const { type, id } = element;
       const tags = element.tags ? JSON.stringify(element.tags) : null;
-      if (type === "node" && isOnEarth(element)) insertNode.run(id, element.lon, element.lat, tags);
+      if (type === "node" && isOnEarth({ lat: element.lat, lng: element.lon }))
+        insertNode.run(id, element.lon, element.lat, tags);
       if (type === "way") insertWay.run(id, JSON.stringify(element.refs), tags);
       if (type === "relation" && tags && (isArea(element.tags) || isCountry(element.tags))) {
         insertRelation.run(id, JSON.stringify(element.members.filter((member) => member.type === "way")), tags);

@@ -1,5 +1,6 @@
 // Numbers and positions, as spreadsheets and people write them in cells.
 import { parseCoordinates } from "../../src/utils/geo/parseCoordinates.js";
+import { isOnEarth } from "../../src/utils/geo/point.js";
 
 // Spreadsheets may write -1.5 as (1.5) or as 1.5-.
 const ACCOUNTING_MINUS = /^\(([\d.]+)\)$|^([\d.]+)-$/;
@@ -27,5 +28,5 @@ export const signedCell = (name, cell) =>
 export function parsePosition({ lat = "", lng = "", position = "" }) {
   const point = { lat: parseDecimal(lat), lng: parseDecimal(lng) };
   if (Number.isNaN(point.lat + point.lng)) return parseCoordinates(position || `${lat}; ${lng}`);
-  return Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
+  return isOnEarth(point) ? point : null;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "../../state/app/languageStore";
 import { editMeasurement, saveMeasurements, useMeasurementsStore } from "../../state/saved/measurementsStore";
 import { postNotice } from "../../state/app/noticeStore";
 import { useSingleAction } from "../../state/app/useSingleAction";
+import { pickShape } from "../../utils/measurements/measurement";
 import {
   countCharacters,
   findTextProblems,
@@ -11,8 +12,6 @@ import {
   MAX_NOTES_LENGTH,
   tidyName,
 } from "../../utils/measurements/names";
-
-const geometryOf = ({ kind, points, holes, radiusM }) => ({ kind, points, holes, radiusM });
 
 /** The name and notes form. It edits `measurementId` while that exists, and otherwise saves `shape` as a new one. */
 export function useMeasurementForm({ shape, measurementId, onSaved }) {
@@ -29,7 +28,7 @@ export function useMeasurementForm({ shape, measurementId, onSaved }) {
   const problems = findTextProblems(values);
 
   async function store() {
-    const fields = { ...(shape && geometryOf(shape)), ...values };
+    const fields = { ...(shape && pickShape(shape)), ...values };
     return original ? editMeasurement(original.id, fields) : (await saveMeasurements([fields]))[0];
   }
 

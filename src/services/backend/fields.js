@@ -4,7 +4,6 @@ import { integer, maxValue, minValue, number, pipe, regex, string } from "valibo
 export const between = (low, high) => pipe(number(), minValue(low), maxValue(high));
 export const wholeBetween = (low, high) => pipe(between(low, high), integer());
 
-export const POINT = { lat: between(-90, 90), lng: between(-180, 180) };
 export const DISTANCE_M = between(0, 40_000_000);
 export const COUNT = wholeBetween(0, 1e9);
 export const COUNTRY_CODE = pipe(string(), regex(/^[A-Z]{2}$/));

@@ -1,6 +1,7 @@
 import { array, boolean, check, nullable, object, optional, pipe, startsWith, string } from "valibot";
+import { POINT } from "../../utils/geo/point";
 import { backendUrl, getJson } from "./client";
-import { between, COUNTRY_CODE, DISTANCE_M, POINT, wholeBetween } from "./fields";
+import { between, COUNTRY_CODE, DISTANCE_M, wholeBetween } from "./fields";
 
 const ANGLE = between(-360, 360);
 const PATH = pipe(string(), startsWith("/"));

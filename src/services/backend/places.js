@@ -1,6 +1,7 @@
 import { array, boolean, nullable, nullish, object, optional, string } from "valibot";
+import { POINT } from "../../utils/geo/point";
 import { getJson } from "./client";
-import { between, COUNT, DISTANCE_M, POINT } from "./fields";
+import { between, COUNT, DISTANCE_M } from "./fields";
 
 const PLACES = array(
   object({

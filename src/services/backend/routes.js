@@ -1,11 +1,11 @@
 import { array, check, maxLength, minLength, object, picklist, pipe, regex, string } from "valibot";
+import { isOnEarth, POINT } from "../../utils/geo/point";
 import { routePoints } from "../../utils/guidance/routeLine";
 import { getJson } from "./client";
-import { between, COUNT, DISTANCE_M, POINT } from "./fields";
+import { between, COUNT, DISTANCE_M } from "./fields";
 
 const DURATION_S = between(0, 365 * 86_400);
 
-const isOnEarth = ({ lat, lng }) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
 const POLYLINE = pipe(
   string(),
   minLength(4),

@@ -1,7 +1,8 @@
 import * as v from "valibot";
+import { POINT } from "../../utils/geo/point";
 import { WEBCAM_CATEGORIES } from "../../utils/webcams/categories";
 import { getJson } from "./client";
-import { COUNT, COUNTRY_CODE, POINT } from "./fields";
+import { COUNT, COUNTRY_CODE } from "./fields";
 
 const PAGE_SIZE = 48;
 

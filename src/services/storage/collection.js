@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createPacer } from "../../utils/pacer";
+import { ANY_DATA } from "../../utils/saved/format";
 import { ownerOfPart, readParts, toRows } from "./parts";
 import { createQueue } from "./queue";
-import { unwrap } from "./records";
 
 // AsyncStorage's multiGet is quadratic in its keys, and iOS rewrites its whole index on every call that writes.
 const BATCH_SIZE = 200;
@@ -29,10 +29,11 @@ function partsOwnedBy(owners, allKeys) {
 }
 
 /**
- * Records with an `id`, each under the key `prefix:id`. `parse(data)` returns the record, or throws where it is not
- * one. Calls take effect in the order made. Whenever the app dies, each record is whole: its old version or its new.
+ * Records with an `id`, each under the key `prefix:id`. `format` (see utils/saved/format.js) checks them and brings
+ * older ones up to date. Calls take effect in the order made. Whenever the app dies, each record is whole: its
+ * old version or its new.
  */
-export function createCollection(prefix, parse = (data) => data) {
+export function createCollection(prefix, format = ANY_DATA) {
   const inTurn = createQueue();
   const keyOf = (id) => `${prefix}:${id}`;
   const isOwn = (key) => key?.startsWith(`${prefix}:`);
@@ -46,9 +47,9 @@ export function createCollection(prefix, parse = (data) => data) {
     for (const keys of inBatches(allKeys.filter(isOwn))) {
       for (const [key, text] of await readRows(keys)) {
         try {
-          const head = unwrap(text);
+          const head = JSON.parse(text);
           const { data, keys: used = [] } = head.parts ? await readParts(key, head.parts) : head;
-          records.push(parse(data));
+          records.push(format.read(data, head.version ?? null));
           used.forEach((part) => strayParts.delete(part));
         } catch {
           unreadable.push(key);
@@ -68,7 +69,7 @@ export function createCollection(prefix, parse = (data) => data) {
     let done = 0;
     try {
       for (const batch of inBatches(records)) {
-        const rows = batch.map((record) => toRows(keyOf(record.id), record));
+        const rows = batch.map((record) => toRows(keyOf(record.id), format.version, record));
         for (const { head, parts } of rows) {
           if (!isEarlier.has(head[0])) added.push(head[0], ...parts.map(([key]) => key));
           for (const [key, text] of parts) await AsyncStorage.setItem(key, text);

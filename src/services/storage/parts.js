@@ -1,7 +1,6 @@
 // Android cannot read back a row over 2 MB, so a long record is cut into parts, and its own key names them.
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { newId } from "../app/ids";
-import { unwrap, wrap } from "./records";
 
 // A UTF-16 unit takes at most three bytes.
 const PART_LENGTH = 400_000;
@@ -29,12 +28,15 @@ function cut(text) {
 }
 
 /** The [key, text] rows that store `data`. Parts take new keys each time, so the old version stays whole meanwhile. */
-export function toRows(key, data) {
-  const text = wrap({ data });
+export function toRows(key, version, data) {
+  const text = JSON.stringify({ version, data });
   if (text.length <= PART_LENGTH) return { head: [key, text], parts: [] };
   const pieces = cut(shorten(text));
   const parts = { stamp: newId(), count: pieces.length };
-  return { head: [key, wrap({ parts })], parts: partKeys(key, parts).map((name, index) => [name, pieces[index]]) };
+  return {
+    head: [key, JSON.stringify({ version, parts })],
+    parts: partKeys(key, parts).map((name, index) => [name, pieces[index]]),
+  };
 }
 
 /** Reads a long record, given the `parts` that its own key holds. Resolves to its data and the keys that it uses. */
@@ -42,5 +44,5 @@ export async function readParts(key, parts) {
   const keys = partKeys(key, parts);
   const pieces = await Promise.all(keys.map((name) => AsyncStorage.getItem(name)));
   if (pieces.includes(null)) throw new Error(`A part of ${key} is missing`);
-  return { data: unwrap(lengthen(pieces.join(""))).data, keys };
+  return { data: JSON.parse(lengthen(pieces.join(""))).data, keys };
 }

@@ -1,20 +1,14 @@
-// One AsyncStorage key per record, each wrapped as { version, data }.
+// One row for each record, wrapped as { version, data }. The version is that of the record's own format.
 import AsyncStorage from "@react-native-async-storage/async-storage";
-
-const FORMAT_VERSION = 1;
-
-export const wrap = (fields) => JSON.stringify({ version: FORMAT_VERSION, ...fields });
-
-export function unwrap(text) {
-  const fields = JSON.parse(text);
-  if (fields.version !== FORMAT_VERSION) throw new Error(`Unknown record format ${fields.version}`);
-  return fields;
-}
+import { ANY_DATA } from "../../utils/saved/format";
 
 /** Resolves to undefined where nothing is stored, and rejects where the record is unreadable. */
-export async function readRecord(key) {
+export async function readRecord(key, format = ANY_DATA) {
   const text = await AsyncStorage.getItem(key);
-  return text === null ? undefined : unwrap(text).data;
+  if (text === null) return undefined;
+  const { version, data } = JSON.parse(text);
+  return format.read(data, version ?? null);
 }
 
-export const writeRecord = (key, data) => AsyncStorage.setItem(key, wrap({ data }));
+export const writeRecord = (key, data, { version } = ANY_DATA) =>
+  AsyncStorage.setItem(key, JSON.stringify({ version, data }));

@@ -1,12 +1,12 @@
 import { lightFormat } from "date-fns/lightFormat";
-import { safeParse } from "valibot";
 import { readFileBytes } from "../../services/files/fileBytes";
 import { shareFile } from "../../services/files/sharing";
 import { MAX_BACKUP_MB } from "../../utils/files/refusal";
 import { planMerge } from "../../utils/measurements/merge";
-import { MeasurementSchema } from "../../utils/measurements/schema";
+import { MEASUREMENT_FORMAT } from "../../utils/measurements/schema";
+import { FAVORITE_FORMAT } from "../../utils/saved/favorite";
 import { useEntitlementStore } from "../billing/entitlementStore";
-import { FavoriteSchema, restoreFavorites, useFavoritesStore } from "../saved/favoritesStore";
+import { restoreFavorites, useFavoritesStore } from "../saved/favoritesStore";
 import { restoreMeasurements, useMeasurementsStore } from "../saved/measurementsStore";
 import { updateSettings, useSettingsStore } from "../app/settingsStore";
 
@@ -24,15 +24,21 @@ export async function shareBackup() {
   });
 }
 
-const validIn = (records, schema) =>
-  records.map((record) => safeParse(schema, record)).flatMap(({ success, output }) => (success ? [output] : []));
+const validIn = (records, format) =>
+  records.flatMap((record) => {
+    try {
+      return [format.read(record, 1)];
+    } catch {
+      return [];
+    }
+  });
 
 /** Reads a picked backup, storing nothing. A damaged record is counted and left out, so that it costs no other. */
 export async function openBackup(file) {
   const { readBackup } = await loadCodec();
   const backup = await readBackup(await readFileBytes(file, MAX_BACKUP_MB));
-  const measurements = validIn(backup.measurements, MeasurementSchema);
-  const favorites = validIn(backup.favorites, FavoriteSchema);
+  const measurements = validIn(backup.measurements, MEASUREMENT_FORMAT);
+  const favorites = validIn(backup.favorites, FAVORITE_FORMAT);
   return {
     ...backup,
     measurements,

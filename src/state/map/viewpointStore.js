@@ -1,12 +1,12 @@
 import { maxValue, minValue, number, object, pipe } from "valibot";
 import { create } from "zustand";
+import { POINT } from "../../utils/geo/point";
 import { createStoredValue } from "../app/storedValue";
 
 const WORLD_VIEWPOINT = { lat: 30, lng: 10, zoom: 2.5 };
 const WRITE_DELAY_MS = 600;
 
-const within = (low, high) => pipe(number(), minValue(low), maxValue(high));
-const ViewpointSchema = object({ lat: within(-90, 90), lng: within(-180, 180), zoom: within(0, 24) });
+const ViewpointSchema = object({ ...POINT, zoom: pipe(number(), minValue(0), maxValue(24)) });
 
 // "camera" is the released name of the row and of its field.
 const stored = createStoredValue("camera", { camera: ViewpointSchema }, () => ({ camera: WORLD_VIEWPOINT }));

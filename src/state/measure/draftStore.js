@@ -1,10 +1,10 @@
 // Keeps a premium user's unsaved drawing across a restart. A free user's is never stored.
 import { AppState } from "react-native";
-import * as v from "valibot";
 import { askBeforeLeaving } from "../../services/device/leaving";
 import { createCollection } from "../../services/storage/collection";
-import { MAX_RADIUS_M } from "../../utils/measure/drawing";
+import { DRAFT_FORMAT } from "../../utils/measure/draftFormat";
 import { startHistory } from "../../utils/measure/history";
+import { withChanges } from "../../utils/saved/format";
 import { currentDrawing, useDrawingStore } from "./drawingStore";
 import { useEntitlementStore } from "../billing/entitlementStore";
 import { translate } from "../app/languageStore";
@@ -13,20 +13,7 @@ import { postNotice } from "../app/noticeStore";
 const ID = "current";
 const DELAY_MS = 500;
 
-const PointSchema = v.object({ lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)), lng: v.number() });
-const DraftSchema = v.pipe(
-  v.object({
-    kind: v.picklist(["area", "distance", "circle"]),
-    points: v.array(PointSchema),
-    holes: v.array(v.array(PointSchema)),
-    radiusM: v.nullable(v.pipe(v.number(), v.gtValue(0), v.maxValue(MAX_RADIUS_M))),
-    activeRing: v.pipe(v.number(), v.integer(), v.minValue(0)),
-    measurementId: v.nullable(v.string()),
-  }),
-  v.check(({ kind, holes, radiusM, activeRing }) => activeRing <= holes.length && (kind !== "circle" || radiusM > 0)),
-);
-
-const collection = createCollection("draft", (data) => v.parse(DraftSchema, data));
+const collection = createCollection("draft", DRAFT_FORMAT);
 
 let timer = null;
 let hasStoredDraft = false;
@@ -91,6 +78,6 @@ export async function loadDraft() {
   stopFollowing?.();
   const [draft] = (await collection.readAll().catch(() => ({ records: [] }))).records;
   hasStoredDraft = Boolean(draft);
-  if (draft) useDrawingStore.setState(startHistory(draft));
+  if (draft) useDrawingStore.setState(startHistory(withChanges(draft, { id: undefined })));
   stopFollowing = followChanges();
 }

@@ -1,26 +1,13 @@
 // The store changes only after storage has, so it never shows a favorite that a restart would lose.
-import { check, maxValue, minValue, nonEmpty, nullish, number, object, parse, pipe, string } from "valibot";
 import { create } from "zustand";
 import { newId } from "../../services/app/ids";
 import { createCollection } from "../../services/storage/collection";
 import { createQueue } from "../../services/storage/queue";
 import { coordinateText } from "../../utils/geo/coordinateText";
+import { FAVORITE_FIELDS, FAVORITE_FORMAT, isSamePlace } from "../../utils/saved/favorite";
+import { pickFields } from "../../utils/saved/format";
 
-export const FavoriteSchema = object({
-  id: pipe(string(), nonEmpty()),
-  name: pipe(string(), nonEmpty()),
-  lat: pipe(number(), minValue(-90), maxValue(90)),
-  lng: pipe(number(), minValue(-180), maxValue(180)),
-  address: nullish(string(), null),
-  placeId: nullish(string(), null),
-  createdAt: pipe(
-    string(),
-    check((text) => !Number.isNaN(Date.parse(text))),
-  ),
-});
-
-const toFavorite = (data) => parse(FavoriteSchema, data);
-const collection = createCollection("favorite", toFavorite);
+const collection = createCollection("favorite", FAVORITE_FORMAT);
 const inTurn = createQueue();
 
 /** `favorites` are in order of creation, oldest first. */
@@ -31,10 +18,6 @@ const show = (favorites) =>
   useFavoritesStore.setState({
     favorites: favorites.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
   });
-
-// Two shops may share a spot, so the spot decides only where one of the two has no place id.
-const isSamePlace = (a, b) =>
-  a.placeId && b.placeId ? a.placeId === b.placeId : Math.abs(a.lat - b.lat) < 1e-6 && Math.abs(a.lng - b.lng) < 1e-6;
 
 export const findFavorite = (favorites, place) => favorites.find((favorite) => isSamePlace(favorite, place));
 
@@ -52,7 +35,12 @@ export const addFavorite = (place) =>
     const existing = findFavorite(current(), place);
     if (existing) return existing;
     const name = place.name || place.address || coordinateText(place, "decimal");
-    const favorite = toFavorite({ ...place, name, id: newId(), createdAt: new Date().toISOString() });
+    const favorite = FAVORITE_FORMAT.read({
+      ...pickFields(place, FAVORITE_FIELDS),
+      name,
+      id: newId(),
+      createdAt: new Date().toISOString(),
+    });
     await put([favorite]);
     return favorite;
   });
@@ -63,11 +51,11 @@ export const removeFavorite = (id) =>
     show(current().filter((favorite) => favorite.id !== id));
   });
 
-/** Adds those of a backup's favorites that are not here yet, and resolves to them. One invalid record rejects all. */
+/** Adds those of a backup's favorites that are not here yet, and resolves to them. */
 export const restoreFavorites = (records) =>
   inTurn(async () => {
     const known = [...current()];
-    for (const record of records.map(toFavorite)) {
+    for (const record of records) {
       if (!known.some((favorite) => favorite.id === record.id || isSamePlace(favorite, record))) known.push(record);
     }
     const added = known.slice(current().length);

@@ -3,10 +3,11 @@ import { create } from "zustand";
 import { newId } from "../../services/app/ids";
 import { createCollection } from "../../services/storage/collection";
 import { createQueue } from "../../services/storage/queue";
-import { createMeasurement } from "../../utils/measurements/measurement";
+import { createMeasurement, reviseMeasurement } from "../../utils/measurements/measurement";
+import { byCreation } from "../../utils/measurements/listing";
 import { planMerge } from "../../utils/measurements/merge";
 import { createNamer, fitName } from "../../utils/measurements/names";
-import { parseMeasurement } from "../../utils/measurements/schema";
+import { MEASUREMENT_FORMAT } from "../../utils/measurements/schema";
 import { useEntitlementStore } from "../billing/entitlementStore";
 
 /** `reason` is "premium", "invalid", "missing" or "write"; `saved.errors` has a message for each. */
@@ -17,13 +18,12 @@ class SaveError extends Error {
   }
 }
 
-const collection = createCollection("measurement", parseMeasurement);
+const collection = createCollection("measurement", MEASUREMENT_FORMAT);
 const inTurn = createQueue();
 
 /** `measurements` are in order of creation, oldest first. */
 export const useMeasurementsStore = create(() => ({ measurements: [], unreadableCount: 0, isLoaded: false }));
 
-const byCreation = (a, b) => (a.createdAt < b.createdAt ? -1 : a.createdAt > b.createdAt ? 1 : 0);
 const namesOf = (measurements) => measurements.map(({ name }) => name);
 
 function failWrite(cause) {
@@ -34,9 +34,9 @@ function requirePremium() {
   if (!useEntitlementStore.getState().isPremium) throw new SaveError("premium");
 }
 
-function build(fields) {
+function build(makeRecord) {
   try {
-    return createMeasurement(fields);
+    return makeRecord();
   } catch (cause) {
     throw new SaveError("invalid", cause);
   }
@@ -71,28 +71,23 @@ export const saveMeasurements = (drafts, options) =>
     requirePremium();
     const claim = createNamer(namesOf(existing));
     const now = new Date().toISOString();
-    const records = drafts.map((draft) =>
-      build({ ...draft, id: newId(), name: claim(fitName(draft.name)), createdAt: now, updatedAt: now }),
-    );
+    const records = drafts.map((draft, index) => {
+      const own = { id: newId(), createdAt: now, updatedAt: now, batchIndex: drafts.length > 1 ? index : undefined };
+      return build(() => createMeasurement({ ...draft, ...own, name: claim(fitName(draft.name)) }));
+    });
     await put(records, options);
     return records;
   });
 
-/** `changes` hold any of a name, notes and a whole shape. It needs no premium. Resolves to the new version. */
+/** `changes` hold any details, and perhaps a whole new shape. It needs no premium. Resolves to the new version. */
 export const editMeasurement = (id, changes) =>
   change(async (existing) => {
     const own = existing.find((measurement) => measurement.id === id);
     if (!own) throw new SaveError("missing");
     const claim = createNamer(namesOf(existing.filter((other) => other !== own)));
-    const record = build({
-      ...own,
-      ...(changes.points && { holes: [] }),
-      ...changes,
-      id,
-      name: claim(fitName(changes.name ?? own.name)),
-      createdAt: own.createdAt,
-      updatedAt: new Date().toISOString(),
-    });
+    const name = claim(fitName(changes.name ?? own.name));
+    const stamps = { createdAt: own.createdAt, updatedAt: new Date().toISOString() };
+    const record = build(() => reviseMeasurement(own, { ...changes, ...stamps, id, name }));
     await put([record]);
     return record;
   });
@@ -107,7 +102,10 @@ export const removeMeasurements = (ids) =>
 /** Merges a backup's measurements in, and resolves to those that it added or brought up to date. */
 export const restoreMeasurements = (records, options) =>
   change(async (existing) => {
-    const { added, updated } = planMerge(existing, records.map(build));
+    const { added, updated } = planMerge(
+      existing,
+      records.map((record) => build(() => reviseMeasurement(record, record))),
+    );
     if (added.length > 0) requirePremium();
     await put(added, options);
     // One at a time: only Android writes several keys atomically, and a replaced record cannot be taken back.

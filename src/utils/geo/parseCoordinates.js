@@ -1,3 +1,5 @@
+import { isOnEarth } from "./point.js";
+
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 // Degrees, then minutes, then seconds, with or without their marks. Only the last of them may have a fraction.
 const ANGLE = new RegExp(
@@ -66,5 +68,5 @@ export function parseCoordinates(text) {
   const found = gaps.map((gap) => readings(tidied, gap)).find((points) => points.length > 0) ?? [];
   const [point] = found;
   if (!point || found.some(({ lat, lng }) => lat !== point.lat || lng !== point.lng)) return null;
-  return Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
+  return isOnEarth(point) ? point : null;
 }

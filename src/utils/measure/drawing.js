@@ -4,8 +4,8 @@
 import { area } from "../geo/kinds/area.js";
 import { changeRing, ringsOf } from "../geo/rings.js";
 import { kindOf } from "../geo/shape.js";
+import { pickShape } from "../measurements/measurement.js";
 
-export { MAX_RADIUS_M } from "../geo/kinds/circle.js";
 export const MAX_CORNERS = area.maxPoints;
 
 export const emptyDrawing = (kind) => ({
@@ -17,21 +17,16 @@ export const emptyDrawing = (kind) => ({
   measurementId: null,
 });
 
-export const drawingOf = ({ id = null, kind, points, holes = [], radiusM = null }) => ({
-  ...emptyDrawing(kind),
-  points,
-  holes,
-  radiusM,
-  measurementId: id,
+export const drawingOf = (measurement) => ({
+  ...emptyDrawing(measurement.kind),
+  ...pickShape(measurement),
+  measurementId: measurement.id ?? null,
 });
 
 const finishedHoles = ({ holes }) => holes.filter((hole) => hole.length >= area.minPoints);
 
 /** What a drawing is once saved or shared: its shape, without cut-outs that were only begun. */
-export function shapeOf(drawing) {
-  const { kind, points, radiusM } = drawing;
-  return { kind, points, holes: finishedHoles(drawing), radiusM };
-}
+export const shapeOf = (drawing) => ({ ...pickShape(drawing), holes: finishedHoles(drawing) });
 
 export const isComplete = (drawing) => kindOf(drawing).isWhole(drawing);
 

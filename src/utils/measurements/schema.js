@@ -1,48 +1,46 @@
+// The one definition of a Measurement. An optional field is one line in one of these two tables.
 import * as v from "valibot";
-import { MIN_POINTS } from "../geo/shape.js";
+import { barePoint, pointList } from "../geo/point.js";
+import { KIND_NAMES, kindOf } from "../geo/shape.js";
+import { COLOR, defineFormat, MOMENT, TEXT } from "../saved/format.js";
 
-export const MAX_RADIUS_M = 100_000;
+const SIZE = v.pipe(v.number(), v.finite(), v.minValue(0));
+const MIN_HOLE_POINTS = 3;
 
-// A plain loop with no calls: a schema for each of a track's 50,000 points would slow every start of the app.
-function areAllPoints(points) {
-  for (let index = 0; index < points.length; index++) {
-    const lat = points[index]?.lat;
-    const lng = points[index]?.lng;
-    if (typeof lat !== "number" || typeof lng !== "number") return false;
-    if (!(lat >= -90 && lat <= 90 && lng >= -360 && lng <= 360)) return false;
-  }
-  return true;
-}
+/** What is drawn. These go into the drawing and its draft, and a new shape replaces them all. */
+export const SHAPE_FIELDS = {
+  kind: v.picklist(KIND_NAMES),
+  points: pointList(1),
+  holes: v.optional(v.array(pointList(MIN_HOLE_POINTS))),
+  radiusM: v.nullish(SIZE, null),
+};
 
-const ring = (minPoints) =>
-  v.custom((points) => Array.isArray(points) && points.length >= minPoints && areAllPoints(points));
+/** What is said about a shape. These stay when it is redrawn. */
+export const DETAIL_FIELDS = {
+  id: TEXT,
+  name: TEXT,
+  notes: v.optional(v.string(), ""),
+  groupId: v.optional(TEXT),
+  color: v.optional(COLOR),
+  createdAt: MOMENT,
+  updatedAt: MOMENT,
+  // Its place among those that were saved together.
+  batchIndex: v.optional(v.number()),
+};
 
-const size = v.pipe(v.number(), v.finite(), v.minValue(0));
-const text = v.pipe(v.string(), v.nonEmpty());
-const moment = v.pipe(
-  v.string(),
-  v.check((iso) => !Number.isNaN(Date.parse(iso))),
+// Fields of a later release are kept as they are.
+const MeasurementSchema = v.pipe(
+  v.looseObject({ ...SHAPE_FIELDS, ...DETAIL_FIELDS, areaM2: v.nullish(SIZE, null), lengthM: SIZE }),
+  v.check((shape) => kindOf(shape).isWhole(shape), "The shape is incomplete"),
 );
 
-const hasItsGeometry = ({ kind, points, radiusM }) =>
-  points.length >= MIN_POINTS[kind] && (kind !== "circle" || (radiusM > 0 && radiusM <= MAX_RADIUS_M));
+const wrapRing = (points) => (points.some(({ lng }) => lng > 180 || lng < -180) ? points.map(barePoint) : points);
 
-export const MeasurementSchema = v.pipe(
-  v.object({
-    id: text,
-    kind: v.picklist(Object.keys(MIN_POINTS)),
-    name: text,
-    notes: v.optional(v.string(), ""),
-    points: ring(1),
-    holes: v.optional(v.array(ring(MIN_POINTS.area))),
-    radiusM: v.nullish(size, null),
-    areaM2: v.nullish(size, null),
-    lengthM: size,
-    createdAt: moment,
-    updatedAt: moment,
-  }),
-  v.check(hasItsGeometry, "The shape is incomplete"),
-);
+/** Version 1 of a measurement, and of a draft, allowed longitudes past ±180. */
+export const wrapLongitudes = (shape) => ({
+  ...shape,
+  points: wrapRing(shape.points),
+  ...(shape.holes && { holes: shape.holes.map(wrapRing) }),
+});
 
-/** Returns the Measurement in `data`, or throws where it is not one. */
-export const parseMeasurement = (data) => v.parse(MeasurementSchema, data);
+export const MEASUREMENT_FORMAT = defineFormat(MeasurementSchema, [wrapLongitudes]);

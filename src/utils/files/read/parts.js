@@ -1,8 +1,8 @@
 // A part is one geometry as a file gives it: { kind: "area", points, holes }, { kind: "distance", points, isRing? },
 // { kind: "point" } or { kind: "unreadable" }. Its rings may repeat their first point, and its numbers may be NaN.
 import { metersBetween } from "../../geo/geodesic.js";
+import { MAX_RADIUS_M } from "../../geo/kinds/circle.js";
 import { wrapLng } from "../../geo/viewport.js";
-import { MAX_RADIUS_M } from "../../measurements/schema.js";
 import { MAX_SHAPE_POINTS } from "../refusal.js";
 import { toNumber } from "./numbers.js";
 

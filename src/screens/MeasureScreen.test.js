@@ -171,6 +171,17 @@ test("Clear and a change of tool can be undone, and redone", async () => {
   expect(screen.getByText("Tap the center")).toBeTruthy();
 });
 
+test("a tool stops when Undo brings back a kind that it is not for", async () => {
+  await openMeasure();
+  await press("Circle", "radio");
+  tap(SAMPLE_ORIGIN);
+  await press("Area", "radio");
+  await pickTool("Trace freehand");
+  await press("Undo");
+  expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
+  expect(screen.getByRole("button", { name: "Set radius" })).toBeTruthy();
+});
+
 test("corners are typed in either format, and added at a position that is accurate enough", async () => {
   await openMeasure();
   await pickTool("Type coordinates");

@@ -9,7 +9,7 @@ import ProblemStrip from "./header/ProblemStrip";
 import SideButtons from "./SideButtons";
 import ToolMenu from "./tools/ToolMenu";
 import ToolModals from "./tools/ToolModals";
-import { useTools } from "./tools/useTools";
+import { useToolMenu } from "./tools/useToolMenu";
 
 const COLUMN = "w-full max-w-md self-center px-2";
 
@@ -21,8 +21,8 @@ const reportHeight =
 /** All that floats over the canvas. It lies beside the canvas, not in it, so a tap on a control never adds a point. */
 export default function MeasureControls({ mapRef, saved }) {
   const insets = useSafeAreaInsets();
-  const tools = useTools();
-  const isMenuOpen = tools.open === "menu";
+  const menu = useToolMenu();
+  const isMenuOpen = menu.open === "menu";
 
   return (
     <View pointerEvents="box-none" className="absolute inset-0">
@@ -45,17 +45,17 @@ export default function MeasureControls({ mapRef, saved }) {
         </View>
         {isMenuOpen && (
           <>
-            <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={tools.close} />
+            <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={menu.close} />
             <View testID="tool-menu" pointerEvents="box-none" className={`${COLUMN} flex-1 justify-end py-1.5`}>
-              <ToolMenu onPick={tools.pick} />
+              <ToolMenu onPick={menu.pick} />
             </View>
           </>
         )}
       </View>
       <View pointerEvents="box-none" className={`${COLUMN} pb-1.5`} onLayout={reportHeight("bottom")}>
-        <ControlPanel mapRef={mapRef} isMoreOpen={isMenuOpen} onMore={tools.toggleMenu} />
+        <ControlPanel mapRef={mapRef} isMoreOpen={isMenuOpen} onMore={menu.toggle} />
       </View>
-      <ToolModals open={tools.open} mapRef={mapRef} onDismiss={tools.close} />
+      <ToolModals open={menu.open} mapRef={mapRef} onDismiss={menu.close} />
     </View>
   );
 }

@@ -2,17 +2,15 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
 import { editDrawing } from "../../state/measure/drawingStore";
 import { useMeasurementsStore } from "../../state/saved/measurementsStore";
-import { setMeasureOptions } from "../../state/measure/measureOptionsStore";
 import { settleViewpoint } from "../../state/measure/measureViewStore";
-import { finishWalk } from "../../state/measure/walkStore";
+import { stopTool } from "../../state/measure/toolStore";
 import { drawingOf } from "../../utils/measure/drawing";
 import { hasTooManyCorners } from "../../utils/measure/thinning";
 import { viewpointFor } from "./canvas/framing";
 
 // One step of the history, so Undo brings back whatever was being drawn.
 function open(map, drawing) {
-  finishWalk();
-  setMeasureOptions({ task: null });
+  stopTool();
   editDrawing(() => drawing);
   const viewpoint = viewpointFor(drawing);
   settleViewpoint(viewpoint);

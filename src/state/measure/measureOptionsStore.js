@@ -1,11 +1,6 @@
 import { create } from "zustand";
 
-/** The Measure screen's switches, which last until the app closes. `task` is null, "trace" or "position". */
-export const useMeasureOptionsStore = create(() => ({
-  showLabels: true,
-  isSnapping: true,
-  isFolded: false,
-  task: null,
-}));
+/** The Measure screen's switches, which last until the app closes. */
+export const useMeasureOptionsStore = create(() => ({ showLabels: true, isSnapping: true, isFolded: false }));
 
 export const setMeasureOptions = (changes) => useMeasureOptionsStore.setState(changes);

@@ -5,11 +5,13 @@ import { View } from "react-native";
 import { useDrawing } from "../../../state/measure/drawingStore";
 import { useLocationStore, useLocationUpdates } from "../../../state/gps/locationStore";
 import { setMeasureView, useMeasureViewStore } from "../../../state/measure/measureViewStore";
+import { useToolStore } from "../../../state/measure/toolStore";
 import { shapeColor } from "../../../theme/shapeColor";
 import { mapShapesOf } from "../../../utils/measure/drawing";
 import MapSurface from "../../map/MapSurface";
 import LiveLayer from "../overlay/LiveLayer";
 import RestingLayer from "../overlay/RestingLayer";
+import { useActiveTool } from "../tools/useActiveTool";
 import { useCanvasMapType } from "./useCanvasMapType";
 import { useCanvasTouches } from "../touch/useCanvasTouches";
 import { useLabelOptions } from "../overlay/useLabelOptions";
@@ -21,13 +23,15 @@ const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && setMea
 /** The map with the drawing on it. `saved` holds the saved `shapes` to draw and those `inView` to snap to. */
 export default function MeasureCanvas({ mapRef, saved }) {
   const drawing = useDrawing();
+  const tool = useActiveTool();
+  const toolShapes = useToolStore((state) => state.shapes);
   const mapType = useCanvasMapType();
   const isFocused = useIsFocused();
   const fix = useLocationStore((state) => (isFocused ? state.fix : null));
   const bottom = useMeasureViewStore((state) => state.bottom);
   const labelOptions = useLabelOptions();
   const viewpointProps = useCanvasViewpoint(mapRef);
-  const touchProps = useCanvasTouches(mapRef, saved.inView, labelOptions);
+  const touchProps = useCanvasTouches(mapRef, tool, saved.inView, labelOptions);
   useLocationUpdates(isFocused);
 
   const color = shapeColor({ kind: drawing.kind });
@@ -35,7 +39,7 @@ export default function MeasureCanvas({ mapRef, saved }) {
     () => mapShapesOf(drawing).map((shape) => ({ ...shape, color, isGlowing: true })),
     [drawing, color],
   );
-  const shapes = useMemo(() => [...saved.shapes, ...own], [saved.shapes, own]);
+  const shapes = useMemo(() => [...saved.shapes, ...own, ...toolShapes], [saved.shapes, own, toolShapes]);
 
   return (
     <View
@@ -56,7 +60,7 @@ export default function MeasureCanvas({ mapRef, saved }) {
         {...viewpointProps}
       />
       {isFocused && mapType !== "standard" && <StatusBar style="light" />}
-      <RestingLayer drawing={drawing} color={color} labelOptions={labelOptions} />
+      <RestingLayer drawing={drawing} tool={tool} color={color} labelOptions={labelOptions} />
       <LiveLayer color={color} />
     </View>
   );

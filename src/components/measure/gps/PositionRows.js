@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useDrawing } from "../../../state/measure/drawingStore";
 import { useTranslation } from "../../../state/app/languageStore";
-import { setMeasureOptions } from "../../../state/measure/measureOptionsStore";
+import { stopTool } from "../../../state/measure/toolStore";
 import { roomIn } from "../../../utils/measure/drawing";
 import Button from "../../common/Button";
 import HintStrip from "../../common/HintStrip";
@@ -28,7 +28,7 @@ export default function PositionRows({ mapRef }) {
           isDisabled={!fix || isFull}
           onPress={() => addKnownPoint(mapRef.current, fix)}
         />
-        <Button title={t("measure.done")} tone="neutral" onPress={() => setMeasureOptions({ task: null })} />
+        <Button title={t("measure.done")} tone="neutral" onPress={stopTool} />
       </View>
     </>
   );

@@ -4,7 +4,8 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { currentDrawing } from "../../../state/measure/drawingStore";
 import { useTranslation } from "../../../state/app/languageStore";
-import { finishWalk, pauseWalk, recordFix, resumeWalk, useWalkStore } from "../../../state/measure/walkStore";
+import { stopTool } from "../../../state/measure/toolStore";
+import { pauseWalk, recordFix, resumeWalk, useWalkStore } from "../../../state/measure/walkStore";
 import Button from "../../common/Button";
 import HintStrip from "../../common/HintStrip";
 import { viewpointFor, keepInSight } from "../canvas/framing";
@@ -25,7 +26,7 @@ export default function WalkRows({ mapRef }) {
   }, [fix, isPaused, isFocused, mapRef]);
 
   function handleFinish() {
-    finishWalk();
+    stopTool();
     if (currentDrawing().points.length > 1) mapRef.current.flyTo(viewpointFor(currentDrawing()));
   }
 

@@ -2,7 +2,6 @@ import { useMemo } from "react";
 import { Path } from "react-native-svg";
 import { useMeasureOptionsStore } from "../../../state/measure/measureOptionsStore";
 import { useMeasureViewStore, viewportOf } from "../../../state/measure/measureViewStore";
-import { useIsWalking } from "../../../state/measure/walkStore";
 import { faultyLines, figuresOf } from "../../../utils/measure/figures";
 import { layOutDrawing } from "../../../utils/measure/touch/handles";
 import { linesPath } from "../../../utils/measure/overlay/svgPaths";
@@ -16,11 +15,10 @@ import { NEEDS_SHIELDS } from "../../map/touchProps";
 import TouchShields from "../touch/TouchShields";
 
 /** The handles, labels and warnings of the drawing at rest. The map itself draws its lines. */
-export default function RestingLayer({ drawing, color, labelOptions }) {
+export default function RestingLayer({ drawing, tool, color, labelOptions }) {
   const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const size = useMeasureViewStore((state) => state.size);
   const showLabels = useMeasureOptionsStore((state) => state.showLabels);
-  const isWalking = useIsWalking();
   const viewport = useMemo(() => viewportOf(viewpoint, size), [viewpoint, size]);
   const { handles, labels, guides } = useMemo(
     () => layOutDrawing(drawing, viewport, labelOptions),
@@ -34,10 +32,11 @@ export default function RestingLayer({ drawing, color, labelOptions }) {
           <Path d={linesPath(guides, viewport)} stroke={color} strokeWidth={2} strokeDasharray="5 5" />
         )}
         <Strokes strokes={faultStrokes(faultyLines(drawing, figuresOf(drawing).edges), viewport)} />
-        {!isWalking && <Handles handles={handles} color={color} />}
+        {!tool.isExclusive && <Handles handles={handles} color={color} />}
         {showLabels && <RestingLabels labels={labels} viewpoint={viewpoint} />}
+        {tool.Overlay && <tool.Overlay viewport={viewport} color={color} />}
       </Sheet>
-      {NEEDS_SHIELDS && !isWalking && <TouchShields handles={handles} />}
+      {NEEDS_SHIELDS && !tool.isExclusive && <TouchShields handles={handles} isWhole={tool.holdsMap} />}
     </FollowMap>
   );
 }

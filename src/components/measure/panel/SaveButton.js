@@ -3,7 +3,7 @@ import { useState } from "react";
 import { finishDrawing, useDrawing } from "../../../state/measure/drawingStore";
 import { useIsPremium } from "../../../state/billing/entitlementStore";
 import { useTranslation } from "../../../state/app/languageStore";
-import { setMeasureOptions } from "../../../state/measure/measureOptionsStore";
+import { stopTool } from "../../../state/measure/toolStore";
 import { isComplete, shapeOf } from "../../../utils/measure/drawing";
 import Button from "../../common/Button";
 import SaveMeasurementModal from "../../measurements/SaveMeasurementModal";
@@ -26,7 +26,7 @@ export default function SaveButton() {
   function handleSaved({ id }) {
     setShape(null);
     finishDrawing(id);
-    setMeasureOptions({ task: null });
+    stopTool();
   }
 
   return (

@@ -2,17 +2,12 @@
 import { haptics } from "../../../services/device/haptics";
 import { currentDrawing, editDrawing } from "../../../state/measure/drawingStore";
 import { translate } from "../../../state/app/languageStore";
-import { setMeasureOptions, useMeasureOptionsStore } from "../../../state/measure/measureOptionsStore";
-import { currentViewport, useMeasureViewStore } from "../../../state/measure/measureViewStore";
+import { currentViewport } from "../../../state/measure/measureViewStore";
 import { postNotice } from "../../../state/app/noticeStore";
-import { useWalkStore } from "../../../state/measure/walkStore";
 import { addAt, removeHandle } from "../../../utils/measure/drawing";
 import { handleAt, handlesOf, isBeside } from "../../../utils/measure/touch/handles";
-import { placingDrag, splitEdge, dragForHandle, tracingDrag } from "../../../utils/measure/touch/drags";
-import { metersPerPoint } from "../../../utils/geo/viewport";
-import { runDrag } from "./runDrag";
-
-const TRACE_TOLERANCE_POINTS = 1.5;
+import { placingDrag, splitEdge, dragForHandle } from "../../../utils/measure/touch/drags";
+import { withDrag } from "./withDrag";
 
 function refuse() {
   haptics.error();
@@ -22,25 +17,6 @@ function refuse() {
 function addPoint(edit) {
   if (editDrawing(edit)) haptics.medium();
   else refuse();
-}
-
-/** Adds the callbacks that run a drag, once `start(drag)` is called, and that keep the map still till the lift. */
-function withDrag(scene, describe) {
-  let running = null;
-  const start = (drag) => (running = runDrag(drag, scene));
-  const callbacks = describe(start);
-  return {
-    ...callbacks,
-    onDrag(spot) {
-      if (!running) callbacks.onFirstDrag?.();
-      running?.move(spot);
-    },
-    onEnd(isCompleted) {
-      running?.end(isCompleted);
-      scene.map.setPanEnabled(true);
-      if (running && isCompleted) callbacks.onDragDone?.();
-    },
-  };
 }
 
 function touchHandle(scene, handle, spot) {
@@ -79,19 +55,10 @@ function touchGround(scene, spot) {
   }));
 }
 
-function touchToTrace(scene, spot) {
-  const toleranceM = TRACE_TOLERANCE_POINTS * metersPerPoint(useMeasureViewStore.getState().viewpoint);
-  scene.map.setPanEnabled(false);
-  return withDrag(scene, (start) => ({
-    onFirstDrag: () => start(tracingDrag(currentDrawing(), toleranceM)).move(spot),
-    onDragDone: () => setMeasureOptions({ task: null }),
-  }));
-}
-
 /** The callbacks for a touch at `spot`. `scene` is what `runDrag` needs: { map, neighbors, labelOptions }. */
-export function beginTouch(scene, spot) {
-  if (useWalkStore.getState().status !== "idle") return {};
-  if (useMeasureOptionsStore.getState().task === "trace") return touchToTrace(scene, spot);
+export function beginTouch(scene, tool, spot) {
+  if (tool.touch) return tool.touch(scene, spot);
+  if (tool.isExclusive) return {};
   const handle = handleAt(handlesOf(currentDrawing(), currentViewport()), spot);
   return handle ? touchHandle(scene, handle, spot) : touchGround(scene, spot);
 }

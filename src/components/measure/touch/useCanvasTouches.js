@@ -4,12 +4,12 @@ import { beginTouch } from "./beginTouch";
 import { touchProps } from "../../map/touchProps";
 
 /** The props that make a view around the map take taps, holds and drags. */
-export function useCanvasTouches(mapRef, neighbors, labelOptions) {
+export function useCanvasTouches(mapRef, tool, neighbors, labelOptions) {
   const [reader] = useState(createTouchReader);
 
   useLayoutEffect(
-    () => reader.listen((spot) => beginTouch({ map: mapRef.current, neighbors, labelOptions }, spot)),
-    [reader, mapRef, neighbors, labelOptions],
+    () => reader.listen((spot) => beginTouch({ map: mapRef.current, neighbors, labelOptions }, tool, spot)),
+    [reader, mapRef, tool, neighbors, labelOptions],
   );
   useEffect(() => reader.cancel, [reader]);
 

@@ -1,8 +1,8 @@
-import { useTranslation } from "../../../state/app/languageStore";
-import { coordinateText } from "../../../utils/geo/coordinateText";
-import { parseCoordinates } from "../../../utils/geo/parseCoordinates";
-import { addKnownPoint } from "./addKnownPoint";
-import EntryModal from "./EntryModal";
+import { useTranslation } from "../../../../state/app/languageStore";
+import { coordinateText } from "../../../../utils/geo/coordinateText";
+import { parseCoordinates } from "../../../../utils/geo/parseCoordinates";
+import { addKnownPoint } from "../addKnownPoint";
+import EntryModal from "../EntryModal";
 
 const EXAMPLES = ["decimal", "dms"].map((style) => coordinateText({ lat: 48.858222, lng: 2.2945 }, style));
 

@@ -13,12 +13,12 @@ import RadiusButton from "../tools/RadiusButton";
 const ICONS = { area: "shapes-outline", distance: "analytics-outline", circle: "disc-outline" };
 const TONES = { adjust: "success", radius: "success", full: "caution" };
 
-/** The panel's usual top: the hint for the next step, and the tool picker. */
-export default function ToolRows({ mapRef }) {
+/** The panel's usual top: the hint for the next step, and the picker of the kind of shape. */
+export default function KindRows({ mapRef }) {
   const { t } = useTranslation();
   const drawing = useDrawing();
   const step = nextStep(drawing);
-  const tools = KIND_NAMES.map((kind) => ({
+  const kinds = KIND_NAMES.map((kind) => ({
     value: kind,
     title: t(`units.kind.${kind}`),
     icon: ICONS[kind],
@@ -35,7 +35,7 @@ export default function ToolRows({ mapRef }) {
         <SegmentedControl
           label={t("measure.tool")}
           className="flex-1"
-          options={tools}
+          options={kinds}
           value={drawing.kind}
           onChange={chooseKind}
         />

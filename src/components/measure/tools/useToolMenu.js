@@ -1,0 +1,25 @@
+import { useState } from "react";
+import { translate } from "../../../state/app/languageStore";
+import { postNotice } from "../../../state/app/noticeStore";
+import { requestLocation } from "../../../state/gps/locationStore";
+import { startTool } from "../../../state/measure/toolStore";
+
+/** `open` is what is showing: null, "menu", "location" (the permission is missing), or a tool with a dialog. */
+export function useToolMenu() {
+  const [open, setOpen] = useState(null);
+
+  async function pick(row) {
+    setOpen(null);
+    if (row.needsLocation && (await requestLocation()) !== "granted") return setOpen("location");
+    let tool = row;
+    try {
+      if (row.load) tool = { ...row, ...(await row.load()).default };
+    } catch {
+      return postNotice(translate("common.offlineHelp"));
+    }
+    if (tool.Dialog) setOpen(tool);
+    else startTool(tool);
+  }
+
+  return { open, pick, close: () => setOpen(null), toggle: () => setOpen(open === "menu" ? null : "menu") };
+}

@@ -8,7 +8,7 @@ import { addSource } from "../sources/add.js";
 import { listSources } from "../sources/store.js";
 import { realData, scratchConfig, scratchDir } from "../testing/scratch.js";
 import { countryAt } from "../world/countries.js";
-import { LANDMARKS } from "./landmarks.js";
+import { LANDMARKS } from "../world/landmarks.js";
 
 const picture = (width, height, r) => sharp({ create: { width, height, channels: 3, background: { r, g: 0, b: 0 } } });
 

@@ -1,8 +1,8 @@
 import path from "node:path";
 import { httpError, LAT, LNG, withQuery } from "../http/parameters.js";
 import { watchSources } from "../sources/watch.js";
+import { LANDMARKS } from "../world/landmarks.js";
 import { DATABASE_FILE, openPanoramas } from "./database.js";
-import { LANDMARKS } from "./landmarks.js";
 import { NEIGHBOUR_RADIUS_M, neighboursOf } from "./neighbours.js";
 
 const PLACE_RADIUS_M = 100;

@@ -36,7 +36,7 @@ function answer(places) {
 function worldTowns(origin, text, towns) {
   const found = withDistance(origin, towns.search(text));
   return [...found.slice(0, TOWNS.bestKnown), ...found.toSorted(byDistance).slice(0, TOWNS.nearest)].map(
-    ({ geonameId, state, ...town }) => ({
+    ({ geonameId, state, isCapital, isNamed, weight, ...town }) => ({
       placeId: `geonames:${geonameId}`,
       kind: "town",
       address: [state, englishCountryName(town.countryCode)].filter(Boolean).join(", "),

@@ -3,5 +3,5 @@ import path from "node:path";
 
 const scriptAt = (file) => path.join(import.meta.dirname, file);
 
-export const TOWNS = { name: "towns-2.sqlite", script: scriptAt("buildTowns.js") };
-export const WORLD_MAP = { name: "world-map-2.sqlite", script: scriptAt("../basemap/buildWorldMap.js") };
+export const TOWNS = { name: "towns-3.sqlite", script: scriptAt("buildTowns.js") };
+export const WORLD_MAP = { name: "world-map-3.sqlite", script: scriptAt("../basemap/buildWorldMap.js") };

@@ -2,9 +2,10 @@ import Flatbush from "flatbush";
 import { openCachedDatabase } from "./cachedDatabase.js";
 import { TOWNS } from "./databases.js";
 import { boxesAround, findNearest, NEAREST_FIRST, withDistance } from "./nearest.js";
-import { plainWords, queryWords } from "./words.js";
+import { openTownNames, weightOf } from "./townNames.js";
+import { queryWords } from "./words.js";
 
-const COLUMNS = "geonameId, towns.name, countryCode, state, population, lat, lng";
+const COLUMNS = "geonameId, towns.name, countryCode, state, population, isCapital, lat, lng";
 const SEARCH_LIMIT = 10;
 const PEOPLE_PER_M2 = 0.006;
 const LARGEST_CITY_RADIUS_M = 15_000;
@@ -35,10 +36,12 @@ export function openTowns(dataDir) {
   const nearest = inBox(COLUMNS, `WHERE NOT isDistrict ${NEAREST_FIRST} LIMIT 2`);
   const around = inBox(COLUMNS, "WHERE NOT isDistrict ORDER BY towns.id LIMIT 30");
   const labels = inBox("towns.id AS rank, name, population, isCapital, lat, lng");
-  const named = db.prepare(`SELECT ${COLUMNS} FROM towns WHERE key = ? ORDER BY id`);
+  const names = openTownNames(db, COLUMNS);
   const bestKnown = db.prepare(`SELECT ${COLUMNS} ${matching} ORDER BY town_words.rowid LIMIT ${SEARCH_LIMIT}`);
 
   return {
+    ...names,
+
     /** With `maxM`, it is undefined where no town is that near. */
     nearest: (point, maxM = HALF_THE_EARTH_M) =>
       findNearest(point, { count: 1, startM: 5000, maxM }, (box) => nearest(box, point))[0],
@@ -56,12 +59,16 @@ export function openTowns(dataDir) {
       return home ?? this.nearest(point, maxM);
     },
 
-    /** Towns of exactly that name, then those whose words start so ("san fr", "paris tx"); the best known first. */
+    /** Towns of exactly that name, which are `isNamed`, then those whose words start so ("san fr"); the best known first. */
     search(text) {
       const terms = queryWords(text).map((word) => `"${word}"*`);
       if (terms.length === 0) return [];
-      const towns = [...named.all(plainWords(text)), ...bestKnown.all({ match: `name: ${terms.join(" ")}` })];
-      return [...new Map(towns.map((town) => [town.geonameId, town])).values()];
+      const named = names.named(text).map((town) => ({ ...town, isNamed: true }));
+      const begun = bestKnown
+        .all({ match: `name: ${terms.join(" ")}` })
+        .map((town) => ({ ...town, weight: weightOf(town) }));
+      const towns = [...named, ...[...begun, ...names.begunBy(text)].sort((a, b) => b.weight - a.weight)];
+      return towns.filter((town, index) => towns.findIndex((other) => other.geonameId === town.geonameId) === index);
     },
 
     /** The towns that a map tile of this box and zoom names. */

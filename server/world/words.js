@@ -5,10 +5,15 @@ const MAX_QUERY_WORDS = 8;
 // Chinese and Japanese put no spaces between words, so each of their characters counts as one.
 const UNSPACED = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/gu;
 
-const wordsOf = (text) =>
-  foldText(text)
-    .replace(UNSPACED, " $& ")
-    .match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+function wordsOf(text) {
+  // Most of the names in an index are like this, and folding takes several times as long.
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  return (
+    foldText(text)
+      .replace(UNSPACED, " $& ")
+      .match(/[\p{L}\p{N}\p{M}]+/gu) ?? []
+  );
+}
 
 /** Text as it is indexed: words without case, accents or punctuation. */
 export const plainWords = (text) => wordsOf(text).join(" ");

@@ -1,0 +1,68 @@
+// Finding towns and countries by a whole name, in any language.
+import { englishCountryName } from "./countries.js";
+import { queryWords } from "./words.js";
+
+/** So many towns are also found by the start of another name, as "Моск" is typed. */
+export const BEST_KNOWN_TOWNS = 1000;
+const MIN_START_LENGTH = 4;
+// Other names include former ones: Toronto was York. So they count for less, yet "Londres" is still London.
+const OTHER_NAME_SHARE = 0.05;
+const CAPITAL_WEIGHT = 4;
+
+/** How well known a town is. */
+export const weightOf = ({ population, isCapital }) => population * (isCapital ? CAPITAL_WEIGHT : 1);
+
+export function openTownNames(db, columns) {
+  const towns = (names, where) =>
+    db.prepare(`SELECT ${columns}, isOwn FROM ${names} CROSS JOIN towns USING (id) ${where}`);
+  const called = towns("town_names", "WHERE key = ?");
+  const starting = towns(
+    "town_names INDEXED BY best_known_names",
+    `WHERE key > @key AND key < @key || char(1114111) AND town_names.id < ${BEST_KNOWN_TOWNS} ORDER BY id LIMIT 3`,
+  );
+  const areas = db.prepare("SELECT countryCode, state FROM area_names WHERE key = ?");
+  const country = db.prepare(
+    "SELECT countryCode, lat, lng FROM area_names JOIN countries USING (countryCode) WHERE key = ? AND standsAlone",
+  );
+
+  const weighed = (rows) =>
+    rows
+      .map(({ isOwn, ...town }) => ({ ...town, weight: weightOf(town) * (isOwn ? 1 : OTHER_NAME_SHARE) }))
+      .sort((a, b) => b.weight - a.weight);
+
+  /** Whether `words` name the place's country or state, or one after the other. */
+  function liesIn(place, words) {
+    const holds = ({ countryCode, state }) => countryCode === place.countryCode && (!state || state === place.state);
+    const isArea = (count) => areas.all(words.slice(0, count).join(" ")).some(holds);
+    return words.length === 0 || words.some((_, at) => isArea(at + 1) && liesIn(place, words.slice(at + 1)));
+  }
+
+  /** What `find(key)` gives for the longest start of `text` whose rest is where it lies: "Innsbruck, Austria". */
+  function inArea(text, find) {
+    const words = queryWords(text);
+    for (let count = words.length; count > 0; count--) {
+      const found = find(words.slice(0, count).join(" ")).filter((place) => liesIn(place, words.slice(count)));
+      if (found.length > 0) return found;
+    }
+    return [];
+  }
+
+  return {
+    inArea,
+
+    /** The towns that `text` names in full, the likeliest first, each with its `weight`. */
+    named: (text) => weighed(inArea(text, (key) => called.all(key))),
+
+    /** The best-known cities that have a name which starts with `text`. */
+    begunBy(text) {
+      const key = queryWords(text).join(" ");
+      return key.length < MIN_START_LENGTH ? [] : weighed(starting.all({ key }));
+    },
+
+    /** Its position is that of the town nearest to the middle of all of its towns. */
+    countryNamed(text) {
+      const found = country.get(queryWords(text).join(" "));
+      return found && { ...found, name: englishCountryName(found.countryCode) };
+    },
+  };
+}

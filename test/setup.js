@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, configure } from "@testing-library/react-native";
+import { configure } from "@testing-library/react-native";
 import { resetLocation } from "expo-location";
-import { __CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE as reactInternals } from "react";
 import { createLocalBackend } from "../src/services/backend/local";
+import { runDue } from "./betweenSteps";
 
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("react-native/Libraries/Modal/Modal", () => require("./oneModal"));
@@ -19,11 +19,8 @@ jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageTag
 configure({ asyncUtilTimeout: 10_000 });
 
 // The tab bar, the lists and react-query set state from timers of their own, which fall due between a test's steps.
-// One that falls due within an act() is left to it, since a second act() would end the first one early.
-const isBetweenSteps = () => global.IS_REACT_ACT_ENVIRONMENT && !reactInternals.actQueue;
 const startTimer = setTimeout;
-global.setTimeout = (callback, ms, ...values) =>
-  startTimer(() => (isBetweenSteps() ? act(() => void callback(...values)) : callback(...values)), ms);
+global.setTimeout = (callback, ms, ...values) => startTimer(() => runDue(() => callback(...values)), ms);
 
 // Every test starts with empty storage, a fresh local backend (as `fetch.backend`) and no location permission.
 beforeEach(async () => {

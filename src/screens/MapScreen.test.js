@@ -96,7 +96,7 @@ test("the locate button asks for location, flies to the first fix and shows the 
   await launchApp();
   await press("Go to my location");
   await waitFor(() => expect(countWatchers()).toBe(1));
-  act(() => emitPosition(SAMPLE_ORIGIN));
+  await act(async () => emitPosition(SAMPLE_ORIGIN));
   expect(viewpointOfMap()).toEqual({ lat: expect.closeTo(42.5, 6), lng: 1.52, zoom: 16 });
   expect(pinLabels()).toEqual(["My location"]);
   await longPressMap({ lat: 42.501, lng: 1.52 });

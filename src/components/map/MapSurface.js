@@ -21,6 +21,10 @@ const WITHOUT_PLACES = ["poi", "transit.station"].map((featureType) => ({
   stylers: [{ visibility: "off" }],
 }));
 
+// iOS empties a polygon that changes its place among the others, so the order follows from the keys. Glowing is last.
+const keyOf = ({ id, isGlowing }) => `${isGlowing ? 1 : 0} ${id}`;
+const byKey = (a, b) => (keyOf(a) < keyOf(b) ? -1 : 1);
+
 /**
  * The map, filling its parent: Google Maps here, MapLibre in MapSurface.web.js, behind the same props.
  *
@@ -103,8 +107,8 @@ export default function MapSurface({
     >
       {/* When its screen returns, Android draws each shape as it was first mounted. */}
       <Fragment key={viewpoint.readyCount}>
-        {shapes.map((shape) => (
-          <GoogleShape key={shape.id} shape={shape} />
+        {[...shapes].sort(byKey).map((shape) => (
+          <GoogleShape key={keyOf(shape)} shape={shape} />
         ))}
         {userFix?.accuracyM > 0 && (
           <Circle center={toLatLng(userFix)} radius={userFix.accuracyM} fillColor={ACCURACY_FILL} strokeWidth={0} />

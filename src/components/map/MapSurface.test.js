@@ -1,12 +1,14 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { createRef } from "react";
-import { viewpointOfMap, returnToMap } from "react-native-maps";
+import { panMap, returnToMap, viewpointOfMap } from "react-native-maps";
 import { sampleMeasurement, squareAt } from "../../../test/sampleMeasurements";
 import MapSurface from "./MapSurface";
 import { DOUBLE_TAP_MS } from "./phone/useTapZoomGuard";
 
 const START = { lat: 42.5, lng: 1.52, zoom: 16 };
+const GOAL = { lat: 42.6, lng: 1.7, zoom: 14 };
+const settle = () => act(async () => {});
 const near = ({ lat, lng, zoom }) => ({
   lat: expect.closeTo(lat, 8),
   lng: expect.closeTo(lng, 8),
@@ -32,19 +34,64 @@ describe.each([0, 120, 330])("with %i points kept clear for the credit", (credit
     ["far north and far out", { lat: 68, lng: 20, zoom: 4.25 }],
     ["on the antimeridian", { lat: -16.8, lng: 179.9999, zoom: 15 }],
     ["at the closest zoom", { lat: 42.5, lng: 1.52, zoom: 21 }],
-  ])("it reports the true centre and zoom %s", (_where, viewpoint) => {
+  ])("it reports the true centre and zoom %s", async (_where, viewpoint) => {
     const { map, lastViewpoint } = showMap({ creditInset });
-    act(() => map.current.jumpTo(viewpoint));
+    await act(async () => map.current.jumpTo(viewpoint));
     expect(lastViewpoint()).toEqual(near(viewpoint));
   });
 });
 
-test("a panel taller than half the map lifts Google's logo, and the view stays where it was", () => {
+test("a panel taller than half the map lifts Google's logo, and the view stays where it was", async () => {
   const { lastViewpoint, update } = showMap();
   update({ creditInset: 330 });
+  await settle();
   expect(screen.getByTestId("map").props.mapPadding.bottom).toBe(330);
   expect(viewpointOfMap().lat).toBeGreaterThan(START.lat);
   expect(lastViewpoint()).toEqual(near(START));
+});
+
+test.each([false, true])("a flight reaches its goal though a sheet opens on the way (3D: %s)", async (buildings3d) => {
+  const { map, lastViewpoint, update } = showMap({ buildings3d });
+  await settle();
+  act(() => map.current.flyTo(GOAL));
+  expect(viewpointOfMap()).toEqual(near(START));
+  update({ creditInset: 120 });
+  await settle();
+  expect(lastViewpoint()).toEqual(near(GOAL));
+});
+
+test("a view that was asked for while the map's screen was away is shown on its return", async () => {
+  const { map, lastViewpoint } = showMap();
+  await returnToMap(() => map.current.jumpTo(GOAL));
+  expect(lastViewpoint()).toEqual(near(GOAL));
+});
+
+test("a finger takes the map over from a flight", async () => {
+  const { map, lastViewpoint, update } = showMap();
+  const panned = { lat: 42.4, lng: 1.4, zoom: 15 };
+  act(() => map.current.flyTo(GOAL));
+  await panMap(panned);
+  update({ creditInset: 120 });
+  await returnToMap();
+  expect(lastViewpoint()).toEqual(near(panned));
+});
+
+test("the map rests where Google will not go as far as it was asked", async () => {
+  const { map, lastViewpoint, update } = showMap();
+  await act(async () => map.current.jumpTo({ ...GOAL, zoom: 23 }));
+  update({ creditInset: 330 });
+  await settle();
+  expect(lastViewpoint()).toEqual(near({ ...GOAL, zoom: 21 }));
+});
+
+test("outlines stay drawn when they come in another order, or another one glows", () => {
+  const [a, b, c] = ["a", "b", "c"].map((id) => ({ ...sampleMeasurement({ id }), color: "#F97316" }));
+  const { update } = showMap({ shapes: [a, b, c] });
+  update({ shapes: [c, a, b] });
+  expect(screen.getAllByTestId("map-polygon")).toHaveLength(3);
+  update({ shapes: [{ ...a, isGlowing: true }, c, b] });
+  update({ shapes: [b, c, a] });
+  expect(screen.getAllByTestId("map-polygon")).toHaveLength(3);
 });
 
 test("a flat map neither turns nor tilts, even with 3D buildings chosen", () => {
@@ -70,11 +117,11 @@ test("a cut-out follows its moved corner", () => {
   expect(screen.getByTestId("map-polygon").props.holes[0][2].latitude).toBe(moved.shapes[0].holes[0][2].lat);
 });
 
-test("a shape keeps its later corners when the map's screen returns", () => {
+test("a shape keeps its later corners when the map's screen returns", async () => {
   const field = { ...sampleMeasurement(), color: "#F97316" };
   const { update } = showMap({ shapes: [{ ...field, points: field.points.slice(0, 3) }] });
   update({ shapes: [field] });
-  returnToMap();
+  await returnToMap();
   expect(screen.getByTestId("map-polygon").props.coordinates).toHaveLength(5);
 });
 

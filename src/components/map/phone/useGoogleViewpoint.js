@@ -1,8 +1,9 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { viewpointFitting } from "../../../utils/geo/bounds";
 import { MIN_ZOOM, zoomSpanning } from "../../../utils/geo/viewport";
 import { FLIGHT_MS, TILT_DEGREES } from "../mapStyling";
+import { createAim } from "./aim";
 import { viewpointOfRegion, centerDrop, fromGoogleCamera, paddingFor, toGoogleCamera } from "./googleViewpoint";
 
 /** Gives MapSurface's ref (`controls`), and the props through which the MapView in `view` reports its viewpoint. */
@@ -20,20 +21,23 @@ export function useGoogleViewpoint(
   const [drop, pitch] = [centerDrop(mapPadding), isTilted ? TILT_DEGREES : 0];
   const [firstCamera] = useState(() => toGoogleCamera(initialViewpoint, drop, pitch));
 
-  // Where the map is, or where it is flying to.
-  const aim = useRef({ viewpoint: initialViewpoint, isFlying: false });
+  const [aim] = useState(() => createAim(initialViewpoint));
   const frame = useRef(null);
   useLayoutEffect(() => {
     frame.current = { size, drop, pitch };
   }, [size, drop, pitch]);
 
-  const controls = useMemo(() => {
-    function move(viewpoint, isFlying) {
-      aim.current = { viewpoint, isFlying };
+  const send = useCallback(
+    ({ viewpoint, isFlying }) => {
       const target = toGoogleCamera(viewpoint, frame.current.drop, frame.current.pitch);
       if (isFlying) view.current?.animateCamera(target, { duration: FLIGHT_MS });
       else view.current?.setCamera(target);
-    }
+    },
+    [view],
+  );
+
+  const controls = useMemo(() => {
+    const move = (viewpoint, isFlying) => send(aim.hold({ viewpoint, isFlying }));
     return {
       flyTo: (viewpoint) => move(viewpoint, true),
       jumpTo: (viewpoint) => move(viewpoint, false),
@@ -43,17 +47,24 @@ export function useGoogleViewpoint(
       snapshot: async () =>
         `data:image/jpeg;base64,${await view.current.takeSnapshot({ format: "jpg", quality: 0.92, result: "base64" })}`,
     };
-  }, [view]);
+  }, [view, aim, send]);
 
   // The map drops commands until it is ready, and new padding or tilt needs a new target for the same view.
   useEffect(() => {
-    if (readyCount > 0) controls[aim.current.isFlying ? "flyTo" : "jumpTo"](aim.current.viewpoint);
-  }, [readyCount, drop, pitch, controls]);
+    if (readyCount > 0) send(aim.hold());
+  }, [readyCount, drop, pitch, aim, send]);
+
+  function handleReady() {
+    // The camera that Android restores is reported before any effect runs.
+    aim.hold();
+    setReadyCount((count) => count + 1);
+  }
 
   function handleRegionChange(region, { isGesture }) {
+    if (isGesture) aim.release();
     if (!isReady || isTilted) return;
     const viewpoint = viewpointOfRegion(region, size.width, drop);
-    if (isGesture || !aim.current.isFlying) aim.current = { viewpoint, isFlying: false };
+    aim.follow(viewpoint);
     onViewpointChange?.(viewpoint);
   }
 
@@ -63,7 +74,8 @@ export function useGoogleViewpoint(
     const tilted = isTilted && (await view.current.getCamera().catch(() => null));
     if (isTilted && !tilted) return;
     const viewpoint = tilted ? fromGoogleCamera(tilted, drop) : viewpointOfRegion(region, size.width, drop);
-    aim.current = { viewpoint, isFlying: false };
+    const unreached = aim.rest(viewpoint);
+    if (unreached) send(unreached);
     onViewpointChange?.(viewpoint);
     onViewpointIdle?.(viewpoint);
   }
@@ -75,7 +87,7 @@ export function useGoogleViewpoint(
     // The zoom is read from the span of longitudes in view, so that must stay under a whole turn.
     minZoomLevel: Math.max(MIN_ZOOM, zoomSpanning(0.9, size.width)),
     onLayout: ({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout),
-    onMapReady: () => setReadyCount((count) => count + 1),
+    onMapReady: handleReady,
     onRegionChange: handleRegionChange,
     onRegionChangeComplete: handleRegionChangeComplete,
   };

@@ -8,17 +8,20 @@ import PositionCard from "../components/gps/PositionCard";
 import Readouts from "../components/gps/Readouts";
 import { useTranslation } from "../state/app/languageStore";
 import { useLocationStore, useLocationUpdates } from "../state/gps/locationStore";
+import { useLocationLimit } from "../state/gps/useLocationLimit";
 
 export default function GpsScreen() {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const permission = useLocationStore((state) => state.permission);
   const fix = useLocationStore((state) => (isFocused ? state.fix : null));
+  const limit = useLocationLimit();
   useLocationUpdates(isFocused);
 
   return (
     <Page title={t("gps.title")} isTab isScrolling>
       <Compass isActive={isFocused} />
+      {permission === "granted" && limit && <HintStrip {...limit} />}
       {permission === "granted" && <Readouts fix={fix} />}
       {permission === "granted" &&
         (fix ? <PositionCard fix={fix} /> : <HintStrip icon="locate" text={t("gps.noFix")} />)}

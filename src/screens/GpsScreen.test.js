@@ -1,9 +1,10 @@
 import { setConnected } from "@react-native-community/netinfo";
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { countWatchers, emitHeading, emitPosition, resetLocation } from "expo-location";
-import { Accelerometer, Magnetometer } from "expo-sensors";
+import { countWatchers, emitHeading, emitPosition, resetLocation, setDeviceLocation } from "expo-location";
+import { emitOrientation, Orientation } from "expo-screen-orientation";
+import { Accelerometer, DeviceMotion, Magnetometer } from "expo-sensors";
 import { Linking, Platform } from "react-native";
-import { launchApp, openTab, press } from "../../test/launchApp";
+import { launchApp, openTab, press, testOnAndroid } from "../../test/launchApp";
 
 const TOWER = { lat: 48.858222, lng: 2.2945 };
 // Android counts from the ellipsoid, and in Paris sea level is this far above it.
@@ -11,8 +12,9 @@ const SEA_LEVEL = Platform.select({ ios: 0, android: 44.9 });
 const move = (readings) => act(async () => emitPosition({ ...TOWER, ...readings }));
 const readout = (text) => screen.findByLabelText(text);
 
-async function openGps(permission = "granted") {
+async function openGps(permission = "granted", device = {}) {
   resetLocation(permission);
+  setDeviceLocation(device);
   await launchApp();
   await openTab("GPS");
 }
@@ -84,6 +86,37 @@ test("without permission it shows the magnetic heading with a note, and offers t
   expect(screen.getByText("True heading needs your location.")).toBeOnTheScreen();
   await press("Open settings");
   expect(openSettings).toHaveBeenCalled();
+});
+
+test("on a tablet turned to the left, the heading is that of the top of the screen", async () => {
+  await openGps();
+  act(() => {
+    emitHeading({ trueHeading: 300, magHeading: 298 });
+    if (Platform.OS === "ios") emitOrientation(Orientation.LANDSCAPE_RIGHT);
+    else DeviceMotion.emit({ orientation: 90 });
+  });
+  expect(await screen.findByText("30°")).toBeOnTheScreen();
+});
+
+test.each([
+  [{ isOn: false }, "Location is switched off on this device"],
+  [{ isPrecise: false }, /^Only your approximate location is allowed/],
+])("with %j it names the cause, and opens the setting", async (device, cause) => {
+  const opener = Platform.OS === "android" && device.isOn === false ? "sendIntent" : "openSettings";
+  const open = jest.spyOn(Linking, opener).mockClear().mockResolvedValue();
+  await openGps("granted", device);
+  expect(await screen.findByText(cause)).toBeOnTheScreen();
+  await press("Open settings");
+  expect(open).toHaveBeenCalledTimes(1);
+});
+
+testOnAndroid("readings start once location is switched on in the quick settings", async () => {
+  await openGps("granted", { isOn: false });
+  await screen.findByText("Location is switched off on this device");
+  setDeviceLocation({ isOn: true });
+  await waitFor(() => expect(countWatchers()).toBe(2));
+  await move({ accuracy: 4 });
+  expect(await readout("Accuracy: ±4 m")).toBeOnTheScreen();
 });
 
 test("the sensors stop when the screen is left", async () => {

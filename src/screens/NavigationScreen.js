@@ -1,12 +1,14 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
+import HintStrip from "../components/common/HintStrip";
 import LocationNeeded from "../components/common/LocationNeeded";
 import ManeuverBanner from "../components/directions/ManeuverBanner";
 import OverMap from "../components/directions/OverMap";
 import RouteMap from "../components/directions/RouteMap";
 import TripBar from "../components/directions/TripBar";
 import { useLocationStore } from "../state/gps/locationStore";
+import { useLocationLimit } from "../state/gps/useLocationLimit";
 import { useTripStore, useTripTracking } from "../state/directions/tripStore";
 import { useVoiceGuidance } from "../state/directions/useVoiceGuidance";
 import { progressOf } from "../utils/guidance/progress";
@@ -17,6 +19,7 @@ export default function NavigationScreen({ route: { params }, navigation }) {
   const map = useRef(null);
   const [bottom, setBottom] = useState(0);
   const isRefused = useLocationStore((state) => state.permission !== "granted");
+  const limit = useLocationLimit();
   const session = useTripStore((state) => state.session);
   const { route, position } = session;
   const routes = useMemo(() => [route], [route]);
@@ -35,6 +38,7 @@ export default function NavigationScreen({ route: { params }, navigation }) {
       <RouteMap ref={map} routes={routes} chosen={route} destination={params.destination} creditInset={bottom} />
       <OverMap edge="top">
         {isRefused ? <LocationNeeded isCompact /> : <ManeuverBanner session={session} progress={progress} />}
+        {!isRefused && limit && <HintStrip {...limit} />}
       </OverMap>
       <OverMap edge="bottom" onCover={setBottom}>
         <TripBar progress={progress} hasArrived={session.state === "arrived"} onEnd={() => navigation.popTo("Tabs")} />

@@ -4,14 +4,20 @@ const positionWatchers = new Set();
 const headingWatchers = new Set();
 let status;
 let promptAnswer;
+let device;
 
 /** `permission` is the current status; `answer` is what the user picks if prompted. */
 export function resetLocation(permission = "undetermined", answer = "granted") {
   status = permission;
   promptAnswer = answer;
+  device = { isOn: true, isPrecise: true };
 }
 
+/** The user changes `isOn`, the device's switch for location, or `isPrecise`, the app's. */
+export const setDeviceLocation = (changes) => Object.assign(device, changes);
+
 export function emitPosition({ lat, lng, timestamp = Date.now(), ...readings }) {
+  if (!device.isOn) return;
   const height = {
     altitude: 0,
     altitudeAccuracy: "altitude" in readings ? 8 : Platform.select({ ios: -1, android: 0 }),
@@ -30,9 +36,19 @@ async function watch(watchers, watcher) {
 }
 
 export const Accuracy = { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 };
-export const getForegroundPermissionsAsync = async () => ({ status, granted: status === "granted" });
+export const hasServicesEnabledAsync = async () => device.isOn;
 export const watchPositionAsync = (_options, watcher) => watch(positionWatchers, watcher);
 export const watchHeadingAsync = (watcher) => watch(headingWatchers, watcher);
+
+export async function getForegroundPermissionsAsync() {
+  const granted = status === "granted";
+  if (Platform.OS === "ios") {
+    // With the device's switch off, iOS says that the app was refused.
+    const ios = { accuracy: device.isPrecise ? "full" : "reduced" };
+    return device.isOn ? { status, granted, ios } : { status: "denied", granted: false, ios };
+  }
+  return { status, granted, android: { accuracy: granted ? (device.isPrecise ? "fine" : "coarse") : "none" } };
+}
 
 export function requestForegroundPermissionsAsync() {
   if (status === "undetermined") status = promptAnswer;

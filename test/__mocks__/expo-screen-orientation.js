@@ -10,3 +10,16 @@ export async function lockAsync(orientationLock) {
   }
   lock = orientationLock;
 }
+
+export const Orientation = { UNKNOWN: 0, PORTRAIT_UP: 1, PORTRAIT_DOWN: 2, LANDSCAPE_LEFT: 3, LANDSCAPE_RIGHT: 4 };
+
+const listeners = new Set();
+
+export const getOrientationAsync = async () => Orientation.PORTRAIT_UP;
+export const emitOrientation = (orientation) =>
+  listeners.forEach((listener) => listener({ orientationInfo: { orientation } }));
+
+export function addOrientationChangeListener(listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}

@@ -13,3 +13,4 @@ function createSensor() {
 
 export const Accelerometer = createSensor();
 export const Magnetometer = createSensor();
+export const DeviceMotion = createSensor();

@@ -3,9 +3,10 @@ import { classes } from "../../theme/classes";
 import { COLORS } from "../../theme/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
+import Tappable from "./Tappable";
 
-/** One tinted line. `tone` is "action", "success", "caution", "danger" or "premium". */
-export default function HintStrip({ text, icon, tone = "action", className }) {
+/** One tinted line. `tone` is "action", "success", "caution", "danger" or "premium". `onAction` adds a button. */
+export default function HintStrip({ text, icon, tone = "action", actionTitle, onAction, className }) {
   return (
     <View
       role={tone === "caution" || tone === "danger" ? "alert" : undefined}
@@ -16,6 +17,13 @@ export default function HintStrip({ text, icon, tone = "action", className }) {
       <AppText variant="caption" className="shrink text-center" style={{ color: COLORS[tone] }}>
         {text}
       </AppText>
+      {onAction && (
+        <Tappable label={actionTitle} className="max-w-[45%] pl-1.5" onPress={onAction}>
+          <AppText variant="label" className="text-center underline" style={{ color: COLORS[tone] }}>
+            {actionTitle}
+          </AppText>
+        </Tappable>
+      )}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { Linking, Platform } from "react-native";
+import { Platform } from "react-native";
+import { openLocationSettings } from "../../services/gps/location";
 import { useTranslation } from "../../state/app/languageStore";
 import { requestLocation, useLocationStore } from "../../state/gps/locationStore";
 import StatusMessage from "./StatusMessage";
@@ -7,12 +8,13 @@ import StatusMessage from "./StatusMessage";
 /** Explains why location is needed, and asks for it or, once refused, opens the system's settings. */
 export default function LocationNeeded({ isCompact = false }) {
   const { t } = useTranslation();
-  const isDenied = useLocationStore((state) => state.permission === "denied");
+  const isOff = useLocationStore((state) => state.permission === "off");
+  const isDenied = useLocationStore((state) => state.permission === "denied") || isOff;
   const [isUpToBrowser, setIsUpToBrowser] = useState(false);
 
   // A page cannot open the browser's settings.
   async function handleOpenSettings() {
-    if (Platform.OS !== "web") await Linking.openSettings();
+    if (Platform.OS !== "web") await openLocationSettings(isOff);
     else setIsUpToBrowser((await requestLocation()) !== "granted");
   }
 
@@ -20,7 +22,7 @@ export default function LocationNeeded({ isCompact = false }) {
     <StatusMessage
       icon="navigate-outline"
       isCompact={isCompact}
-      title={t("common.location.title")}
+      title={t(isOff ? "common.location.off" : "common.location.title")}
       message={t(isUpToBrowser ? "common.location.browserHelp" : "common.location.explanation")}
       actionTitle={t(
         isUpToBrowser ? "common.retry" : isDenied ? "common.location.openSettings" : "common.location.allow",

@@ -1,12 +1,28 @@
 import * as Location from "expo-location";
+import { Linking, Platform } from "react-native";
 import { watchReadings } from "./positionReadings";
 
-const permissionOf = ({ status }) => status;
+async function accessOf(pending) {
+  try {
+    const { status, ios, android } = await pending;
+    return {
+      permission: (await Location.hasServicesEnabledAsync()) ? status : "off",
+      isApproximate: status === "granted" && (ios?.accuracy === "reduced" || android?.accuracy === "coarse"),
+    };
+  } catch {
+    return { permission: "denied", isApproximate: false };
+  }
+}
 
-/** Both give "granted", "denied" or "undetermined". */
-export const readLocationPermission = () => Location.getForegroundPermissionsAsync().then(permissionOf, () => "denied");
-export const askLocationPermission = () =>
-  Location.requestForegroundPermissionsAsync().then(permissionOf, () => "denied");
+/** Both give `{ permission, isApproximate }`, as the location store describes them. */
+export const readLocationAccess = () => accessOf(Location.getForegroundPermissionsAsync());
+export const askLocationAccess = () => accessOf(Location.requestForegroundPermissionsAsync());
+
+/** Opens the app's page in a phone's settings, or Android's own switch for location where that is what `isOff`. */
+export const openLocationSettings = (isOff) =>
+  isOff && Platform.OS === "android"
+    ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+    : Linking.openSettings();
 
 // With no height, as from Wi-Fi, phones give an altitude of 0 and an accuracy for it of 0 (Android) or -1 (iOS).
 const knownAltitude = ({ altitude, altitudeAccuracy }) => (altitude === 0 && altitudeAccuracy <= 0 ? null : altitude);

@@ -1,22 +1,32 @@
 import { useEffect } from "react";
+import { Platform } from "react-native";
 import { create } from "zustand";
-import { askLocationPermission, readLocationPermission, watchPosition } from "../../services/gps/location";
+import { askLocationAccess, readLocationAccess, watchPosition } from "../../services/gps/location";
 import { useIsInForeground } from "../app/useIsInForeground";
 
 /**
- * `permission` is null until read, then "granted", "denied" or "undetermined".
+ * `permission` is null until read, then "granted", "denied", "undetermined", or "off" while the device's location is.
+ * `isApproximate` says that only a position good to some kilometres was granted.
  * `fix` is the latest { lat, lng, accuracyM, altitudeM, speedMps, course, timestamp }, or null.
  */
-export const useLocationStore = create(() => ({ permission: null, fix: null }));
+export const useLocationStore = create(() => ({ permission: null, isApproximate: false, fix: null }));
 
-async function applyPermission(pending) {
-  const permission = await pending;
-  useLocationStore.setState(permission === "granted" ? { permission } : { permission, fix: null });
-  return permission;
+async function applyAccess(pending) {
+  const access = await pending;
+  const { permission, isApproximate } = useLocationStore.getState();
+  if (access.permission !== permission || access.isApproximate !== isApproximate) {
+    useLocationStore.setState(access.permission === "granted" ? access : { ...access, fix: null });
+  }
+  return access.permission;
 }
 
+const refreshAccess = () => applyAccess(readLocationAccess());
+
 /** Shows the system's prompt where it still can, and resolves to the permission. */
-export const requestLocation = () => applyPermission(askLocationPermission());
+export const requestLocation = () => applyAccess(askLocationAccess());
+
+// Android's quick settings switch location while the app stays in front, and no event says so.
+const SWITCH_CHECK_MS = 3000;
 
 // A fix left from an earlier watch is good for a change of screen, but not after time away.
 const LEFTOVER_FIX_MS = 30_000;
@@ -37,7 +47,11 @@ export function useLocationUpdates(isActive) {
 
   // The permission may have changed in the system's settings meanwhile.
   useEffect(() => {
-    if (isWanted) applyPermission(readLocationPermission());
+    if (!isWanted) return undefined;
+    refreshAccess();
+    if (Platform.OS !== "android") return undefined;
+    const timer = setInterval(refreshAccess, SWITCH_CHECK_MS);
+    return () => clearInterval(timer);
   }, [isWanted]);
 
   useEffect(() => {

@@ -1,16 +1,18 @@
 import { magvar } from "magvar";
 import { useEffect, useMemo, useState } from "react";
 import { watchMagneticHeading, watchTrueHeading } from "../../services/gps/compass";
+import { watchScreenTurn } from "../../services/gps/screenTurn";
 import { wrapHeading } from "../../utils/gps/heading";
 import { useLocationStore } from "./locationStore";
 import { useIsInForeground } from "../app/useIsInForeground";
 
-/** `{ degrees, isTrue }`, or null before the first reading. The sensors run only while `isActive`. */
+/** `{ degrees, isTrue }` for the top of the screen, or null before the first reading. The sensors run only while `isActive`. */
 export function useHeading(isActive) {
   const isWanted = useIsInForeground() && isActive;
   const isGranted = useLocationStore((state) => state.permission === "granted");
   const fix = useLocationStore((state) => state.fix);
   const [reading, setReading] = useState(null);
+  const [screenTurn, setScreenTurn] = useState(0);
   const declination = useMemo(() => fix && magvar(fix.lat, fix.lng), [fix]);
 
   useEffect(() => {
@@ -18,8 +20,10 @@ export function useHeading(isActive) {
     return (isGranted ? watchTrueHeading : watchMagneticHeading)(setReading);
   }, [isWanted, isGranted]);
 
+  useEffect(() => (isWanted ? watchScreenTurn(setScreenTurn) : undefined), [isWanted]);
+
   if (!reading) return null;
-  if (reading.trueNorth !== null) return { degrees: reading.trueNorth, isTrue: true };
+  if (reading.trueNorth !== null) return { degrees: wrapHeading(reading.trueNorth + screenTurn), isTrue: true };
   // Browsers never know true north, nor does Android when it had no position as the compass started.
-  return { degrees: wrapHeading(reading.magnetic + (declination ?? 0)), isTrue: declination !== null };
+  return { degrees: wrapHeading(reading.magnetic + (declination ?? 0) + screenTurn), isTrue: declination !== null };
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useLocationStore, useLocationUpdates } from "../../../state/gps/locationStore";
+import { useLocationLimit } from "../../../state/gps/useLocationLimit";
 import { useSettingsStore } from "../../../state/app/settingsStore";
 import { isAccurate } from "../../../utils/measure/walk/walk";
 
@@ -17,6 +18,7 @@ export function useGpsSignal(goodKey) {
   const unit = useSettingsStore((state) => state.lengthUnit);
   const fix = useLocationStore((state) => state.fix);
   const [staleFix, setStaleFix] = useState(() => (isOld(fix) ? fix : null));
+  const limit = useLocationLimit();
   useLocationUpdates(true);
 
   useEffect(() => {
@@ -25,6 +27,7 @@ export function useGpsSignal(goodKey) {
     return () => clearTimeout(timer);
   }, [fix]);
 
+  if (limit) return { fix: null, hint: limit };
   if (!(fix?.accuracyM > 0) || fix === staleFix) return { fix: null, hint: { text: t("measure.gps.waiting") } };
   const accuracy = format.travel(fix.accuracyM, unit);
   if (!isAccurate(fix)) return { fix: null, hint: { tone: "caution", text: t("measure.gps.weak", { accuracy }) } };

@@ -9,6 +9,9 @@ import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back, but here it turns a 360° view, pans a map or changes camera. The edge still does.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const guardScreen = ({ children, navigation, route }) => (
   <CrashBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
     {route.name === "Tabs" ? children : <AfterStartup>{children}</AfterStartup>}
@@ -21,7 +24,7 @@ export default function RootNavigator() {
   useEffect(() => followBrowserHistory(navigation), [navigation]);
   return (
     <NavigationContainer ref={navigation} onStateChange={shieldLastTap} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={guardScreen} screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Directions" getComponent={() => require("../screens/DirectionsScreen").default} />
         <Stack.Screen name="Import" getComponent={() => require("../screens/ImportScreen").default} />

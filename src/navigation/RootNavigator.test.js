@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { launchApp, openTab } from "../../test/launchApp";
+import { launchApp, openTab, press } from "../../test/launchApp";
 
 test("the app opens on the map, with five tabs", async () => {
   await launchApp();
@@ -12,4 +12,11 @@ test("a tab opens its screen", async () => {
   await launchApp();
   await openTab("Saved");
   expect(screen.getByRole("tab", { name: "Saved" })).toBeSelected();
+});
+
+test("no screen is left by a swipe across its middle", async () => {
+  await launchApp();
+  await press("Search places or coordinates");
+  const stacked = screen.UNSAFE_root.findAll(({ props }) => props.screenId && props.headerConfig);
+  expect(new Set(stacked.map(({ props }) => props.fullScreenSwipeEnabled))).toEqual(new Set([false]));
 });

@@ -1,4 +1,4 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslation } from "../../state/app/languageStore";
@@ -6,6 +6,7 @@ import { shieldLastTap } from "../../state/app/lastTapStore";
 import { scaled } from "../../theme/scale";
 import { COLORS } from "../../theme/tokens";
 import AppText from "./AppText";
+import { IsDialogShown } from "./dialogFocus";
 import GlassPanel from "./GlassPanel";
 import Icon from "./Icon";
 import LastTapShield from "./LastTapShield";
@@ -15,30 +16,25 @@ import RoundButton from "./RoundButton";
  * A centred glass dialog that scrolls and stays clear of the keyboard. `footer` stays in view below the content.
  * Turn `isScrolling` off around a list.
  */
-export default function CardModal({
-  isVisible,
-  title,
-  icon,
-  color = COLORS.action,
-  onDismiss,
-  footer,
-  isScrolling = true,
-  children,
-}) {
+export default function CardModal({ isVisible, ...props }) {
+  return isVisible ? <OpenCard {...props} /> : null;
+}
+
+function OpenCard({ title, icon, color = COLORS.action, onDismiss, footer, isScrolling = true, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isShown, setIsShown] = useState(false);
   useLayoutEffect(() => {
-    if (!isVisible) return undefined;
     shieldLastTap();
     return shieldLastTap;
-  }, [isVisible]);
-  if (!isVisible) return null;
+  }, []);
   return (
     <Modal
       transparent
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={() => setIsShown(true)}
       onRequestClose={onDismiss}
       aria-label={title}
     >
@@ -61,13 +57,15 @@ export default function CardModal({
               </AppText>
               <RoundButton icon="close" label={t("common.close")} onPress={onDismiss} />
             </View>
-            {isScrolling ? (
-              <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
-                <View className="gap-3 p-4">{children}</View>
-              </ScrollView>
-            ) : (
-              children
-            )}
+            <IsDialogShown value={isShown}>
+              {isScrolling ? (
+                <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
+                  <View className="gap-3 p-4">{children}</View>
+                </ScrollView>
+              ) : (
+                children
+              )}
+            </IsDialogShown>
             {footer && <View className="flex-row flex-wrap gap-2 px-4 pb-4">{footer}</View>}
           </GlassPanel>
         </View>

@@ -5,13 +5,15 @@ import { classes } from "../../theme/classes";
 import { growingText } from "../../theme/scale";
 import { COLORS } from "../../theme/tokens";
 import AppText from "./AppText";
+import { useAutoFocus } from "./dialogFocus";
 import Icon from "./Icon";
 import RoundButton from "./RoundButton";
 
 /** `label` is always given; `showLabel={false}` keeps it for screen readers only, as in a search bar. */
-export default function TextField({ label, showLabel = true, icon, error, className, ...input }) {
+export default function TextField({ label, showLabel = true, icon, error, className, autoFocus, ...input }) {
   const { t } = useTranslation();
   const [hasFocus, setHasFocus] = useState(false);
+  const focusProps = useAutoFocus(autoFocus);
   const border = error ? "border-danger" : hasFocus ? "border-actionBright" : "border-outline";
   return (
     <View className={classes("gap-1", className)}>
@@ -29,6 +31,7 @@ export default function TextField({ label, showLabel = true, icon, error, classN
             "min-h-11 min-w-0 flex-1 py-2 font-regular text-base text-ink web:outline-none",
             input.multiline && "max-h-32 min-h-20 pr-3",
           )}
+          {...focusProps}
           {...input}
         />
         {Boolean(input.value) && !input.multiline && (

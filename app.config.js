@@ -7,6 +7,8 @@ import { LANGUAGES } from "./src/utils/languages.js";
 const BACKEND_URL = process.env.BACKEND_URL ?? "";
 const GOOGLE_MAPS_KEY = process.env.GOOGLE_MAPS_KEY ?? "";
 const GOOGLE_TILES_URL = process.env.GOOGLE_TILES_URL ?? "";
+const PRIVACY_URL = process.env.PRIVACY_URL ?? "";
+const TERMS_URL = process.env.TERMS_URL ?? "";
 const isDevelopment = process.env.APP_VARIANT === "development";
 
 // Requests hold the user's position, so outside development they never cross a network in the clear.
@@ -15,6 +17,11 @@ if (BACKEND_URL && !(isDevelopment ? /^https?:\/\/./ : SAFE_ADDRESS).test(BACKEN
   throw new Error(
     `BACKEND_URL is "${BACKEND_URL}". It must start with https://, or http:// with APP_VARIANT=development.`,
   );
+}
+
+for (const [name, address] of Object.entries({ PRIVACY_URL, TERMS_URL })) {
+  if (address && !/^https:\/\/./.test(address))
+    throw new Error(`${name} is "${address}". It must start with https://.`);
 }
 
 /** The reasons that iOS shows in its permission prompts. Android words its own. */
@@ -69,6 +76,8 @@ export default ({ projectRoot }) => ({
   },
   web: { output: "single" },
   plugins: [
+    // Built with Xcode 27, an app with no scene manifest crashes at launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["react-native-maps", { iosGoogleMapsApiKey: GOOGLE_MAPS_KEY, androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
     [
       "expo-location",
@@ -82,5 +91,11 @@ export default ({ projectRoot }) => ({
     ["expo-splash-screen", { image: icon("splash"), imageWidth: 120, backgroundColor: COLORS.page }],
     ["./plugins/withStorageSize.cjs", { megabytes: 256 }],
   ],
-  extra: { backendUrl: BACKEND_URL, googleMapsKey: GOOGLE_MAPS_KEY, googleTilesUrl: GOOGLE_TILES_URL },
+  extra: {
+    backendUrl: BACKEND_URL,
+    googleMapsKey: GOOGLE_MAPS_KEY,
+    googleTilesUrl: GOOGLE_TILES_URL,
+    privacyUrl: PRIVACY_URL,
+    termsUrl: TERMS_URL,
+  },
 });

@@ -2,6 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 import { gzipSync } from "node:zlib";
+import settings from "./inlinedSettings.cjs";
 import { writeServiceWorker } from "./offlineShell.js";
 import { ROOT, runTool } from "./run.js";
 import { filesIn, whenStale } from "./stale.js";
@@ -28,7 +29,6 @@ export function exportApp(platform) {
 export async function buildWeb() {
   await generateAssets();
   const files = shipped("App.js", "index.js", "src", "assets", "generated", "public", ...CONFIG);
-  const settings = [process.env.GOOGLE_MAPS_KEY, process.env.GOOGLE_TILES_URL, process.env.BACKEND_URL];
   await whenStale({ stamp: "dist/web/.built", files, settings }, async () => {
     exportApp("web");
     await writeServiceWorker("dist/web");

@@ -6,6 +6,7 @@ import { usePlans } from "../../state/billing/usePlans";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import HintStrip from "../common/HintStrip";
+import LegalLinks from "../common/LegalLinks";
 import QueryStatus from "../common/QueryStatus";
 import StatusMessage from "../common/StatusMessage";
 import PlanPicker from "./PlanPicker";
@@ -31,6 +32,7 @@ export default function PlanOffer({ reason, onUnlocked }) {
         <View className="gap-3 p-4 pt-1">
           <PremiumPitch reason={reason} />
           {plans.data ? <PlanPicker plans={plans.data} value={planId} onChange={setPlanId} /> : withoutPlans}
+          <LegalLinks />
         </View>
       </ScrollView>
       <View className="gap-2 border-t border-divider px-4 py-3 sm:border-t-0">

@@ -1,6 +1,7 @@
 import { version } from "../../../package.json";
 import { useTranslation } from "../../state/app/languageStore";
 import Card from "../common/Card";
+import LegalLinks from "../common/LegalLinks";
 import ListRow from "../common/ListRow";
 
 // Each source is named as its licence asks, and so is not translated.
@@ -20,6 +21,7 @@ export default function AboutCards() {
       <Card title={t("settings.about")}>
         <ListRow icon="shield-checkmark-outline" title={t("settings.noAds")} detail={t("settings.noAdsDetail")} />
         <ListRow icon="information-circle-outline" title="Map Explorer" detail={t("settings.version", { version })} />
+        <LegalLinks className="border-t border-divider px-4" />
       </Card>
       <Card title={t("settings.credits")} className="py-1">
         {Object.entries(CREDITS).map(([part, credit]) => (

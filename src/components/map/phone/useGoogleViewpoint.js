@@ -1,10 +1,16 @@
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { viewpointFitting } from "../../../utils/geo/bounds";
 import { MIN_ZOOM, zoomSpanning } from "../../../utils/geo/viewport";
 import { FLIGHT_MS, TILT_DEGREES } from "../mapStyling";
 import { createAim } from "./aim";
 import { viewpointOfRegion, centerDrop, fromGoogleCamera, paddingFor, toGoogleCamera } from "./googleViewpoint";
+
+function send(map, { viewpoint, isFlying }, { drop, pitch }) {
+  const target = toGoogleCamera(viewpoint, drop, pitch);
+  if (isFlying) map?.animateCamera(target, { duration: FLIGHT_MS });
+  else map?.setCamera(target);
+}
 
 /** Gives MapSurface's ref (`controls`), and the props through which the MapView in `view` reports its viewpoint. */
 export function useGoogleViewpoint(
@@ -27,17 +33,8 @@ export function useGoogleViewpoint(
     frame.current = { size, drop, pitch };
   }, [size, drop, pitch]);
 
-  const send = useCallback(
-    ({ viewpoint, isFlying }) => {
-      const target = toGoogleCamera(viewpoint, frame.current.drop, frame.current.pitch);
-      if (isFlying) view.current?.animateCamera(target, { duration: FLIGHT_MS });
-      else view.current?.setCamera(target);
-    },
-    [view],
-  );
-
   const controls = useMemo(() => {
-    const move = (viewpoint, isFlying) => send(aim.hold({ viewpoint, isFlying }));
+    const move = (viewpoint, isFlying) => send(view.current, aim.hold({ viewpoint, isFlying }), frame.current);
     return {
       flyTo: (viewpoint) => move(viewpoint, true),
       jumpTo: (viewpoint) => move(viewpoint, false),
@@ -47,12 +44,12 @@ export function useGoogleViewpoint(
       snapshot: async () =>
         `data:image/jpeg;base64,${await view.current.takeSnapshot({ format: "jpg", quality: 0.92, result: "base64" })}`,
     };
-  }, [view, aim, send]);
+  }, [view, aim]);
 
   // The map drops commands until it is ready, and new padding or tilt needs a new target for the same view.
   useEffect(() => {
-    if (readyCount > 0) send(aim.hold());
-  }, [readyCount, drop, pitch, aim, send]);
+    if (readyCount > 0) send(view.current, aim.hold(), { drop, pitch });
+  }, [readyCount, drop, pitch, aim, view]);
 
   function handleReady() {
     // The camera that Android restores is reported before any effect runs.
@@ -75,7 +72,7 @@ export function useGoogleViewpoint(
     if (isTilted && !tilted) return;
     const viewpoint = tilted ? fromGoogleCamera(tilted, drop) : viewpointOfRegion(region, size.width, drop);
     const unreached = aim.rest(viewpoint);
-    if (unreached) send(unreached);
+    if (unreached) send(view.current, unreached, frame.current);
     onViewpointChange?.(viewpoint);
     onViewpointIdle?.(viewpoint);
   }

@@ -11,6 +11,7 @@
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/192.png" />
     <link rel="manifest" href="/app.webmanifest" />
+    <link rel="stylesheet" href="/fonts/rest.css" />
     <link rel="modulepreload" href="/maplibre/maplibre-gl.mjs" />
     <style>
       html,

@@ -1,9 +1,8 @@
-import fs from "node:fs";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
-import { gzipSync } from "node:zlib";
 import settings from "./inlinedSettings.cjs";
 import { writeServiceWorker } from "./offlineShell.js";
+import { precompress } from "./precompress.js";
 import { ROOT, runTool } from "./run.js";
 import { filesIn, whenStale } from "./stale.js";
 
@@ -32,8 +31,6 @@ export async function buildWeb() {
   await whenStale({ stamp: "dist/web/.built", files, settings }, async () => {
     exportApp("web");
     await writeServiceWorker("dist/web");
-    for (const file of filesIn("dist/web").filter((name) => /\.(m?js|css|html|ttf|json)$/.test(name))) {
-      fs.writeFileSync(path.join(ROOT, `${file}.gz`), gzipSync(fs.readFileSync(path.join(ROOT, file))));
-    }
+    await precompress("dist/web");
   });
 }

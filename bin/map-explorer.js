@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { program } from "commander";
-import { UserError } from "../server/UserError.js";
+import { causeOf } from "../server/UserError.js";
 
 // Each command loads only its own code.
 const run =
@@ -27,7 +27,7 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  // A system error, such as a full disk or a port in use, names its own cause.
-  console.error(error instanceof UserError || error.syscall ? `Error: ${error.message}` : error);
+  const cause = causeOf(error);
+  console.error(cause ? `Error: ${cause}` : error);
   process.exitCode = 1;
 }

@@ -1,3 +1,4 @@
+import { sharedFor } from "../http/caching.js";
 import { httpError } from "../http/parameters.js";
 import { followRegions } from "../regions/followRegions.js";
 import { MAX_TILE_ZOOM } from "./featureTable.js";
@@ -7,6 +8,7 @@ const INDEX = { type: "integer", minimum: 0 };
 const PARAMS = { type: "object", properties: { z: { ...INDEX, maximum: MAX_TILE_ZOOM }, x: INDEX, y: INDEX } };
 // One screen of map is a dozen requests, so tiles have a larger allowance of their own.
 const RATE_FACTOR = 5;
+const SHARED_S = 600;
 
 export default async function tiles(app, { atlas }) {
   const { dataDir, requestsPerMinute } = app.config;
@@ -19,7 +21,7 @@ export default async function tiles(app, { atlas }) {
     if (outside) throw httpError(400, `Parameter "${outside}" must be below ${2 ** z} at zoom ${z}`);
 
     const tileSet = currentTiles();
-    const headers = { etag: tileSet.etag, "cache-control": "no-cache" };
+    const headers = { etag: tileSet.etag, "cache-control": sharedFor(SHARED_S) };
     if (request.headers["if-none-match"] === headers.etag) return reply.code(304).headers(headers).send();
     const bytes = await tileSet.get({ z, x, y }, request);
     return reply

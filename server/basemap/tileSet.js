@@ -1,12 +1,22 @@
-import { randomUUID } from "node:crypto";
+import { createHash } from "node:crypto";
 import { once } from "node:events";
+import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
 import { LRUCache } from "lru-cache";
 import { createWorkQueue } from "../http/workQueue.js";
+import { TOWNS, WORLD_MAP } from "../world/databases.js";
 
 const CACHE_BYTES = 24 * 1024 * 1024;
 const CACHED_TILES = 4000;
 const MAX_WAITING = 500;
+
+const { version } = createRequire(import.meta.url)("../../package.json");
+
+// The same on every replica and after a restart, so that caches keep their tiles.
+function etagOf(regions) {
+  const inputs = [version, TOWNS.name, WORLD_MAP.name, ...regions.map(({ name, addedAt }) => `${name}@${addedAt}`)];
+  return `"${createHash("sha1").update(inputs.join()).digest("base64url")}"`;
+}
 
 /** Gzipped tiles for one set of regions. A thread draws them, so that a busy map never holds up a search. */
 export function createTileSet(dataDir, regions) {
@@ -30,13 +40,14 @@ export function createTileSet(dataDir, regions) {
   const cache = new LRUCache({ max: CACHED_TILES, maxSize: CACHE_BYTES, sizeCalculation: (bytes) => bytes.length });
 
   return {
-    etag: `"${randomUUID()}"`,
+    etag: etagOf(regions),
 
     async get(tile, request) {
       const key = `${tile.z}/${tile.x}/${tile.y}`;
       if (cache.has(key)) return cache.get(key);
       return queue.run(request, async () => {
-        if (!cache.has(key)) cache.set(key, await draw(tile));
+        // A new thread checks the world's databases, and makes a damaged one again.
+        if (!cache.has(key)) cache.set(key, await draw(tile).catch(() => draw(tile)));
         return cache.get(key);
       });
     },

@@ -6,7 +6,9 @@ import serveStatic from "@fastify/static";
 import Fastify, { LogController } from "fastify";
 import panoramas from "../panoramas/routes.js";
 import regions from "../regions/routes.js";
+import { keepSetAside } from "../sources/setAside.js";
 import webcams from "../webcams/routes.js";
+import { NEVER_CHANGES, stateCaching } from "./caching.js";
 import { closeConnectionsOnShutdown } from "./shutdown.js";
 
 // The web build names these files by their content.
@@ -21,8 +23,8 @@ function describeBadParameter([{ instancePath, params, message }]) {
 // Addresses hold coordinates and search text, so only the route's pattern is logged.
 function answerError(error, request, reply) {
   const statusCode = error.statusCode ?? 500;
-  if (statusCode >= 500) request.log.error(`${request.routeOptions.url}: ${error.stack}`);
-  return reply.code(statusCode).send({ statusCode, message: statusCode >= 500 ? "Internal error" : error.message });
+  if (statusCode === 500) request.log.error(`${request.routeOptions.url}: ${error.stack}`);
+  return reply.code(statusCode).send({ statusCode, message: statusCode === 500 ? "Internal error" : error.message });
 }
 
 /** The backend, ready to listen. Each feature is a plugin, and reads its settings from `app.config`. */
@@ -36,6 +38,8 @@ export async function createApp(config) {
     schemaErrorFormatter: describeBadParameter,
   });
   app.decorate("config", config);
+  keepSetAside(app);
+  stateCaching(app);
   closeConnectionsOnShutdown(app);
   app.setErrorHandler(answerError);
   app.addHook("onRequest", async (_request, reply) => {
@@ -51,7 +55,11 @@ export async function createApp(config) {
   if (config.requestsPerMinute > 0)
     await app.register(rateLimit, { max: config.requestsPerMinute, timeWindow: 60_000 });
 
-  app.get("/healthz", { config: { rateLimit: false } }, async () => ({ status: "ok" }));
+  app.get("/healthz", { config: { rateLimit: false } }, async () => {
+    const setAside = app.setAsideSources();
+    // It stays 200, or one bad source would take every replica out of a load balancer.
+    return setAside.length > 0 ? { status: "degraded", setAside } : { status: "ok" };
+  });
   await app.register(regions);
   await app.register(webcams);
   await app.register(panoramas);
@@ -62,10 +70,7 @@ export async function createApp(config) {
       preCompressed: true,
       cacheControl: false,
       setHeaders: (response, file) =>
-        response.setHeader(
-          "cache-control",
-          HASHED_FILE.test(file.replace(/\.gz$/, "")) ? "max-age=31536000, immutable" : "no-cache",
-        ),
+        response.setHeader("cache-control", HASHED_FILE.test(file.replace(/\.gz$/, "")) ? NEVER_CHANGES : "no-cache"),
     });
   }
   return app;

@@ -44,3 +44,30 @@ test("a large request is refused", async (t) => {
     413,
   );
 });
+
+test("caches may share what is the same for all, and keep no position, search or error", async (t) => {
+  const app = await appWith(t, { CHECKER: "0" });
+  const [{ panoId }] = (await app.inject("/v1/landmarks")).json();
+  const cases = {
+    "^private, no-store$": [
+      "/v1/nearby?lat=1&lng=2&text=paris",
+      "/v1/address?lat=1&lng=2",
+      "/v1/coverage?lat=1&lng=2",
+      "/v1/pano?lat=1&lng=2",
+      "/v1/routes?origin=1,2&dest=1,3",
+      ...["?text=a", "?near=1,2", "?box=1,2,3,4", "?ids=a", "/globe?text=a", "/countries?text=a"].map(
+        (rest) => `/v1/webcams${rest}`,
+      ),
+    ],
+    "^no-store$": ["/healthz", "/nothing", "/v1/panos/none", "/v1/tiles/0/5/5", "/v1/webcams?limit=x"],
+    "^public, .*s-maxage": ["/v1/tiles/0/0/0", "/v1/landmarks", `/v1/panos/${panoId}`, "/v1/webcams?country=AT"],
+    "^public, .*immutable": [`/v1/panos/${panoId}/0.jpg`],
+  };
+  for (const [pattern, urls] of Object.entries(cases))
+    for (const url of urls) assert.match((await app.inject(url)).headers["cache-control"], new RegExp(pattern), url);
+});
+
+test("replicas give a tile the same ETag", async (t) => {
+  const etagOf = async () => (await (await appWith(t)).inject("/v1/tiles/0/0/0")).headers.etag;
+  assert.equal(await etagOf(), await etagOf());
+});

@@ -1,6 +1,7 @@
 import path from "node:path";
+import { NEVER_CHANGES } from "../http/caching.js";
 import { httpError, LAT, LNG, withQuery } from "../http/parameters.js";
-import { watchSources } from "../sources/watch.js";
+import { keepSourcesOpen } from "../sources/watch.js";
 import { LANDMARKS } from "../world/landmarks.js";
 import { DATABASE_FILE, openPanoramas } from "./database.js";
 import { NEIGHBOUR_RADIUS_M, neighboursOf } from "./neighbours.js";
@@ -34,16 +35,15 @@ export default async function panoramaRoutes(app) {
     return source;
   }
 
-  watchSources(app, "panoramas", (sources) => {
-    const replaced = added;
-    added = sources.map(({ directory }) => openPanoramas(path.join(directory, DATABASE_FILE)));
-    replaced.forEach((source) => source.close());
+  const open = ({ directory }) => openPanoramas(path.join(directory, DATABASE_FILE));
+  keepSourcesOpen(app, "panoramas", open, (opened) => {
+    added = opened;
     const withImagery = (landmark) => ({ ...landmark, panoId: nearestId(landmark, LANDMARK_RADIUS_M) });
     landmarks = [...LANDMARKS.toSorted((a, b) => a.name.localeCompare(b.name, "en")), SAMPLE_LANDMARK]
       .map(withImagery)
       .sort((a, b) => (a.panoId === null) - (b.panoId === null));
   });
-  app.addHook("onClose", async () => [...added, sample].forEach((source) => source.close()));
+  app.addHook("onClose", async () => sample.close());
 
   app.get("/v1/landmarks", async () => landmarks);
 
@@ -67,6 +67,6 @@ export default async function panoramaRoutes(app) {
   app.get("/v1/panos/:id/:position(^\\d+).jpg", async ({ params: { id, position } }, reply) => {
     const jpeg = sourceOf(id).image(id, Number(position));
     if (!jpeg) throw httpError(404, "There is no such tile");
-    return reply.type("image/jpeg").header("cache-control", "max-age=31536000, immutable").send(jpeg);
+    return reply.type("image/jpeg").header("cache-control", NEVER_CHANGES).send(jpeg);
   });
 }

@@ -9,7 +9,7 @@ export const REGION_FORMAT = 1;
 
 /** Everything that answers for one added extract. */
 export function openRegion(source) {
-  if (source.format !== REGION_FORMAT) throw new Error("A later release added it. Add it again, or upgrade.");
+  if (source.format !== REGION_FORMAT) throw new Error("a later release added it");
   const file = path.join(source.directory, REGION_FILE);
   const db = openToRead(file);
   try {

@@ -2,7 +2,7 @@ import tiles from "../basemap/routes.js";
 import { LAT, LNG, withQuery } from "../http/parameters.js";
 import places from "../places/routes.js";
 import routing from "../routing/routes.js";
-import { watchSources } from "../sources/watch.js";
+import { keepSourcesOpen } from "../sources/watch.js";
 import { openTowns } from "../world/towns.js";
 import { openRegion } from "./region.js";
 
@@ -10,29 +10,17 @@ import { openRegion } from "./region.js";
 export default async function regions(app) {
   // Where regions overlap, the one added last comes first and wins.
   const atlas = { regions: [], towns: openTowns(app.config.dataDir) };
-  const opened = new Map();
-
-  function load(sources) {
-    for (const [directory, region] of opened) {
-      if (sources.some((source) => source.directory === directory)) continue;
-      region.close();
-      opened.delete(directory);
-    }
-    for (const source of sources.filter(({ directory }) => !opened.has(directory))) {
-      try {
-        opened.set(source.directory, openRegion(source));
-      } catch (error) {
-        app.log.warn(`The region ${source.name} is left out, since it cannot be read: ${error.message}`);
-      }
-    }
-    atlas.regions = [...opened.values()].sort((a, b) => b.addedAt.localeCompare(a.addedAt));
-  }
-
-  watchSources(app, "region", load);
-  app.addHook("onClose", async () => {
-    load([]);
-    atlas.towns.close();
+  keepSourcesOpen(app, "region", openRegion, (opened) => {
+    atlas.regions = opened.sort((a, b) => b.addedAt.localeCompare(a.addedAt));
   });
+  // Opening the towns checks their file, and makes it again if it was damaged under us.
+  app.addHook("onError", async (_request, _reply, error) => {
+    if (!/^SQLITE_(CORRUPT|NOTADB|IOERR)/.test(error.code)) return;
+    const spoilt = atlas.towns;
+    atlas.towns = openTowns(app.config.dataDir);
+    spoilt.close();
+  });
+  app.addHook("onClose", async () => atlas.towns.close());
 
   app.get("/v1/coverage", withQuery({ lat: LAT, lng: LNG }, ["lat", "lng"]), async ({ query }) => ({
     hasMapData: atlas.regions.some((region) => region.covers(query)),

@@ -1,28 +1,12 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
-import { createInterface } from "node:readline";
 import { UserError } from "../UserError.js";
 import { engineConfig, loadEngine } from "./engine.js";
+import { runTool } from "./runTool.js";
 
 const MAX_THREADS = 4;
 const NOTHING_TO_ROUTE = /edge_shapes\.bin: No such file|GraphId/;
-
-/** Resolves to the tool's last complaint if it fails, and to null if it succeeds. */
-async function runTool(tool, args, { signal, onLine }) {
-  signal.throwIfAborted();
-  const child = spawn(tool, args, { stdio: ["ignore", "ignore", "pipe"] });
-  signal.addEventListener("abort", () => child.kill("SIGKILL"));
-  let lastLine = "";
-  createInterface(child.stderr).on("line", (line) => {
-    lastLine = line.trim() || lastLine;
-    onLine();
-  });
-  const [code, endedBy] = await once(child, "close");
-  return code === 0 ? null : lastLine || endedBy;
-}
 
 /** Builds the road graph of an extract in `directory`. Resolves to null, or to the reason that there can be none. */
 export async function buildGraph({ input, directory, progress, signal }) {

@@ -8,6 +8,7 @@ const MEGABYTE = 1024 * 1024;
 // By default the engine starts from a road up to 35 km away, which makes up routes for places outside the extract.
 const ROAD_REACH_M = 1000;
 
+export const GRAPH_FOLDER = "graph";
 export const COSTINGS = { drive: "auto", walk: "pedestrian" };
 
 export const engineQuery = ({ origin, dest, mode, lang }) => ({
@@ -36,7 +37,7 @@ export function engineConfig(directory) {
     logging: { type: "" },
     mjolnir: {
       ...defaults.mjolnir,
-      tile_dir: path.join(directory, "graph"),
+      tile_dir: path.join(directory, GRAPH_FOLDER),
       include_bicycle: false,
       // This table grows as needed. The default, sized for the planet, takes 500 MB for a village.
       id_table_size: 1_000_000,

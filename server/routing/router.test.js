@@ -16,7 +16,7 @@ test(
     t.after(backend.close);
     const children = [];
     diagnostics.subscribe("child_process", (started) => children.push(started.process));
-    const router = createRouter([{ ...backend.sources[0], covers: () => true }]);
+    const router = createRouter([{ ...backend.sources[0], covers: () => true }], { onDamaged: assert.fail });
     const find = async (east) =>
       JSON.parse(await router.find({ origin: center, dest: samplePoint(east, 0), mode: "walk" }, { socket: {} }));
 
@@ -31,3 +31,21 @@ test(
     assert.equal(children.length, 2);
   },
 );
+
+test("a route that hangs is answered at the deadline, and the engine starts afresh", { skip: NO_ENGINE }, async (t) => {
+  const { file, center } = writeSampleRegion(scratchDir());
+  const backend = await openRegionBackend([file]);
+  t.after(backend.close);
+  const children = [];
+  diagnostics.subscribe("child_process", (started) => children.push(started.process));
+  const router = createRouter([{ ...backend.sources[0], covers: () => true }], { onDamaged: assert.fail });
+  const find = () => router.find({ origin: center, dest: samplePoint(400, 0), mode: "walk" }, { socket: {} });
+
+  t.mock.timers.enable({ apis: ["setTimeout"] });
+  const hanging = find();
+  children[0].kill("SIGSTOP");
+  t.mock.timers.tick(9000);
+  await Promise.all([assert.rejects(hanging, { statusCode: 503, message: /too long/ }), once(children[0], "exit")]);
+  assert.ok(JSON.parse(await find())[0].distanceM > 390);
+  await router.close();
+});

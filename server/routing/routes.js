@@ -12,7 +12,7 @@ const QUERY = {
 };
 
 export default async function routing(app, { atlas }) {
-  const router = followRegions(app, atlas, createRouter);
+  const router = followRegions(app, atlas, (regions) => createRouter(regions, { onDamaged: app.setAside }));
   app.get("/v1/routes", withQuery(QUERY, ["origin", "dest"]), async (request, reply) => {
     const { origin, dest, mode, lang } = request.query;
     const trip = { origin: parsePoint("origin", origin), dest: parsePoint("dest", dest), mode, lang };

@@ -13,7 +13,7 @@ const BONDI = { title: "Bondi Beach", lat: -33.89, lng: 151.27, streamUrl: URL_A
 function add(config, name, content) {
   const file = path.join(scratchDir(), name);
   fs.writeFileSync(file, content.constructor === Object || Array.isArray(content) ? JSON.stringify(content) : content);
-  return addSource(config, file);
+  return addSource(config, file, { name });
 }
 const recordsIn = (config) => loadCatalogue(listSources(config.dataDir), config).cameras.map(({ record }) => record);
 

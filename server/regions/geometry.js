@@ -1,8 +1,8 @@
 // Flat geometry for map data. A position is [lng, lat], a line is a list of them, and a ring ends where it starts.
-import { gapToSegment, ORIGIN } from "../../src/utils/geo/plane.js";
-import { RADIANS } from "../../src/utils/math.js";
+import { gapToSegment, ORIGIN, planeAround } from "../../src/utils/geo/plane.js";
+import { pointInside } from "../../src/utils/geo/pointInside.js";
 
-const METERS_PER_DEGREE = 111_195;
+const toPoint = ([lng, lat]) => ({ lat, lng });
 
 export const isClosed = (line) => line.length > 3 && line[0][0] === line.at(-1)[0] && line[0][1] === line.at(-1)[1];
 
@@ -41,23 +41,23 @@ export const ringContains = (ring, [lng, lat]) => crossingsAt(ring, lat).filter(
 
 /** A position inside a polygon even where its centre is not: the middle of its widest stretch at `lat`. */
 export function positionInside(rings, lat) {
-  const { south, north } = boxOf(rings[0]);
-  lat ??= (south + north) / 2;
-  const lngs = rings.flatMap((ring) => crossingsAt(ring, lat)).sort((a, b) => a - b);
-  let widest = 0;
-  for (let i = 2; i < lngs.length; i += 2) if (lngs[i + 1] - lngs[i] > lngs[widest + 1] - lngs[widest]) widest = i;
-  return lngs.length > 1 ? [(lngs[widest] + lngs[widest + 1]) / 2, lat] : rings[0][0];
+  const { south, north, west, east } = boxOf(rings[0]);
+  const middle = { lat: lat ?? (south + north) / 2, lng: (west + east) / 2 };
+  const inside = pointInside(
+    rings.map((ring) => ring.map(toPoint)),
+    middle,
+  );
+  return [inside.lng, inside.lat];
 }
 
 /** Metres from a point to a line, for distances of up to a few kilometres. */
-export function metersToLine({ lat, lng }, line) {
-  const squeeze = Math.cos(lat * RADIANS);
-  const spots = line.map((position) => ({ x: (position[0] - lng) * squeeze, y: position[1] - lat }));
+export function metersToLine(point, line) {
+  const spots = line.map(toPoint).map(planeAround([point]));
   let nearest = Infinity;
   for (let i = 0; i < spots.length; i++) {
     nearest = Math.min(nearest, gapToSegment(spots[i], spots[i + 1] ?? spots[i], ORIGIN));
   }
-  return nearest * METERS_PER_DEGREE;
+  return nearest;
 }
 
 /** Joins lines that meet end to end, turning them round where needed unless `keepsDirection`. */

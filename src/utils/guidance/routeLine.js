@@ -1,7 +1,6 @@
 import { decode } from "@googlemaps/polyline-codec/dist/index.esm.js";
-import { measureOutline, pointAt } from "../geo/geodesic.js";
-import { blend, gapBetween, ORIGIN, shareAlong } from "../geo/plane.js";
-import { wrapLng } from "../geo/viewport.js";
+import { measureOutline } from "../geo/geodesic.js";
+import { blend, gapBetween, ORIGIN, planeAround, shareAlong } from "../geo/plane.js";
 
 const OFF_ROUTE_M = 50;
 // A degree of latitude is nowhere shorter than 110 km.
@@ -10,7 +9,6 @@ const OFF_ROUTE_DEGREES = OFF_ROUTE_M / 110_000;
 // How much a metre of unexplained progress counts against a stretch of route, beside a metre of distance from it.
 const SKIP_COST = 0.25;
 const BACKTRACK_COST = 1;
-const PROBE_M = 100;
 
 const pointsByRoute = new WeakMap();
 
@@ -34,19 +32,12 @@ export function createRouteLine(route) {
   return { points, along, lengthM: total };
 }
 
-// Near one position the Earth is flat enough: metres east and north of it.
-function planeAround(origin) {
-  const perLat = PROBE_M / Math.abs(pointAt(origin, 0, PROBE_M).lat - origin.lat);
-  const perLng = PROBE_M / wrapLng(pointAt(origin, 90, PROBE_M).lng - origin.lng);
-  return ({ lat, lng }) => ({ x: wrapLng(lng - origin.lng) * perLng, y: (lat - origin.lat) * perLat });
-}
-
 /**
  * How far along the route `position` is, or null where it is over 50 m from all of it. Where the route passes twice,
  * the pass that best continues from `alongM`, after `movedM` of travel, wins over the nearest.
  */
 export function locateOnRoute({ points, along }, position, alongM, movedM) {
-  const flatten = planeAround(position);
+  const flatten = planeAround([position]);
   const [south, north] = [position.lat - OFF_ROUTE_DEGREES, position.lat + OFF_ROUTE_DEGREES];
   let best = { cost: Infinity, alongM: null };
   for (let index = 1; index < points.length; index++) {

@@ -9,6 +9,7 @@ import Chip from "../common/Chip";
 import Icon from "../common/Icon";
 import RoundButton from "../common/RoundButton";
 import Tappable from "../common/Tappable";
+import ProblemNote from "../measurements/ProblemNote";
 import ShapeThumbnail from "../measurements/ShapeThumbnail";
 import { useSizeText } from "../measurements/useSizeText";
 
@@ -27,7 +28,7 @@ const ACTIONS = [
 export default memo(function MeasurementRow({ measurement, isUnfolded, isSelected, onAction }) {
   const { t } = useTranslation();
   const sizeText = useSizeText();
-  const { name, notes, areaM2, lengthM } = measurement;
+  const { name, notes, areaM2, lengthM, problems = [] } = measurement;
   const isSelecting = isSelected !== undefined;
   const sizes = areaM2 === null ? [sizeText.length(lengthM)] : [sizeText.area(areaM2), sizeText.length(lengthM)];
 
@@ -36,7 +37,7 @@ export default memo(function MeasurementRow({ measurement, isUnfolded, isSelecte
       <View className="flex-row items-center">
         <Tappable
           role={isSelecting ? "checkbox" : "button"}
-          label={[name, ...sizes].join(", ")}
+          label={[name, ...sizes, ...problems.map((problem) => t(`measure.problems.${problem}`))].join(", ")}
           aria-checked={isSelected}
           onPress={() => onAction(isSelecting ? "select" : "show", measurement)}
           onLongPress={() => onAction("select", measurement)}
@@ -54,6 +55,7 @@ export default memo(function MeasurementRow({ measurement, isUnfolded, isSelecte
                 </AppText>
               ))}
             </View>
+            <ProblemNote measurements={[measurement]} />
             {Boolean(notes) && (
               <AppText variant="caption" numberOfLines={1} className="text-left">
                 {notes}

@@ -4,6 +4,7 @@ import { COLORS } from "../../theme/tokens";
 import { listTotals, sizeTitleKey } from "../../utils/measurements/sizes";
 import AppText from "../common/AppText";
 import RoundButton from "../common/RoundButton";
+import ProblemNote from "../measurements/ProblemNote";
 import { useSizeText } from "../measurements/useSizeText";
 
 /** The totals of the `selected` measurements, and what can be done with them. */
@@ -41,6 +42,7 @@ export default function SelectionBar({ selected, onSelectAll, onAction }) {
           </View>
         ))}
       </View>
+      <ProblemNote measurements={selected} />
     </View>
   );
 }

@@ -28,15 +28,16 @@ const KINDS = new Map(Object.entries({ area, distance, circle }));
 
 export const KIND_NAMES = [...KINDS.keys()];
 
-export const MIN_POINTS = Object.fromEntries(KIND_NAMES.map((name) => [name, KINDS.get(name).minPoints]));
-
 export function kindOf({ kind }) {
   const own = KINDS.get(kind);
   if (!own) throw new Error(`Unknown kind of shape: ${kind}`);
   return own;
 }
 
-/** `areaM2` is net of the holes, never negative, and null for a path; `lengthM` is the outer edge. */
+/**
+ * `areaM2` is the ground enclosed, net of the holes, and null for a path; `lengthM` is the outer edge. A shape with
+ * any `problems` (see shapeProblems.js) lists those too.
+ */
 export const measureShape = (shape) => kindOf(shape).sizes(shape);
 
 export const outlineOf = (shape) => kindOf(shape).outline(shape);

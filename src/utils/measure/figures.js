@@ -2,7 +2,11 @@
 import { enclosedArea, measureOutline, signedArea, triangleOn } from "../geo/geodesic.js";
 import { kindOf, measureShape, ringsOf } from "../geo/shape.js";
 import { findShapeProblems, watchShapeProblems } from "../geo/shapeProblems.js";
-import { isComplete, isPolygon, pointOf, shapeOf } from "./drawing.js";
+import { isComplete, isPolygon, moveHandle, pointOf, shapeOf } from "./drawing.js";
+
+const NO_PROBLEMS = { problems: [], edges: [] };
+// With more corners, finding the enclosed ground on each move would slow a drag, and a signed sum stands in till the lift.
+const FEW_CORNERS = 40;
 
 const known = new WeakMap();
 
@@ -14,7 +18,7 @@ function measureUnfinished(drawing) {
 export function figuresOf(drawing) {
   if (!known.has(drawing)) {
     const sizes = isComplete(drawing) ? measureShape(shapeOf(drawing)) : measureUnfinished(drawing);
-    known.set(drawing, { ...sizes, ...findShapeProblems(drawing) });
+    known.set(drawing, { ...sizes, ...(sizes.problems ? findShapeProblems(drawing) : NO_PROBLEMS) });
   }
   return known.get(drawing);
 }
@@ -54,11 +58,14 @@ export function watchFigures(drawing, corner) {
   const restM = figuresOf(drawing).lengthM - outlineShare(sidesOf(pointOf(drawing, corner)));
   const areaAt = watchArea(drawing, corner, neighbors);
   const problemsAt = watchShapeProblems(drawing, corner);
+  const isSmall = ringsOf(drawing).flat().length <= FEW_CORNERS;
 
   return (point) => {
     const sidesM = sidesOf(point);
     const { problems, edges } = problemsAt(point);
-    return { areaM2: areaAt(point), lengthM: Math.max(0, restM + outlineShare(sidesM)), problems, edges, sidesM };
+    const areaM2 =
+      problems.length > 0 && isSmall ? figuresOf(moveHandle(drawing, corner, point)).areaM2 : areaAt(point);
+    return { areaM2, lengthM: Math.max(0, restM + outlineShare(sidesM)), problems, edges, sidesM };
   };
 }
 

@@ -44,6 +44,7 @@ export function reviseMeasurement(measurement, changes) {
   const details = Object.fromEntries(Object.entries(changes).filter(([name]) => Object.hasOwn(DETAIL_FIELDS, name)));
   const shape = changes.points && {
     ...NO_SHAPE,
+    problems: undefined,
     ...measured(withBarePoints({ kind: measurement.kind, ...changes })),
   };
   return checked(withChanges(measurement, { ...details, ...shape }));

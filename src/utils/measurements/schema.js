@@ -1,7 +1,7 @@
 // The one definition of a Measurement. An optional field is one line in one of these two tables.
 import * as v from "valibot";
 import { barePoint, pointList } from "../geo/point.js";
-import { KIND_NAMES, kindOf } from "../geo/shape.js";
+import { KIND_NAMES, kindOf, measureShape } from "../geo/shape.js";
 import { COLOR, defineFormat, MOMENT, TEXT } from "../saved/format.js";
 
 const SIZE = v.pipe(v.number(), v.finite(), v.minValue(0));
@@ -30,7 +30,13 @@ export const DETAIL_FIELDS = {
 
 // Fields of a later release are kept as they are.
 const MeasurementSchema = v.pipe(
-  v.looseObject({ ...SHAPE_FIELDS, ...DETAIL_FIELDS, areaM2: v.nullish(SIZE, null), lengthM: SIZE }),
+  v.looseObject({
+    ...SHAPE_FIELDS,
+    ...DETAIL_FIELDS,
+    areaM2: v.nullish(SIZE, null),
+    lengthM: SIZE,
+    problems: v.optional(v.array(TEXT)),
+  }),
   v.check((shape) => kindOf(shape).isWhole(shape), "The shape is incomplete"),
 );
 
@@ -43,4 +49,12 @@ export const wrapLongitudes = (shape) => ({
   ...(shape.holes && { holes: shape.holes.map(wrapRing) }),
 });
 
-export const MEASUREMENT_FORMAT = defineFormat(MeasurementSchema, [wrapLongitudes]);
+/** Version 1 sized an outline that crosses itself by a signed sum, and kept no warning. */
+function withEnclosedArea(measurement) {
+  const sizes = kindOf(measurement).hasArea && measureShape(measurement);
+  return sizes.problems ? { ...measurement, ...sizes } : measurement;
+}
+
+export const MEASUREMENT_FORMAT = defineFormat(MeasurementSchema, [
+  (released) => withEnclosedArea(wrapLongitudes(released)),
+]);

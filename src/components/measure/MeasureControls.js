@@ -5,6 +5,7 @@ import NoticeSpot from "../common/NoticeSpot";
 import ControlPanel from "./panel/ControlPanel";
 import MapKey from "./MapKey";
 import MeasureHeader from "./header/MeasureHeader";
+import UnrecordedStrip from "./gps/UnrecordedStrip";
 import ProblemStrip from "./header/ProblemStrip";
 import SideButtons from "./SideButtons";
 import ToolMenu from "./tools/ToolMenu";
@@ -38,6 +39,7 @@ export default function MeasureControls({ mapRef, saved }) {
         <View pointerEvents="box-none" className="absolute inset-2 flex-row gap-2">
           <View pointerEvents="box-none" className="flex-1 items-start gap-1">
             <ProblemStrip />
+            <UnrecordedStrip />
             <MapKey mapRef={mapRef} measurements={saved.inView} />
             <NoticeSpot className="mb-8 mt-auto" />
           </View>

@@ -1,33 +1,49 @@
-// Walking a boundary. The walk is one step of the drawing's history that grows with each fix, so the header and the
+// Walking a boundary. The walk is one step of the drawing's history that grows with the fixes, so the header and the
 // stored draft follow it.
 import { create } from "zustand";
-import { haltWalk, NEW_WALK, takeFix, withWalk } from "../../utils/measure/walk/walk";
+import { withWalk } from "../../utils/measure/walk/outline";
+import { fixesPerRedraw, haltWalk, NEW_WALK, takeFix } from "../../utils/measure/walk/walk";
 import { amendDrawing, currentDrawing, editDrawing } from "./drawingStore";
 
+const IDLE = { status: "idle", walk: NEW_WALK, base: null, latestFix: null, undrawnCount: 0 };
+
 /** `status` is "idle", "walking" or "paused". `base` is the drawing before the walk. */
-export const useWalkStore = create(() => ({ status: "idle", walk: NEW_WALK, base: null }));
+export const useWalkStore = create(() => IDLE);
 
-export const useIsWalking = () => useWalkStore((state) => state.status !== "idle");
-
-function advance(change, status) {
-  const { walk: before, base } = useWalkStore.getState();
-  const walk = change(before);
-  useWalkStore.setState({ walk, status });
-  if (walk.track === before.track) return;
-  if (currentDrawing() === base) editDrawing(() => withWalk(base, walk));
-  else amendDrawing(withWalk(base, walk));
+function redraw() {
+  const { walk, base } = useWalkStore.getState();
+  useWalkStore.setState({ undrawnCount: 0 });
+  const drawing = withWalk(base, walk);
+  if (currentDrawing() === base) editDrawing(() => drawing);
+  else amendDrawing(drawing);
 }
 
-export const startWalk = () => useWalkStore.setState({ status: "walking", walk: NEW_WALK, base: currentDrawing() });
+export const startWalk = () => useWalkStore.setState({ ...IDLE, status: "walking", base: currentDrawing() });
 
 export function recordFix(fix) {
-  if (useWalkStore.getState().status === "walking") advance((walk) => takeFix(walk, fix), "walking");
+  const { status, walk: before, latestFix, undrawnCount } = useWalkStore.getState();
+  // The fix from before a break is still the latest one when the walk goes on.
+  if (status !== "walking" || fix === latestFix) return;
+  const walk = takeFix(before, fix);
+  useWalkStore.setState({ walk, latestFix: fix, undrawnCount: undrawnCount + 1 });
+  if (walk.fixes !== before.fixes && undrawnCount + 1 >= fixesPerRedraw(walk)) redraw();
 }
 
-export const pauseWalk = () => advance(haltWalk, "paused");
+/** For when no fixes can come. The way from here to the next one counts as unrecorded. */
+export function breakWalk() {
+  if (useWalkStore.getState().status !== "walking") return;
+  useWalkStore.setState(({ walk }) => ({ walk: haltWalk(walk) }));
+  redraw();
+}
+
+export function pauseWalk() {
+  breakWalk();
+  useWalkStore.setState({ status: "paused" });
+}
 
 export const resumeWalk = () => useWalkStore.setState({ status: "walking" });
 
 export function finishWalk() {
-  if (useWalkStore.getState().status !== "idle") advance(haltWalk, "idle");
+  breakWalk();
+  useWalkStore.setState(IDLE);
 }

@@ -1,7 +1,7 @@
 // A hand or a walker that goes round something seldom stops where it began. Only what is shown to be surplus is taken
 // off the ends: ground covered twice, a run on past the start, or two ends that cross.
 import { pointBetween } from "./geodesic.js";
-import { blend, gapBetween, gapToSegment, planeAround } from "./plane.js";
+import { blend, gapBetween, gapToSegment, planeAround, shareAlong } from "./plane.js";
 
 // The ends are compared by this many of their points at most, so that the cost stays linear.
 const SAMPLES = 48;
@@ -77,16 +77,18 @@ function isRunOn(track, { index, gap }) {
   return !turnsBack && Math.abs(areas.at(-1) - areas[index]) < Math.abs(areas[index]) / 100;
 }
 
-/** How many of the track's spots make its first round. */
-function roundLength(track) {
-  const passes = passesOf(track).filter(({ index, gap }) => index > 1 && gap < track.gaps.at(-1) + track.near);
-  const isPast = ({ index, gap }) => index < track.spots.length - 2 || gap < 0.7 * track.gaps.at(-1);
+/** The first round of a track that goes on after it, up to where it comes closest to its start; else null. */
+function firstRound(points, track) {
+  const { spots, gaps, near } = track;
+  const passes = passesOf(track).filter(({ index }) => index > 1);
   const last = passes.at(-1);
   const end = passes.find((pass) => isRepeat(track, pass)) ?? (last && isRunOn(track, last) ? last : null);
-  if (!end || !isPast(end)) return track.spots.length;
-  // A sparse track can have a real corner just short of its start.
-  const next = track.gaps[end.index + 1];
-  return end.index + (next > 0 && next <= end.gap ? 2 : 1);
+  if (!end || (end.index === spots.length - 2 && end.gap >= 0.7 * gaps.at(-1))) return null;
+  const { index, gap } = end;
+  const share = shareAlong(spots[index], spots[index + 1], spots[0]);
+  const round = points.slice(0, index + 1);
+  if (gap < near / 1000 || share === 0) return round;
+  return [...round, share === 1 ? points[index + 1] : pointBetween(points[index], points[index + 1], share)];
 }
 
 /** Where the first and last quarters cross, if the twist that they leave only takes ground away. */
@@ -128,8 +130,8 @@ export function closeLoop(points, slackM = 0) {
   const spots = points.map(planeAround(points));
   const track = survey(spots, slackM);
   if (track.near === 0) return points;
-  const forwards = roundLength(track);
-  if (forwards < points.length) return points.slice(0, forwards);
+  const round = firstRound(points, track);
+  if (round) return round;
   if (track.gaps.at(-1) === 0) return points.slice(0, -1);
   const crossing = crossedEnds(track);
   if (crossing) {
@@ -137,6 +139,5 @@ export function closeLoop(points, slackM = 0) {
     return [pointBetween(points[before], points[first], share), ...points.slice(first, last + 1)];
   }
   // What led up to the loop is a run-on of the track read backwards.
-  const backwards = roundLength(survey([...spots].reverse(), slackM));
-  return backwards < points.length ? [points.at(-1), ...points.slice(-backwards, -1)] : points;
+  return firstRound([...points].reverse(), survey([...spots].reverse(), slackM))?.reverse() ?? points;
 }

@@ -1,8 +1,7 @@
-import { along, ground, shoelace } from "../../../test/walks.js";
+import { along, ground, route, shoelace } from "../../../test/walks.js";
 import { closeLoop } from "./closeLoop.js";
 import { measureOutline } from "./geodesic.js";
 
-const route = (text) => text.split(" ").map((pair) => pair.split(",").map(Number));
 const SQUARE = "0,0 100,0 100,100 0,100";
 
 describe.each([

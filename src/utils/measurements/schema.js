@@ -13,6 +13,8 @@ export const SHAPE_FIELDS = {
   points: pointList(1),
   holes: v.optional(v.array(pointList(MIN_HOLE_POINTS))),
   radiusM: v.nullish(SIZE, null),
+  // The [from, to] of each stretch that a walk did not record.
+  unrecorded: v.optional(v.array(pointList(2))),
 };
 
 /** What is said about a shape. These stay when it is redrawn. */

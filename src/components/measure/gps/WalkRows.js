@@ -4,8 +4,9 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { currentDrawing } from "../../../state/measure/drawingStore";
 import { useTranslation } from "../../../state/app/languageStore";
+import { useIsInForeground } from "../../../state/app/useIsInForeground";
 import { stopTool } from "../../../state/measure/toolStore";
-import { pauseWalk, recordFix, resumeWalk, useWalkStore } from "../../../state/measure/walkStore";
+import { breakWalk, pauseWalk, recordFix, resumeWalk, useWalkStore } from "../../../state/measure/walkStore";
 import Button from "../../common/Button";
 import HintStrip from "../../common/HintStrip";
 import { viewpointFor, keepInSight } from "../canvas/framing";
@@ -15,15 +16,20 @@ import { useGpsSignal } from "./useGpsSignal";
 export default function WalkRows({ mapRef }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
   const isPaused = useWalkStore((state) => state.status === "paused");
   const { fix, hint } = useGpsSignal("measure.gps.walking");
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
-    if (!fix || isPaused) return;
+    if (!isInForeground) breakWalk();
+  }, [isInForeground]);
+
+  useEffect(() => {
+    if (!fix || isPaused || !isInForeground) return;
     recordFix(fix);
     if (isFocused) keepInSight(mapRef.current, fix);
-  }, [fix, isPaused, isFocused, mapRef]);
+  }, [fix, isPaused, isFocused, isInForeground, mapRef]);
 
   function handleFinish() {
     stopTool();

@@ -5,6 +5,7 @@ import { useMeasureViewStore, viewportOf } from "../../../state/measure/measureV
 import { faultyLines, figuresOf } from "../../../utils/measure/figures";
 import { layOutDrawing } from "../../../utils/measure/touch/handles";
 import { linesPath } from "../../../utils/measure/overlay/svgPaths";
+import UnrecordedEdges from "../gps/UnrecordedEdges";
 import FollowMap from "./FollowMap";
 import Handles from "./Handles";
 import { faultStrokes } from "./markStrokes";
@@ -31,6 +32,7 @@ export default function RestingLayer({ drawing, tool, color, labelOptions }) {
         {guides.length > 0 && (
           <Path d={linesPath(guides, viewport)} stroke={color} strokeWidth={2} strokeDasharray="5 5" />
         )}
+        <UnrecordedEdges drawing={drawing} viewport={viewport} />
         <Strokes strokes={faultStrokes(faultyLines(drawing, figuresOf(drawing).edges), viewport)} />
         {!tool.isExclusive && <Handles handles={handles} color={color} />}
         {showLabels && <RestingLabels labels={labels} viewpoint={viewpoint} />}

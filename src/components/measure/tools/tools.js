@@ -15,7 +15,15 @@
 import { editDrawing } from "../../../state/measure/drawingStore";
 import { finishWalk, startWalk } from "../../../state/measure/walkStore";
 import { kindOf } from "../../../utils/geo/shape";
-import { beginCutOut, endCutOut, isComplete, isPolygon, roomIn } from "../../../utils/measure/drawing";
+import {
+  activePoints,
+  beginCutOut,
+  endCutOut,
+  isComplete,
+  isPolygon,
+  MAX_CORNERS,
+  roomIn,
+} from "../../../utils/measure/drawing";
 import PositionRows from "../gps/PositionRows";
 import WalkRows from "../gps/WalkRows";
 import { DrawingDetailsModal, DrawingShareModal } from "./DrawingModals";
@@ -51,7 +59,8 @@ export const TOOLS = [
     name: "walk",
     icon: "walk-outline",
     isOffered: hasCorners,
-    canUse: hasRoom,
+    // A walk makes its own room among the corners of a full outline.
+    canUse: (drawing) => hasRoom(drawing) || activePoints(drawing).length === MAX_CORNERS,
     needsLocation: true,
     start: startWalk,
     stop: finishWalk,

@@ -1,0 +1,89 @@
+// Works the shape out from all the legs of a walk, and from what was drawn before it.
+import { closeLoop } from "../../geo/closeLoop.js";
+import { metersBetween } from "../../geo/geodesic.js";
+import { gapToSegment, planeAround, shareAlong } from "../../geo/plane.js";
+import { barePoint } from "../../geo/point.js";
+import { changeRing } from "../../geo/rings.js";
+import { activePoints, isPolygon, MAX_CORNERS, roomIn } from "../drawing.js";
+import { straighten } from "./straighten.js";
+import { legsOf } from "./walk.js";
+
+// Someone who comes back to a place stands about this near to it.
+const SAME_PLACE_M = 3;
+const IN_LINE_M = 0.05;
+
+const pin = (point) => ({ ...point, isPinned: true });
+const reachOf = ({ slackM }) => Math.max(SAME_PLACE_M, 1.5 * slackM);
+
+/** Where `leg` sets out along the end of `line` again, the part of `line` before that. */
+function beforeOverlap(line, leg) {
+  const reachM = reachOf(leg[0]);
+  const toPlane = planeAround([leg[0]]);
+  const [start, end, spots] = [toPlane(leg[0]), toPlane(line.at(-1)), leg.slice(0, 50).map(toPlane)];
+  const passesEnd = spots.some((spot, index) => index > 0 && gapToSegment(spots[index - 1], spot, end) <= reachM);
+  for (let index = line.length - 1; passesEnd && index > Math.max(0, line.length - 20); index--) {
+    const [from, to] = [toPlane(line[index - 1]), toPlane(line[index])];
+    if (gapToSegment(from, to, start) <= reachM && shareAlong(from, to, start) > 0) return line.slice(0, index);
+  }
+  return null;
+}
+
+/** One line through `drawn` and `legs`, with the `gaps` that it bridges between legs. */
+function joinLegs(drawn, legs) {
+  let line = drawn;
+  const gaps = [];
+  for (const leg of legs) {
+    const [end, start] = [line.at(-1), leg[0]];
+    const goesOn = end && metersBetween(end, start) <= reachOf(start);
+    const before = end && !goesOn && beforeOverlap(line, leg);
+    if (goesOn) line = [...line, ...leg.slice(1)];
+    else if (before || leg === legs[0]) line = [...(before || line), ...leg];
+    else {
+      gaps.push([barePoint(end), barePoint(start)]);
+      line = [...line.slice(0, -1), pin(end), pin(start), ...leg.slice(1)];
+    }
+  }
+  return { line, gaps };
+}
+
+/** Straightening always leaves one corner between two that stay, even where it is no corner at all. */
+function withoutIdleCorners(line, isClosed) {
+  const spots = line.map(planeAround(line));
+  const kept = [0];
+  for (let index = 1; index < line.length - 1; index++) {
+    const offM = gapToSegment(spots[kept.at(-1)], spots[index + 1], spots[index]);
+    if (line[index].isPinned || offM > (line.length === 3 && !isClosed ? line[index].slackM : IN_LINE_M))
+      kept.push(index);
+  }
+  return [...new Set([...kept, line.length - 1])].map((index) => line[index]);
+}
+
+function ringOf(line) {
+  const { slackM } = line.at(-1);
+  const loop = closeLoop(line, 2 * slackM).map((point) => ({ slackM, ...point }));
+  let ring = straighten(loop, { isClosed: true });
+  // To fit the limit, what was drawn before gives way too, and at last the ends of gaps.
+  for (const staysPut of [({ isPinned, isDrawn }) => isPinned && !isDrawn, () => false]) {
+    if (ring.length <= MAX_CORNERS) break;
+    const freed = ring.map((point) => ({ ...point, slackM, isPinned: staysPut(point) }));
+    ring = straighten(freed, { isClosed: true, share: 0.01, maxCount: MAX_CORNERS });
+  }
+  return ring;
+}
+
+/** `drawing` with the walk added to its active ring, and with what it left `unrecorded`. */
+export function withWalk(drawing, walk) {
+  const legs = legsOf(walk).filter((leg) => leg.length > 0);
+  if (legs.length === 0) return drawing;
+  const { slackM } = legs[0][0];
+  const drawn = activePoints(drawing).map((point) => ({ ...point, slackM, isPinned: true, isDrawn: true }));
+  const { line, gaps } = joinLegs(drawn, legs);
+  if (drawn.length > 0 && line.every(({ isDrawn }) => isDrawn)) return drawing;
+
+  const isClosed = isPolygon(drawing);
+  const hasMoved = drawn.length > 0 || line.some((point) => metersBetween(line[0], point) > reachOf(point));
+  const shaped = isClosed ? ringOf(line) : straighten(line, { maxCount: drawn.length + roomIn(drawing) });
+  const points = hasMoved ? withoutIdleCorners(shaped, isClosed) : [line[0]];
+  const walked = changeRing(drawing, drawing.activeRing, () => points.map(barePoint));
+  return gaps.length > 0 ? { ...walked, unrecorded: [...(drawing.unrecorded ?? []), ...gaps] } : walked;
+}

@@ -5,6 +5,7 @@ import { PREMIUM_RECORDS } from "../test/premiumRecords.js";
 import { measurementRecords, sampleMeasurement } from "../test/sampleMeasurements.js";
 import { download } from "./support/files.js";
 import { drawShape, saveAs, SQUARE, storedUnder } from "./support/measure.js";
+import { writeRecords } from "./support/storage.js";
 import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
 
 const suite = setUpSuite();
@@ -19,7 +20,7 @@ test("two tabs see each other's measurements and settings, and neither writes ov
 
   await drawShape(first);
   await saveAs(first, "Field B");
-  await first.evaluate(() => localStorage.setItem("settings", '{"version":1,"data":{"areaUnit":"acre"}}'));
+  await writeRecords(first, { settings: { areaUnit: "acre" } });
   await seeText(second, /^2\.47\sac$/);
   await control(second, "Name", "textbox").fill("Field B");
   await tapControl(second, "Save");
@@ -43,7 +44,7 @@ test("a reload keeps a premium user's drawing, and asks before it drops a free u
   await drawShape(premium);
   await eventually(async () => assert.equal((await storedUnder(premium, "draft"))[0]?.points.length, 4));
   // As another tab does when its own drawing is saved.
-  await premium.evaluate(() => localStorage.removeItem("draft:current"));
+  await writeRecords(premium, { "draft:current": null });
   await premium.reload();
   await openTab(premium, "Measure");
   await seeText(premium, "4 corners");

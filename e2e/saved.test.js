@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
+import { randomBytes } from "node:crypto";
 import { test } from "node:test";
 import { PREMIUM_RECORDS } from "../test/premiumRecords.js";
 import { measurementRecords, SAMPLE_ORIGIN, sampleMeasurement, sampleTrack } from "../test/sampleMeasurements.js";
 import { SCREENS } from "./support/browser.js";
+import { readRows, writeRecords } from "./support/storage.js";
 import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
 
 const suite = setUpSuite();
@@ -21,8 +23,7 @@ async function choose(page, action, name) {
 }
 
 const dialog = (page) => page.getByRole("dialog").last();
-const storedKeys = (page) =>
-  page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes("measurement:")));
+const storedKeys = async (page) => Object.keys(await readRows(page)).filter((key) => key.includes("measurement:"));
 
 async function reopenSaved(page) {
   await page.reload();
@@ -67,14 +68,16 @@ test("markup, quotes, emoji and right-to-left text stay text, also after a resta
 });
 
 test("with the browser's storage full, an edit says so and loses nothing", async () => {
-  const page = await openSaved([field]);
-  await page.evaluate(() => {
-    for (let size = 2 ** 22, key = 0; size >= 1; size /= 2) {
-      try {
-        for (;;) localStorage.setItem(`filler${key++}`, "x".repeat(size));
-      } catch {}
-    }
-  });
+  // Chromium trusts a quota for half a minute, so it is set before the page first writes.
+  async function prepare(own) {
+    const session = await own.context().newCDPSession(own);
+    await session.send("Storage.overrideQuotaForOrigin", { origin: suite.backend.url, quotaSize: 2 ** 18 });
+  }
+  const page = await openSaved([field], { prepare });
+  for (let size = 2 ** 17, count = 0; size >= 64; count++) {
+    const filler = { [`filler${count}`]: randomBytes(size).toString("base64") };
+    await writeRecords(page, filler).catch(() => (size /= 2));
+  }
   await choose(page, "Edit", "Field A");
   await control(page, "Notes", "textbox").fill("Winter barley, sown in October");
   await tapControl(page, "Save");
@@ -123,7 +126,7 @@ test("a refused purchase leaves the user on the Paywall; a granted one outlasts 
   await tapControl(page, "Continue");
   await seeText(page, /^The purchase did not go through/);
 
-  await page.evaluate(() => localStorage.removeItem("billing"));
+  await writeRecords(page, { billing: null });
   await tapControl(page, "Continue");
   await seeText(page, "Premium · Weekly");
 

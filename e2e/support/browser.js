@@ -1,5 +1,6 @@
 import { chromium } from "playwright-core";
 import { findChromium } from "../../scripts/lib/chromium.js";
+import { rowsOf, writeRecords } from "./storage.js";
 
 // Chromium stays on loopback: every other name fails to resolve.
 const FLAGS = [
@@ -29,8 +30,8 @@ async function blankPageAt(context, url) {
 
 // Chromium drops the last writes of a page that closes at once, as the one behind Playwright's `storageState` does.
 // So the writing page stays open until another page has seen every record.
-async function storeRecords(context, url, records) {
-  const entries = Object.entries(records).map(([key, data]) => [key, JSON.stringify({ version: 1, data })]);
+async function storeAsReleased(context, url, records) {
+  const entries = Object.entries(rowsOf(records));
   if (entries.length === 0) return;
   const [writer, reader] = await Promise.all([blankPageAt(context, url), blankPageAt(context, url)]);
   await writer.evaluate((own) => own.forEach(([key, value]) => localStorage.setItem(key, value)), entries);
@@ -38,12 +39,19 @@ async function storeRecords(context, url, records) {
   await Promise.all([writer.close(), reader.close()]);
 }
 
+async function storeInDatabase(context, url, records) {
+  const writer = await blankPageAt(context, url);
+  await writeRecords(writer, records);
+  await writer.close();
+}
+
 /**
- * Opens the app on a fresh touch phone. `records` are stored first, once, as { key: data }; `position` ({ lat, lng })
- * grants location; `prepare(page)` runs before the page loads; the rest goes to Playwright's `newContext`.
+ * Opens the app on a fresh touch phone. `records` are stored first, once, as { key: data }: where release 1.0
+ * kept them, or with `isMoved` straight in the database, which has room for more. `position` ({ lat, lng }) grants
+ * location; `prepare(page)` runs before the page loads; the rest goes to Playwright's `newContext`.
  * Uncaught errors collect in `page.errors`.
  */
-export async function openApp(browser, url, { records = {}, position, prepare, ...options } = {}) {
+export async function openApp(browser, url, { records = {}, isMoved, position, prepare, ...options } = {}) {
   const context = await browser.newContext({
     viewport: SCREENS.phone,
     hasTouch: true,
@@ -58,7 +66,7 @@ export async function openApp(browser, url, { records = {}, position, prepare, .
     ...options,
   });
   context.setDefaultTimeout(45_000);
-  await storeRecords(context, url, records);
+  await (isMoved ? storeInDatabase : storeAsReleased)(context, url, records);
   const page = await context.newPage();
   page.errors = [];
   page.on("pageerror", (error) => page.errors.push(error));

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, beforeEach } from "node:test";
 import { startFaultyProxy } from "./faultyProxy.js";
+import { readRows } from "./storage.js";
 import { control, eventually, seeText, setUpSuite } from "./suite.js";
 
 export const OFFLINE = "You're offline";
@@ -58,4 +59,4 @@ export function setUpFaultySuite(backendOptions) {
   });
 }
 
-export const storedRows = (page) => page.evaluate(() => ({ ...localStorage, camera: null }));
+export const storedRows = async (page) => ({ ...(await readRows(page)), camera: null });

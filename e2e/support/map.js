@@ -1,10 +1,11 @@
 import sharp from "sharp";
+import { readRows } from "./storage.js";
 
 /** The stored record that opens the map at `camera`. */
 export const openedAt = (camera) => ({ camera: { camera } });
 
 /** Where the map last came to rest. */
-export const storedViewpoint = (page) => page.evaluate(() => JSON.parse(localStorage.camera).data.camera);
+export const storedViewpoint = async (page) => JSON.parse((await readRows(page, "camera")).camera).data.camera;
 
 /** Waits until MapLibre has taken over the Map screen. */
 export const waitForGl = (page) => page.getByTestId("map").locator(".maplibregl-canvas").waitFor();

@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { createViewport } from "../../src/utils/geo/viewport.js";
 import { control, eventually, openTab, seeText, tapControl } from "./suite.js";
+import { readRows } from "./storage.js";
 import { fingersOn } from "./touch.js";
 
 /** Four corners that are clear of the controls on every screen size. */
@@ -54,14 +55,8 @@ export const labelsOn = (page) =>
     .evaluateAll((pills) => pills.map((pill) => pill.getBoundingClientRect().toJSON()));
 
 /** The data of the small records whose keys start with `prefix`. */
-export const storedUnder = (page, prefix) =>
-  page.evaluate(
-    (start) =>
-      Object.entries(localStorage)
-        .filter(([key]) => key.startsWith(start))
-        .map(([, text]) => JSON.parse(text).data),
-    prefix,
-  );
+export const storedUnder = async (page, prefix) =>
+  Object.values(await readRows(page, prefix)).map((text) => JSON.parse(text).data);
 
 /** Saves the drawing as a premium user, and gives the stored measurement. */
 export async function saveAs(page, name, notes = "") {

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import Button from "../components/common/Button";
 import Page from "../components/common/Page";
 import RoundButton from "../components/common/RoundButton";
@@ -11,6 +10,7 @@ import { useSelection } from "../components/saved/useSelection";
 import { useFavoritesStore } from "../state/saved/favoritesStore";
 import { useTranslation } from "../state/app/languageStore";
 import { useMeasurementsStore } from "../state/saved/measurementsStore";
+import { setSavedView, useSavedViewStore } from "../state/saved/savedViewStore";
 import { COLORS } from "../theme/tokens";
 
 const LISTS = ["measurements", "favorites"];
@@ -19,7 +19,7 @@ export default function SavedScreen() {
   const { t } = useTranslation();
   const hasMeasurements = useMeasurementsStore((state) => state.measurements.length > 0);
   const hasFavorites = useFavoritesStore((state) => state.favorites.length > 0);
-  const [chosenList, setChosenList] = useState(null);
+  const chosenList = useSavedViewStore((state) => state.list);
   const selection = useSelection();
   // Until the user chooses, the list with something in it shows.
   const list = chosenList ?? (hasFavorites && !hasMeasurements ? "favorites" : "measurements");
@@ -48,7 +48,7 @@ export default function SavedScreen() {
           className="mx-4 mb-2"
           options={LISTS.map((value) => ({ value, title: t(`saved.${value}`) }))}
           value={list}
-          onChange={setChosenList}
+          onChange={(chosen) => setSavedView({ list: chosen, query: "" })}
         />
       )}
       <UnreadableNotice />

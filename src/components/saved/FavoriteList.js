@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { removeFavorite, useFavoritesStore } from "../../state/saved/favoritesStore";
 import { useTranslation } from "../../state/app/languageStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
+import { useSavedViewStore } from "../../state/saved/savedViewStore";
 import { COLORS } from "../../theme/tokens";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import { searchItems } from "../../utils/measurements/listing";
@@ -26,7 +27,7 @@ export default function FavoriteList() {
   const navigation = useNavigation();
   const favorites = useFavoritesStore((state) => state.favorites);
   const coordFormat = useSettingsStore((state) => state.coordFormat);
-  const [query, setQuery] = useState("");
+  const query = useSavedViewStore((state) => state.query);
   const [toDelete, setToDelete] = useState(null);
 
   const renderItem = ({ item }) => (
@@ -58,7 +59,7 @@ export default function FavoriteList() {
         />
       ) : (
         <>
-          <SearchRow query={query} onChange={setQuery} />
+          <SearchRow />
           <SavedList data={searchItems(favorites, query).slice().reverse()} renderItem={renderItem} />
         </>
       )}

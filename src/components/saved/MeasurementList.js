@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "../../state/app/languageStore";
 import { useMeasurementsStore } from "../../state/saved/measurementsStore";
+import { chooseOrder, useSavedChoices, useSavedViewStore } from "../../state/saved/savedViewStore";
 import { searchItems, sortMeasurements } from "../../utils/measurements/listing";
 import ImportButton from "../files/import/ImportButton";
 import MeasurementDialogs from "./MeasurementDialogs";
@@ -17,8 +18,9 @@ export default function MeasurementList({ selection }) {
   const navigation = useNavigation();
   const measurements = useMeasurementsStore((state) => state.measurements);
   const list = useRef(null);
-  const [query, setQuery] = useState("");
-  const [order, setOrder] = useState("newest");
+  const query = useSavedViewStore((state) => state.query);
+  const revealedAt = useSavedViewStore((state) => state.revealedAt);
+  const order = useSavedChoices((state) => (revealedAt ? "newest" : state.order));
   const [unfoldedId, setUnfoldedId] = useState(null);
   const [dialog, setDialog] = useState(null);
   const sorted = useMemo(() => sortMeasurements(measurements, order, language), [measurements, order, language]);
@@ -63,10 +65,10 @@ export default function MeasurementList({ selection }) {
         </NothingSaved>
       ) : (
         <>
-          <SearchRow query={query} onChange={setQuery}>
-            <SortButton order={order} onChange={setOrder} />
+          <SearchRow>
+            <SortButton order={order} onChange={chooseOrder} />
           </SearchRow>
-          <SavedList key={order} ref={list} data={shown} renderItem={renderItem} />
+          <SavedList key={revealedAt ?? order} ref={list} data={shown} renderItem={renderItem} />
         </>
       )}
       {selected && (

@@ -1,9 +1,11 @@
 import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
+import { setSavedView, useSavedViewStore } from "../../state/saved/savedViewStore";
 import SearchField from "../common/SearchField";
 
-export default function SearchRow({ query, onChange, children }) {
+export default function SearchRow({ children }) {
   const { t } = useTranslation();
+  const query = useSavedViewStore((state) => state.query);
   return (
     <View className="flex-row items-center gap-2 px-4 pb-2">
       <SearchField
@@ -11,7 +13,7 @@ export default function SearchRow({ query, onChange, children }) {
         placeholder={t("saved.searchHint")}
         className="flex-1"
         value={query}
-        onChangeText={onChange}
+        onChangeText={(text) => setSavedView({ query: text })}
       />
       {children}
     </View>

@@ -1,8 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createPacer } from "../../utils/pacer";
 import { ANY_DATA } from "../../utils/saved/format";
 import { ownerOfPart, readParts, toRows } from "./parts";
 import { createQueue } from "./queue";
+import { rows as deviceRows } from "./rows";
 
 // AsyncStorage's multiGet is quadratic in its keys, and iOS rewrites its whole index on every call that writes.
 const BATCH_SIZE = 200;
@@ -11,17 +11,6 @@ const inBatches = (items) =>
   Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, n) =>
     items.slice(n * BATCH_SIZE, (n + 1) * BATCH_SIZE),
   );
-
-// One row that cannot be read fails its whole batch.
-const readRows = (keys) =>
-  AsyncStorage.multiGet(keys).catch(() =>
-    Promise.all(keys.map(async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)])),
-  );
-
-// What cannot be cleared now is in no one's way, and the next `readAll` tries again.
-async function discard(keys) {
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys).catch(() => {});
-}
 
 function partsOwnedBy(owners, allKeys) {
   const wanted = new Set(owners);
@@ -33,13 +22,24 @@ function partsOwnedBy(owners, allKeys) {
  * older ones up to date. Calls take effect in the order made. Whenever the app dies, each record is whole: its
  * old version or its new.
  */
-export function createCollection(prefix, format = ANY_DATA) {
+export function createCollection(prefix, format = ANY_DATA, rows = deviceRows) {
   const inTurn = createQueue();
   const keyOf = (id) => `${prefix}:${id}`;
   const isOwn = (key) => key?.startsWith(`${prefix}:`);
 
+  // One row that cannot be read fails its whole batch.
+  const readRows = (keys) =>
+    rows
+      .multiGet(keys)
+      .catch(() => Promise.all(keys.map(async (key) => [key, await rows.getItem(key).catch(() => null)])));
+
+  // What cannot be cleared now is in no one's way, and the next `readAll` tries again.
+  async function discard(keys) {
+    if (keys.length > 0) await rows.multiRemove(keys).catch(() => {});
+  }
+
   async function readAll({ keepsStrays = false } = {}) {
-    const allKeys = await AsyncStorage.getAllKeys();
+    const allKeys = await rows.getAllKeys();
     const strayParts = new Set(allKeys.filter((key) => isOwn(ownerOfPart(key))));
     const records = [];
     const unreadable = [];
@@ -48,7 +48,7 @@ export function createCollection(prefix, format = ANY_DATA) {
       for (const [key, text] of await readRows(keys)) {
         try {
           const head = JSON.parse(text);
-          const { data, keys: used = [] } = head.parts ? await readParts(key, head.parts) : head;
+          const { data, keys: used = [] } = head.parts ? await readParts(rows, key, head.parts) : head;
           records.push(format.read(data, head.version ?? null));
           used.forEach((part) => strayParts.delete(part));
         } catch {
@@ -63,18 +63,18 @@ export function createCollection(prefix, format = ANY_DATA) {
   }
 
   async function write(records, onProgress) {
-    const earlierKeys = await AsyncStorage.getAllKeys();
+    const earlierKeys = await rows.getAllKeys();
     const isEarlier = new Set(earlierKeys);
     const added = [];
     let done = 0;
     try {
       for (const batch of inBatches(records)) {
-        const rows = batch.map((record) => toRows(keyOf(record.id), format.version, record));
-        for (const { head, parts } of rows) {
+        const cut = batch.map((record) => toRows(keyOf(record.id), format.version, record));
+        for (const { head, parts } of cut) {
           if (!isEarlier.has(head[0])) added.push(head[0], ...parts.map(([key]) => key));
-          for (const [key, text] of parts) await AsyncStorage.setItem(key, text);
+          for (const [key, text] of parts) await rows.setItem(key, text);
         }
-        await AsyncStorage.multiSet(rows.map(({ head }) => head));
+        await rows.multiSet(cut.map(({ head }) => head));
         done += batch.length;
         onProgress?.(done, records.length);
       }
@@ -90,8 +90,8 @@ export function createCollection(prefix, format = ANY_DATA) {
 
   async function remove(ids) {
     const keys = ids.map(keyOf);
-    const parts = partsOwnedBy(keys, await AsyncStorage.getAllKeys());
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    const parts = partsOwnedBy(keys, await rows.getAllKeys());
+    if (keys.length > 0) await rows.multiRemove(keys);
     await discard(parts);
   }
 

@@ -1,5 +1,10 @@
 // An import writes thousands of keys, which should cost one reading.
-const QUIET_MS = 50;
+const QUIET_MS = 200;
+
+// A channel does not hear its own messages.
+const channel = new BroadcastChannel("map-explorer-rows");
+
+export const tellOtherTabs = (keys) => channel.postMessage([...new Set(keys.map((key) => key.split(":")[0]))]);
 
 /**
  * Calls `readers[name]()` after another browser tab has changed the key `name`, or keys that start with `name:`.
@@ -8,18 +13,16 @@ const QUIET_MS = 50;
 export function watchOtherTabs(readers) {
   const timers = new Map();
 
-  function handleChange({ key }) {
-    // Clearing the site's data names no key.
-    const names = Object.keys(readers).filter((name) => key === null || key.split(":")[0] === name);
-    for (const name of names) {
+  function handleChange({ data: names }) {
+    for (const name of names.filter((own) => Object.hasOwn(readers, own))) {
       clearTimeout(timers.get(name));
       timers.set(name, setTimeout(readers[name], QUIET_MS));
     }
   }
 
-  window.addEventListener("storage", handleChange);
+  channel.addEventListener("message", handleChange);
   return () => {
-    window.removeEventListener("storage", handleChange);
+    channel.removeEventListener("message", handleChange);
     timers.forEach((timer) => clearTimeout(timer));
   };
 }

@@ -1,5 +1,4 @@
 // Android cannot read back a row over 2 MB, so a long record is cut into parts, and its own key names them.
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { newId } from "../app/ids";
 
 // A UTF-16 unit takes at most three bytes.
@@ -40,9 +39,9 @@ export function toRows(key, version, data) {
 }
 
 /** Reads a long record, given the `parts` that its own key holds. Resolves to its data and the keys that it uses. */
-export async function readParts(key, parts) {
+export async function readParts(rows, key, parts) {
   const keys = partKeys(key, parts);
-  const pieces = await Promise.all(keys.map((name) => AsyncStorage.getItem(name)));
+  const pieces = await Promise.all(keys.map((name) => rows.getItem(name)));
   if (pieces.includes(null)) throw new Error(`A part of ${key} is missing`);
   return { data: JSON.parse(lengthen(pieces.join(""))).data, keys };
 }

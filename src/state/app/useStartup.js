@@ -7,6 +7,7 @@ import { loadEntitlement } from "../billing/entitlementStore";
 import { loadFavorites } from "../saved/favoritesStore";
 import { loadGpsStats } from "../gps/gpsStatsStore";
 import { loadMeasurements } from "../saved/measurementsStore";
+import { loadSavedChoices } from "../saved/savedViewStore";
 import { followConnection } from "./networkStore";
 import { loadQuota } from "../panoramas/quotaStore";
 import { loadSettings } from "./settingsStore";
@@ -15,7 +16,7 @@ import { loadWebcamShelf } from "../webcams/webcamShelfStore";
 // Each stage may rely on the one before. They read the device's storage only, and no screen shows (so nothing is
 // written) until all have ended.
 const STAGES = [
-  [loadSettings, loadViewpoint, loadFavorites, loadWebcamShelf, loadQuota, loadGpsStats],
+  [loadSettings, loadViewpoint, loadFavorites, loadWebcamShelf, loadQuota, loadGpsStats, loadSavedChoices],
   [loadEntitlement],
   [loadDraft],
 ];
@@ -29,6 +30,7 @@ const SHARED_BY_TABS = {
   webcamShelf: loadWebcamShelf,
   quota: loadQuota,
   gpsStats: loadGpsStats,
+  savedChoices: loadSavedChoices,
 };
 
 async function loadStoredState() {

@@ -1,4 +1,5 @@
 // Keeps a premium user's unsaved drawing across a restart. A free user's is never stored.
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AppState } from "react-native";
 import { askBeforeLeaving } from "../../services/device/leaving";
 import { createCollection } from "../../services/storage/collection";
@@ -13,7 +14,8 @@ import { postNotice } from "../app/noticeStore";
 const ID = "current";
 const DELAY_MS = 500;
 
-const collection = createCollection("draft", DRAFT_FORMAT);
+// On the web this is localStorage, which alone finishes a write while the page is closing.
+const collection = createCollection("draft", DRAFT_FORMAT, AsyncStorage);
 
 let timer = null;
 let hasStoredDraft = false;

@@ -1,20 +1,11 @@
-import { foldText } from "../text/foldText.js";
+import { matchWords } from "../text/matchWords.js";
 
 export const ORDERS = ["newest", "oldest", "name", "size"];
 
-// Records never change in place, so each is folded once however much is typed.
-const foldedTexts = new WeakMap();
-
-function searchTextOf(item) {
-  if (!foldedTexts.has(item)) foldedTexts.set(item, foldText(`${item.name} ${item.notes ?? item.address ?? ""}`));
-  return foldedTexts.get(item);
-}
-
-/** The measurements or favorites whose name, notes or address hold every word of `query`. */
-export function searchItems(items, query) {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
-  return words.length === 0 ? items : items.filter((item) => words.every((word) => searchTextOf(item).includes(word)));
-}
+/** The measurements or favorites whose name, notes, address or attributes hold every word of a query. */
+export const searchItems = matchWords(({ name, notes, address, attributes = [] }) =>
+  [name, notes, address, ...attributes.map(([, text]) => text)].join(" "),
+);
 
 const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 const byBatch = (a, b) => (a.batchIndex ?? 0) - (b.batchIndex ?? 0) || compare(a.id, b.id);

@@ -5,6 +5,7 @@ import { haptics } from "../../../services/device/haptics";
 import { useIsPremium } from "../../../state/billing/entitlementStore";
 import { useTranslation } from "../../../state/app/languageStore";
 import { saveMeasurements } from "../../../state/saved/measurementsStore";
+import { revealNewest } from "../../../state/saved/savedViewStore";
 import { postNotice } from "../../../state/app/noticeStore";
 import { useSingleAction } from "../../../state/app/useSingleAction";
 import AppText from "../../common/AppText";
@@ -28,6 +29,7 @@ export default function ImportSaveBar({ chosen }) {
       return setFailure(error.reason);
     }
     haptics.success();
+    revealNewest();
     postNotice(t("files.import.saved", { count }));
     return navigation.isFocused() && navigation.popTo("Tabs", { screen: "Saved" });
   });

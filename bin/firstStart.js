@@ -2,46 +2,55 @@
 import fs from "node:fs";
 import path from "node:path";
 import readline from "node:readline/promises";
-import { addSource } from "../server/sources/add.js";
 import { listSources } from "../server/sources/store.js";
-import { OPEN_LISTS } from "../server/webcams/openLists.js";
-import { printAdded, withProgress } from "./report.js";
 
-const EXTRACTS = "https://download.geofabrik.de";
-
-async function chooseDownloads(ask) {
-  console.log(
-    ["These openly licensed camera lists can be downloaded:", ...OPEN_LISTS.map((list) => list.description)].join(
-      "\n  ",
-    ),
-  );
-  console.log("Checking all of their cameras downloads tens of gigabytes a day.");
-  const lists = /^y/i.test(await ask("Download them now? [y/N] ")) ? OPEN_LISTS : [];
+async function chooseDownloads(ask, describeOffer) {
+  const { OFFERS } = await import("../server/sources/offers.js");
+  const { EXTRACTS } = await import("../server/regions/findExtract.js");
+  const names = [];
+  for (const [name, offer] of Object.entries(OFFERS)) {
+    console.log(`\n${describeOffer(offer)}`);
+    if (/^y/i.test(await ask("Download them now? [y/N] "))) names.push(name);
+  }
   console.log(`\nStreets, search and directions need an OpenStreetMap extract. ${EXTRACTS} lists them.`);
-  const region = (await ask("Region to download, such as europe/andorra (Enter for none): ")).toLowerCase();
-  const isRegion = /^[a-z-]+(\/[a-z0-9-]+)+$/.test(region);
-  if (!isRegion && !/^(no?)?$/.test(region))
-    console.log(`"${region}" is not of the form continent/region, so no map is downloaded.`);
-  return [...lists, ...(isRegion ? [{ url: `${EXTRACTS}/${region}-latest.osm.pbf` }] : [])];
+  const region = await ask("Region to download, such as Andorra or europe/andorra (Enter for none): ");
+  return /^(no?|none)?$/i.test(region) ? names : [...names, region];
+}
+
+function canWrite(folder) {
+  try {
+    fs.mkdirSync(folder, { recursive: true });
+    fs.accessSync(folder, fs.constants.W_OK);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 export async function offerFirstDownloads(config, { input = process.stdin, output = process.stdout } = {}) {
   const marker = path.join(config.dataDir, "downloads-offered");
   if (!input.isTTY || !output.isTTY || fs.existsSync(marker) || listSources(config.dataDir).length > 0) return;
+  if (!canWrite(config.dataDir)) return;
 
+  const { describeOffer, getAll } = await import("./downloads.js");
   const terminal = readline.createInterface({ input, output });
   terminal.on("SIGINT", () => process.exit(130));
-  const downloads = await chooseDownloads(async (question) => (await terminal.question(question)).trim());
+  const names = await chooseDownloads(async (question) => (await terminal.question(question)).trim(), describeOffer);
   terminal.close();
-  fs.mkdirSync(config.dataDir, { recursive: true });
-  fs.writeFileSync(marker, "");
+  // On a full disk, the offer is simply made again.
+  await fs.promises.writeFile(marker, "").catch(() => {});
+  await getAll(config, names);
+  console.log('"map-explorer get" downloads these at any time.\n');
+}
 
-  for (const { url, name } of downloads) {
-    try {
-      printAdded(await withProgress((progress) => addSource(config, url, { name, progress })));
-    } catch (error) {
-      console.error(`Could not add ${url}: ${error.message}`);
-    }
-  }
-  console.log('Add more at any time with "map-explorer add FILE|FOLDER|URL".\n');
+const WHILE_MISSING = {
+  webcams: 'The webcams are samples. "map-explorer get webcams" adds real ones.',
+  panoramas: 'The only 360° view is a sample. "map-explorer get landmarks" adds real ones.',
+  region: 'Streets and directions need a region, as from "map-explorer get europe/andorra".',
+};
+
+/** Says how to get each kind of data that has not been added. */
+export function printMissingData({ dataDir }) {
+  const kinds = new Set(listSources(dataDir).map(({ kind }) => kind));
+  for (const [kind, advice] of Object.entries(WHILE_MISSING)) if (!kinds.has(kind)) console.log(advice);
 }

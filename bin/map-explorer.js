@@ -15,6 +15,10 @@ program
   .description("add an .osm.pbf extract, a camera list or a folder of 360° photos, from a path or a URL")
   .option("--name <name>", "the name to list it under; adding that name again replaces it")
   .action(run("add"));
+program
+  .command("get [names...]")
+  .description("list the open data on offer, or download it: webcams, landmarks, or a region such as europe/andorra")
+  .action(run("get"));
 program.command("list").description("show what was added").action(run("list"));
 program.command("remove <name>").description("remove something that was added").action(run("remove"));
 program.command("check-webcams").description("check every camera once, then exit").action(run("checkWebcams"));

@@ -5,7 +5,7 @@ import { keptSummary } from "../report.js";
 
 export default function list() {
   const sources = listSources(readConfig().dataDir);
-  if (sources.length === 0) console.log('Nothing was added yet. See "map-explorer add --help".');
+  if (sources.length === 0) console.log('Nothing was added yet. See "map-explorer get" and "map-explorer add --help".');
   for (const source of sources) {
     const damage = source.damage ?? findDamage(source.directory, () => true);
     if (damage) console.log(`${source.name}  (set aside: ${damage}. Add it again, or remove it.)`);

@@ -2,7 +2,7 @@ import { readConfig } from "../../server/config.js";
 import { clearStaging } from "../../server/sources/store.js";
 import { prepareCachedDatabases } from "../../server/world/cachedDatabase.js";
 import { TOWNS, WORLD_MAP } from "../../server/world/databases.js";
-import { offerFirstDownloads } from "../firstStart.js";
+import { offerFirstDownloads, printMissingData } from "../firstStart.js";
 
 export default async function serve() {
   const config = readConfig();
@@ -22,6 +22,7 @@ export default async function serve() {
     const address = await app.listen({ host: config.host, port: config.port });
     for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => app.close());
     console.log(`Map Explorer is running at ${address}`);
+    printMissingData(config);
   } catch (error) {
     await app.close();
     throw error;

@@ -20,9 +20,11 @@ function accessTo(db) {
     SELECT * FROM panoramas WHERE lat BETWEEN :lat - :latSpan AND :lat + :latSpan
     AND min(abs(lng - :lng), 360 - abs(lng - :lng)) <= :lngSpan`);
   const image = db.prepare("SELECT jpeg FROM images WHERE panoId = ? AND position = ?").pluck();
+  const images = db.prepare("SELECT jpeg FROM images WHERE panoId = ? ORDER BY position").pluck();
   return {
     find: (id) => byId.get(id),
     image: (id, position) => image.get(id, position),
+    images: (id) => images.all(id),
     /** The panoramas within `radiusM`, each with its `distanceM`. */
     around({ lat, lng }, radiusM) {
       const latSpan = pointAt({ lat: 0, lng: 0 }, 0, radiusM).lat;

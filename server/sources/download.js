@@ -10,9 +10,10 @@ function refuseIfTooLarge(bytes) {
   if (bytes > MAX_GIGABYTES * 1e9) throw new Error(`it is larger than ${MAX_GIGABYTES} GB`);
 }
 
-/** Saves `url` as `file`, through the address guard. A failure leaves no file. */
+/** Saves `url` as `file`, through the address guard. The file appears only once it is whole. */
 export async function download(config, url, file, progress = () => {}) {
   const outgoing = createOutgoing(config);
+  const part = `${file}.part`;
   try {
     const { headers, body } = await outgoing.open(url);
     const total = Number(headers["content-length"] ?? 0);
@@ -26,10 +27,13 @@ export async function download(config, url, file, progress = () => {}) {
       }
     }
     // Opened here, so that a quick failure cannot remove the file before the stream has created it.
-    await pipeline(body, counted, fs.createWriteStream(null, { fd: fs.openSync(file, "w") }));
+    await pipeline(body, counted, fs.createWriteStream(null, { fd: fs.openSync(part, "w") }));
+    fs.renameSync(part, file);
   } catch (error) {
-    fs.rmSync(file, { force: true });
-    throw new UserError(`Could not download ${url}: ${error.message || error.code}.`);
+    fs.rmSync(part, { force: true });
+    // A fault of our disk is not the publisher's.
+    if (["ENOSPC", "EDQUOT", "EROFS"].includes(error.code)) throw error;
+    throw new UserError(`Could not download ${url}: ${error.message || error.code}.`, { cause: error });
   } finally {
     await outgoing.close();
   }

@@ -1,4 +1,5 @@
 import { foldText } from "../../src/utils/text/foldText.js";
+import { OPEN_PHOTOS } from "../panoramas/openPhotos.js";
 import { plainWords } from "./words.js";
 
 // As well known as a town of so many people.
@@ -118,20 +119,21 @@ const PLACES = {
 
 const keyOf = (name) => plainWords(name).replace(/^the /, "");
 
-const ENTRIES = Object.entries(PLACES).flatMap(([countryCode, places]) =>
-  places.map(([name, lat, lng, others]) => ({
-    landmark: { id: foldText(name).replace(/\W+/g, "-"), name, countryCode, lat, lng },
-    keys: [name, ...(others?.split(",") ?? [])].map(keyOf),
-  })),
-);
+const idOf = (name) => foldText(name).replace(/\W+/g, "-");
+const byKey = new Map();
 
-export const LANDMARKS = ENTRIES.map(({ landmark }) => landmark);
-
-const withKey = (fits) =>
-  ENTRIES.filter(({ keys }) => keys.some(fits)).map(({ landmark }) => ({ ...landmark, weight: WEIGHT }));
-
-/** The landmarks that have `text` as one of their names. */
-export function landmarksNamed(text) {
-  const key = keyOf(text);
-  return withKey((other) => other === key);
+function listUnder(names, { name, countryCode, lat, lng }) {
+  const landmark = { id: idOf(name), name, countryCode, lat, lng };
+  for (const key of names.map(keyOf)) if (!byKey.has(key)) byKey.set(key, { ...landmark, weight: WEIGHT });
+  return landmark;
 }
+
+export const LANDMARKS = Object.entries(PLACES).flatMap(([countryCode, places]) =>
+  places.map(([name, lat, lng, others]) =>
+    listUnder([name, ...(others?.split(",") ?? [])], { name, countryCode, lat, lng }),
+  ),
+);
+for (const photo of OPEN_PHOTOS) listUnder([photo.name, photo.name.split(",")[0]], photo);
+
+/** The landmark that has `text` as one of its names, as a list of one or none. */
+export const landmarksNamed = (text) => (byKey.has(keyOf(text)) ? [byKey.get(keyOf(text))] : []);

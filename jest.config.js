@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   "nativewind",
   "uuid",
   "flatbush",
+  "jsts",
   "flatqueue",
   "htmlparser2",
   "dom(handler|utils|elementtype|-serializer)",

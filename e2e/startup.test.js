@@ -49,6 +49,7 @@ test("start-up fetches the app and the map, and they hold no globe, panorama, im
     assert.ok(everything.includes(mark), `"${mark}" no longer marks ${what}`);
     assert.ok(!fetched.includes(mark), `Start-up loads ${what}`);
   }
+  assert.ok(!fetched.includes("[Reanimated]"), "Start-up loads Reanimated; components/common/spring is the way to it");
 });
 
 test("another language adds only its own words and country names", async () => {

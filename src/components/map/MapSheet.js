@@ -1,12 +1,11 @@
 import { useEffect } from "react";
 import { ScrollView, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useTranslation } from "../../state/app/languageStore";
 import { scaled } from "../../theme/scale";
-import { MOTION } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import GlassPanel from "../common/GlassPanel";
 import RoundButton from "../common/RoundButton";
+import { SpringView, useSpring } from "../common/spring";
 import { useBackButton } from "../common/useBackButton";
 
 const RISE = 48;
@@ -14,15 +13,14 @@ const RISE = 48;
 /** A card at the foot of the map, which stays usable around it. `actions` stay in view while the rest scrolls. */
 export default function MapSheet({ title, subtitle, leading, actions, onClose, testID, children }) {
   const { t } = useTranslation();
-  const drop = useSharedValue(RISE);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const [slide, drop] = useSpring("translateY", RISE);
 
-  useEffect(() => drop.set(withSpring(0, MOTION.spring)), [drop]);
+  useEffect(() => drop.springTo(0), [drop]);
 
   useBackButton(onClose);
 
   return (
-    <Animated.View style={[{ width: "100%", maxWidth: scaled(440), flexShrink: 1 }, slide]}>
+    <SpringView style={[{ width: "100%", maxWidth: scaled(440), flexShrink: 1 }, slide]}>
       <GlassPanel testID={testID} style={{ margin: scaled(8), marginTop: 0, flexShrink: 1 }}>
         <View className="flex-row items-center gap-3 pl-4 pr-1 pt-2">
           {leading}
@@ -39,6 +37,6 @@ export default function MapSheet({ title, subtitle, leading, actions, onClose, t
         </ScrollView>
         <View className="flex-row gap-1.5 p-3">{actions}</View>
       </GlassPanel>
-    </Animated.View>
+    </SpringView>
   );
 }

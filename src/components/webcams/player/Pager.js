@@ -1,30 +1,27 @@
 import { useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
-import { MOTION } from "../../../theme/tokens";
+import { SpringView, useSpring } from "../../common/spring";
 
 const SWIPE_START = 16;
 const SWIPE_SHARE = 0.2;
 const FLICK_SPEED = 600;
 const END_RESISTANCE = 0.25;
-const SETTLE = { ...MOTION.spring, overshootClamping: true };
+const SETTLE = { overshootClamping: true };
 
 /** Slides between `items`, keeping only the current one and its two neighbours mounted. */
 export default function Pager({ items, index, width, onMove, onDragToward, onTap, renderItem }) {
-  // How far the current page is from its resting place.
-  const shift = useSharedValue(0);
-  const position = useSharedValue(index);
+  const rest = -index * width;
+  const [slide, shift] = useSpring("translateX", rest);
   const lastIndex = useRef(index);
 
   useLayoutEffect(() => {
     const step = index - lastIndex.current;
     lastIndex.current = index;
-    position.set(index);
-    if (step === 0) return;
-    shift.set(shift.get() + Math.sign(step) * width);
-    shift.set(withSpring(0, SETTLE));
-  }, [index, width, position, shift]);
+    // However far the index jumps, the pages slide by one.
+    shift.set(step === 0 ? rest : shift.get() - (step - Math.sign(step)) * width);
+    shift.springTo(rest, SETTLE);
+  }, [index, width, rest, shift]);
 
   const stepFor = (travel) => (items[index - Math.sign(travel)] ? -Math.sign(travel) : 0);
 
@@ -35,18 +32,17 @@ export default function Pager({ items, index, width, onMove, onDragToward, onTap
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .onUpdate(({ translationX }) => {
       const step = stepFor(translationX);
-      shift.set(translationX * (step ? 1 : END_RESISTANCE));
+      shift.set(rest + translationX * (step ? 1 : END_RESISTANCE));
       if (step) onDragToward(step);
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const isFlick = velocityX * Math.sign(translationX) > FLICK_SPEED;
       const step = isCompleted && (isFlick || Math.abs(translationX) > width * SWIPE_SHARE) && stepFor(translationX);
       if (step) onMove(step);
-      else shift.set(withSpring(0, SETTLE));
+      else shift.springTo(rest, SETTLE);
     });
   const tap = Gesture.Tap().withTestId("camera-tap").runOnJS(true).maxDistance(SWIPE_START).enabled(Boolean(onTap));
 
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() - position.get() * width }] }));
   const first = Math.max(0, index - 1);
   return (
     <GestureDetector
@@ -56,7 +52,7 @@ export default function Pager({ items, index, width, onMove, onDragToward, onTap
       )}
     >
       <View collapsable={false} className="absolute inset-0 overflow-hidden">
-        <Animated.View style={[{ width: items.length * width, height: "100%" }, slide]}>
+        <SpringView style={[{ width: items.length * width, height: "100%" }, slide]}>
           {items.slice(first, index + 2).map((item, offset) => (
             <View
               key={item.id}
@@ -68,7 +64,7 @@ export default function Pager({ items, index, width, onMove, onDragToward, onTap
               {renderItem(item, first + offset - index)}
             </View>
           ))}
-        </Animated.View>
+        </SpringView>
       </View>
     </GestureDetector>
   );

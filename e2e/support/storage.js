@@ -1,4 +1,5 @@
 // The app's rows in a browser: in IndexedDB, but for the draft, which is in localStorage.
+import { MEASUREMENT_FORMAT } from "../../src/utils/measurements/schema.js";
 
 /** Runs in the page. Puts `written` ({ key: text }, null to remove), and gives the rows whose keys start with `prefix`. */
 async function exchangeRows({ written = {}, prefix }) {
@@ -28,12 +29,16 @@ async function exchangeRows({ written = {}, prefix }) {
   return Object.fromEntries([...local, ...keys.result.map((key, index) => [key, texts.result[index]])]);
 }
 
-/** `records` ({ key: data }) as rows of text. Null stays null. */
-export const rowsOf = (records) =>
-  Object.fromEntries(Object.entries(records).map(([key, data]) => [key, data && JSON.stringify({ version: 1, data })]));
+/** `records` ({ key: data }) as rows of text, by default as release 1.0 wrote them. Null stays null. */
+export const rowsOf = (records, versionOf = () => 1) =>
+  Object.fromEntries(
+    Object.entries(records).map(([key, data]) => [key, data && JSON.stringify({ version: versionOf(key), data })]),
+  );
+
+const todaysVersion = (key) => (key.startsWith("measurement:") ? MEASUREMENT_FORMAT.version : 1);
 
 /** The rows whose keys start with `prefix`, as { key: text }. */
 export const readRows = (page, prefix = "") => page.evaluate(exchangeRows, { prefix });
 
 /** Stores `records` ({ key: data }) as another tab would. Null removes one. */
-export const writeRecords = (page, records) => page.evaluate(exchangeRows, { written: rowsOf(records) });
+export const writeRecords = (page, records) => page.evaluate(exchangeRows, { written: rowsOf(records, todaysVersion) });

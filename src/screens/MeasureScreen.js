@@ -2,19 +2,19 @@ import { useRef } from "react";
 import { View } from "react-native";
 import MeasureCanvas from "../components/measure/canvas/MeasureCanvas";
 import MeasureControls from "../components/measure/MeasureControls";
-import SimplifyModal from "../components/measure/tools/SimplifyModal";
+import ReopeningModal from "../components/measure/ReopeningModal";
 import { useNeighbors } from "../components/measure/canvas/useNeighbors";
 import { useReopening } from "../components/measure/useReopening";
 
 export default function MeasureScreen() {
   const mapRef = useRef(null);
   const saved = useNeighbors();
-  const { crowded, choose, dismiss } = useReopening(mapRef);
+  const question = useReopening(mapRef);
   return (
     <View className="flex-1 bg-page">
       <MeasureCanvas mapRef={mapRef} saved={saved} />
       <MeasureControls mapRef={mapRef} saved={saved} />
-      {crowded && <SimplifyModal measurement={crowded} onChoose={choose} onDismiss={dismiss} />}
+      {question && <ReopeningModal {...question} />}
     </View>
   );
 }

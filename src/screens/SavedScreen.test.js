@@ -12,7 +12,11 @@ import {
 } from "../../test/sampleMeasurements";
 import { storeRecords } from "../../test/storeRecords";
 import { readRecord } from "../services/storage/records";
+import { currentDrawing } from "../state/measure/drawingStore";
+import { revealNewest, setSavedView } from "../state/saved/savedViewStore";
+import { drawingOf } from "../utils/measure/drawing";
 import { pointAt } from "../utils/geo/geodesic";
+import { MEASUREMENT_FORMAT } from "../utils/measurements/schema";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -64,7 +68,7 @@ test("acceptance check 12: a deleted measurement leaves the list and the map", a
   await press("Delete");
   await pressInDialog("Delete");
   expect(await screen.findByText("No saved items yet")).toBeOnTheScreen();
-  expect(await readRecord("measurement:field-a")).toBeUndefined();
+  expect(await readRecord("measurement:field-a", MEASUREMENT_FORMAT)).toBeUndefined();
 
   await openTab("Map");
   expect(screen.queryByTestId("map-marker")).toBeNull();
@@ -102,7 +106,10 @@ test("the form checks its fields, keeps them through a failed write, and saves a
   await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
   expect(await screen.findByText("Saved “Field A (2)”")).toBeOnTheScreen();
   expect(AsyncStorage.multiSet).toHaveBeenCalledTimes(1);
-  expect(await readRecord("measurement:fence")).toMatchObject({ name: "Field A (2)", notes: "Needs three new posts" });
+  expect(await readRecord("measurement:fence", MEASUREMENT_FORMAT)).toMatchObject({
+    name: "Field A (2)",
+    notes: "Needs three new posts",
+  });
 });
 
 test("typed text is not dropped without a question", async () => {
@@ -115,7 +122,7 @@ test("typed text is not dropped without a question", async () => {
   await press("Close");
   await press("Discard");
   expect(screen.queryByLabelText("Notes")).toBeNull();
-  expect(await readRecord("measurement:field-a")).toEqual(field);
+  expect(await readRecord("measurement:field-a", MEASUREMENT_FORMAT)).toEqual(field);
 });
 
 test("the list sorts, and searches names and notes whatever their case or accents", async () => {
@@ -196,4 +203,37 @@ test("a favorite opens with one tap, and can be deleted", async () => {
   await press("Delete Harbour");
   await pressInDialog("Delete");
   expect(await screen.findByText("No saved items yet")).toBeOnTheScreen();
+});
+
+test("Edit shape asks before it replaces an unsaved drawing", async () => {
+  const draft = drawingOf({ kind: "distance", points: field.points.slice(0, 2) });
+  await storeRecords({ ...measurementRecords([field]), "draft:current": draft });
+  await launchApp();
+  await openTab("Saved");
+  await press("Actions for Field A");
+  await press("Edit shape");
+  await screen.findByText("Discard the unsaved drawing?");
+  await press("Cancel");
+  expect(currentDrawing()).toEqual(draft);
+  await openTab("Saved");
+  await press("Edit shape");
+  await press("Discard");
+  expect(currentDrawing()).toEqual(drawingOf(field));
+});
+
+test("the sort outlasts a restart, and what is fresh comes first, past a search and the other list", async () => {
+  const later = sampleMeasurement({ id: "z", name: "Zed", createdAt: "2026-01-01T00:00:00.000Z" });
+  const firstRow = () => screen.getAllByRole("button", { name: /^Actions for/ })[0].props.accessibilityLabel;
+  await storeRecords(measurementRecords([field, later]));
+  await launchApp();
+  await openTab("Saved");
+  await press("Sort");
+  await press("By name", "radio");
+  await launchApp();
+  await openTab("Saved");
+  expect(firstRow()).toBe("Actions for Field A");
+  fireEvent.changeText(screen.getByLabelText("Search saved items"), "field");
+  act(() => setSavedView({ list: "favorites" }));
+  act(() => revealNewest());
+  expect(firstRow()).toBe("Actions for Zed");
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { billing } from "../../services/billing";
 import { useTranslation } from "../../state/app/languageStore";
+import { useEntitlementStore } from "../../state/billing/entitlementStore";
 import { usePlans } from "../../state/billing/usePlans";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
@@ -17,7 +18,10 @@ import { usePurchase } from "./usePurchase";
 export default function PlanOffer({ reason, onUnlocked }) {
   const { t } = useTranslation();
   const plans = usePlans();
-  const [planId, setPlanId] = useState("monthly");
+  const currentId = useEntitlementStore(({ isPremium, verified }) => (isPremium ? verified.productId : null));
+  const [chosenId, setChosenId] = useState(null);
+  const planId = chosenId ?? currentId ?? "monthly";
+  const isHeld = planId === currentId || currentId === "lifetime";
   const { buy, restore, isBusy, problem } = usePurchase(onUnlocked);
 
   const withoutPlans = plans.isError ? (
@@ -31,11 +35,16 @@ export default function PlanOffer({ reason, onUnlocked }) {
       <ScrollView className="sm:grow-0">
         <View className="gap-3 p-4 pt-1">
           <PremiumPitch reason={reason} />
-          {plans.data ? <PlanPicker plans={plans.data} value={planId} onChange={setPlanId} /> : withoutPlans}
+          {plans.data ? (
+            <PlanPicker plans={plans.data} value={planId} currentId={currentId} onChange={setChosenId} />
+          ) : (
+            withoutPlans
+          )}
           <LegalLinks />
         </View>
       </ScrollView>
       <View className="gap-2 border-t border-divider px-4 py-3 sm:border-t-0">
+        {currentId && !isHeld && <HintStrip tone="premium" icon="time-outline" text={t("billing.keepsTime")} />}
         {problem && <HintStrip tone="danger" icon="alert-circle" text={problem} />}
         <View className="flex-row flex-wrap gap-2">
           <Button title={t("billing.restore")} tone="neutral" className="grow" isDisabled={isBusy} onPress={restore} />
@@ -44,7 +53,7 @@ export default function PlanOffer({ reason, onUnlocked }) {
             tone="premium"
             className="grow-[4]"
             isBusy={isBusy}
-            isDisabled={!plans.data}
+            isDisabled={!plans.data || isHeld}
             onPress={() => buy(planId)}
           />
         </View>

@@ -6,19 +6,20 @@ import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Tappable from "../common/Tappable";
 
-export default function PlanPicker({ plans, value, onChange }) {
+export default function PlanPicker({ plans, value, currentId, onChange }) {
   const { t, language } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t("billing.plans")} className="gap-2">
       {plans.map(({ id, price, currency }) => {
         const isChosen = id === value;
         const title = t(`billing.plan.${id}`);
+        const mark = id === currentId && t("billing.yourPlan");
         const priceText = new Intl.NumberFormat(language, { style: "currency", currency }).format(price);
         return (
           <Tappable
             key={id}
             role="radio"
-            label={`${title}, ${priceText}`}
+            label={[title, priceText, mark].filter(Boolean).join(", ")}
             aria-checked={isChosen}
             onPress={() => onChange(id)}
             className={classes(
@@ -32,9 +33,14 @@ export default function PlanPicker({ plans, value, onChange }) {
               color={isChosen ? COLORS.premium : COLORS.subtle}
             />
             <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-              <AppText variant="strong" className="shrink">
-                {title}
-              </AppText>
+              <View className="shrink">
+                <AppText variant="strong">{title}</AppText>
+                {mark && (
+                  <AppText variant="label" className="text-premium">
+                    {mark}
+                  </AppText>
+                )}
+              </View>
               <AppText variant="section">{priceText}</AppText>
             </View>
           </Tappable>

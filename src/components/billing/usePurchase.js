@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { haptics } from "../../services/device/haptics";
 import { purchasePlan, restorePurchases } from "../../state/billing/entitlementStore";
+import { BillingTimeout } from "../../state/billing/inTime";
 import { useTranslation } from "../../state/app/languageStore";
 import { postNotice } from "../../state/app/noticeStore";
 import { useSingleAction } from "../../state/app/useSingleAction";
@@ -10,10 +11,13 @@ export function usePurchase(onUnlocked) {
   const { t } = useTranslation();
   const [problem, setProblem] = useState(null);
 
-  const [run, isBusy] = useSingleAction(async (request, { ifFree, ifFailed }) => {
+  const [run, isBusy] = useSingleAction(async (request, { ifFree, ifFailed, ifLate = ifFailed }) => {
     setProblem(null);
-    const isPremium = await request().catch(() => null);
-    if (!isPremium) return setProblem(isPremium === null ? ifFailed : ifFree);
+    try {
+      if (!(await request())) return setProblem(ifFree);
+    } catch (error) {
+      return setProblem(error instanceof BillingTimeout ? ifLate : ifFailed);
+    }
     haptics.success();
     postNotice(t("billing.unlocked"));
     onUnlocked?.();
@@ -23,7 +27,8 @@ export function usePurchase(onUnlocked) {
     isBusy,
     problem,
     // Whoever cancels knows why nothing happened.
-    buy: (productId) => run(() => purchasePlan(productId), { ifFree: null, ifFailed: t("billing.refused") }),
+    buy: (productId) =>
+      run(() => purchasePlan(productId), { ifFree: null, ifFailed: t("billing.refused"), ifLate: t("billing.late") }),
     restore: () => run(restorePurchases, { ifFree: t("billing.nothingToRestore"), ifFailed: t("billing.unreachable") }),
   };
 }

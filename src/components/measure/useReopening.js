@@ -1,12 +1,14 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
+import isEqual from "fast-deep-equal";
 import { useEffect } from "react";
-import { editDrawing } from "../../state/measure/drawingStore";
+import { editDrawing, useDrawingStore } from "../../state/measure/drawingStore";
 import { useMeasurementsStore } from "../../state/saved/measurementsStore";
 import { settleViewpoint } from "../../state/measure/measureViewStore";
-import { stopTool } from "../../state/measure/toolStore";
-import { drawingOf } from "../../utils/measure/drawing";
+import { stopTool, useToolStore } from "../../state/measure/toolStore";
+import { drawingOf, shapeOf } from "../../utils/measure/drawing";
 import { hasTooManyCorners } from "../../utils/measure/thinning";
 import { viewpointFor } from "./canvas/framing";
+import { useReopened } from "./useReopened";
 
 // One step of the history, so Undo brings back whatever was being drawn.
 function open(map, drawing) {
@@ -17,27 +19,35 @@ function open(map, drawing) {
   map.jumpTo(viewpoint);
 }
 
+const isUnsaved = (drawing, saved) =>
+  drawing.points.length > 0 && !(saved && isEqual(shapeOf(drawing), shapeOf(drawingOf(saved))));
+
 /**
- * Opens the measurement that the route names. One with too many corners is given back as `crowded` instead, until
- * `choose(drawing)` opens a version of it or `dismiss()` drops it.
+ * Opens the measurement that the route names. Where it has too many corners or would replace unsaved work, this
+ * gives the props of a ReopeningModal instead.
  */
 export function useReopening(mapRef) {
   const navigation = useNavigation();
   const id = useRoute().params?.measurementId;
   const wanted = useMeasurementsStore((state) => (id ? state.measurements.find((own) => own.id === id) : undefined));
-  const crowded = wanted && hasTooManyCorners(wanted) ? wanted : null;
+  const reopened = useReopened();
+  const hasUnsavedDrawing = useDrawingStore((state) => Boolean(wanted) && isUnsaved(state.present, reopened));
+  // A walk joins the drawing only when it ends.
+  const hasToolAtWork = useToolStore((state) => Boolean(state.tool?.isExclusive));
+  const isReplacing = hasUnsavedDrawing || hasToolAtWork;
+  const isAsking = Boolean(wanted) && (isReplacing || hasTooManyCorners(wanted));
   const dismiss = () => navigation.setParams({ measurementId: undefined });
 
   useEffect(() => {
-    if (!wanted || crowded) return;
+    if (!wanted || isAsking) return;
     open(mapRef.current, drawingOf(wanted));
     navigation.setParams({ measurementId: undefined });
-  }, [wanted, crowded, mapRef, navigation]);
+  }, [wanted, isAsking, mapRef, navigation]);
 
   function choose(drawing) {
     open(mapRef.current, drawing);
     dismiss();
   }
 
-  return { crowded, choose, dismiss };
+  return isAsking ? { measurement: wanted, isReplacing, onChoose: choose, onDismiss: dismiss } : null;
 }

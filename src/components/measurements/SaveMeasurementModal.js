@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
@@ -12,6 +13,8 @@ import { useMeasurementForm } from "./useMeasurementForm";
 function OpenForm({ onDismiss, ...target }) {
   const { t } = useTranslation();
   const form = useMeasurementForm(target);
+  // It waits, hidden and with its text, while the Paywall is up.
+  const isFocused = useIsFocused();
   const [isAsking, setIsAsking] = useState(false);
   const { kind } = target.shape ?? form.original;
 
@@ -57,7 +60,7 @@ function OpenForm({ onDismiss, ...target }) {
 
   return (
     <CardModal
-      isVisible
+      isVisible={isFocused}
       title={t(form.original ? "saved.form.editTitle" : "saved.form.saveTitle")}
       icon="bookmark"
       color={COLORS.premium}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { haptics } from "../../services/device/haptics";
 import { useTranslation } from "../../state/app/languageStore";
@@ -16,6 +17,7 @@ import {
 /** The name and notes form. It edits `measurementId` while that exists, and otherwise saves `shape` as a new one. */
 export function useMeasurementForm({ shape, measurementId, onSaved }) {
   const { t, format } = useTranslation();
+  const navigation = useNavigation();
   const [original] = useState(() =>
     useMeasurementsStore.getState().measurements.find(({ id }) => id === measurementId),
   );
@@ -32,11 +34,16 @@ export function useMeasurementForm({ shape, measurementId, onSaved }) {
     return original ? editMeasurement(original.id, fields) : (await saveMeasurements([fields]))[0];
   }
 
+  function handleFailure({ reason }) {
+    if (reason === "premium") navigation.navigate("Paywall", { reason: "save" });
+    else setFailure(t(`saved.errors.${reason}`));
+  }
+
   const [submit, isBusy] = useSingleAction(async () => {
     setWasSubmitted(true);
     if (isSaved.current || problems.name || problems.notes) return;
     setFailure(null);
-    const saved = await store().catch((error) => setFailure(t(`saved.errors.${error.reason}`)));
+    const saved = await store().catch(handleFailure);
     if (!saved) return haptics.error();
     isSaved.current = true;
     haptics.success();

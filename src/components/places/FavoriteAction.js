@@ -1,5 +1,5 @@
 import { haptics } from "../../services/device/haptics";
-import { addFavorite, findFavorite, removeFavorite, useFavoritesStore } from "../../state/saved/favoritesStore";
+import { addFavorites, findFavorite, removeFavorites, useFavoritesStore } from "../../state/saved/favoritesStore";
 import { useTranslation } from "../../state/app/languageStore";
 import { postNotice } from "../../state/app/noticeStore";
 import { useSingleAction } from "../../state/app/useSingleAction";
@@ -13,7 +13,7 @@ export default function FavoriteAction({ place }) {
 
   const [toggle] = useSingleAction(async () => {
     try {
-      await (favorite ? removeFavorite(favorite.id) : addFavorite(place));
+      await (favorite ? removeFavorites([favorite.id]) : addFavorites([place]));
     } catch {
       haptics.error();
       postNotice(t("common.writeFailed"));

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
-import { removeFavorite, useFavoritesStore } from "../../state/saved/favoritesStore";
+import { removeFavorites, useFavoritesStore } from "../../state/saved/favoritesStore";
 import { useTranslation } from "../../state/app/languageStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
 import { useSavedViewStore } from "../../state/saved/savedViewStore";
@@ -66,7 +66,7 @@ export default function FavoriteList() {
       {toDelete && (
         <DeleteModal
           items={[toDelete]}
-          onDelete={() => removeFavorite(toDelete.id)}
+          onDelete={() => removeFavorites([toDelete.id])}
           onDismiss={() => setToDelete(null)}
         />
       )}

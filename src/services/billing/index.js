@@ -1,7 +1,8 @@
 import { localBilling } from "./localBilling";
 
 /**
- * The app's Billing interface. A store's own version goes here, with the same members:
+ * The app's Billing interface. A store's own version goes here, with the same members, and must pass
+ * test/billingContract.js:
  *   getProducts()        [{ id, price, currency }]
  *   purchase(productId)  the entitlement, or null if the user cancels; rejects if the store refuses
  *   restore()            the entitlement

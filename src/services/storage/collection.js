@@ -38,7 +38,7 @@ export function createCollection(prefix, format = ANY_DATA, rows = deviceRows) {
     if (keys.length > 0) await rows.multiRemove(keys).catch(() => {});
   }
 
-  async function readAll({ keepsStrays = false } = {}) {
+  async function readAll({ keepsStrays = false } = {}, outdated = []) {
     const allKeys = await rows.getAllKeys();
     const strayParts = new Set(allKeys.filter((key) => isOwn(ownerOfPart(key))));
     const records = [];
@@ -50,6 +50,7 @@ export function createCollection(prefix, format = ANY_DATA, rows = deviceRows) {
           const head = JSON.parse(text);
           const { data, keys: used = [] } = head.parts ? await readParts(rows, key, head.parts) : head;
           records.push(format.read(data, head.version ?? null));
+          if (head.version < format.version) outdated.push(records.at(-1));
           used.forEach((part) => strayParts.delete(part));
         } catch {
           unreadable.push(key);
@@ -100,7 +101,13 @@ export function createCollection(prefix, format = ANY_DATA, rows = deviceRows) {
      * Resolves to { records, unreadableCount }, in no set order. Unreadable records stay in storage. Parts that no
      * record names are cleared, unless it `keepsStrays`: another browser tab may be halfway through writing them.
      */
-    readAll: (options) => inTurn(() => readAll(options)),
+    readAll(options) {
+      const outdated = [];
+      const reading = inTurn(() => readAll(options, outdated));
+      // A step can be costly, so what it gave is stored. If that fails, the step runs again next time.
+      inTurn(() => outdated.length > 0 && write(outdated)).catch(() => {});
+      return reading;
+    },
     /** Adds or replaces `records`, calling `onProgress(done, total)`. On failure it adds none, and rejects. */
     write: (records, { onProgress } = {}) => inTurn(() => write(records, onProgress)),
     remove: (ids) => inTurn(() => remove(ids)),

@@ -1,5 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import AsyncStorage, { storageDevice } from "@react-native-async-storage/async-storage";
 import fc from "fast-check";
+import { any } from "valibot";
+import { defineFormat } from "../../utils/saved/format";
 import { createCollection } from "./collection";
 import { writeRecord } from "./records";
 
@@ -65,6 +67,20 @@ test("a collection leaves another's records and parts alone", async () => {
   expect((await notes.readAll()).records).toEqual([]);
   await notes.remove(["a"]);
   expect((await others.readAll()).records).toEqual([long("a")]);
+});
+
+test("older records go through their steps once, and a full device only puts that off", async () => {
+  await notes.write([{ id: "a", text: "hi" }]);
+  const shout = jest.fn((note) => ({ ...note, text: `${note.text}!!!` }));
+  const newer = createCollection("note", defineFormat(any(), [shout]));
+  const expected = { records: [{ id: "a", text: "hi!!!" }], unreadableCount: 0 };
+  storageDevice.fill();
+  expect([await newer.readAll(), await newer.readAll()]).toEqual([expected, expected]);
+  storageDevice.recover();
+  await newer.readAll();
+  shout.mockClear();
+  expect(await newer.readAll()).toEqual(expected);
+  expect(shout).not.toHaveBeenCalled();
 });
 
 test("calls take effect in the order made", async () => {

@@ -57,7 +57,10 @@ test("the device data of release 1.0 opens", async () => {
   expect(hookValue(useMaxSpeed)).toBe(12.5);
   expect(hookValue(useFreeViewsLeft)).toBe(1);
 
-  // Only the entitlement is written anew, with the time of this check.
-  const kept = Object.entries(rows).filter(([key]) => key !== "entitlement");
+  // The entitlement is written anew with the time of this check, and the shapes in today's version.
+  const kept = Object.entries(rows).filter(([key]) => !/entitlement|measurement:|draft:/.test(key));
   expect(await AsyncStorage.multiGet(kept.map(([key]) => key))).toEqual(kept);
+  await launchApp();
+  expect(useMeasurementsStore.getState().measurements).toEqual(measurements);
+  expect({ id: "current", ...currentDrawing() }).toEqual(stored("draft:current"));
 });

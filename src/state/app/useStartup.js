@@ -5,6 +5,7 @@ import { loadViewpoint } from "../map/viewpointStore";
 import { loadDraft } from "../measure/draftStore";
 import { loadEntitlement } from "../billing/entitlementStore";
 import { loadFavorites } from "../saved/favoritesStore";
+import { loadGroups } from "../saved/groupsStore";
 import { loadGpsStats } from "../gps/gpsStatsStore";
 import { loadMeasurements } from "../saved/measurementsStore";
 import { loadSavedChoices } from "../saved/savedViewStore";
@@ -16,7 +17,7 @@ import { loadWebcamShelf } from "../webcams/webcamShelfStore";
 // Each stage may rely on the one before. They read the device's storage only, and no screen shows (so nothing is
 // written) until all have ended.
 const STAGES = [
-  [loadSettings, loadViewpoint, loadFavorites, loadWebcamShelf, loadQuota, loadGpsStats, loadSavedChoices],
+  [loadSettings, loadViewpoint, loadFavorites, loadGroups, loadWebcamShelf, loadQuota, loadGpsStats, loadSavedChoices],
   [loadEntitlement],
   [loadDraft],
 ];
@@ -26,6 +27,7 @@ const STAGES = [
 const SHARED_BY_TABS = {
   measurement: () => loadMeasurements({ keepsStrays: true }),
   favorite: loadFavorites,
+  group: loadGroups,
   settings: loadSettings,
   webcamShelf: loadWebcamShelf,
   quota: loadQuota,

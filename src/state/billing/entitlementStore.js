@@ -5,8 +5,11 @@ import { billing } from "../../services/billing";
 import { readRecord, writeRecord } from "../../services/storage/records";
 import { NO_ENTITLEMENT, premiumTimeLeft, PRODUCT_IDS } from "../../utils/entitlement";
 import { updateSettings, useSettingsStore } from "../app/settingsStore";
+import { inTime } from "./inTime";
 
 const KEY = "entitlement";
+// The store's own sheet may be waiting for a password.
+const PURCHASE_LIMIT_MS = 60_000;
 const EntitlementSchema = v.object({
   isPremium: v.boolean(),
   productId: v.nullable(v.picklist(PRODUCT_IDS)),
@@ -44,7 +47,7 @@ async function accept(answer) {
 async function verify() {
   const { verified } = useEntitlementStore.getState();
   apply(verified);
-  const answer = await billing.getEntitlement().catch(() => null);
+  const answer = await inTime(billing.getEntitlement()).catch(() => null);
   // A purchase made meanwhile is newer than this answer.
   if (useEntitlementStore.getState().verified !== verified) return;
   if (answer) await accept(answer);
@@ -63,15 +66,20 @@ export async function loadEntitlement() {
   appStateWatch = AppState.addEventListener("change", (state) => state === "active" && verify());
 }
 
-/** Resolves to whether the purchase was made (false if cancelled), and rejects if the store refuses. */
-export async function purchasePlan(productId) {
+async function purchase(productId) {
   const answer = await billing.purchase(productId);
   if (answer) await accept(answer);
   return Boolean(answer?.isPremium);
 }
 
+/**
+ * Resolves to whether the purchase was made (false if cancelled), and rejects if the store refuses or does not answer.
+ * An answer that comes after that still counts.
+ */
+export const purchasePlan = (productId) => inTime(purchase(productId), PURCHASE_LIMIT_MS);
+
 /** Resolves to whether a purchase that still holds was found. */
 export async function restorePurchases() {
-  await accept(await billing.restore());
+  await accept(await inTime(billing.restore()));
   return useEntitlementStore.getState().isPremium;
 }

@@ -111,3 +111,23 @@ test("a slow answer from before a purchase does not undo it", async () => {
   await jest.advanceTimersByTimeAsync(0);
   expect(isPremium()).toBe(true);
 });
+
+test("a renewal keeps premium and the map type while the app stays open", async () => {
+  await makeBilling("renew");
+  await purchasePlan("weekly");
+  await updateSettings({ mapType: "hybrid" });
+  await jest.advanceTimersByTimeAsync(15 * DAY_MS);
+  expect([isPremium(), mapType()]).toEqual([true, "hybrid"]);
+});
+
+test("a Billing that hangs times out, and a purchase that is answered late still counts", async () => {
+  await makeBilling("hang");
+  let answer;
+  jest.spyOn(billing, "purchase").mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  const outcomes = Promise.allSettled([restorePurchases(), purchasePlan("lifetime")]);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect((await outcomes).map(({ reason }) => reason.message)).toEqual(Array(2).fill("The store has not answered"));
+  answer({ isPremium: true, productId: "lifetime", expiresAt: null });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(isPremium()).toBe(true);
+});

@@ -1,7 +1,8 @@
 import { resetStores } from "zustand";
-import { addFavorite, loadFavorites, restoreFavorites, useFavoritesStore } from "./favoritesStore";
+import { addFavorites, loadFavorites, restoreFavorites, useFavoritesStore } from "./favoritesStore";
 
 const CAFE = { name: "Café", lat: 1, lng: 2, placeId: "n1" };
+const addFavorite = async (place) => (await addFavorites([place]))[0];
 const names = () => useFavoritesStore.getState().favorites.map(({ name }) => name);
 
 beforeEach(resetStores);

@@ -14,7 +14,8 @@ const CHANGES = {
   save: () => store.saveMeasurements([{ ...hike, name: "Second hike" }]),
   edit: () => store.editMeasurement("hike", { name: "Way back", points: [...hike.points].reverse() }),
   import: () => store.saveMeasurements([...many, hike]),
-  restore: () => store.restoreMeasurements([...many, { ...hike, notes: "Edited elsewhere", updatedAt: later }]),
+  restore: () =>
+    store.restoreMeasurements([...many, { ...hike, notes: "Edited elsewhere", updatedAt: later }], { keep: "backup" }),
 };
 
 const state = () => store.useMeasurementsStore.getState();

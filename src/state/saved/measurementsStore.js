@@ -8,6 +8,7 @@ import { byCreation } from "../../utils/measurements/listing";
 import { planMerge } from "../../utils/measurements/merge";
 import { createNamer, fitName } from "../../utils/measurements/names";
 import { MEASUREMENT_FORMAT } from "../../utils/measurements/schema";
+import { createPacer } from "../../utils/pacer";
 import { useEntitlementStore } from "../billing/entitlementStore";
 
 /** `reason` is "premium", "invalid", "missing" or "write"; `saved.errors` has a message for each. */
@@ -26,6 +27,11 @@ export const useMeasurementsStore = create(() => ({ measurements: [], unreadable
 
 const namesOf = (measurements) => measurements.map(({ name }) => name);
 
+function withIds(measurements, ids) {
+  const wanted = new Set(ids);
+  return measurements.filter(({ id }) => wanted.has(id));
+}
+
 function failWrite(cause) {
   throw new SaveError("write", cause);
 }
@@ -34,12 +40,19 @@ function requirePremium() {
   if (!useEntitlementStore.getState().isPremium) throw new SaveError("premium");
 }
 
-function build(makeRecord) {
-  try {
-    return makeRecord();
-  } catch (cause) {
-    throw new SaveError("invalid", cause);
+/** `makeRecord` of each item, in slices: measuring thousands of shapes would hold up the screen. */
+async function build(items, makeRecord) {
+  const pacer = createPacer();
+  const records = [];
+  for (const [index, item] of items.entries()) {
+    try {
+      records.push(makeRecord(item, index));
+    } catch (cause) {
+      throw new SaveError("invalid", cause);
+    }
+    if (pacer.isDue() && index > 0) await pacer.pause();
   }
+  return records;
 }
 
 async function read(options) {
@@ -56,7 +69,11 @@ const change = (task) =>
 
 async function put(records, options) {
   if (records.length === 0) return;
-  await collection.write(records, options).catch(failWrite);
+  await collection.write(records, options).catch(async (cause) => {
+    // What it added is gone again, but some records may have been replaced.
+    if (records.length > 1) await read().catch(() => {});
+    failWrite(cause);
+  });
   useMeasurementsStore.setState(({ measurements }) => {
     const byId = new Map([...measurements, ...records].map((record) => [record.id, record]));
     return { measurements: [...byId.values()].sort(byCreation) };
@@ -71,9 +88,9 @@ export const saveMeasurements = (drafts, options) =>
     requirePremium();
     const claim = createNamer(namesOf(existing));
     const now = new Date().toISOString();
-    const records = drafts.map((draft, index) => {
+    const records = await build(drafts, (draft, index) => {
       const own = { id: newId(), createdAt: now, updatedAt: now, batchIndex: drafts.length > 1 ? index : undefined };
-      return build(() => createMeasurement({ ...draft, ...own, name: claim(fitName(draft.name)) }));
+      return createMeasurement({ ...draft, ...own, name: claim(fitName(draft.name)) });
     });
     await put(records, options);
     return records;
@@ -87,28 +104,47 @@ export const editMeasurement = (id, changes) =>
     const claim = createNamer(namesOf(existing.filter((other) => other !== own)));
     const name = claim(fitName(changes.name ?? own.name));
     const stamps = { createdAt: own.createdAt, updatedAt: new Date().toISOString() };
-    const record = build(() => reviseMeasurement(own, { ...changes, ...stamps, id, name }));
+    const [record] = await build([own], () => reviseMeasurement(own, { ...changes, ...stamps, id, name }));
     await put([record]);
     return record;
   });
 
+/** Gives several measurements the same `details`, such as a group or a colour. Undefined takes one away. */
+export const editDetails = (ids, details) =>
+  change(async (existing) => {
+    const changes = { ...details, updatedAt: new Date().toISOString() };
+    await put(await build(withIds(existing, ids), (own) => reviseMeasurement(own, changes)));
+  });
+
+// It needs no premium, since nothing is new.
+const putBack = (records) =>
+  change((existing) => {
+    const claim = createNamer(namesOf(existing));
+    return put(records.map((record) => ({ ...record, name: claim(record.name) })));
+  });
+
+/** Resolves to `undo()`, which puts them back. */
 export const removeMeasurements = (ids) =>
   change(async (existing) => {
     await collection.remove(ids).catch(failWrite);
-    const removed = new Set(ids);
-    useMeasurementsStore.setState({ measurements: existing.filter(({ id }) => !removed.has(id)) });
+    const removed = new Set(withIds(existing, ids));
+    useMeasurementsStore.setState({ measurements: existing.filter((own) => !removed.has(own)) });
+    return () => putBack([...removed]);
   });
 
-/** Merges a backup's measurements in, and resolves to those that it added or brought up to date. */
-export const restoreMeasurements = (records, options) =>
+/**
+ * Merges a backup's measurements in, and resolves to those that it added or brought up to date. `keep` is as in
+ * `planMerge`. Adding needs premium.
+ */
+export const restoreMeasurements = (records, { keep, isUpdatingOnly } = {}) =>
   change(async (existing) => {
-    const { added, updated } = planMerge(
-      existing,
-      records.map((record) => build(() => reviseMeasurement(record, record))),
-    );
+    const plan = planMerge(existing, records, keep);
+    const remeasure = (record) => reviseMeasurement(record, record);
+    const added = isUpdatingOnly ? [] : await build(plan.added, remeasure);
+    const updated = await build(plan.updated, remeasure);
     if (added.length > 0) requirePremium();
-    await put(added, options);
-    // One at a time: only Android writes several keys atomically, and a replaced record cannot be taken back.
-    for (const record of updated) await put([record]);
+    await put(added);
+    // These come last, since a replaced record cannot be taken back.
+    await put(updated);
     return [...added, ...updated];
   });

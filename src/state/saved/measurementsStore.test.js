@@ -91,15 +91,30 @@ test("a record that is not a measurement is counted and kept", async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual(["measurement:bad"]);
 });
 
-test("restoring twice adds each measurement once, and keeps the later edit", async () => {
+test("restoring twice adds each measurement once, and an older version beside the one that is here", async () => {
   const backup = [
     { ...field, id: "same-file-on-another-phone" },
     sampleMeasurement({ id: "namesake", points: squareAt(SAMPLE_ORIGIN, 50) }),
     { ...field, notes: "Older", updatedAt: "2020-01-01T00:00:00.000Z" },
   ];
-  expect(await restoreMeasurements(backup)).toHaveLength(1);
-  expect(await restoreMeasurements(backup)).toHaveLength(0);
-  expect(listed()).toMatchObject([{ name: "Field A", notes: "" }, { name: "Field A (2)" }]);
-  await restoreMeasurements([{ ...field, notes: "Newer", updatedAt: "2026-01-01T00:00:00.000Z" }]);
-  expect(listed()).toMatchObject([{ name: "Field A", notes: "Newer" }, { name: "Field A (2)" }]);
+  expect(await restoreMeasurements(backup.slice(0, 2))).toHaveLength(1);
+  expect(await restoreMeasurements(backup.slice(1))).toHaveLength(1);
+  expect(await restoreMeasurements(backup.slice(1))).toHaveLength(0);
+  const notesByName = Object.fromEntries(listed().map(({ name, notes }) => [name, notes]));
+  expect(notesByName).toEqual({ "Field A": "", "Field A (2)": "", "Field A (3)": "Older" });
+});
+
+test("a batch keeps its order after a restart", async () => {
+  const batch = Array.from({ length: 30 }, (_, number) => `Plot ${(number * 7) % 30}`);
+  await saveMeasurements(batch.map(square));
+  await restart();
+  expect(names()).toEqual(["Field A", ...batch]);
+});
+
+test("a free user can undo a deletion", async () => {
+  await restart({ isPremium: false });
+  const undo = await removeMeasurements([field.id]);
+  await undo();
+  await restart();
+  expect(listed()).toEqual([field]);
 });

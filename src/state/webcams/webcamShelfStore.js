@@ -23,3 +23,12 @@ export function rememberWatched(id) {
   const { recentIds } = useWebcamShelfStore.getState();
   return shelf.update({ recentIds: [id, ...without(recentIds, id)].slice(0, RECENT_LIMIT) });
 }
+
+/** Adds those of a backup's favorite `ids` that are not here yet, and resolves to them. */
+export async function restoreFavoriteWebcams(ids) {
+  const { favoriteIds } = useWebcamShelfStore.getState();
+  const added = [...new Set(ids)].filter((id) => !favoriteIds.includes(id));
+  const isWritten = await shelf.update({ favoriteIds: [...favoriteIds, ...added] });
+  if (!isWritten) throw new Error("The favorite cameras were not written");
+  return added;
+}

@@ -4,15 +4,18 @@ import { BACKUP_FORMAT, BACKUP_VERSION } from "./backupFormat.js";
 import { textChunks } from "./read/text.js";
 import { FileRefusal } from "./refusal.js";
 
-const BackupSchema = v.object({
+const LIST = v.array(v.unknown());
+const BackupSchema = v.looseObject({
   createdAt: v.pipe(v.string(), v.isoTimestamp()),
-  measurements: v.array(v.unknown()),
-  favorites: v.array(v.unknown()),
+  versions: v.optional(v.record(v.string(), v.number()), { measurements: 1, favorites: 1 }),
   settings: v.record(v.string(), v.unknown()),
 });
 
-export const writeBackup = ({ measurements, favorites, settings }, createdAt) =>
-  JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, settings, favorites, measurements });
+/** `lists` holds records, and `formats` their formats (see saved/format.js), by the same names. */
+export function writeBackup({ createdAt, settings, lists }, formats) {
+  const versions = Object.fromEntries(Object.keys(lists).map((name) => [name, formats[name].version]));
+  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, versions, createdAt, settings, ...lists });
+}
 
 async function readJson(bytes) {
   const pacer = createPacer();
@@ -28,12 +31,31 @@ async function readJson(bytes) {
   }
 }
 
-/** Resolves to `{ createdAt, measurements, favorites, settings }` with unchecked records, or rejects with a FileRefusal. */
-export async function readBackup(bytes) {
+/**
+ * Resolves to `{ createdAt, settings, lists, unreadableCount }`, with a list of today's records for each of `formats`,
+ * or rejects with a FileRefusal. A damaged record is counted and left out, so that it costs no other.
+ */
+export async function readBackup(bytes, formats) {
   const data = await readJson(bytes);
   if (data?.format !== BACKUP_FORMAT) throw new FileRefusal("notBackup");
   if (data.version > BACKUP_VERSION) throw new FileRefusal("newerBackup");
   const { success, output } = v.safeParse(BackupSchema, data);
   if (!success) throw new FileRefusal("damaged");
-  return output;
+
+  const lists = Object.fromEntries(Object.keys(formats).map((name) => [name, []]));
+  const pacer = createPacer();
+  let unreadableCount = 0;
+  for (const [name, version] of Object.entries(output.versions)) {
+    if (!(version <= formats[name]?.version)) throw new FileRefusal("newerBackup");
+    if (!v.is(LIST, data[name])) throw new FileRefusal("damaged");
+    for (const record of data[name]) {
+      try {
+        lists[name].push(formats[name].read(record, version));
+      } catch {
+        unreadableCount++;
+      }
+      if (pacer.isDue()) await pacer.pause();
+    }
+  }
+  return { createdAt: output.createdAt, settings: output.settings, lists, unreadableCount };
 }

@@ -1,2 +1,3 @@
 export const BACKUP_FORMAT = "map-explorer-backup";
-export const BACKUP_VERSION = 1;
+// Version 1 had no `versions`, and only the lists `measurements` and `favorites`.
+export const BACKUP_VERSION = 2;

@@ -54,3 +54,9 @@ export function createNamer(takenNames) {
     return name;
   };
 }
+
+/** Whether `name` is what a namer makes of `wanted` when that is taken. */
+export function isNumbered(name, wanted) {
+  const suffix = / \(\d+\)$/.exec(name)?.[0];
+  return Boolean(suffix) && name === fitName(wanted, MAX_NAME_LENGTH - suffix.length) + suffix;
+}

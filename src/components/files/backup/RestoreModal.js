@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 import { restoreBackup } from "../../../state/files/backup";
+import { BACKUP_PARTS } from "../../../state/files/backupParts";
 import { useIsPremium } from "../../../state/billing/entitlementStore";
 import { translate, useTranslation } from "../../../state/app/languageStore";
 import { postNotice } from "../../../state/app/noticeStore";
@@ -12,6 +13,7 @@ import CardModal from "../../common/CardModal";
 import HintStrip from "../../common/HintStrip";
 import ListRow from "../../common/ListRow";
 import SwitchRow from "../../common/SwitchRow";
+import ConflictChoice from "./ConflictChoice";
 
 /** Shows what an opened backup holds, and merges it in. It waits, hidden, while the Paywall is up. */
 export default function RestoreModal({ backup, onDismiss }) {
@@ -21,7 +23,12 @@ export default function RestoreModal({ backup, onDismiss }) {
   const isPremium = useIsPremium();
   const [withSettings, setWithSettings] = useState(true);
   const [hasFailed, setHasFailed] = useState(false);
-  const isGated = !isPremium && backup.hasNewMeasurements;
+  const [keep, setKeep] = useState("both");
+  const hasConflicts = backup.conflictCount > 0;
+  const isGated = !isPremium && (backup.hasNewMeasurements || (hasConflicts && keep === "both"));
+  const parts = Object.entries(BACKUP_PARTS)
+    .filter(([name]) => backup.lists[name].length > 0)
+    .reverse();
   const date = new Date(backup.createdAt).toLocaleDateString(language, {
     year: "numeric",
     month: "long",
@@ -31,7 +38,7 @@ export default function RestoreModal({ backup, onDismiss }) {
   const [restore, isBusy] = useSingleAction(async () => {
     setHasFailed(false);
     try {
-      const count = await restoreBackup(backup, { withSettings });
+      const count = await restoreBackup(backup, { withSettings, keep });
       // The backup may have changed the language.
       postNotice(translate("files.backup.restored", { count }));
       onDismiss();
@@ -68,14 +75,20 @@ export default function RestoreModal({ backup, onDismiss }) {
       footer={footer}
       onDismiss={onDismiss}
     >
-      <AppText>{t("files.backup.merges")}</AppText>
+      {hasConflicts ? (
+        <ConflictChoice count={backup.conflictCount} value={keep} onChange={setKeep} />
+      ) : (
+        <AppText>{t("files.backup.merges")}</AppText>
+      )}
       <View className="-mx-4">
-        <ListRow
-          icon="shapes-outline"
-          title={t("files.measurementCount", { count: backup.measurements.length })}
-          detail={isGated ? t("saved.errors.premium") : undefined}
-        />
-        <ListRow icon="heart-outline" title={t("files.backup.favorites", { count: backup.favorites.length })} />
+        {parts.map(([name, { icon, countKey }]) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(countKey, { count: backup.lists[name].length })}
+            detail={isGated && name === "measurements" ? t("saved.errors.premium") : undefined}
+          />
+        ))}
         <SwitchRow
           icon="settings-outline"
           title={t("files.backup.settings")}

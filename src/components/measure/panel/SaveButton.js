@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { finishDrawing, useDrawing } from "../../../state/measure/drawingStore";
-import { useIsPremium } from "../../../state/billing/entitlementStore";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useRef, useState } from "react";
+import { currentDrawing, finishDrawing, useDrawing } from "../../../state/measure/drawingStore";
+import { useEntitlementStore, useIsPremium } from "../../../state/billing/entitlementStore";
 import { useTranslation } from "../../../state/app/languageStore";
 import { stopTool } from "../../../state/measure/toolStore";
 import { isComplete, shapeOf } from "../../../utils/measure/drawing";
@@ -17,10 +17,19 @@ export default function SaveButton() {
   const reopened = useReopened();
   const isPremium = useIsPremium();
   const [shape, setShape] = useState(null);
+  const isAtPaywall = useRef(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isAtPaywall.current && useEntitlementStore.getState().isPremium) setShape(shapeOf(currentDrawing()));
+      isAtPaywall.current = false;
+    }, []),
+  );
 
   function handlePress() {
-    if (isPremium || reopened) setShape(shapeOf(drawing));
-    else navigation.navigate("Paywall", { reason: "save" });
+    if (isPremium || reopened) return setShape(shapeOf(drawing));
+    isAtPaywall.current = true;
+    navigation.navigate("Paywall", { reason: "save" });
   }
 
   function handleSaved({ id }) {

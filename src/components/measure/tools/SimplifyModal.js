@@ -13,7 +13,7 @@ import HintStrip from "../../common/HintStrip";
 import ListRow from "../../common/ListRow";
 
 /** Offers a copy of `measurement` within the limit on corners, and shows first what that does to its area. */
-export default function SimplifyModal({ measurement, onChoose, onDismiss }) {
+export default function SimplifyModal({ measurement, warning, onChoose, onDismiss }) {
   const { t, format } = useTranslation();
   const unit = useSettingsStore((state) => state.areaUnit);
   const copy = useMemo(() => simplifiedCopy(drawingOf(measurement)), [measurement]);
@@ -37,6 +37,7 @@ export default function SimplifyModal({ measurement, onChoose, onDismiss }) {
 
   return (
     <CardModal isVisible title={t("measure.simplify.title")} footer={footer} onDismiss={onDismiss}>
+      {warning && <HintStrip tone="caution" icon="warning" text={warning} />}
       <Card>
         <ListRow title={t("measure.simplify.original")} detail={describe(measurement, measurement.areaM2)} />
         <ListRow title={t("measure.simplify.copy")} detail={describe(copy, areaM2)} />

@@ -1,0 +1,24 @@
+import { useTranslation } from "../../state/app/languageStore";
+import { drawingOf } from "../../utils/measure/drawing";
+import { hasTooManyCorners } from "../../utils/measure/thinning";
+import ConfirmModal from "../common/ConfirmModal";
+import SimplifyModal from "./tools/SimplifyModal";
+
+/** Asks before a saved `measurement` opens: it has too many corners, or it `isReplacing` an unsaved drawing. */
+export default function ReopeningModal({ measurement, isReplacing, onChoose, onDismiss }) {
+  const { t } = useTranslation();
+  const warning = isReplacing ? t("saved.replace.message", { name: measurement.name }) : undefined;
+  if (hasTooManyCorners(measurement)) {
+    return <SimplifyModal measurement={measurement} warning={warning} onChoose={onChoose} onDismiss={onDismiss} />;
+  }
+  return (
+    <ConfirmModal
+      isVisible
+      title={t("saved.replace.title")}
+      message={warning}
+      confirmTitle={t("saved.form.discard")}
+      onConfirm={() => onChoose(drawingOf(measurement))}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+// What a backup holds beside the settings. backupParts.test.js fails when something stored is in neither table.
+import { MEASUREMENT_FORMAT } from "../../utils/measurements/schema";
+import { FAVORITE_FORMAT } from "../../utils/saved/favorite";
+import { defineFormat, TEXT } from "../../utils/saved/format";
+import { GROUP_FORMAT } from "../../utils/saved/group";
+import { restoreFavorites, useFavoritesStore } from "../saved/favoritesStore";
+import { restoreGroups, useGroupsStore } from "../saved/groupsStore";
+import { restoreMeasurements, useMeasurementsStore } from "../saved/measurementsStore";
+import { restoreFavoriteWebcams, useWebcamShelfStore } from "../webcams/webcamShelfStore";
+
+/**
+ * By the list's name in the file, in the order of restoring. `key` is where it is stored, `list()` gives its records,
+ * and `restore(records, { keep })` resolves to those that it wrote. `countKey` words how many a backup has.
+ */
+export const BACKUP_PARTS = {
+  groups: {
+    key: "group",
+    format: GROUP_FORMAT,
+    list: () => useGroupsStore.getState().groups,
+    restore: restoreGroups,
+    icon: "folder-outline",
+    countKey: "files.backup.groups",
+  },
+  favorites: {
+    key: "favorite",
+    format: FAVORITE_FORMAT,
+    list: () => useFavoritesStore.getState().favorites,
+    restore: restoreFavorites,
+    icon: "heart-outline",
+    countKey: "files.backup.favorites",
+  },
+  favoriteWebcams: {
+    key: "webcamShelf",
+    format: defineFormat(TEXT),
+    list: () => useWebcamShelfStore.getState().favoriteIds,
+    restore: restoreFavoriteWebcams,
+    icon: "videocam-outline",
+    countKey: "files.backup.webcams",
+  },
+  measurements: {
+    key: "measurement",
+    format: MEASUREMENT_FORMAT,
+    list: () => useMeasurementsStore.getState().measurements,
+    restore: restoreMeasurements,
+    icon: "shapes-outline",
+    countKey: "files.measurementCount",
+  },
+};

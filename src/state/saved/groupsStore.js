@@ -1,0 +1,82 @@
+// Each change rejects if a write fails. Groups need no premium.
+import { newId } from "../../services/app/ids";
+import { createNamer, fitName } from "../../utils/measurements/names";
+import { withChanges } from "../../utils/saved/format";
+import { GROUP_FORMAT, membershipOf } from "../../utils/saved/group";
+import { editFavorites, removeFavorites, useFavoritesStore } from "./favoritesStore";
+import { editDetails, removeMeasurements, useMeasurementsStore } from "./measurementsStore";
+import { createRecordStore } from "./recordStore";
+
+const store = createRecordStore("group", GROUP_FORMAT, "groups");
+
+/** `groups` are in order of creation, oldest first. */
+export const useGroupsStore = store.useStore;
+export const loadGroups = store.load;
+
+/** The group with this id, or undefined. */
+export const useGroup = (groupId) => useGroupsStore((state) => state.groups.find(({ id }) => id === groupId));
+
+const namerFor = (groups) => createNamer(groups.map(({ name }) => name));
+const idsOf = (records) => records.map(({ id }) => id);
+
+function membersOf(id) {
+  const isMember = ({ groupId }) => groupId === id;
+  return {
+    measurements: useMeasurementsStore.getState().measurements.filter(isMember),
+    favorites: useFavoritesStore.getState().favorites.filter(isMember),
+  };
+}
+
+/** Resolves to a group for each of `drafts` ({ name, color? }): the one that has that name, or else a new one. */
+export async function ensureGroups(drafts) {
+  const keyOf = ({ name }) => fitName(name).normalize().toLowerCase();
+  const createdAt = new Date().toISOString();
+  await store.put((groups) => {
+    const taken = new Set(groups.map(keyOf));
+    return drafts
+      .filter((draft) => !taken.has(keyOf(draft)) && taken.add(keyOf(draft)))
+      .map(({ name, color }, batchIndex) =>
+        withChanges({ id: newId(), name: fitName(name), createdAt, batchIndex }, { color }),
+      );
+  });
+  const byKey = new Map(store.list().map((group) => [keyOf(group), group]));
+  return drafts.map((draft) => byKey.get(keyOf(draft)));
+}
+
+/** Changes a group's `name`, `color` or `isHidden`. A new colour, or the want of one, goes to all its shapes. */
+export async function editGroup(id, changes) {
+  const before = store.list().find((group) => group.id === id);
+  if ("color" in changes && changes.color !== before.color) {
+    await editDetails(idsOf(membersOf(id).measurements), { color: changes.color });
+  }
+  await store.put((groups) => {
+    const claim = namerFor(groups.filter((group) => group.id !== id));
+    const revise = (own) => withChanges(own, { ...changes, name: claim(fitName(changes.name ?? own.name)) });
+    return groups.filter((group) => group.id === id).map(revise);
+  });
+}
+
+/** Puts these records in `group`, or in none. */
+export async function moveToGroup({ measurements = [], favorites = [] }, group) {
+  await editDetails(idsOf(measurements), membershipOf(group));
+  await editFavorites(idsOf(favorites), { groupId: group?.id });
+}
+
+/** Deletes a group, with what it holds or without. Resolves to `undo()`. */
+export async function removeGroup(id, { withMembers }) {
+  const { measurements, favorites } = membersOf(id);
+  const undos = withMembers
+    ? [await removeMeasurements(idsOf(measurements)), await removeFavorites(idsOf(favorites))]
+    : [];
+  // What stays keeps the group's id, and so is back in it after an undo or a restore.
+  undos.push(await store.remove([id]));
+  return () => Promise.all(undos.map((undo) => undo()));
+}
+
+/** Adds those of a backup's groups that are not here yet, and resolves to them. */
+export const restoreGroups = (records) =>
+  store.put((groups) => {
+    const ids = new Set(idsOf(groups));
+    const claim = namerFor(groups);
+    return records.filter(({ id }) => !ids.has(id) && ids.add(id)).map((own) => ({ ...own, name: claim(own.name) }));
+  });

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslation } from "../../state/app/languageStore";
 import { shieldLastTap } from "../../state/app/lastTapStore";
@@ -34,6 +34,8 @@ function OpenCard({ title, icon, color = COLORS.action, onDismiss, footer, isScr
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
+      // A dialog is portrait unless told otherwise, and an iPad may be held any way.
+      supportedOrientations={Platform.isPad ? ["portrait", "portrait-upside-down", "landscape"] : undefined}
       onShow={() => setIsShown(true)}
       onRequestClose={onDismiss}
       aria-label={title}

@@ -16,3 +16,9 @@ test("a dialog's field takes the focus, on Android only once the dialog is on th
   await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), "show"));
   await waitFor(() => expect(focus).toHaveBeenCalledTimes(isAndroid ? 1 : 0));
 });
+
+test("a dialog on an iPad turns with the screen", () => {
+  Object.defineProperty(Platform, "isPad", { value: true });
+  render(<CardModal isVisible title="Save" />);
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain("landscape");
+});

@@ -41,6 +41,11 @@ test("the app asks for location while in use and for motion, and nothing else", 
   assert.deepEqual(prompts.sort(), ["NSLocationWhenInUseUsageDescription", "NSMotionUsageDescription"]);
 });
 
+test("iOS has a scene manifest, without which a build by Xcode 27 crashes at launch", () => {
+  const [scene] = release.plist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, "EXExpoAppSceneDelegate");
+});
+
 test("records have room on Android, and stay out of its cloud backup", () => {
   assert.equal(release.gradle.find(({ key }) => key === "AsyncStorage_db_size_in_MB").value, "256");
   assert.equal(application.$["android:allowBackup"], "false");

@@ -70,7 +70,10 @@ export async function createApp(config) {
       preCompressed: true,
       cacheControl: false,
       setHeaders: (response, file) =>
-        response.setHeader("cache-control", HASHED_FILE.test(file.replace(/\.gz$/, "")) ? NEVER_CHANGES : "no-cache"),
+        response.setHeader(
+          "cache-control",
+          HASHED_FILE.test(file.replace(/\.(gz|br)$/, "")) ? NEVER_CHANGES : "no-cache",
+        ),
     });
   }
   return app;

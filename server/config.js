@@ -16,6 +16,7 @@ export function readConfig(env = process.env) {
     webDir: path.resolve(import.meta.dirname, "../dist/web"),
     isLocalOnly: env.LOCAL_ONLY === "1",
     runsChecker: env.CHECKER !== "0",
+    dailyBudgetBytes: wholeNumber(env, "DAILY_BUDGET_MB", 2000, 1e7) * 1e6,
     proxyCount: wholeNumber(env, "PROXY_COUNT", 0, 10),
     requestsPerMinute: wholeNumber(env, "RATE_LIMIT", 3000, 1e9),
   };

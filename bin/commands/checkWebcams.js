@@ -11,7 +11,10 @@ function printGroup(label, reasons) {
 }
 
 export default async function checkWebcams() {
-  const { total, live, offline, unchecked } = await withProgress((progress) => checkAll(readConfig(), progress));
+  const { total, live, offline, unchecked, problems } = await withProgress((progress) =>
+    checkAll(readConfig(), progress),
+  );
+  for (const problem of problems) console.error(problem);
   if (total === 0) return console.log('There are no cameras to check. Add a list with "map-explorer add".');
   console.log(`${number(live)} live`);
   printGroup("offline", offline);

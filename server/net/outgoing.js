@@ -10,7 +10,9 @@ const SILENCE_MS = 30_000;
 // A server may close an idle connection just as we use it again, which says nothing about the camera.
 const DROPPED = new Set(["UND_ERR_SOCKET", "ECONNRESET", "EPIPE"]);
 const DROPPED_RETRIES = 2;
-const HEADERS = { "user-agent": "MapExplorer/1.0 (webcam catalogue)" };
+const NOT_MODIFIED = 304;
+
+export const USER_AGENT = "MapExplorer/1.1 (self-hosted map and webcam backend)";
 
 const refusal = (hostname, isLocalOnly) =>
   new OutgoingError(
@@ -52,17 +54,23 @@ function send(url, options, retries = DROPPED_RETRIES) {
 
 export function createOutgoing({ isLocalOnly }) {
   const dispatcher = new Agent({
-    connect: { lookup: guardedLookup(isLocalOnly) },
+    connect: { lookup: guardedLookup(isLocalOnly), timeout: SILENCE_MS },
     headersTimeout: SILENCE_MS,
     bodyTimeout: SILENCE_MS,
   });
 
-  /** Resolves to `{ url, headers, body }` of a successful answer, `url` being the one reached after redirects. */
-  async function open(address, { headers, signal } = {}) {
+  /**
+   * Resolves to `{ url, statusCode, headers, body }` of a successful answer, `url` being the one reached after redirects.
+   * `beforeHop(url)` is awaited before each request, and may throw to prevent it.
+   */
+  async function open(address, { method = "GET", headers, signal, beforeHop } = {}) {
+    const options = { dispatcher, method, signal, headers: { "user-agent": USER_AGENT, ...headers } };
     let url = allowedUrl(address, undefined, isLocalOnly);
     for (let hops = 0; hops <= MAX_REDIRECTS; hops++) {
-      const answer = await send(url, { dispatcher, signal, headers: { ...HEADERS, ...headers } });
-      if (answer.statusCode < 300) return { url: url.href, headers: answer.headers, body: answer.body };
+      await beforeHop?.(url);
+      const answer = await send(url, options);
+      if (answer.statusCode < 300 || answer.statusCode === NOT_MODIFIED)
+        return { url: url.href, statusCode: answer.statusCode, headers: answer.headers, body: answer.body };
       await answer.body.dump();
       const { location, "retry-after": retryAfter } = answer.headers;
       if (!REDIRECTS.has(answer.statusCode) || !location) throw statusError(answer.statusCode, retryAfter);

@@ -25,7 +25,7 @@ function isAllowed(host, isLocalOnly) {
 }
 
 function clientFor(t, isLocalOnly = true, options = {}) {
-  const client = createPoliteClient({ isLocalOnly }, options);
+  const client = createPoliteClient({ isLocalOnly }, { isByHand: true, ...options });
   t.after(() => client.close());
   return (name) => client.get(cameras.streamUrl(name), { maxBytes: 1e5 });
 }
@@ -73,7 +73,7 @@ test("each redirect is judged like the first address", async (t) => {
 });
 
 test("a host has at most four requests open, and a silent one times out", async (t) => {
-  const get = clientFor(t, true, { timeoutMs: 1500 });
+  const get = clientFor(t, true, { silenceMs: 1500 });
   cameras.intercept("silent", () => true);
   const results = Array.from({ length: 6 }, () =>
     get("silent").catch((error) => [error.kind, cameras.requestCount("silent")]),

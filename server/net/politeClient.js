@@ -1,79 +1,96 @@
-// Requests to cameras, with limits for each host and in all, on time and on size.
-import PQueue from "p-queue";
+// Requests to cameras, within what their hosts allow, our line carries and the day's budget leaves.
+import { createBudget, SHARE } from "./budget.js";
+import { createLine } from "./line.js";
 import { createOutgoing } from "./outgoing.js";
 import { OutgoingError } from "./OutgoingError.js";
+import { isRoutine, isUnasked, PRIORITY } from "./priority.js";
+import { createRobots } from "./robots.js";
+import { createTransfer } from "./transfer.js";
+import { createTurns } from "./turns.js";
 
-const PER_HOST = 4;
-const IN_ALL = 128;
-const TIMEOUT_MS = 8000;
+const SILENCE_MS = 8000;
+const CROWDED_RETRIES = 3;
 const MAX_HOLD_MS = 24 * 3_600_000;
 const DEFAULT_HOLD_MS = 60_000;
 // One Retry-After may be about one camera. This many in a row are about us, and pause the whole host.
 const REFUSALS_TO_PAUSE = 3;
+// What a request costs besides its body: headers, and for https a handshake with its certificates.
+const OVERHEAD_BYTES = { "http:": 1000, "https:": 6000 };
 
-async function readBody(body, { maxBytes, keepBytes = maxBytes }) {
-  const chunks = [];
-  let size = 0;
-  for await (const chunk of body) {
-    if (size < keepBytes) chunks.push(chunk);
-    size += chunk.length;
-    if (size > maxBytes) throw new OutgoingError("content", "the answer is too large, or endless");
-  }
-  return Buffer.concat(chunks);
-}
-
-export function createPoliteClient(config, { timeoutMs = TIMEOUT_MS } = {}) {
+/** With `isByHand`, the operator asked for every request, so neither the budget nor robots.txt holds one back. */
+export function createPoliteClient(config, { silenceMs = SILENCE_MS, isByHand = false } = {}) {
   const outgoing = createOutgoing(config);
-  const everyHost = new PQueue({ concurrency: IN_ALL });
+  const line = createLine();
+  const turns = createTurns(line);
+  const budget = createBudget(config.dailyBudgetBytes);
+  const transfer = createTransfer({ outgoing, line, silenceMs });
+  const requireLeave = createRobots((url, limits) =>
+    transfer(url, { ...limits, ...meterFor(PRIORITY.listed) }, (answer) => answer),
+  );
   const hosts = new Map();
-  let answeredAt = 0;
+  let answeredAt = -Infinity;
+
+  function meterFor(priority) {
+    if (isByHand || !isUnasked(priority)) return { beforeRequest() {}, onBytes() {} };
+    async function beforeRequest(url) {
+      if (!budget.allows(isRoutine(priority) ? SHARE.routine : SHARE.all))
+        throw new OutgoingError("withheld", "the day's budget is spent");
+      if (isRoutine(priority)) await requireLeave(url);
+      budget.spend(OVERHEAD_BYTES[url.protocol]);
+    }
+    return { beforeRequest, onBytes: budget.spend };
+  }
 
   function hostOf(url) {
     const name = URL.parse(url)?.host;
-    if (!hosts.has(name))
-      hosts.set(name, { queue: new PQueue({ concurrency: PER_HOST }), refusals: 0, pausedUntil: 0 });
+    if (!hosts.has(name)) hosts.set(name, { open: 0, refusals: 0, pausedUntil: 0 });
     return hosts.get(name);
   }
 
   function noteStatus(host, error) {
-    const now = (answeredAt = Date.now());
+    const now = Date.now();
     const wished = error.retryAt ?? (error.statusCode === 429 ? now + DEFAULT_HOLD_MS : null);
     error.retryAt = wished && Math.min(wished, now + MAX_HOLD_MS);
+    answeredAt = performance.now();
     host.refusals = error.retryAt ? host.refusals + 1 : 0;
-    if (host.refusals >= REFUSALS_TO_PAUSE) host.pausedUntil = error.retryAt;
+    if (host.refusals >= REFUSALS_TO_PAUSE) host.pausedUntil = answeredAt + error.retryAt - now;
   }
 
-  async function send(url, host, { headers, ...limits }) {
-    if (host.pausedUntil > Date.now()) {
-      throw new OutgoingError("status", "the host asked us to wait", { statusCode: 429, retryAt: host.pausedUntil });
-    }
-    const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(new OutgoingError("connection", "no answer in time")), timeoutMs);
+  async function send(url, host, options, digest) {
+    const pauseMs = Math.round(host.pausedUntil - performance.now());
+    if (pauseMs > 0)
+      throw new OutgoingError("withheld", "the host asked us to wait", { retryAt: Date.now() + pauseMs });
     try {
-      const answer = await outgoing.open(url, { headers, signal: abort.signal });
-      answeredAt = Date.now();
-      host.refusals = 0;
-      return { url: answer.url, headers: answer.headers, bytes: await readBody(answer.body, limits) };
+      return await transfer(url, options, (answer) => {
+        answeredAt = performance.now();
+        host.refusals = 0;
+        line.noteAnswer(answer.tookMs, turns.isFull());
+        return digest(answer);
+      });
     } catch (error) {
       if (error.kind === "status") noteStatus(host, error);
-      throw OutgoingError.from(error);
-    } finally {
-      clearTimeout(timer);
+      throw error;
     }
   }
 
   return {
     /**
-     * Resolves to `digest({ url, headers, bytes })`. The digest runs before the request gives up its place, which bounds
-     * the bytes in memory. Bytes past `keepBytes` are dropped, and a higher `priority` goes first.
+     * Resolves to `digest({ url, statusCode, headers, bytes })`. The digest runs before the request gives up its place,
+     * which bounds the bytes in memory. `options` are `priority`, `method`, `headers`, `maxBytes` and `keepBytes`.
      */
-    get(url, { priority = 0, ...options }, digest = (answer) => answer) {
+    async get(url, { priority = PRIORITY.routine, ...options }, digest = (answer) => answer) {
       const host = hostOf(url);
-      const run = async () => digest(await send(url, host, options));
-      return host.queue.add(() => everyHost.add(run, { priority }), { priority });
+      for (let retries = CROWDED_RETRIES; ; retries--) {
+        try {
+          return await turns.take(host, priority, () => send(url, host, { ...options, ...meterFor(priority) }, digest));
+        } catch (error) {
+          if (!error.isCrowded || retries === 0) throw error;
+        }
+      }
     },
-    /** When any host last answered. */
+    /** When any host last answered, by `performance.now()`. */
     answeredAt: () => answeredAt,
+    budget,
     close: outgoing.close,
   };
 }

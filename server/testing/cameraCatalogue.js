@@ -1,6 +1,10 @@
 // Helpers for tests of the camera catalogue.
+import assert from "node:assert/strict";
 import { createApp } from "../http/app.js";
 import { addSource } from "../sources/add.js";
+import { listSources } from "../sources/store.js";
+import { buildCatalogue } from "../webcams/catalogue.js";
+import { runAtOnce } from "../webcams/slices.js";
 import { writeCameraList } from "./cameraServer.js";
 import { scratchConfig } from "./scratch.js";
 
@@ -10,6 +14,9 @@ export async function configWithCameras(records, env) {
   await addSource(config, writeCameraList(records.map((record) => ({ lat: 46.02, lng: 7.75, ...record }))));
   return config;
 }
+
+export const catalogueIn = (config) =>
+  runAtOnce(buildCatalogue(listSources(config.dataDir), config, (_source, error) => assert.fail(error)));
 
 /** The backend in this process, until the test `t` ends. `get(path)` gives JSON, and `byTitle()` every camera. */
 export async function openApi(t, config) {

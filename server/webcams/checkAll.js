@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { listSources } from "../sources/store.js";
+import { wholeSources } from "../sources/store.js";
 import { isLive } from "./catalogue.js";
 import { openMonitor, STEP_MS } from "./monitor.js";
 import { SOURCE_KIND } from "./sourceFile.js";
@@ -18,12 +18,15 @@ function summarize(cameras, startedAt, { isLocalOnly }) {
   return summary;
 }
 
-/** Checks each camera once, back-off or not, and resolves to `{ total, live, offline, unchecked }`, by reason. */
+/** Checks each camera once, back-off or not, and resolves to `{ total, live, offline, unchecked, problems }`. */
 export async function checkAll(config, progress = () => {}, options = {}) {
   const startedAt = Date.now();
-  const monitor = openMonitor(config, options);
+  const problems = [];
+  const onDamaged = (source, error) => problems.push(`${source.name} was left out: ${error.message}`);
+  const onProblem = (message) => problems.push(message);
+  const monitor = openMonitor(config, { ...options, isByHand: true, onDamaged, onProblem });
   try {
-    monitor.load(listSources(config.dataDir).filter((source) => source.kind === SOURCE_KIND));
+    monitor.load(wholeSources(config.dataDir, SOURCE_KIND, onDamaged));
     const cameras = monitor.catalogue().cameras.filter((camera) => !camera.isSample);
     let waiting = cameras.filter(({ host, check }) => host && !(check?.holdUntil > startedAt));
     const { length } = waiting;
@@ -31,9 +34,9 @@ export async function checkAll(config, progress = () => {}, options = {}) {
       progress(`Checking cameras: ${length - waiting.length - monitor.checker.runningCount()} of ${length}`);
       waiting = monitor.checker.start(waiting);
       await sleep(STEP_MS);
-      monitor.sync();
+      monitor.step();
     }
-    return { total: cameras.length, ...summarize(cameras, startedAt, config) };
+    return { total: cameras.length, problems, ...summarize(cameras, startedAt, config) };
   } finally {
     await monitor.close();
   }

@@ -3,31 +3,36 @@
 import { crc32 } from "node:zlib";
 import { vectorOf } from "../../src/utils/geo/sphere.js";
 import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
+import { each } from "./slices.js";
 
-export function columnsOf(cameras) {
-  const column = (Type, valueOf) => new Type(cameras.map(valueOf));
-  const vectors = cameras.map(({ record }) => vectorOf(record));
-  const [x, y, z] = ["x", "y", "z"].map((axis) => new Float64Array(vectors.map((vector) => vector[axis])));
-  const countryCodes = [...new Set(cameras.map(({ record }) => record.countryCode))];
-  return {
-    x,
-    y,
-    z,
-    lat: column(Float64Array, ({ record }) => record.lat),
-    lng: column(Float64Array, ({ record }) => record.lng),
-    countryCodes,
-    country: column(Uint16Array, ({ record }) => countryCodes.indexOf(record.countryCode)),
-    category: column(Uint8Array, ({ record }) => WEBCAM_CATEGORIES.indexOf(record.category)),
-    isVideo: column(Uint8Array, (camera) => camera.isVideo),
-    isRoad: column(Uint8Array, (camera) => camera.isRoad),
+const TYPES = [
+  [Float64Array, ["x", "y", "z", "lat", "lng", "liveUntil", "dueAt"]],
+  [Uint8Array, ["category", "isVideo", "isRoad"]],
+  [Uint16Array, ["country"]],
+  [Int32Array, ["lot"]],
+];
+
+export function* columnsOf(cameras) {
+  const columns = Object.fromEntries(
+    TYPES.flatMap(([Type, names]) => names.map((name) => [name, new Type(cameras.length)])),
+  );
+  const countryCodes = [];
+  yield* each(cameras, ({ record, id, isVideo, isRoad, isSample, host }, at) => {
+    ({ x: columns.x[at], y: columns.y[at], z: columns.z[at] } = vectorOf(record));
+    columns.lat[at] = record.lat;
+    columns.lng[at] = record.lng;
+    if (!countryCodes.includes(record.countryCode)) countryCodes.push(record.countryCode);
+    columns.country[at] = countryCodes.indexOf(record.countryCode);
+    columns.category[at] = WEBCAM_CATEGORIES.indexOf(record.category);
+    columns.isVideo[at] = isVideo;
+    columns.isRoad[at] = isRoad;
     // A number of its own for shuffling, which stays the same when other cameras come and go.
-    lot: column(Int32Array, (camera) => crc32(camera.id)),
-    liveUntil: column(Float64Array, (camera) => (camera.isSample ? Infinity : -Infinity)),
-    dueAt: column(Float64Array, (camera) => (camera.host ? 0 : Infinity)),
-    // Splitting one string lays the texts out side by side in memory.
-    searchText: cameras
-      .map((camera) => camera.searchText)
-      .join("\n")
-      .split("\n"),
-  };
+    columns.lot[at] = crc32(id);
+    columns.liveUntil[at] = isSample ? Infinity : -Infinity;
+    columns.dueAt[at] = host ? 0 : Infinity;
+  });
+  // Splitting one string lays the texts out side by side in memory.
+  const joined = cameras.map((camera) => camera.searchText).join("\n");
+  yield;
+  return { ...columns, countryCodes, searchText: joined.split("\n") };
 }

@@ -4,6 +4,7 @@ import { createHash } from "node:crypto";
 import { promisify } from "node:util";
 import zlib from "node:zlib";
 import { LRUCache } from "lru-cache";
+import { sharedFor } from "../http/caching.js";
 import { withQuery } from "../http/parameters.js";
 import { listMarkers } from "./lists.js";
 import { FILTER_PARAMETERS } from "./parameters.js";
@@ -22,7 +23,7 @@ export default async function globeRoute(app, { catalogue }) {
   app.get("/v1/webcams/globe", { ...withQuery(FILTER_PARAMETERS), compress: false }, async (request, reply) => {
     const markers = listMarkers(catalogue(), request.query, Date.now());
     const etag = `W/"${digestOf(markers)}"`;
-    reply.headers({ etag, "cache-control": "no-cache", vary: "accept-encoding" });
+    reply.headers({ etag, "cache-control": sharedFor(15), vary: "accept-encoding" });
     if (request.headers["if-none-match"] === etag) return reply.code(304).send();
     reply.type("application/json");
     if (!request.headers["accept-encoding"]?.includes("gzip")) return jsonOf(markers);

@@ -5,6 +5,7 @@ import { OutgoingError } from "../net/OutgoingError.js";
 
 const MAX_PLAYLIST_BYTES = 2e6;
 const MAX_SEGMENT_BYTES = 32e6;
+const MAX_VARIANTS = 5;
 const unusable = (message) => new OutgoingError("content", message);
 
 function requireSecure(url) {
@@ -17,22 +18,23 @@ const pieceAt = (base, { uri, byterange }) => ({ url: URL.parse(uri, base)?.href
 // A variant that states codecs but no video codec is sound only.
 const hasPicture = ({ attributes: { CODECS } }) => !CODECS || /avc|hvc|hev|av01|vp0/.test(CODECS);
 
-function lightestVariant(playlists) {
+function lightestFirst(playlists) {
   const bandwidthOf = (variant) => variant.attributes.BANDWIDTH ?? 0;
-  const [variant] = playlists.filter(hasPicture).sort((a, b) => bandwidthOf(a) - bandwidthOf(b));
-  if (!variant) throw unusable("the stream has no picture");
-  return variant;
+  const variants = playlists.filter(hasPicture).sort((a, b) => bandwidthOf(a) - bandwidthOf(b));
+  if (variants.length === 0) throw unusable("the stream has no picture");
+  return variants;
 }
+
+export const isPlaylist = (bytes) => /^\s*#EXTM3U/.test(bytes.toString("utf8", 0, 256));
 
 function summarize({ url, bytes }) {
   requireSecure(url);
-  const text = new TextDecoder().decode(bytes).trimStart();
-  if (!text.startsWith("#EXTM3U")) throw unusable("the answer is not a playlist");
+  if (!isPlaylist(bytes)) throw unusable("the answer is not a playlist");
   const parser = new Parser();
-  parser.push(text);
+  parser.push(String(bytes).trimStart());
   parser.end();
   const { playlists, segments, endList, playlistType, mediaSequence = 0, targetDuration } = parser.manifest;
-  if (playlists?.length > 0) return { variantUrl: pieceAt(url, lightestVariant(playlists)).url };
+  if (playlists?.length > 0) return { variants: lightestFirst(playlists).map((variant) => pieceAt(url, variant).url) };
   if (endList || playlistType === "VOD") throw unusable("the stream is a recording, or has ended");
   if (segments.length === 0) throw unusable("the playlist is empty");
   const newest = segments.at(-1);
@@ -41,20 +43,39 @@ function summarize({ url, bytes }) {
     position: mediaSequence + segments.length,
     targetDuration: targetDuration || newest.duration,
     segment: pieceAt(url, newest),
+    oldestSegment: pieceAt(url, segments[0]),
     init: newest.map && pieceAt(url, newest.map),
   };
 }
 
-/** Follows a master playlist to one variant, and gives `{ url, position, targetDuration, segment, init }`. */
-export async function loadPlaylist(client, url, priority) {
-  const load = (address) => client.get(address, { priority, maxBytes: MAX_PLAYLIST_BYTES }, summarize);
-  const first = await load(url);
-  const playlist = "variantUrl" in first ? await load(first.variantUrl) : first;
-  if ("variantUrl" in playlist) throw unusable("the playlists lead only to each other");
+const load = (client, url, priority) => client.get(url, { priority, maxBytes: MAX_PLAYLIST_BYTES }, summarize);
+
+/** One variant's playlist, as `{ url, position, targetDuration, segment, oldestSegment, init }`. */
+export async function loadVariant(client, url, priority) {
+  const playlist = await load(client, url, priority);
+  if (playlist.variants) throw unusable("the playlists lead only to each other");
   return playlist;
 }
 
-/** At least the first `keepBytes` of a segment. A server that ignores the range must send it to its end. */
+/** Resolves to `work(playlist)` for the lightest variant with which it succeeds, as players pass over a broken one. */
+export async function withPlaylist(client, url, priority, work) {
+  const first = await load(client, url, priority);
+  if (!first.variants) return work(first);
+  const { variants } = first;
+  let failure;
+  // A stream with many variants is most likely to work in its best.
+  for (const variant of new Set([...variants.slice(0, MAX_VARIANTS - 1), variants.at(-1)])) {
+    try {
+      return await work(await loadVariant(client, variant, priority + 1));
+    } catch (error) {
+      if (!error.kind || error.kind === "withheld" || error.retryAt) throw error;
+      failure ??= error;
+    }
+  }
+  throw failure;
+}
+
+/** At least the first `keepBytes` of a segment. */
 export function loadSegment(client, { url, byterange = {} }, keepBytes, priority) {
   const { offset = 0, length = keepBytes } = byterange;
   const headers = { range: `bytes=${offset}-${offset + Math.min(length, keepBytes) - 1}` };

@@ -5,7 +5,8 @@ import { openTowns } from "../world/towns.js";
 import { readRows } from "./importing/readRows.js";
 import { toCamera } from "./importing/toCamera.js";
 import { mergeCameras } from "./merge.js";
-import { readCameras, SOURCE_KIND, writeCameras } from "./sourceFile.js";
+import { runAtOnce } from "./slices.js";
+import { SOURCE_KIND, writeCameras } from "./sourceFile.js";
 
 const MAX_ROWS = 200_000;
 
@@ -29,7 +30,7 @@ function convert(rows, config, progress) {
 // A list whose every row is skipped is reported like any other, but must not wipe out the cameras of its last version.
 function refuseToEmpty(name, skipped, { dataDir }) {
   const earlier = listSources(dataDir).find((source) => source.name === name);
-  if (!earlier || (earlier.kind === SOURCE_KIND && readCameras(earlier).length === 0)) return;
+  if (!earlier || Object.values(earlier.kept).every((count) => count === 0)) return;
   const reasons = Object.entries(skipped).map(([reason, count]) => `${count} ${reason}`);
   throw new UserError(`The file has no usable camera (${reasons.join(", ")}), so ${name} stays as it was.`);
 }
@@ -41,7 +42,7 @@ async function build({ input, name = path.basename(input), directory, config, pr
     throw new UserError('The file lists no camera address. Each camera needs one, as "streamUrl" or "url".');
   }
   const { cameras: found, skipped } = convert(rows, config, progress);
-  const cameras = mergeCameras(found);
+  const cameras = runAtOnce(mergeCameras(found));
   if (cameras.length === 0) refuseToEmpty(name, skipped, config);
   if (found.length > cameras.length) skipped["duplicates, merged"] = found.length - cameras.length;
   writeCameras(directory, cameras);

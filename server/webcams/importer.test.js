@@ -3,9 +3,9 @@ import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { addSource } from "../sources/add.js";
-import { listSources, removeSource } from "../sources/store.js";
+import { removeSource } from "../sources/store.js";
+import { catalogueIn } from "../testing/cameraCatalogue.js";
 import { realData, scratchConfig, scratchDir } from "../testing/scratch.js";
-import { loadCatalogue } from "./catalogue.js";
 
 const URL_A = "https://cams.example/bondi/live.m3u8";
 const BONDI = { title: "Bondi Beach", lat: -33.89, lng: 151.27, streamUrl: URL_A };
@@ -15,7 +15,7 @@ function add(config, name, content) {
   fs.writeFileSync(file, content.constructor === Object || Array.isArray(content) ? JSON.stringify(content) : content);
   return addSource(config, file, { name });
 }
-const recordsIn = (config) => loadCatalogue(listSources(config.dataDir), config).cameras.map(({ record }) => record);
+const recordsIn = (config) => catalogueIn(config).cameras.map(({ record }) => record);
 
 async function imported(name, content) {
   const config = scratchConfig();

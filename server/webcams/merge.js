@@ -1,3 +1,5 @@
+import { each } from "./slices.js";
+
 const CREDIT_SEPARATOR = " · ";
 
 export const joinCredits = (credits) =>
@@ -8,6 +10,8 @@ function mergePair(earlier, later) {
   return {
     ...best,
     url: other.url.startsWith("https:") && !best.url.startsWith("https:") ? other.url : best.url,
+    ...(best.isMediaGuessed && { media: other.media, isMediaGuessed: other.isMediaGuessed }),
+    pageUrl: best.pageUrl ?? other.pageUrl,
     posterUrl: best.posterUrl ?? other.posterUrl,
     tags: [...new Set([...best.tags, ...other.tags])],
     credit: joinCredits([best.credit, other.credit]),
@@ -15,9 +19,10 @@ function mergePair(earlier, later) {
 }
 
 /** One camera for each id: the record with most `detail` (the first, among equals), with the credits of all. */
-export function mergeCameras(cameras) {
+export function* mergeCameras(cameras) {
   const byId = new Map();
-  for (const camera of cameras)
-    byId.set(camera.id, byId.has(camera.id) ? mergePair(byId.get(camera.id), camera) : camera);
+  yield* each(cameras, (camera) =>
+    byId.set(camera.id, byId.has(camera.id) ? mergePair(byId.get(camera.id), camera) : camera),
+  );
   return [...byId.values()];
 }

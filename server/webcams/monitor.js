@@ -1,54 +1,99 @@
 // The catalogue together with its check results, kept in step with the status database.
 import { createPoliteClient } from "../net/politeClient.js";
-import { loadCatalogue } from "./catalogue.js";
+import { buildCatalogue } from "./catalogue.js";
 import { createChecker } from "./checker/checker.js";
-import { openStatusStore } from "./statusStore.js";
+import { createRoutine } from "./checker/routine.js";
+import { doubted, isFromTheFuture, NEVER_CHECKED } from "./checker/verdicts.js";
+import { createWishQueues } from "./checker/wishes.js";
+import { each, runAtOnce, runInSlices } from "./slices.js";
+import { createStatusLink } from "./statusLink.js";
 
-/** How often to call `sync` and start more checks. */
+/** How often to call `step`. */
 export const STEP_MS = 250;
+const HOST_ALARM_MS = 10 * 60_000;
 
-export function openMonitor(config, { pause, timeoutMs } = {}) {
-  const store = openStatusStore(config.dataDir);
-  const client = createPoliteClient(config, { timeoutMs });
-  const unsaved = { checks: new Map(), wishes: new Map() };
-  let catalogue;
+/** `onDamaged(source, error)` and `onProblem(message)` report what it carries on without. */
+export function openMonitor(config, { pause, onDamaged, onProblem, ...clientOptions }) {
+  const client = createPoliteClient(config, clientOptions);
+  const checks = new Map();
+  const hostAlarms = new Map();
+  let [catalogue, loading, steppedAt] = [null, null, 0];
 
-  function onResult(id, check) {
-    catalogue.setCheck(id, check);
-    unsaved.checks.set(id, check);
+  function setCheck(id, stored) {
+    const check = isFromTheFuture(stored, Date.now()) ? { ...NEVER_CHECKED, media: stored.media } : stored;
+    checks.set(id, check);
+    catalogue?.setCheck(id, check);
+    loading?.catalogue?.setCheck(id, check);
   }
 
-  function save() {
-    if (unsaved.checks.size + unsaved.wishes.size > 0) store.save(unsaved.checks, unsaved.wishes.values());
-    unsaved.checks.clear();
-    unsaved.wishes.clear();
+  const { dataDir, runsChecker } = config;
+  const takesWishes = runsChecker && !clientOptions.isByHand;
+  const link = createStatusLink({ dataDir, budget: client.budget, takesWishes, onCheck: setCheck, onProblem });
+
+  function record(id, check) {
+    setCheck(id, check);
+    link.addCheck(id, check);
+  }
+
+  // When a live camera turns out to be unreachable, the others on its host may be too.
+  function doubtHost(host, now) {
+    if (Math.abs(now - (hostAlarms.get(host) ?? -Infinity)) < HOST_ALARM_MS) return;
+    hostAlarms.set(host, now);
+    for (const { id, host: other, check } of catalogue.cameras)
+      if (other === host && check?.isLive && check.doubtedAt === null) record(id, doubted(check, now));
+  }
+
+  function onResult({ id, host, check: previous }, check, { isHostDown }) {
+    record(id, check);
+    if (isHostDown && previous?.isLive && !check.isLive) doubtHost(host, check.triedAt);
   }
 
   const checker = createChecker({ client, pause, onResult, getCameras: () => catalogue.cameras });
+  const stepWishes = createWishQueues(checker);
+  const stepRoutine = createRoutine(checker, client.budget);
+
+  function* build(sources, job) {
+    job.catalogue = yield* buildCatalogue(sources, config, onDamaged);
+    yield* each(checks, ([id, check]) => job.catalogue.setCheck(id, check));
+    [catalogue, loading] = [job.catalogue, null];
+  }
 
   return {
     client,
     checker,
     catalogue: () => catalogue,
-    takeWishes: store.takeWishes,
+    /** The first sources load at once. Later ones load between requests, which the earlier catalogue answers. */
     load(sources) {
-      save();
-      catalogue = loadCatalogue(sources, config);
-      store.read(catalogue.setCheck, { all: true });
+      loading?.abort.abort();
+      loading = { abort: new AbortController() };
+      if (catalogue) {
+        const { signal } = loading.abort;
+        return runInSlices(build(sources, loading), signal).catch(
+          (error) => signal.aborted || onProblem(error.message),
+        );
+      }
+      link.sync();
+      return runAtOnce(build(sources, loading));
     },
-    /** Tells the checker, in whichever process it runs, that someone is looking at these cameras. */
+    /** Tells the checker, in whichever process it runs, that someone is looking at these cameras, the first most. */
     wishFor(cameras, priority) {
-      for (const { id, host } of cameras) if (host) unsaved.wishes.set(`${id} ${priority}`, { id, priority });
+      for (const { id, host } of cameras.toReversed()) if (host) link.addWish({ id, priority });
     },
-    sync() {
-      save();
-      store.read(catalogue.setCheck);
+    step() {
+      const now = Date.now();
+      if (now < steppedAt) for (const [id, check] of checks) setCheck(id, check);
+      steppedAt = now;
+      link.sync();
+      if (!takesWishes) return;
+      stepWishes(catalogue.byId, link.takeWishes(), now);
+      stepRoutine(catalogue, now);
     },
     async close() {
+      loading?.abort.abort();
       checker.stop();
       await client.close();
-      save();
-      store.close();
+      link.sync();
+      link.close();
     },
   };
 }

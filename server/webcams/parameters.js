@@ -23,6 +23,8 @@ export const PAGE_PARAMETERS = {
   shuffle: { type: "string", maxLength: 40 },
 };
 
+export const CAMERA_PARAMETERS = { retry: SWITCH };
+
 /** A box crosses the antimeridian if east is below west, or if either passes ±180. */
 export function parseBox(text) {
   const [south, west, north, east] = parseDegrees("box", text, "SOUTH,WEST,NORTH,EAST", [91, 540, 91, 540]);

@@ -18,7 +18,7 @@ function streamUrlOf({ isSample, isVideo, record, check }, base) {
 
 /** A catalogue entry as the API's Webcam record. `origin` is the address that the client reached us by. */
 export function presentCamera(camera, origin, now) {
-  const { id, title, countryCode, category, lat, lng, media, tags, credit, place, timeZone } = camera.record;
+  const { id, title, countryCode, category, lat, lng, tags, credit, pageUrl = null, place, timeZone } = camera.record;
   const base = `${origin}/v1/webcams/${id}`;
   const period = Math.floor((camera.check?.checkedAt ?? 0) / THUMBNAIL_PERIOD_MS);
   return {
@@ -29,13 +29,14 @@ export function presentCamera(camera, origin, now) {
     lat,
     lng,
     streamUrl: streamUrlOf(camera, base),
-    thumbnailUrl: `${base}/thumbnail.jpg?v=${period}`,
+    thumbnailUrl: `${base}/thumbnail.jpg?v=${period}.${camera.lateThumbnails}`,
     status: isLive(camera, now) ? "live" : "offline",
-    media,
+    media: camera.isVideo ? "video" : "still",
     checkedAt: isoOf(checkedAtOf(camera, now)),
     changedAt: isoOf(camera.check?.changedAt),
     tags,
     credit,
+    pageUrl,
     place,
     timeZone,
   };

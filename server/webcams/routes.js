@@ -1,37 +1,27 @@
+import { sharedFor } from "../http/caching.js";
 import { httpError, withQuery } from "../http/parameters.js";
+import { PRIORITY } from "../net/priority.js";
 import { watchSources } from "../sources/watch.js";
-import { PRIORITY } from "./checker/priority.js";
-import { createSchedule } from "./checker/schedule.js";
 import globeRoute from "./globeRoute.js";
 import { listCountries, listPage } from "./lists.js";
 import { openMonitor, STEP_MS } from "./monitor.js";
-import { FILTER_PARAMETERS, PAGE_PARAMETERS } from "./parameters.js";
+import { CAMERA_PARAMETERS, FILTER_PARAMETERS, PAGE_PARAMETERS } from "./parameters.js";
+import { createPictureCache } from "./pictures/pictureCache.js";
 import pictureRoutes from "./pictures/routes.js";
 import { presentCamera } from "./present.js";
+import { nextResult } from "./retry.js";
 import sampleRoutes from "./samples/routes.js";
 import { SOURCE_KIND } from "./sourceFile.js";
 
-// No screen shows more of a page than this at once.
-const LOOKED_AT_PER_PAGE = 60;
+// A screen shows no more of a page than this at first. Rows further down ask for their thumbnails as they appear.
+const LOOKED_AT_PER_PAGE = 24;
 
 const originOf = (request) => `${request.protocol}://${request.host}`;
 
 function startMonitor(app) {
-  const monitor = openMonitor(app.config);
-  const schedule = createSchedule(monitor.checker);
-  let lastProblem;
-  function step() {
-    try {
-      monitor.sync();
-      if (app.config.runsChecker) schedule(monitor.catalogue(), monitor.takeWishes(), Date.now());
-      lastProblem = null;
-    } catch (error) {
-      if (error.message !== lastProblem) app.log.warn(`Could not store camera results: ${error.message}`);
-      lastProblem = error.message;
-    }
-  }
+  const monitor = openMonitor(app.config, { onDamaged: app.setAside, onProblem: (message) => app.log.warn(message) });
   watchSources(app, SOURCE_KIND, monitor.load);
-  const timer = setInterval(step, STEP_MS).unref();
+  const timer = setInterval(monitor.step, STEP_MS).unref();
   app.addHook("onClose", async () => {
     clearInterval(timer);
     await monitor.close();
@@ -57,12 +47,14 @@ export default async function webcams(app) {
   app.get("/v1/webcams/countries", withQuery(FILTER_PARAMETERS), async ({ query }) =>
     listCountries(catalogue(), query, Date.now()),
   );
-  app.get("/v1/webcams/:id", async (request) => {
-    const camera = cameraOf(request);
-    wishFor([camera], PRIORITY.opened);
-    return presentCamera(camera, originOf(request), Date.now());
+  app.get("/v1/webcams/:id", withQuery(CAMERA_PARAMETERS), async (request, reply) => {
+    const isRetry = request.query.retry === "1";
+    wishFor([cameraOf(request)], isRetry ? PRIORITY.retried : PRIORITY.opened);
+    if (isRetry) await nextResult(() => cameraOf(request));
+    reply.header("cache-control", isRetry ? "no-store" : sharedFor(1));
+    return presentCamera(cameraOf(request), originOf(request), Date.now());
   });
   await app.register(globeRoute, { catalogue });
-  await app.register(pictureRoutes, { client, cameraOf });
+  await app.register(pictureRoutes, { pictures: createPictureCache(client), cameraOf, wishFor });
   await app.register(sampleRoutes);
 }

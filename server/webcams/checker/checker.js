@@ -1,7 +1,8 @@
 import { setMaxListeners } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
+import { isRoutine, PRIORITY } from "../../net/priority.js";
 import { createConnectionJudge } from "./connection.js";
-import { PRIORITY } from "./priority.js";
+import { probeMedia } from "./probeMedia.js";
 import { probeStill } from "./probeStill.js";
 import { probeVideo } from "./probeVideo.js";
 import { NEVER_CHECKED, nextCheck } from "./verdicts.js";
@@ -12,41 +13,53 @@ const MAX_RUNNING_PER_HOST = 64;
 // Starting in small batches keeps the API answering.
 const MAX_STARTS = 50;
 
-/** Runs checks. `onResult(id, check)` gets each result, and `pause(ms, value, { signal })` does the waiting. */
+/** Runs checks. `onResult(camera, check, outcome)` gets each result, and `pause(ms, value, { signal })` does the waiting. */
 export function createChecker({ client, getCameras, onResult, pause = sleep }) {
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
   const wait = (ms) => pause(ms, null, { signal: stopping.signal });
-  const isOurFault = createConnectionJudge({ client, getCameras, wait, priority: PRIORITY.opened });
-  const running = new Set();
+  const isOurFault = createConnectionJudge({ client, getCameras, wait, priority: PRIORITY.listed });
+  // Each running check, by its camera's id.
+  const running = new Map();
   const perHost = new Map();
 
+  async function outcomeOf(error, camera) {
+    const { kind, message, code, statusCode, retryAt, askAgainMs } = error;
+    if (kind === "withheld" || statusCode === 429) return { isLive: null, reason: message, retryAt, askAgainMs };
+    if (kind === "connection" && (await isOurFault(camera, error)))
+      return { isLive: null, isDoubt: true, reason: "this machine seems to have no connection" };
+    return { isLive: false, isHostDown: kind === "connection", reason: code ?? message, retryAt };
+  }
+
   async function attempt(camera, priority) {
-    const probe = camera.isVideo ? probeVideo : probeStill;
+    const { record, check: previous } = camera;
+    const asking = { client, url: record.url, priority, wait, previous };
+    let media = previous?.media ?? null;
     try {
-      return await probe({ client, url: camera.record.url, priority, wait, previous: camera.check });
+      if (record.isMediaGuessed && !(media && previous.isLive)) media = await probeMedia(asking);
+      return { ...(await ((media ?? record.media) === "video" ? probeVideo : probeStill)(asking)), media };
     } catch (error) {
-      if (error.kind === "connection" && (await isOurFault(camera, error))) {
-        return { isLive: null, reason: "this machine seems to have no connection" };
-      }
-      return {
-        isLive: error.statusCode === 429 ? null : false,
-        reason: error.code ?? error.message,
-        retryAt: error.retryAt,
-      };
+      return { ...(await outcomeOf(error, camera)), media };
     }
   }
 
   async function check(camera, priority) {
     const count = (change) => perHost.set(camera.host, (perHost.get(camera.host) ?? 0) + change);
-    running.add(camera.id);
+    const run = { priority };
+    running.set(camera.id, run);
     count(1);
     // Only stopping makes an attempt throw.
     const outcome = await attempt(camera, priority).catch(() => null);
-    running.delete(camera.id);
     count(-1);
-    if (!stopping.signal.aborted) onResult(camera.id, nextCheck(camera.check ?? NEVER_CHECKED, outcome, Date.now()));
+    if (running.get(camera.id) !== run) return;
+    running.delete(camera.id);
+    if (!stopping.signal.aborted)
+      onResult(camera, nextCheck(camera.check ?? NEVER_CHECKED, outcome, Date.now()), outcome);
   }
+
+  // A routine check may be far back in the queue, so one that someone is waiting for takes over from it.
+  const isUnderWay = ({ id }, priority) =>
+    running.has(id) && !(isRoutine(running.get(id).priority) && !isRoutine(priority));
 
   // Each level of priority has room of its own above the one below.
   function hasRoom({ host }, priority) {
@@ -55,18 +68,19 @@ export function createChecker({ client, getCameras, onResult, pause = sleep }) {
   }
 
   return {
-    /** Starts on those of `cameras` that there is room for, in order, and returns the ones that must wait. */
-    start(cameras, priority = PRIORITY.routine) {
+    /** Starts on at most `limit` of `cameras`, in order and as there is room, and returns the ones that must wait. */
+    start(cameras, priority = PRIORITY.routine, limit = MAX_STARTS) {
       let starts = 0;
       return cameras.filter((camera) => {
-        if (starts >= MAX_STARTS) return true;
-        if (running.has(camera.id)) return false;
+        if (starts >= limit) return true;
+        if (isUnderWay(camera, priority)) return false;
         if (!hasRoom(camera, priority)) return true;
         starts += 1;
         check(camera, priority);
         return false;
       });
     },
+    isUnderWay,
     runningCount: () => running.size,
     stop: () => stopping.abort(),
   };

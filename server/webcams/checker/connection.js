@@ -3,6 +3,8 @@ const WITNESSES = 4;
 const GRACE_MS = 300;
 // With no other host to ask, these errors are more likely ours than the camera's.
 const OWN_FAULTS = new Set(["ENOTFOUND", "EAI_AGAIN", "ENETUNREACH", "ENETDOWN", "EMFILE"]);
+// A refusal or a garbled answer came from the other side, so our connection works.
+const ANSWERS = /^(ECONNREFUSED|ECONNRESET|UND_ERR_SOCKET|HPE_|ERR_(TLS|SSL)_)/;
 
 /** Returns `isOurFault(camera, error)`, for a camera that has just failed to connect. */
 export function createConnectionJudge({ client, getCameras, wait, priority }) {
@@ -16,13 +18,14 @@ export function createConnectionJudge({ client, getCameras, wait, priority }) {
       if (!(byHost.get(camera.host)?.check.checkedAt > camera.check.checkedAt)) byHost.set(camera.host, camera);
     }
     const witnesses = [...byHost.values()].sort((a, b) => b.check.checkedAt - a.check.checkedAt).slice(0, WITNESSES);
-    const options = { priority, headers: { range: "bytes=0-0" }, keepBytes: 0, maxBytes: 65_536 };
+    const options = { priority, method: "HEAD" };
     await Promise.any(witnesses.map(({ record }) => client.get(record.url, options))).catch(() => {});
     return witnesses.map((witness) => witness.host);
   }
 
   return async function isOurFault(camera, error) {
-    const failedAt = Date.now();
+    if (ANSWERS.test(error.code)) return false;
+    const failedAt = performance.now();
     const hasHeard = () => client.answeredAt() >= failedAt;
     await wait(GRACE_MS);
     if (hasHeard()) return false;

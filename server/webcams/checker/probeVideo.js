@@ -1,21 +1,24 @@
-import { loadPlaylist, loadSegment } from "../hls.js";
+import { OutgoingError } from "../../net/OutgoingError.js";
+import { loadSegment, loadVariant, withPlaylist } from "../hls.js";
 
 // In target durations. They add up to 3.5, which is where Android's player gives up on a playlist.
 const WAITS = [1, 1, 1.5];
 const MAX_TARGET_S = 20;
-const SEGMENT_START_BYTES = 32_768;
+const SEGMENT_START_BYTES = 4096;
 
-/** A stream is live if its playlist advances and its newest segment downloads. */
-export async function probeVideo({ client, url, priority, wait }) {
-  const first = await loadPlaylist(client, url, priority);
-  const targetMs = 1000 * Math.min(Math.max(first.targetDuration || 0, 1), MAX_TARGET_S);
-  for (const share of WAITS) {
-    await wait(share * targetMs);
-    const { position, segment } = await loadPlaylist(client, first.url, priority + 1);
-    if (position > first.position) {
-      await loadSegment(client, segment, SEGMENT_START_BYTES, priority + 1);
-      return { isLive: true };
+/** A stream is live if its newest segment downloads and its playlist advances. */
+export const probeVideo = ({ client, url, priority, wait }) =>
+  withPlaylist(client, url, priority, async (first) => {
+    const pull = (piece) => loadSegment(client, piece, SEGMENT_START_BYTES, priority + 1);
+    const targetMs = 1000 * Math.min(Math.max(first.targetDuration || 0, 1), MAX_TARGET_S);
+    // Some servers move a viewer's playlist on only as its segments are fetched, so those come first, as in a player.
+    if (first.init) await pull(first.init);
+    await pull(first.segment);
+    for (const [round, share] of WAITS.entries()) {
+      await wait(share * targetMs);
+      const { position, oldestSegment } = await loadVariant(client, first.url, priority + 1);
+      if (position > first.position) return { isLive: true };
+      if (round === WAITS.length - 2) await pull(oldestSegment).catch(() => {});
     }
-  }
-  return { isLive: false, reason: "the stream is frozen" };
-}
+    throw new OutgoingError("content", "the stream is frozen");
+  });

@@ -3,6 +3,8 @@ const MINUTE = 60_000;
 const RECHECK_MS = 20 * MINUTE;
 const TRUST_MS = 45 * MINUTE;
 const SECOND_CHANCE_MS = 10_000;
+const DOUBT_MS = MINUTE;
+const CLOCK_SLACK_MS = 5000;
 const NO_VERDICT_MS = MINUTE;
 const MAX_BACK_OFF_MS = 12 * 60 * MINUTE;
 
@@ -16,28 +18,51 @@ export const NEVER_CHECKED = {
   holdUntil: 0,
   failures: 0,
   reason: null,
-  // For a still: when it last gave a picture, when that picture changed, and the latest fingerprints.
+  // Since when a live result is in question: the camera failed once, its host went down, or we cannot reach anyone.
+  doubtedAt: null,
+  // "video" or "still", for a camera whose list and address do not say.
+  media: null,
+  // For a still: when it last gave a picture, when that picture changed, the latest fingerprints, and its headers.
   seenAt: null,
   changedAt: null,
   pictures: null,
+  edition: null,
 };
 
 /** Until when a result may be shown as live. */
-export const liveUntil = (check) => (check.isLive ? check.checkedAt + TRUST_MS : -Infinity);
+export const liveUntil = ({ isLive, checkedAt, doubtedAt }) =>
+  isLive ? Math.min(checkedAt + TRUST_MS, (doubtedAt ?? Infinity) + DOUBT_MS) : -Infinity;
+
+/** A live result that must be confirmed now, or lapse. */
+export const doubted = (check, now) => ({ ...check, doubtedAt: now, nextAt: Math.max(check.holdUntil, now) });
+
+/** The clock was set back since this result, so its age is unknown. */
+export const isFromTheFuture = (check, now) => check.triedAt > now + CLOCK_SLACK_MS;
 
 /** `outcome.isLive` is null for an attempt that says nothing about the camera. `chance`, 0 to 1, spreads the load. */
 export function nextCheck(previous, outcome, now, chance = Math.random()) {
-  const { isLive, reason = null, retryAt, picture, isNews } = outcome;
+  const {
+    isLive,
+    reason = null,
+    retryAt,
+    picture,
+    isNews,
+    isDoubt,
+    askAgainMs = NO_VERDICT_MS,
+    media = null,
+  } = outcome;
   const tried = {
     ...previous,
     ...(picture && { ...picture, seenAt: now }),
     reason,
+    media,
+    doubtedAt: previous.doubtedAt ?? (previous.isLive && (isDoubt || isLive === false) ? now : null),
     triedAt: now,
     holdUntil: retryAt ?? 0,
   };
   const after = (delayMs) => Math.max(tried.holdUntil, now + Math.round(delayMs * (1 + chance / 5)));
-  if (isLive === null) return { ...tried, nextAt: after(NO_VERDICT_MS) };
-  if (isLive) return { ...tried, isLive, failures: 0, checkedAt: now, nextAt: after(RECHECK_MS) };
+  if (isLive === null) return { ...tried, nextAt: after(askAgainMs) };
+  if (isLive) return { ...tried, isLive, failures: 0, doubtedAt: null, checkedAt: now, nextAt: after(RECHECK_MS) };
 
   // A still with a picture that we have not seen may be coming back, so its back-off starts again.
   const failures = isNews ? 1 : previous.failures + 1;
@@ -47,6 +72,7 @@ export function nextCheck(previous, outcome, now, chance = Math.random()) {
     ...tried,
     isLive,
     failures,
+    doubtedAt: null,
     checkedAt: now,
     nextAt: after(Math.min(MINUTE * 2 ** failures, MAX_BACK_OFF_MS)),
   };

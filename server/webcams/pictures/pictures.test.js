@@ -11,7 +11,7 @@ import { placeholderFor } from "./placeholder.js";
 import { firstFrame, hasFfmpeg } from "./videoFrame.js";
 
 const server = await startCameraServer();
-const client = createPoliteClient({ isLocalOnly: true });
+const client = createPoliteClient({ isLocalOnly: true }, { isByHand: true });
 after(() => Promise.all([client.close(), server.close()]));
 const needsFfmpeg = { skip: !(await hasFfmpeg()) && "ffmpeg is not installed" };
 

@@ -2,9 +2,9 @@
 // so that a segment cannot pose as a playlist and make it fetch something.
 import { execFile } from "node:child_process";
 import PQueue from "p-queue";
-import { loadPlaylist, loadSegment } from "../hls.js";
+import { loadSegment, withPlaylist } from "../hls.js";
 
-const SEGMENT_START_BYTES = 1.5e6;
+const SEGMENT_START_BYTES = 600_000;
 const decoders = new PQueue({ concurrency: 2 });
 let isInstalled;
 
@@ -28,9 +28,10 @@ export const hasFfmpeg = () => (isInstalled ??= runFfmpeg(["-version"]).then(Boo
 /** A JPEG from the stream's newest segment, or null. */
 export async function loadVideoFrame(client, url, priority) {
   if (!(await hasFfmpeg())) return null;
-  const { init, segment } = await loadPlaylist(client, url, priority);
-  const pieces = [init, segment]
-    .filter(Boolean)
-    .map((piece) => loadSegment(client, piece, SEGMENT_START_BYTES, priority));
-  return firstFrame(Buffer.concat(await Promise.all(pieces)), init ? "mp4" : "mpegts");
+  return withPlaylist(client, url, priority, async ({ init, segment }) => {
+    const pieces = [init, segment]
+      .filter(Boolean)
+      .map((piece) => loadSegment(client, piece, SEGMENT_START_BYTES, priority));
+    return firstFrame(Buffer.concat(await Promise.all(pieces)), init ? "mp4" : "mpegts");
+  });
 }

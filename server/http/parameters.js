@@ -1,4 +1,7 @@
 // JSON Schema pieces for query parameters. A request that fails one gets a 400 that names the parameter.
+import { LANGUAGES } from "../../src/utils/languages.js";
+
+export const LANG = { type: "string", enum: Object.keys(LANGUAGES), default: "en" };
 export const LAT = { type: "number", minimum: -90, maximum: 90 };
 export const LNG = { type: "number", minimum: -180, maximum: 180 };
 export const SEARCH_TEXT = { type: "string", maxLength: 200 };

@@ -1,6 +1,6 @@
 import { countryAt } from "../world/countries.js";
 import { byDistance } from "../world/nearest.js";
-import { formatAddress } from "./formatAddress.js";
+import { formatAddress, inLanguage } from "./formatAddress.js";
 
 const STREET_REACH_M = 500;
 const TOWN_REACH_M = 100_000;
@@ -16,12 +16,14 @@ export function localityAt(point, addresses, towns) {
 }
 
 /** The house at a point, or else the nearest street, or else the nearest town; null far from any. */
-export function findAddress(point, { regions, towns }) {
+export function findAddress(point, { regions, towns }, lang) {
   const addresses = regions.map((region) => region.addresses);
   const nearest = (find) => addresses.map(find).filter(Boolean).sort(byDistance)[0];
   const house = nearest((region) => region.houseAt(point));
-  if (house) return house.address;
+  if (house) return inLanguage(house.address, countryAt(point), lang);
   const street = nearest((region) => region.streetNear(point, STREET_REACH_M))?.name;
   const locality = localityAt(point, addresses, towns);
-  return street || locality.town ? formatAddress({ street, ...locality }) : null;
+  return street || locality.town
+    ? inLanguage(formatAddress({ street, ...locality }), locality.countryCode, lang)
+    : null;
 }

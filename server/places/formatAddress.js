@@ -1,6 +1,6 @@
 import formatter from "@fragaria/address-formatter";
 import { LRUCache } from "lru-cache";
-import { englishCountryName } from "../world/countries.js";
+import { countryNameIn, englishCountryName, sovereignOf } from "../world/countries.js";
 
 // The formatter is slow beside a look-up, so each street is laid out once, around a stand-in for the house number.
 const NUMBER_MARK = "\uE000";
@@ -22,3 +22,16 @@ export function addressLines({ number, street, postcode, town, countryCode }) {
 }
 
 export const formatAddress = (parts) => addressLines(parts).join(", ") || null;
+
+/** An address as it is stored, with its country's name changed from English to `lang`. */
+export function inLanguage(address, countryCode, lang) {
+  if (!address || !countryCode || lang === "en") return address;
+  const lines = address.split(", ");
+  // Réunion's addresses end in "France", and the formatter has names of its own for some countries.
+  for (const code of [sovereignOf(countryCode), countryCode]) {
+    const english = [englishCountryName(code), ...addressLines({ town: "X", countryCode: code })];
+    const at = [lines.length - 1, 0].find((index) => english.includes(lines[index]));
+    if (at !== undefined) return lines.with(at, countryNameIn(lang, code)).join(", ");
+  }
+  return address;
+}

@@ -10,7 +10,7 @@ import { ADDRESS_SCHEMA, openAddresses } from "./addresses.js";
 import { localityAt } from "./findAddress.js";
 import { addressLines } from "./formatAddress.js";
 import { placeOf } from "./osmPlaces.js";
-import { CATEGORIES, PLACE_SCHEMA, SAME_TOWN_M } from "./places.js";
+import { CATEGORIES, PLACE_SCHEMA, SAME_TOWN_M, wordForUse } from "./places.js";
 
 const TOWN_REACH_M = { city: 9000, town: 5000, village: 3000, hamlet: 1000 };
 const OWN_STREET_M = 80;
@@ -48,15 +48,20 @@ function withAddress(place, addresses, towns) {
   const street = isOnStreet ? (place.street ?? addresses.streetNear(place, OWN_STREET_M)?.name) : undefined;
   const own = { town: kind === "town" ? undefined : (place.town ?? town), street };
   const lines = addressLines({ ...own, countryCode, ...(isOnStreet && { number, postcode }) });
-  // A house, and a fuel pump with no name, go by where they are.
+  // A house, and a fuel pump or a car park with no name, go by where they are.
   const name = place.name ?? lines.find((line) => line.includes(street)) ?? lines[0];
-  return { ...place, ...own, name, countryCode, address: lines.join(", ") || null };
+  return { ...place, ...own, name, isUnnamed: !place.name, countryCode, address: lines.join(", ") || null };
 }
 
-function wordsFor({ kind, name, otherNames, number, street, town, postcode }) {
-  const names = kind === "address" ? [] : [name, ...otherNames, CATEGORIES.includes(kind) ? kind : ""];
+function wordsFor({ kind, name, isUnnamed, uses = [], otherNames, number, street, town, postcode }) {
+  const names = isUnnamed ? [] : [name, ...otherNames, CATEGORIES.includes(kind) ? kind : ""];
   const join = (texts) => plainWords(texts.filter(Boolean).join(" "));
-  return [join(names), kind === "town" ? join(names) : "", join([number]), join([street, town, postcode])];
+  return [
+    join(names),
+    kind === "town" ? join(names) : "",
+    join([number]),
+    join([street, town, postcode, ...uses.map(wordForUse)]),
+  ];
 }
 
 /** A street is mapped in many pieces, and is listed once in each town. Gives `isListed(street)`, which also lists it. */
@@ -103,12 +108,13 @@ export function createPlaceWriter(db) {
     add(shape) {
       const place = placeOf(shape);
       if (!place) return false;
-      if (!place.name && !place.number && place.kind !== "gas_station") {
+      const needsNoName = place.kind === "gas_station" || Boolean(place.uses);
+      if (!place.name && !place.number && !needsNoName) {
         if (CATEGORIES.includes(place.kind)) unnamed++;
         return false;
       }
       if (place.name) surroundings[place.kind]?.(place, shape);
-      const kind = place.name || place.kind === "gas_station" ? place.kind : "address";
+      const kind = place.name || needsNoName ? place.kind : "address";
       insertDraft.run(place.lat, JSON.stringify({ ...place, kind }));
       drafted++;
       return true;

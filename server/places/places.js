@@ -2,6 +2,7 @@
 import { CATEGORY_TAGS } from "../regions/tags.js";
 import { findNearest, IN_BOX, NEAREST_FIRST, withDistance } from "../world/nearest.js";
 import { queryWords, WORD_INDEX } from "../world/words.js";
+import { otherSpacings, typedWords } from "./spelling.js";
 import { openVocabulary } from "./vocabulary.js";
 
 export const CATEGORIES = Object.keys(CATEGORY_TAGS);
@@ -14,6 +15,9 @@ export const PLACE_SCHEMA = `
   CREATE INDEX places_by_lat ON places (lat);
   CREATE VIRTUAL TABLE place_words USING fts5(name, town, number, area, ${WORD_INDEX});
   ${CATEGORIES.map((category) => `CREATE VIRTUAL TABLE ${category}_boxes USING rtree(id, west, east, south, north);`).join("\n")}`;
+
+/** The word under which places of an everyday kind are indexed. Nobody types one that starts so. */
+export const wordForUse = (use) => `zzuse${use}`;
 
 const COLUMNS = "placeId, kind, places.name, address, countryCode, lat, lng";
 const REACH = { startM: 600, maxM: NEARBY_M };
@@ -56,19 +60,36 @@ export function openPlaces(db) {
     return withDistance(origin, anywhere.all(query)).filter((place) => matches <= RARE || place.distanceM <= NEARBY_M);
   }
 
+  // The index holds "McDonald's" as two words.
+  const termWithPossessive = (word) =>
+    /..s$/.test(word) ? `(${termFor(word)} OR ("${word.slice(0, -1)}" AND "s"))` : termFor(word);
+
+  function respaced(origin, words, count) {
+    const choices = otherSpacings(words, termWithPossessive).map((terms) => `(${terms.join(" AND ")})`);
+    return choices.length > 0 ? nearestMatches(origin, `name: (${choices.join(" OR ")})`, count) : undefined;
+  }
+
   return {
     inCategory: (origin, category, count) =>
       findNearest(origin, { ...REACH, count }, (box) => byCategory[category].all({ ...origin, ...box, count })),
 
-    /** Places whose names hold every word. Failing that, the words may also be those of an address. */
+    /** Places of an everyday kind, such as "pharmacy". A region that release 1.0 added has none. */
+    usedAs: (origin, use, count) => nearestMatches(origin, `area: "${wordForUse(use)}"`, count) ?? [],
+
+    /** Places whose names hold every word. Failing that, the words may be an address, or be spaced otherwise. */
     matching(origin, text, count) {
-      const words = queryWords(text);
-      const terms = words.map(termFor);
+      const words = typedWords(text);
+      const terms = words.map(termWithPossessive);
       if (terms.length === 0) return [];
       const all = terms.join(" AND ");
       const numbers = words.filter((word) => /^\d/.test(word)).map((word) => `number: "${word}"`);
       const asAddress = `(${[`name: ${terms[0]}`, ...numbers].join(" OR ")}) AND ${all}`;
-      return nearestMatches(origin, `name: (${all})`, count) ?? nearestMatches(origin, asAddress, count) ?? [];
+      return (
+        nearestMatches(origin, `name: (${all})`, count) ??
+        nearestMatches(origin, asAddress, count) ??
+        respaced(origin, words, count) ??
+        []
+      );
     },
 
     /** Towns and districts, however far away. */

@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
+import fs from "node:fs";
 import { after, test } from "node:test";
 import fc from "fast-check";
 import { metersBetween } from "../../src/utils/geo/geodesic.js";
+import { LANGUAGES } from "../../src/utils/languages.js";
 import { encodeOsm } from "../testing/osmFile.js";
 import { openRegionBackend, writeExtract } from "../testing/regionBackend.js";
 import { samplePoint, sketchRegion, writeSampleRegion } from "../testing/sampleRegion.js";
@@ -73,6 +75,81 @@ test("among many namesakes the nearest come first, twins come once, and the city
   }
   const found = await crowded.nearby(center, { text: "paris" });
   assert.ok(found.some(({ name, countryCode }) => name === "Paris" && countryCode === "FR"));
+});
+
+test("a chip's own words, in each language, find what the chip finds", async () => {
+  for (const lang of Object.keys(LANGUAGES)) {
+    const { places } = JSON.parse(fs.readFileSync(new URL(`../../src/locales/${lang}.json`, import.meta.url)));
+    for (const [category, text] of Object.entries(places.category))
+      assert.deepEqual(await names({ text, lang }), await names({ category }), `${lang} ${text}`);
+  }
+  assert.deepEqual(await names({ text: "parks" }, OCEAN), []);
+});
+
+test("everyday kinds are found by their word, and a name however it is spaced", async (t) => {
+  const { elements, node, way } = sketchRegion();
+  way(
+    [
+      [0, 0],
+      [900, 0],
+    ],
+    { highway: "residential", name: "Main Street" },
+  );
+  node([10, 10], { amenity: "pharmacy", name: "Green Cross" });
+  node([20, 10], { shop: "supermarket", brand: "Sample Foods" });
+  node([30, 10], { amenity: "parking" });
+  node([200, 10], { amenity: "parking", access: "private" });
+  for (const [index, name] of ["McDonald's", "McDonalds Drive", "Burger King", "H&M", "L'Olivier"].entries())
+    node([100 * index, 50], { shop: "yes", name });
+  const town = await openRegionBackend([writeExtract(encodeOsm(elements))]);
+  t.after(town.close);
+  const cases = [
+    ["pharmacy", "Green Cross"],
+    ["Apotheke", "Green Cross", "de"],
+    ["супермаркеты", "Sample Foods", "ru"],
+    ["parking", "Main Street"],
+    ["McDonalds", "McDonald's,McDonalds Drive"],
+    ["McDonald’s", "McDonald's,McDonalds Drive"],
+    ["mc donalds", "McDonald's,McDonalds Drive"],
+    ["burgerking", "Burger King"],
+    ["hm", "H&M"],
+    ["lolivier", "L'Olivier"],
+  ];
+  for (const [text, expected, lang = "en"] of cases) {
+    const found = (await town.nearby(center, { text, lang })).filter(({ kind }) => kind !== "town");
+    assert.equal(found.map(({ name }) => name).join(), expected, text);
+  }
+  assert.equal(
+    (await town.nearby(center, { text: "main street" })).filter(({ distanceM }) => distanceM < 1e4).length,
+    1,
+  );
+});
+
+test("the place most likely meant is marked, by any of its names", async () => {
+  const bestFor = {
+    "New York": "New York City US",
+    "new yo": "New York City US",
+    Londres: "London GB",
+    Москва: "Moscow RU",
+    Моск: "Moscow RU",
+    "Eiffel Tower": "Eiffel Tower FR",
+    "sample town": "Sample Town FR",
+    cedar: "Cedar Street FR",
+  };
+  for (const [text, expected] of Object.entries(bestFor)) {
+    const best = (await backend.nearby(samplePoint(100, -100), { text })).filter(({ isBest }) => isBest);
+    assert.equal(best.map(({ name, countryCode }) => `${name} ${countryCode}`).join(), expected, text);
+  }
+});
+
+test("countries are in the language asked for", async () => {
+  const addressAt = async (point) => (await backend.get("/v1/address", { ...point, lang: "de" })).address;
+  assert.equal(await addressAt(samplePoint(-212, 24)), "12 Main Street, 00000 Sample Town, Frankreich");
+  assert.match(await addressAt({ lat: 41.88, lng: -87.63 }), /, Vereinigte Staaten$/);
+  assert.match((await backend.nearby(center, { category: "hotel", lang: "ru" }))[0].address, /, Франция$/);
+  assert.ok(
+    (await backend.nearby(center, { text: "londres", lang: "es" })).some(({ address }) => address === "Reino Unido"),
+  );
 });
 
 test("any text is only text to the index", async () => {

@@ -54,6 +54,20 @@ export const CATEGORY_TAGS = {
     historic=castle,fort,monument,ruins,archaeological_site`,
 };
 
+/** Other kinds of place that people search for by the word. */
+export const everydayKind = tagTable({
+  pharmacy: "amenity=pharmacy healthcare=pharmacy",
+  supermarket: "shop=supermarket,convenience",
+  cafe: "amenity=cafe",
+  bakery: "shop=bakery",
+  bank: "amenity=bank",
+  atm: "amenity=atm",
+  hospital: "amenity=hospital",
+  parking: "amenity=parking",
+  toilets: "amenity=toilets",
+  charging: "amenity=charging_station",
+});
+
 export const placeKind = tagTable({
   ...CATEGORY_TAGS,
   peak: "natural=peak,volcano",

@@ -11,8 +11,19 @@ const ROAD_REACH_M = 1000;
 export const GRAPH_FOLDER = "graph";
 export const COSTINGS = { drive: "auto", walk: "pedestrian" };
 
-export const engineQuery = ({ origin, dest, mode, lang }) => ({
-  locations: [origin, dest].map(({ lat, lng }) => ({ lat, lon: lng, search_cutoff: ROAD_REACH_M })),
+export const UNITS = { metric: "kilometers", imperial: "miles" };
+
+const locationAt = ({ lat, lng }, heading) => ({
+  lat,
+  lon: lng,
+  search_cutoff: ROAD_REACH_M,
+  ...(heading !== undefined && { heading: Math.round(heading) % 360 }),
+});
+
+export const engineQuery = ({ origin, dest, mode, lang, heading, units }) => ({
+  // A walker can turn on the spot.
+  locations: [locationAt(origin, mode === "drive" ? heading : undefined), locationAt(dest)],
+  units: UNITS[units],
   costing: COSTINGS[mode],
   alternates: 2,
   language: lang,

@@ -96,7 +96,7 @@ export function createRouter(regions, { onDamaged }) {
   }
 
   return {
-    /** Resolves to the JSON of the Routes for `{ origin, dest, mode, lang, heading }`, from the first region with some. */
+    /** Resolves to the JSON of the Routes for a trip, as `engineQuery` takes one, from the first region with some. */
     async find(trip, request) {
       const covering = withGraph.filter(({ covers }) => covers(trip.origin) && covers(trip.dest));
       const directories = covering.filter((region) => !damaged.has(region)).map((region) => region.directory);

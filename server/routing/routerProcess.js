@@ -14,7 +14,7 @@ async function routesIn(directory, trip) {
   if (!actors.has(directory)) actors.set(directory, new engine.Actor(engineConfig(directory)));
   try {
     const { alternates = [], ...best } = await actors.get(directory).route(engineQuery(trip));
-    return [best, ...alternates].map((found) => toRoute(found.trip, trip.mode));
+    return [best, ...alternates].map((found) => toRoute(found.trip, trip));
   } catch (error) {
     if (NO_ROUTE_CODES.includes(error.code)) return [];
     throw error;

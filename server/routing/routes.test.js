@@ -49,6 +49,20 @@ test("instructions come in each of the app's languages", withEngine, async () =>
   assert.equal(new Set(answers.map(([route]) => route.steps[1].instruction)).size, 15);
 });
 
+test("a driver's route starts the way that the car is going, and a walker's need not", withEngine, async () => {
+  const lengthOf = async (query) => (await backend.routes(samplePoint(200, 0), center, query))[0].distanceM;
+  assert.ok((await lengthOf({ heading: 270 })) < 210 && (await lengthOf({ heading: 90, mode: "walk" })) < 210);
+  assert.ok((await lengthOf({ heading: 90.4 })) > 590);
+});
+
+test("imperial units change what is spoken, and no distance", withEngine, async () => {
+  const [[metric], [imperial]] = await Promise.all(
+    ["metric", "imperial"].map((units) => backend.routes(center, samplePoint(1200, 0), { units })),
+  );
+  assert.ok(Math.abs(metric.distanceM - imperial.distanceM) <= 2);
+  assert.doesNotMatch(imperial.steps.map(({ spoken }) => spoken).join(), /meter/);
+});
+
 test("there is no route to a place away from the region's roads", async () => {
   for (const dest of [samplePoint(2600, 0), samplePoint(20_000, 0), { lat: 0, lng: -25 }]) {
     assert.deepEqual(await backend.routes(center, dest), []);
@@ -65,6 +79,8 @@ test("a bad request names its parameter", async () => {
     ["dest", "a,b"],
     ["mode", "fly"],
     ["lang", "xx"],
+    ["heading", "361"],
+    ["units", "furlongs"],
   ];
   for (const [name, value] of bad) {
     const { statusCode, message } = await backend.get("/v1/routes", { ...good, [name]: value });

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import polylines from "@googlemaps/polyline-codec";
+import { wordingOf } from "./wording.js";
 
 const ENGINE_PRECISION = 6;
 
@@ -17,10 +18,12 @@ const ENGINE_TYPES = {
 };
 const MANEUVERS = new Map(Object.entries(ENGINE_TYPES).flatMap(([name, types]) => types.map((type) => [type, name])));
 
-const meters = (kilometers) => Math.round(kilometers * 1000);
+const METERS_IN = { kilometers: 1000, miles: 1609.344 };
+const maneuverOf = (step) => MANEUVERS.get(step.type) ?? "straight";
 
 /** The app's Route for one of the engine's trips. */
-export function toRoute({ summary, legs: [{ shape, maneuvers }] }, mode) {
+export function toRoute({ summary, units, legs: [{ shape, maneuvers }] }, { mode, lang }) {
+  const meters = (length) => Math.round(length * METERS_IN[units]);
   const points = polylines.decode(shape, ENGINE_PRECISION);
   return {
     id: createHash("sha1").update(`${mode} ${shape}`).digest("hex").slice(0, 16),
@@ -28,10 +31,9 @@ export function toRoute({ summary, legs: [{ shape, maneuvers }] }, mode) {
     durationS: Math.round(summary.time),
     distanceM: meters(summary.length),
     polyline: polylines.encode(points),
-    steps: maneuvers.map((step) => ({
-      instruction: step.instruction,
-      spoken: step.verbal_pre_transition_instruction ?? step.instruction,
-      maneuver: MANEUVERS.get(step.type) ?? "straight",
+    steps: maneuvers.map((step, index) => ({
+      ...wordingOf(step, maneuvers[index + 1], maneuverOf(step), lang),
+      maneuver: maneuverOf(step),
       distanceM: meters(step.length),
       durationS: Math.round(step.time),
       pointIndex: step.begin_shape_index,

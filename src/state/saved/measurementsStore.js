@@ -80,19 +80,35 @@ async function put(records, options) {
   });
 }
 
+async function drop(ids) {
+  await collection.remove(ids).catch(failWrite);
+  const gone = new Set(ids);
+  useMeasurementsStore.setState(({ measurements }) => ({
+    measurements: measurements.filter(({ id }) => !gone.has(id)),
+  }));
+}
+
 export const loadMeasurements = (options) => inTurn(() => read(options));
 
-/** Stores all of `drafts` ({ name, notes, …shape }) or none, calling `onProgress(done, total)`. */
-export const saveMeasurements = (drafts, options) =>
+/**
+ * Stores all of `drafts` ({ name, notes, …shape }) or none, calling `onProgress(done, total)`. The measurements whose ids
+ * are in `replacing` go once that is done, and stay otherwise.
+ */
+export const saveMeasurements = (drafts, { onProgress, replacing = [] } = {}) =>
   change(async (existing) => {
     requirePremium();
-    const claim = createNamer(namesOf(existing));
+    const claim = createNamer(namesOf(existing.filter(({ id }) => !replacing.includes(id))));
     const now = new Date().toISOString();
     const records = await build(drafts, (draft, index) => {
       const own = { id: newId(), createdAt: now, updatedAt: now, batchIndex: drafts.length > 1 ? index : undefined };
       return createMeasurement({ ...draft, ...own, name: claim(fitName(draft.name)) });
     });
-    await put(records, options);
+    await put(records, { onProgress });
+    if (replacing.length === 0) return records;
+    await drop(replacing).catch(async (error) => {
+      await drop(records.map(({ id }) => id));
+      throw error;
+    });
     return records;
   });
 
@@ -126,10 +142,9 @@ const putBack = (records) =>
 /** Resolves to `undo()`, which puts them back. */
 export const removeMeasurements = (ids) =>
   change(async (existing) => {
-    await collection.remove(ids).catch(failWrite);
-    const removed = new Set(withIds(existing, ids));
-    useMeasurementsStore.setState({ measurements: existing.filter((own) => !removed.has(own)) });
-    return () => putBack([...removed]);
+    await drop(ids);
+    const removed = withIds(existing, ids);
+    return () => putBack(removed);
   });
 
 /**

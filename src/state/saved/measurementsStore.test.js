@@ -118,3 +118,15 @@ test("a free user can undo a deletion", async () => {
   await restart();
   expect(listed()).toEqual([field]);
 });
+
+test("pieces take the place of their original, or nothing changes", async () => {
+  const split = () => saveMeasurements([square("Field A"), square("Field A")], { replacing: [field.id] });
+  AsyncStorage.multiRemove.mockRejectedValueOnce(new Error("Database Error"));
+  await expect(split()).rejects.toMatchObject({ reason: "write" });
+  await restart();
+  expect(listed()).toEqual([field]);
+  const pieces = await split();
+  await restart();
+  expect(listed()).toEqual(pieces);
+  expect(names()).toEqual(["Field A", "Field A (2)"]);
+});

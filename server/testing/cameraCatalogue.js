@@ -5,7 +5,7 @@ import { addSource } from "../sources/add.js";
 import { listSources } from "../sources/store.js";
 import { buildCatalogue } from "../webcams/catalogue.js";
 import { runAtOnce } from "../webcams/slices.js";
-import { writeCameraList } from "./cameraServer.js";
+import { startCameraServer, writeCameraList } from "./cameraServer.js";
 import { scratchConfig } from "./scratch.js";
 
 /** Settings for a data folder that holds these records, which are in Zermatt unless they say otherwise. */
@@ -13,6 +13,13 @@ export async function configWithCameras(records, env) {
   const config = scratchConfig(env);
   await addSource(config, writeCameraList(records.map((record) => ({ lat: 46.02, lng: 7.75, ...record }))));
   return config;
+}
+
+/** A camera server, until the test `t` ends. */
+export async function camerasFor(t, options) {
+  const server = await startCameraServer(options);
+  t.after(() => server.close());
+  return server;
 }
 
 export const catalogueIn = (config) =>

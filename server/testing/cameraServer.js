@@ -2,6 +2,7 @@
 import { once } from "node:events";
 import fs from "node:fs";
 import http from "node:http";
+import https from "node:https";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { SAMPLE_CAMERAS, sampleFile } from "../webcams/samples/cameras.js";
@@ -34,12 +35,13 @@ export function writeCameraList(records, fileName = "cameras.json") {
   return file;
 }
 
-/** Every name is a working camera until told otherwise. `delayMs` holds back each response. */
-export async function startCameraServer({ host = "127.0.0.1", delayMs = 0 } = {}) {
+/** Every name is a working camera until told otherwise. `delayMs` holds back each response, and `tls` is a certificate. */
+export async function startCameraServer({ host = "127.0.0.1", delayMs = 0, tls } = {}) {
   const faults = new Map();
   const requestCounts = new Map();
+  const sockets = [];
 
-  const server = http.createServer(async (request, response) => {
+  async function serve(request, response) {
     const [, name, file] = new URL(request.url, "http://camera").pathname.split("/");
     requestCounts.set(name, (requestCounts.get(name) ?? 0) + 1);
     if (delayMs > 0) await sleep(delayMs);
@@ -49,9 +51,11 @@ export async function startCameraServer({ host = "127.0.0.1", delayMs = 0 } = {}
     const answer = await answerAt(name, file, frozenAt);
     if (!answer) return response.writeHead(404).end();
     response.writeHead(200, { "content-type": answer.type, "content-length": answer.body.length }).end(answer.body);
-  });
+  }
+  const server = tls ? https.createServer(tls, serve) : http.createServer(serve);
+  server.on("connection", (socket) => sockets.push(socket));
   await once(server.listen(0, host), "listening");
-  const url = `http://${host}:${server.address().port}`;
+  const url = `${tls ? "https" : "http"}://${host}:${server.address().port}`;
 
   return {
     url,
@@ -59,6 +63,8 @@ export async function startCameraServer({ host = "127.0.0.1", delayMs = 0 } = {}
     masterUrl: (name) => `${url}/${name}/master.m3u8`,
     stillUrl: (name) => `${url}/${name}/still.jpg`,
     requestCount: (name) => requestCounts.get(name) ?? 0,
+    /** All that has gone over the wire, both ways. */
+    trafficBytes: () => sockets.reduce((sum, socket) => sum + socket.bytesRead + socket.bytesWritten, 0),
     /** The camera keeps answering, with the playlist or picture of this moment. */
     freeze: (name) => faults.set(name, { frozenAt: Date.now() }),
     kill: (name) => faults.set(name, { handler: (_request, response) => response.writeHead(404).end() }),

@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { configWithCameras, openApi } from "../testing/cameraCatalogue.js";
-import { startCameraServer } from "../testing/cameraServer.js";
+import { camerasFor, configWithCameras, openApi } from "../testing/cameraCatalogue.js";
 import { runCommand } from "../testing/commandLine.js";
 import { checkAll } from "./checkAll.js";
 
@@ -33,12 +32,6 @@ const FAULTS = {
   emptySegments: [forSegments(sends("")), /not video/],
 };
 
-async function serverFor(t) {
-  const server = await startCameraServer();
-  t.after(() => server.close());
-  return server;
-}
-
 async function statusesIn(t, config) {
   const cameras = await (await openApi(t, { ...config, runsChecker: false })).byTitle();
   return Object.fromEntries(Object.entries(cameras).map(([title, { status }]) => [title, status]));
@@ -47,7 +40,7 @@ async function statusesIn(t, config) {
 describe("checking every camera", { concurrency: true }, () => {
   for (const [name, [handler, reason]] of Object.entries(FAULTS)) {
     test(`${name}: offline, whatever the list says`, async (t) => {
-      const server = await serverFor(t);
+      const server = await camerasFor(t);
       server.intercept(name, handler);
       const { offline } = await checkAll(await configWithCameras([{ url: server.streamUrl(name), status: "live" }]));
       assert.match(Object.keys(offline).join(), reason);
@@ -55,7 +48,7 @@ describe("checking every camera", { concurrency: true }, () => {
   }
 
   test("streams behind a master playlist or a redirect, events and changing stills are live", async (t) => {
-    const server = await serverFor(t);
+    const server = await camerasFor(t);
     let count = 0;
     const event = () => `${HEAD}#EXT-X-PLAYLIST-TYPE:EVENT\n${"#EXTINF:1,\n1.m4s\n".repeat(++count)}`;
     server.intercept("event", (_request, response, file) => file === "live.m3u8" && response.end(event()));
@@ -67,7 +60,7 @@ describe("checking every camera", { concurrency: true }, () => {
   });
 
   test("a dead host takes two rounds to go offline, even if every host refuses", async (t) => {
-    const servers = { a: await serverFor(t), b: await serverFor(t), c: await serverFor(t) };
+    const servers = { a: await camerasFor(t), b: await camerasFor(t), c: await camerasFor(t) };
     const records = Object.entries(servers).map(([title, server]) => ({ title, url: server.streamUrl(title) }));
     const config = await configWithCameras(records);
     await checkAll(config);
@@ -82,7 +75,7 @@ describe("checking every camera", { concurrency: true }, () => {
   });
 
   test("Retry-After holds across runs", async (t) => {
-    const server = await serverFor(t);
+    const server = await camerasFor(t);
     const retryAfter = new Date(Date.now() + 3_600_000).toUTCString();
     server.intercept("busy", (_request, response) => response.writeHead(503, { "retry-after": retryAfter }).end());
     const config = await configWithCameras([{ url: server.streamUrl("busy") }]);

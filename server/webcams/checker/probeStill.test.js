@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
+import { withPicture } from "../pictures/decode.js";
+import { sampleFile } from "../samples/cameras.js";
 import { probeStill } from "./probeStill.js";
 import { NEVER_CHECKED, nextCheck } from "./verdicts.js";
 
@@ -43,4 +45,46 @@ test("a camera goes offline when it only repeats its pictures", async () => {
   const live = await checkAfter(null, { bytes: RED }, { bytes: BLUE });
   const aged = { ...live, changedAt: live.changedAt - 2 * HOUR };
   assert.equal((await checkAfter(await checkAfter(aged, { bytes: RED }), { bytes: BLUE })).isLive, false);
+});
+
+const view = (hue) => sharp(sampleFile("peak", "jpg")).modulate({ hue });
+const patch = (background, left, top, width, height) => ({
+  input: { create: { width, height, channels: 3, background } },
+  left,
+  top,
+});
+const withPatches = async (base, ...patches) => ({ bytes: await base.composite(patches).jpeg().toBuffer() });
+const card = (clock) =>
+  withPatches(picture("#333").resize(480, 270), patch("white", 140, 100, 200, 60), patch(clock, 200, 190, 40, 16));
+const [DAWN, NOON] = await Promise.all([0, 90].map((hue) => withPatches(view(hue))));
+
+test("a running clock does not make a card or a frozen view live, and nor does a card's date", async () => {
+  assert.match((await checkAfter(null, await card("red"), await card("blue"))).reason, /card/);
+  const stamped = (clock) => withPatches(view(0), patch(clock, 8, 6, 120, 14));
+  assert.match((await checkAfter(null, await stamped("red"), await stamped("blue"))).reason, /not changing/);
+  const newCard = dated((await card("red")).bytes, 60_000);
+  assert.equal((await checkAfter(null, newCard, newCard)).isLive, false);
+});
+
+test("a camera that gives way to a card, or to an old picture, goes offline", async () => {
+  const live = await checkAfter(null, DAWN, NOON);
+  assert.equal(live.isLive, true);
+  for (const standIn of [await card("red"), dated(await view(200).toBuffer(), 900 * HOUR)])
+    assert.equal((await checkAfter(await checkAfter(live, standIn, standIn), standIn)).isLive, false);
+});
+
+test("a JPEG may lack its end marker, but no more", async () => {
+  const cut = ({ bytes }, count) => ({ bytes: bytes.subarray(0, -count) });
+  assert.equal((await checkAfter(null, cut(DAWN, 2), cut(NOON, 2))).isLive, true);
+  await assert.rejects(checkAfter(null, cut(DAWN, 2000)), /damaged/);
+});
+
+test("a progressive JPEG that would take too much memory is compared undecoded", async () => {
+  const small = await view(0).jpeg({ progressive: true, chromaSubsampling: "4:4:4" }).toBuffer();
+  const frame = small.indexOf("ffc2", "hex");
+  small.writeUInt16BE(3000, frame + 5);
+  small.writeUInt16BE(18_000, frame + 7);
+  const changed = Buffer.from(small).fill(7, small.length - 20, small.length - 10);
+  assert.equal(await withPicture(small, () => "decoded"), null);
+  assert.equal((await checkAfter(null, { bytes: small }, { bytes: changed })).isLive, true);
 });

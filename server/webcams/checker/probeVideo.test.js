@@ -1,0 +1,48 @@
+import assert from "node:assert/strict";
+import { describe, test } from "node:test";
+import zlib from "node:zlib";
+import { createPoliteClient } from "../../net/politeClient.js";
+import { camerasFor } from "../../testing/cameraCatalogue.js";
+import { probeVideo } from "./probeVideo.js";
+
+const playlist = (first) =>
+  `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXT-X-MEDIA-SEQUENCE:${first}\n#EXTINF:1,\n${first}.ts\n#EXTINF:1,\n${first + 1}.ts\n`;
+const MASTER = `#EXTM3U\n#EXT-X-STREAM-INF:BANDWIDTH=2\nhigh.m3u8\n#EXT-X-STREAM-INF:BANDWIDTH=1\nlow.m3u8\n`;
+const SEGMENT = Buffer.alloc(200_000, "G");
+
+const packed = (encoding, pack) => (file, state, response) => {
+  response.setHeader("content-encoding", encoding);
+  return pack(file.endsWith(".ts") ? SEGMENT : playlist(state.step++));
+};
+const withLightest = (low) => (file, state) =>
+  ({ "live.m3u8": MASTER, "low.m3u8": low, "high.m3u8": playlist(state.step++) })[file];
+const pulledBy = (ahead) => (file, state) => {
+  if (file === `${state.step + ahead}.ts`) state.step += 1;
+  return file.endsWith(".ts") ? SEGMENT : playlist(state.step);
+};
+
+// Each gives the body for a file: nothing stands for a segment, and null for a 404.
+const STREAMS = {
+  "gzipped unasked": packed("gzip", zlib.gzipSync),
+  "packed with Brotli": packed("br", zlib.brotliCompressSync),
+  "whose lightest variant is gone": withLightest(null),
+  "whose lightest variant is frozen": withLightest(playlist(0)),
+  "that moves on when its newest segment is fetched": pulledBy(1),
+  "that moves on when its oldest segment is fetched": pulledBy(0),
+};
+
+describe("live streams", { concurrency: true }, () => {
+  for (const [name, bodyOf] of Object.entries(STREAMS)) {
+    test(`one ${name}`, async (t) => {
+      const [server, state] = [await camerasFor(t), { step: 0 }];
+      server.intercept("a", (_request, response, file) => {
+        const body = bodyOf(file, state, response);
+        return body === null ? response.writeHead(404).end() : response.end(body ?? SEGMENT);
+      });
+      const client = createPoliteClient({ isLocalOnly: true }, { isByHand: true });
+      t.after(client.close);
+      const outcome = await probeVideo({ client, url: server.streamUrl("a"), priority: 0, wait: async () => {} });
+      assert.deepEqual(outcome, { isLive: true });
+    });
+  }
+});

@@ -10,6 +10,7 @@ import MeasurementSheet from "../components/home/MeasurementSheet";
 import ScaleBar from "../components/map/ScaleBar";
 import ShapeLegend from "../components/measurements/ShapeLegend";
 import { useLayers } from "../components/map/useLayers";
+import { useFirstPosition } from "../components/home/useFirstPosition";
 import { useMapSelection } from "../components/home/useMapSelection";
 import { usePins } from "../components/home/usePins";
 import { useSavedShapes } from "../components/measurements/useSavedShapes";
@@ -33,6 +34,7 @@ export default function MapScreen({ route }) {
   const isFocused = useIsFocused();
   const fix = useLocationStore((state) => (isFocused ? state.fix : null));
   useLocationUpdates(isFocused);
+  useFirstPosition(map, route.params ? null : fix, STREET_ZOOM);
   const hasSheet = Boolean(place || measurement);
 
   return (

@@ -6,11 +6,10 @@ import { scaled } from "../../theme/scale";
 import { viewpointFitting } from "../../utils/geo/bounds";
 import { outlineOf } from "../../utils/geo/shape";
 import { createViewport, MAX_ZOOM, shiftViewpoint } from "../../utils/geo/viewport";
+import { zoomForPlace } from "../places/placeKinds";
 
 // Roughly what the search bar and the sheets cover.
 const COVERED = { top: scaled(130), side: scaled(32), placeSheet: scaled(260), measurementSheet: scaled(190) };
-const ZOOM_BY_KIND = { town: 12.5, street: 16 };
-const PLACE_ZOOM = 17;
 const CROWD_PADDING = { top: scaled(190), bottom: scaled(110), left: scaled(48), right: scaled(48) };
 
 const findMeasurement = (state, id) => (id ? state.measurements.find((each) => each.id === id) : undefined);
@@ -27,7 +26,7 @@ function flyToTarget(map, { place, measurementId }, topInset, sheetHeight) {
     bottom: Math.max(measurementSheet, sheetHeight) + side,
   };
   if (measurement) map.fitPoints(outlineOf(measurement), padding);
-  else if (place) map.flyTo(aboveSheet(place, ZOOM_BY_KIND[place.kind] ?? PLACE_ZOOM));
+  else if (place) map.flyTo(aboveSheet(place, zoomForPlace(place)));
 }
 
 /** What the Map screen's sheet shows: a `place`, a `measurement` or neither. `request` comes from other screens. */

@@ -12,16 +12,18 @@ import { useLayers } from "./useLayers";
 
 const MAP_TYPES = ["standard", "satellite", "hybrid"];
 
-export default function LayersModal({ isVisible, onDismiss }) {
+/** `ownChoice` ({ mapType, freeType, onChoose }) is for a map that keeps its type apart from the settings. */
+export default function LayersModal({ ownChoice, isVisible, onDismiss }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const { mapType, traffic, buildings3d } = useLayers();
-  const isLocked = (type) => type !== "standard" && !isPremium;
+  const isLocked = (type) => type !== "standard" && type !== ownChoice?.freeType && !isPremium;
 
   // A locked choice is kept too: it takes effect if the user comes back from the Paywall with premium.
   function handleChoose(type) {
-    updateSettings({ mapType: type });
+    if (ownChoice) ownChoice.onChoose(type);
+    else updateSettings({ mapType: type });
     if (!isLocked(type)) return;
     haptics.warning();
     onDismiss();
@@ -35,7 +37,7 @@ export default function LayersModal({ isVisible, onDismiss }) {
           <MapTypeTile
             key={type}
             type={type}
-            isChosen={type === mapType}
+            isChosen={type === (ownChoice?.mapType ?? mapType)}
             isLocked={isLocked(type)}
             onPress={() => handleChoose(type)}
           />

@@ -3,14 +3,15 @@ import { useTranslation } from "../../state/app/languageStore";
 import { requestLocation, useLocationStore, useLocationUpdates } from "../../state/gps/locationStore";
 import { postNotice } from "../../state/app/noticeStore";
 import { COLORS } from "../../theme/tokens";
+import Button from "../common/Button";
 import CardModal from "../common/CardModal";
 import LocationNeeded from "../common/LocationNeeded";
 import RoundButton from "../common/RoundButton";
 
 const GIVE_UP_MS = 15_000;
 
-/** Asks for location if need be, waits for a fix, and hands it to `onLocate`. */
-export default function LocateButton({ onLocate }) {
+/** Asks for location if need be, waits for a fix, and hands it to `onLocate`. It is round without a `title`. */
+export default function LocateButton({ title, onLocate }) {
   const { t } = useTranslation();
   const [isWaiting, setIsWaiting] = useState(false);
   const [isRefused, setIsRefused] = useState(false);
@@ -42,14 +43,25 @@ export default function LocateButton({ onLocate }) {
 
   return (
     <>
-      <RoundButton
-        look="glass"
-        icon={isWaiting ? "ellipsis-horizontal" : isGranted ? "navigate" : "navigate-outline"}
-        color={COLORS.action}
-        label={t("map.locate")}
-        aria-busy={isWaiting}
-        onPress={handlePress}
-      />
+      {title ? (
+        <Button
+          title={title}
+          icon="navigate"
+          tone="neutral"
+          className="grow"
+          isBusy={isWaiting}
+          onPress={handlePress}
+        />
+      ) : (
+        <RoundButton
+          look="glass"
+          icon={isWaiting ? "ellipsis-horizontal" : isGranted ? "navigate" : "navigate-outline"}
+          color={COLORS.action}
+          label={t("map.locate")}
+          aria-busy={isWaiting}
+          onPress={handlePress}
+        />
+      )}
       <CardModal isVisible={isRefused && !isGranted} title={t("map.myLocation")} onDismiss={() => setIsRefused(false)}>
         <LocationNeeded />
       </CardModal>

@@ -10,11 +10,18 @@ import RoundButton from "../common/RoundButton";
 import LayerButton from "../map/LayerButton";
 import LocateButton from "../map/LocateButton";
 import { viewpointAt, viewpointFor } from "./canvas/framing";
+import { useCanvasMapType } from "./canvas/useCanvasMapType";
+import { useIsLandUnfound, useLandSearch } from "./find/useLandSearch";
 
-/** The buttons that float at the right. Labels can be hidden while the drawing is in view; else it can be found. */
+const AREA_LAYERS = { freeType: "satellite", onChoose: (areaMapType) => setMeasureOptions({ areaMapType }) };
+
+/** The buttons that float at the right. The last one finds land, finds the drawing, or hides its labels. */
 export default function SideButtons({ mapRef }) {
   const { t } = useTranslation();
   const drawing = useDrawing();
+  const mapType = useCanvasMapType();
+  const isUnfound = useIsLandUnfound();
+  const search = useLandSearch();
   const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const size = useMeasureViewStore((state) => state.size);
   const showLabels = useMeasureOptionsStore((state) => state.showLabels);
@@ -26,8 +33,10 @@ export default function SideButtons({ mapRef }) {
   return (
     <View pointerEvents="box-none" className="gap-2">
       <LocateButton onLocate={(fix) => mapRef.current.flyTo(viewpointAt(fix))} />
-      {!isPolygon(drawing) && <LayerButton />}
-      {drawing.points.length > 0 && !isInView ? (
+      <LayerButton ownChoice={isPolygon(drawing) ? { mapType, ...AREA_LAYERS } : undefined} />
+      {drawing.points.length === 0 ? (
+        !isUnfound && <RoundButton look="glass" icon="search" label={t("places.search")} onPress={search} />
+      ) : !isInView ? (
         <RoundButton
           look="glass"
           icon="scan-outline"

@@ -5,13 +5,14 @@ import { useSettingsStore } from "../../state/app/settingsStore";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
-import ListRow from "../common/ListRow";
+import HintStrip from "../common/HintStrip";
 import LocationNeeded from "../common/LocationNeeded";
 import SegmentedControl from "../common/SegmentedControl";
 import StatusMessage from "../common/StatusMessage";
 import SearchField from "../common/SearchField";
 import NearbyResults from "./NearbyResults";
 import { CATEGORY_ICONS } from "./placeKinds";
+import PositionChoices from "./PositionChoices";
 import SearchStart from "./SearchStart";
 import SearchStatus from "./SearchStatus";
 import { usePlaceSearch } from "./usePlaceSearch";
@@ -22,8 +23,7 @@ export default function PlaceSearch({ origin, onPick }) {
   const search = usePlaceSearch(origin);
   const coordFormat = useSettingsStore((state) => state.coordFormat);
   const isGranted = useLocationStore((state) => state.permission === "granted");
-  const typed = search.point &&
-    !search.category && { ...search.point, name: coordinateText(search.point, coordFormat) };
+  const { point, problem, choices } = search.reading ?? {};
 
   function handleCategory(category) {
     Keyboard.dismiss();
@@ -31,8 +31,13 @@ export default function PlaceSearch({ origin, onPick }) {
   }
 
   function renderResults() {
-    if (typed) {
-      return <ListRow icon="locate" title={typed.name} detail={t("places.goToPoint")} onPress={() => onPick(typed)} />;
+    if (search.reading) {
+      return (
+        <>
+          {problem && <HintStrip tone="caution" className="mx-4 my-1" text={t(`position.${problem}`)} />}
+          <PositionChoices points={choices ?? (point ? [point] : [])} onChoose={onPick} />
+        </>
+      );
     }
     if (!search.wanted) return <SearchStart onPick={onPick} />;
     if (search.origin) return <NearbyResults origin={search.origin} wanted={search.wanted} onPick={onPick} />;
@@ -52,7 +57,7 @@ export default function PlaceSearch({ origin, onPick }) {
         autoFocus
         value={search.text}
         onChangeText={search.type}
-        onSubmitEditing={() => typed && onPick(typed)}
+        onSubmitEditing={() => point && onPick({ ...point, name: coordinateText(point, coordFormat) })}
       />
       <ChipRow>
         {Object.entries(CATEGORY_ICONS).map(([category, icon]) => (

@@ -52,6 +52,11 @@ export default function PlaceSheet({ place, onClose }) {
             title={t("places.directions")}
             onPress={() => navigation.navigate("Directions", { destination: described })}
           />
+          <SheetAction
+            icon="shapes-outline"
+            title={t("places.measureHere")}
+            onPress={() => navigation.navigate("Measure", { place })}
+          />
           <FavoriteAction place={described} />
           <SheetAction
             icon="eye-outline"

@@ -1,11 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useLocationStore, useLocationUpdates } from "../../state/gps/locationStore";
+import { useTranslation } from "../../state/app/languageStore";
 import { useSettledText } from "../../state/app/useSettledText";
-import { parseCoordinates } from "../../utils/geo/parseCoordinates";
+import { readPosition } from "../../utils/geo/position/readPosition";
 
 /**
  * A search by text or by category, round the user (`scope` "me") or round `mapOrigin` ("map").
+ * `reading` is what `readPosition` gave, where the text is meant as a position.
  * `wanted` is null until there is something to ask, and `origin` is null while a category waits for the position.
  */
 export function usePlaceSearch(mapOrigin) {
@@ -19,13 +21,15 @@ export function usePlaceSearch(mapOrigin) {
   if (fix) setHere({ lat: fix.lat, lng: fix.lng });
   useLocationUpdates(useIsFocused() && !here);
 
-  const point = parseCoordinates(text);
-  const words = point ? "" : text.trim();
+  const { language } = useTranslation();
+  const reading = readPosition(text, language);
+  const isWords = reading.problem === "unreadable";
+  const words = isWords ? text.trim() : "";
   const settledText = useSettledText(words);
 
   return {
     text,
-    point,
+    reading: isWords || category ? null : reading,
     category,
     scope,
     setScope,

@@ -1,10 +1,16 @@
 import { useEffect, useMemo } from "react";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useGoogleTiles } from "../../../state/map/useGoogleTiles";
+import { useCoverage } from "../../../state/places/useCoverage";
 import { COLORS } from "../../../theme/tokens";
-import { MAX_ZOOM } from "../../../utils/geo/viewport";
+import { MAX_ZOOM, wrapLng } from "../../../utils/geo/viewport";
 import { googleCredit, noteGoogleCredit, OPEN_MAP_CREDIT } from "../mapCredit";
 import { baseMapStyle } from "./baseMapStyle";
+
+const STREETS_FROM_ZOOM = 10;
+
+// One answer serves about a kilometer, so that a pan does not ask again.
+const nearby = (degrees) => Number(degrees.toFixed(2));
 
 function googleStyle(template, isDark) {
   const blank = { id: "blank", type: "background", paint: { "background-color": isDark ? COLORS.ink : COLORS.page } };
@@ -34,6 +40,13 @@ export function useGround({ mapType, traffic, isTilted, view, isActive }) {
     if (isActive) noteGoogleCredit(isGoogle ? credit : null);
   }, [isActive, isGoogle, credit]);
 
-  const note = status === "failed" ? t("map.googleFailed") : status === "off" && isDark && t("map.satelliteNeedsKey");
-  return { style, credit, note, isDark };
+  const { lat, lng, zoom } = view.viewpoint;
+  const needsStreets = isActive && !isGoogle && zoom >= STREETS_FROM_ZOOM;
+  const isEmpty = useCoverage(needsStreets ? { lat: nearby(lat), lng: nearby(wrapLng(lng)) } : null).data === false;
+  const notes = [
+    status === "failed" && t("map.googleFailed"),
+    status === "off" && isDark && t("map.satelliteNeedsKey"),
+    isEmpty && t("map.uncovered"),
+  ];
+  return { style, credit, note: notes.filter(Boolean).join("\n"), isDark };
 }

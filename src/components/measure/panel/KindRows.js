@@ -8,6 +8,8 @@ import { nextStep } from "../../../utils/measure/drawing";
 import HintStrip from "../../common/HintStrip";
 import RoundButton from "../../common/RoundButton";
 import SegmentedControl from "../../common/SegmentedControl";
+import FindLandRows from "../find/FindLandRows";
+import { useIsLandUnfound } from "../find/useLandSearch";
 import RadiusButton from "../tools/RadiusButton";
 
 const ICONS = { area: "shapes-outline", distance: "analytics-outline", circle: "disc-outline" };
@@ -17,6 +19,7 @@ const TONES = { adjust: "success", radius: "success", full: "caution" };
 export default function KindRows({ mapRef }) {
   const { t } = useTranslation();
   const drawing = useDrawing();
+  const isUnfound = useIsLandUnfound();
   const step = nextStep(drawing);
   const kinds = KIND_NAMES.map((kind) => ({
     value: kind,
@@ -27,10 +30,14 @@ export default function KindRows({ mapRef }) {
 
   return (
     <>
-      <View className="flex-row gap-1">
-        <HintStrip className="flex-1 rounded-button py-1" tone={TONES[step]} text={t(`measure.hint.${step}`)} />
-        {"radius" in kindOf(drawing).dimensions(drawing) && <RadiusButton mapRef={mapRef} />}
-      </View>
+      {isUnfound ? (
+        <FindLandRows mapRef={mapRef} />
+      ) : (
+        <View className="flex-row gap-1">
+          <HintStrip className="flex-1 rounded-button py-1" tone={TONES[step]} text={t(`measure.hint.${step}`)} />
+          {"radius" in kindOf(drawing).dimensions(drawing) && <RadiusButton mapRef={mapRef} />}
+        </View>
+      )}
       <View className="flex-row items-center">
         <SegmentedControl
           label={t("measure.tool")}

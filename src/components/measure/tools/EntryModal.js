@@ -7,16 +7,21 @@ import TextField from "../../common/TextField";
 
 /**
  * Asks for one line of text. `onSubmit(text)` uses it, or returns the message for why it cannot. Text that was not
- * used is still there the next time.
+ * used is still there the next time. `renderHelp(text, finish)` adds ways out of a refusal.
  */
-export default function EntryModal({ label, inputMode, examples, actionTitle, onSubmit, ...dialog }) {
+export default function EntryModal({ label, inputMode, examples, actionTitle, onSubmit, renderHelp, ...dialog }) {
   const { t } = useTranslation();
   const [{ text, error }, setEntry] = useState({ text: "" });
 
+  function finish() {
+    setEntry({ text: "" });
+    dialog.onDismiss();
+  }
+
   function handleSubmit() {
     const message = onSubmit(text);
-    setEntry(message ? { text, error: message } : { text: "" });
-    if (!message) dialog.onDismiss();
+    if (message) setEntry({ text, error: message });
+    else finish();
   }
 
   const footer = (
@@ -41,6 +46,7 @@ export default function EntryModal({ label, inputMode, examples, actionTitle, on
         onChangeText={(typed) => setEntry({ text: typed })}
         onSubmitEditing={handleSubmit}
       />
+      {error && renderHelp?.(text, finish)}
       {examples && <AppText variant="caption">{examples.join("\n")}</AppText>}
     </CardModal>
   );

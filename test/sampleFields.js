@@ -55,7 +55,7 @@ export async function realFields() {
   for (const fileName of fs.readdirSync(folder).filter((name) => /\.(km[lz]|geojson)$|^fiboa/.test(name))) {
     const options = { fileName, createId: () => String(Math.random()) };
     const read = await inspectMapFile(fs.readFileSync(path.join(folder, fileName)), options).catch(() => null);
-    fields.push(...(read?.measurements.filter(({ id, kind }) => kind === "area" && !read.problems.has(id)) ?? []));
+    fields.push(...(read?.measurements.filter(({ kind, problems }) => kind === "area" && !problems) ?? []));
   }
   return fields;
 }

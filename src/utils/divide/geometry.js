@@ -4,3 +4,5 @@ export { splitByLine } from "./line.js";
 export { inset, outset, widen } from "./offset.js";
 export { twiceCoveredM2 } from "./overlap.js";
 export { bearingAlong, bearingOfLongestEdge, splitIntoShares } from "./shares.js";
+export { cutMover, cutTurner, planCuts } from "./cuts.js";
+export { shapeAt } from "./picking.js";

@@ -14,6 +14,7 @@ const UNTRANSPILED = [
   "entities",
   "@exodus",
   "@googlemaps",
+  "read-excel-file",
   "suncalc",
   "make-plural",
 ];

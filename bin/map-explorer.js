@@ -24,7 +24,8 @@ program.command("remove <name>").description("remove something that was added").
 program.command("check-webcams").description("check every camera once, then exit").action(run("checkWebcams"));
 program
   .command("measure <file>")
-  .description("measure the shapes in a GeoJSON, KML, KMZ or GPX file")
+  .description("measure the shapes in a map file or table")
+  .option("--areas", "measure tracks and lines as the areas that they go round")
   .option("--json", "print JSON")
   .action(run("measure"));
 

@@ -1,5 +1,7 @@
 // What `measure` prints. The app words the same causes for a phone, in src/locales.
-import { MAX_SHAPE_POINTS } from "../src/utils/files/refusal.js";
+import { TABLE_REFUSALS } from "../server/tables/readTable.js";
+import { MAX_SHAPE_POINTS, READ_FORMATS } from "../src/utils/files/refusal.js";
+import { compareWithDeclared } from "../src/utils/measurements/declared.js";
 import { createFormatter } from "../src/utils/units/formatter.js";
 
 const format = createFormatter("en", (unit) => (unit === "m2" ? "m²" : unit));
@@ -7,13 +9,22 @@ const POINT_LIMIT = `more than ${format.number(MAX_SHAPE_POINTS)} points`;
 const toDegrees = (option) => `Convert it to WGS84 first: ogr2ogr ${option}-t_srs EPSG:4326 out.geojson FILE`;
 
 export const REFUSALS = {
+  ...TABLE_REFUSALS,
+  badCell: ({ row, column, value }) =>
+    `row ${row}: "${printable(value)}" under "${printable(column)}" is not a coordinate.`,
+  plotsUnclear: ({ row }) => `row ${row} may start another plot or go on with the same. Add a column named "plot".`,
+  noColumns: () =>
+    "the table has no shapes in it. It needs a header with latitude and longitude, easting and northing, or X and Y, or a column of well-known text.",
+  tooManyShapes: ({ limit }) => `it has more than ${format.number(limit)} shapes, which is the limit. Split it.`,
+  tooDeep: ({ limit }) => `it is nested more than ${limit} levels deep, which is the limit. Export it again.`,
+  otherFormat: ({ format: name }) => `its format is ${name}, which is not read. Export it as one of ${READ_FORMATS}.`,
   tooLarge: ({ limit }) =>
     `it is larger than the limit of ${limit} MB, zipped or unzipped. Split it into smaller files.`,
   tooManyPoints: () => `its shape has ${POINT_LIMIT}, which is the limit. Simplify or split it.`,
   empty: () => "the file is empty.",
   damaged: () => "the file is damaged or cut short: it is not well-formed XML, JSON, CSV or ZIP. Export it again.",
-  encoding: () => "its text is not in the encoding that it states, or in UTF-8 if it states none. Save it as UTF-8.",
-  unknownFormat: () => "this is not GeoJSON, KML, KMZ, GPX, or CSV with a WKT column. Export it as one of those.",
+  encoding: () => "its text is not in the encoding that it states. Save it as UTF-8.",
+  unknownFormat: () => `its format is not one that is read. Export it as one of ${READ_FORMATS}.`,
   isBackup: () => "this is a backup of the app, not a map file. Restore it in the app's Settings.",
   projected: () => `its coordinates are projected (meters or feet), not degrees. ${toDegrees("-s_srs EPSG:CODE ")}`,
   projectedSystem: ({ system }) => `it uses ${system}, a projected or unknown coordinate system. ${toDegrees("")}`,
@@ -39,6 +50,8 @@ export const TRIMS = {
   overlays: "image overlays left out",
   markers: "points beside a line or polygon left out",
   holes: "holes of under 3 corners left out",
+  blankPoints: "points with no position left out",
+  openLines: "lines that go round no area, kept as distances",
   texts: "long names or notes cut short",
 };
 
@@ -53,14 +66,25 @@ const printable = (text) => text.replace(/\p{Cc}+/gu, " ");
 const listed = (title, entries) =>
   entries.length > 0 ? ["", title, ...entries.map(({ name, reason }) => `  ${printable(name)}: ${reason}`)] : [];
 
+function nameOf(measurement) {
+  const { name, part, declaredAreaM2 } = measurement;
+  const { totalM2, share } = compareWithDeclared(measurement);
+  const remarks = [
+    part && `part ${part.number} of ${part.count}${totalM2 > 0 ? `, ${format.inUnit(totalM2, "ha")} in all` : ""}`,
+    declaredAreaM2 &&
+      `declared ${format.inUnit(declaredAreaM2, "ha")}, ${share < 0 ? "" : "+"}${(share * 100).toFixed(1)}%`,
+  ].filter(Boolean);
+  return printable(remarks.length > 0 ? `${name} (${remarks.join("; ")})` : name);
+}
+
 export function measureTable({ measurements, skipped, warnings }) {
   const rows = [
     ["Kind", "Area", "", "Length", "Name"],
-    ...measurements.map(({ kind, areaM2, lengthM, name }) => [
-      kind,
-      ...["m2", "ha"].map((unit) => (areaM2 === null ? "" : format.inUnit(areaM2, unit))),
-      format.inUnit(lengthM, "m"),
-      printable(name),
+    ...measurements.map((measurement) => [
+      measurement.kind,
+      ...["m2", "ha"].map((unit) => (measurement.areaM2 === null ? "" : format.inUnit(measurement.areaM2, unit))),
+      format.inUnit(measurement.lengthM, "m"),
+      nameOf(measurement),
     ]),
   ];
   const widths = rows[0].map((_, column) => rows.reduce((width, row) => Math.max(width, row[column].length), 0));

@@ -13,8 +13,8 @@ test("job: check a parcel against the land registry's file", async () => {
   const page = await suite.open();
   await importFile(page, "registry.kml", SAMPLE_REGISTRY_KML);
   await seeText(page, "Boundary stone");
-  await tapControl(page, "Parcel 12/3, 3.75 ha · 799.99 m · 1 cut-out");
-  await seeText(page, "AREA: 37480");
+  await tapControl(page, /^Parcel 12\/3, 3\.75\sha · 799\.99\sm · 1 cut-out\sDeclared 3\.75/);
+  await seeText(page, "37480");
   await seeText(page, /^37,49\d\.\d\d\sm²$/);
   await tapControl(page, "Close");
 

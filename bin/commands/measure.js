@@ -7,22 +7,22 @@ import { inspectMapFile } from "../../src/utils/files/read/inspectMapFile.js";
 import { FileRefusal, MAX_FILE_MB } from "../../src/utils/files/refusal.js";
 import { measureTable, PROBLEMS, REFUSALS, SKIPS, TRIMS } from "../measureText.js";
 
-async function read(file) {
+async function read(file, options) {
   if (fs.statSync(file).isDirectory()) throw new UserError(`${file} is a folder. Give one map file.`);
   // One byte past the limit is enough to refuse a file of any size.
   const bytes = await buffer(fs.createReadStream(file, { end: MAX_FILE_MB * 2 ** 20, highWaterMark: 2 ** 20 }));
   try {
-    return await inspectMapFile(bytes, { fileName: path.basename(file), createId: randomUUID });
+    return await inspectMapFile(bytes, { fileName: path.basename(file), createId: () => randomUUID(), ...options });
   } catch (error) {
     throw error instanceof FileRefusal ? new UserError(`${file}: ${REFUSALS[error.reason](error.details)}`) : error;
   }
 }
 
-export default async function measure(file, { json }) {
-  const { measurements, skipped: skips, trimmed, problems } = await read(file);
+export default async function measure(file, { json, areas }) {
+  const { measurements, skipped: skips, trimmed } = await read(file, { linesAsAreas: areas });
   const skipped = skips.map(({ name, reason }) => ({ name, reason: SKIPS[reason] }));
   const warnings = [
-    ...measurements.flatMap(({ id, name }) => (problems.get(id) ?? []).map((key) => ({ name, reason: PROBLEMS[key] }))),
+    ...measurements.flatMap(({ name, problems = [] }) => problems.map((key) => ({ name, reason: PROBLEMS[key] }))),
     ...Object.entries(trimmed).map(([key, count]) => ({
       name: path.basename(file),
       reason: `${TRIMS[key]}: ${count}`,

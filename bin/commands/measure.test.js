@@ -29,7 +29,7 @@ const assertNear = (actual, expected, label) =>
 
 test("measure prints a table, with what it skipped", async () => {
   const { stdout } = await runCommand(["measure", scratchFile("registry.kml", SAMPLE_REGISTRY_KML)]);
-  assert.match(stdout, /^area +37,49\d\.\d\d m² +3\.75 ha +799\.99 m {2}Parcel 12\/3$/m);
+  assert.match(stdout, /^area +37,49\d\.\d\d m² +3\.75 ha +799\.99 m {2}Parcel 12\/3 \(declared 3\.75 ha, \+0\.1%\)$/m);
   assert.match(stdout, /Skipped:\n {2}Boundary stone: a point has no length or area/);
 });
 

@@ -1,5 +1,5 @@
 import path from "node:path";
-import { parseDecimal, parsePosition } from "../tables/cells.js";
+import { parseDecimal, parsePosition } from "../../src/utils/tables/cells.js";
 import { readTable } from "../tables/readTable.js";
 import { readText } from "../tables/readText.js";
 import { UserError } from "../UserError.js";

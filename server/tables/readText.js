@@ -4,15 +4,12 @@ import { textChunks } from "../../src/utils/files/read/text.js";
 import { FileRefusal } from "../../src/utils/files/refusal.js";
 import { UserError } from "../UserError.js";
 
-/** The text of a file of at most `maxMegabytes`, in UTF-8 or in the UTF-16 that its byte-order mark states. */
+/** The text of a file of at most `maxMegabytes`, in the encoding that it states or else in the likeliest. */
 export function readText(file, maxMegabytes) {
   const name = path.basename(file);
   if (fs.statSync(file).size > maxMegabytes * 1e6)
     throw new UserError(`${name} is over the limit of ${maxMegabytes} MB.`);
-  // A spreadsheet's plain "CSV" is in its system's code page, and the same byte is ü in Germany and ь in Russia.
-  const refusal = new UserError(
-    `${name} is not UTF-8 text, and does not say what it is. Save it as UTF-8 (in a spreadsheet, as "CSV UTF-8").`,
-  );
+  const refusal = new UserError(`${name} is not UTF-8 or other text that can be read. Save it as "CSV UTF-8".`);
   try {
     const text = Array.from(textChunks(fs.readFileSync(file)), (chunk) => chunk.text).join("");
     if (text.includes("\0")) throw refusal;

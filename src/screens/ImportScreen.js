@@ -6,23 +6,30 @@ import ReadingProgress from "../components/files/import/ReadingProgress";
 import { useTranslation } from "../state/app/languageStore";
 import { useMapFile } from "../state/files/useMapFile";
 
-export default function ImportScreen({ route }) {
+function FilePage({ file }) {
   const { t } = useTranslation();
-  const { file } = route.params;
-  const [closedLinesAsAreas, setClosedLinesAsAreas] = useState(false);
-  const { progress, found, error } = useMapFile(file, closedLinesAsAreas);
+  const [options, setOptions] = useState({ linesAsAreas: false });
+  const { progress, found, error } = useMapFile(file, options);
+  const isReading = progress !== undefined;
   return (
     <Page title={t("files.import.title")} isScrolling={!found}>
-      {progress !== undefined && <ReadingProgress fileName={file.name} progress={progress} />}
+      {isReading && !found && <ReadingProgress fileName={file.name} progress={progress} />}
       {error && <ImportRefusal fileName={file.name} error={error} />}
       {found && (
         <ImportPreview
           fileName={file.name}
           found={found}
-          closedLinesAsAreas={closedLinesAsAreas}
-          onClosedLinesChange={setClosedLinesAsAreas}
+          isReading={isReading}
+          options={options}
+          onOptionsChange={(changes) => setOptions({ ...options, ...changes })}
         />
       )}
     </Page>
   );
+}
+
+/** Another file starts afresh, with its own options and ticks. */
+export default function ImportScreen({ route }) {
+  const { file } = route.params;
+  return <FilePage key={`${file.name} ${file.uri}`} file={file} />;
 }

@@ -31,7 +31,9 @@ async function openPreview(records, name, content) {
 
 test("a free user previews a file, stores nothing, and finds the same choice after a purchase", async () => {
   await openPreview(null, "registry.kml", SAMPLE_REGISTRY_KML);
-  await screen.findByRole("button", { name: "Parcel 12/3, 3.75 ha · 799.99 m · 1 cut-out" });
+  await screen.findByRole("button", {
+    name: /^Parcel 12\/3, 3.75 ha · 799.99 m · 1 cut-out\sDeclared 3.75 ha · \+1\d.\d\d m²/,
+  });
   expect(screen.getByText("Points, which have no size (1)")).toBeOnTheScreen();
   expect(screen.getByText("Boundary stone")).toBeOnTheScreen();
   await press("Parcel 12/4", "checkbox");
@@ -46,19 +48,62 @@ test("a free user previews a file, stores nothing, and finds the same choice aft
   expect(savedNames()).toEqual(["Parcel 12/3"]);
 });
 
-test("a search narrows a long file to what is saved", async () => {
-  const parcels = Array.from({ length: 40 }, (_, index) => ({ name: `Lot ${100 + index}`, points: SQUARE }));
-  await openPreview(PREMIUM_RECORDS, "lots.json", geoJsonDocument(parcels));
-  fireEvent.changeText(await screen.findByLabelText("Search this file"), "lot 137");
-  await press("Save 1 measurement");
-  await screen.findByText("Saved 1 measurement");
-  expect(savedNames()).toEqual(["Lot 137"]);
+const lots = (count) =>
+  Array.from({ length: count }, (_, index) => ({
+    name: `Lot ${100 + index}`,
+    points: squareAt(SAMPLE_ORIGIN, 100 + index),
+  }));
+const search = async (text) => fireEvent.changeText(await screen.findByLabelText("Search this file"), text);
+
+test("ticks hold across searches, and what is saved is not offered twice", async () => {
+  const file = geoJsonDocument(lots(40));
+  await openPreview(PREMIUM_RECORDS, "lots.json", file);
+  await search("lot 13");
+  await press("Select none");
+  await screen.findByRole("button", { name: "Save 30 measurements" });
+  await search("");
+  await press("Select all");
+  await press("Select none");
+  for (const name of ["Lot 137", "Lot 102"]) {
+    await search(name);
+    await press(name, "checkbox");
+  }
+  await press("Save 2 measurements");
+  await screen.findByText("Saved 2 measurements");
+  expect(savedNames()).toEqual(["Lot 102", "Lot 137"]);
+
+  await openPreview(null, "lots.json", file);
+  await screen.findByRole("button", { name: "Save 38 measurements" });
+  expect(screen.getByRole("button", { name: /^Lot 102.*Already saved/s })).toBeOnTheScreen();
+  expect(screen.getByRole("checkbox", { name: "Lot 102" })).not.toBeChecked();
 });
 
-test("a walked boundary can be measured as an area", async () => {
-  await openPreview(null, "walk.gpx", gpxDocument([{ name: "Walk", points: [...SQUARE, SQUARE[0]] }]));
+test("a walked boundary can be measured as an area, and the ticks stay", async () => {
+  const tracks = ["Walk", "Other"].map((name) => ({ name, points: SQUARE }));
+  await openPreview(null, "walk.gpx", gpxDocument(tracks));
+  await press("Other", "checkbox");
   await press("Measure closed lines as areas", "switch");
   expect(await screen.findByRole("button", { name: /^Walk, 1\.00 ha/ })).toBeOnTheScreen();
+  expect(screen.getByRole("checkbox", { name: "Other" })).not.toBeChecked();
+});
+
+test("a parcel's parts are told apart, under the columns that the user picks", async () => {
+  const ring = (size) =>
+    `((${squareAt({ ...SAMPLE_ORIGIN, lat: 42 + size / 1e4 }, size).map(({ lat, lng }) => `${lng} ${lat}`)}))`;
+  const table = `parcel;owner;ha;claimed;shape\n12/3;Ada;5,0;4,0;MULTIPOLYGON(${ring(100)},${ring(200)})`;
+  await openPreview(PREMIUM_RECORDS, "parcels.csv", table);
+  await screen.findByRole("button", { name: /^12\/3, 1.00 ha.*part 1 of 2 · 5.00 ha in all\sDeclared 5.00 ha/s });
+  await press("Column with the name, parcel");
+  await press("owner, Ada", "radio");
+  await press("Column with the declared area, ha");
+  await press("claimed, 4,0", "radio");
+  await screen.findByRole("button", { name: /^Ada, 4.00 ha.*Declared 4.00 ha · \+1.00 ha \(\+25.0%\)/s });
+  await press("Save 2 measurements");
+  await screen.findByText("Saved 2 measurements");
+  await launchApp();
+  expect(savedNames()).toEqual(["Ada · part 1 of 2", "Ada · part 2 of 2"]);
+  const [first] = useMeasurementsStore.getState().measurements;
+  expect(first).toMatchObject({ declaredAreaM2: 40_000, attributes: expect.arrayContaining([["parcel", "12/3"]]) });
 });
 
 test("a refusal says why and what to do, and another file can follow", async () => {

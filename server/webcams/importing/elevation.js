@@ -1,5 +1,5 @@
 import { LENGTH_UNITS } from "../../../src/utils/units/units.js";
-import { parseDecimal } from "../../tables/cells.js";
+import { parseDecimal } from "../../../src/utils/tables/cells.js";
 
 /** A row's height in metres, or NaN. Its position shows whether the mark in "3,135" is for decimals or thousands. */
 export function elevationOf({ elevation = "", elevationFeet = "", lat = "" }) {

@@ -1,7 +1,7 @@
 // A row is what every format is read into: text under the keys of FIELDS, and perhaps `listCredit` and
 // `isOpenList`.
-import { signedCell } from "../../tables/cells.js";
-import { plainName } from "../../tables/readTable.js";
+import { signedCell } from "../../../src/utils/tables/cells.js";
+import { plainName } from "../../../src/utils/tables/columns.js";
 
 /** The names that each field may have as a column, property or attribute, best first. */
 export const FIELDS = {

@@ -1,7 +1,7 @@
 import timeZoneAt from "@photostructure/tz-lookup";
 import countries from "i18n-iso-countries";
-import { parsePosition } from "../../tables/cells.js";
-import { plainName } from "../../tables/readTable.js";
+import { parsePosition } from "../../../src/utils/tables/cells.js";
+import { plainName } from "../../../src/utils/tables/columns.js";
 import { countryAt } from "../../world/countries.js";
 import { joinCredits } from "../merge.js";
 import { classify } from "./classify.js";

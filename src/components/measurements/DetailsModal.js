@@ -9,8 +9,10 @@ import { AREA_UNITS, LENGTH_UNITS } from "../../utils/units/units";
 import AppText from "../common/AppText";
 import CardModal from "../common/CardModal";
 import HintStrip from "../common/HintStrip";
+import AttributeTable from "./AttributeTable";
 import EdgeList from "./EdgeList";
 import { useCopy } from "./useCopy";
+import { useParcelLines } from "./useParcelLines";
 import ValueTiles from "./ValueTiles";
 
 function OpenDetails({ measurement, onDismiss }) {
@@ -21,6 +23,7 @@ function OpenDetails({ measurement, onDismiss }) {
   const sizes = useMemo(() => listSizes(measurement), [measurement]);
   const { problems } = useMemo(() => findShapeProblems(measurement), [measurement]);
   const [copy, outcome] = useCopy();
+  const parcelLines = useParcelLines();
 
   function inEveryUnit({ value, isArea }) {
     const units = isArea ? [areaUnit, ...Object.keys(AREA_UNITS)] : [lengthUnit, ...Object.keys(LENGTH_UNITS)];
@@ -43,9 +46,15 @@ function OpenDetails({ measurement, onDismiss }) {
       {problems.map((problem) => (
         <HintStrip key={problem} tone="caution" icon="warning" text={t(`measure.problems.${problem}`)} />
       ))}
+      {parcelLines(measurement).map((line) => (
+        <AppText key={line} variant="strong">
+          {line}
+        </AppText>
+      ))}
       {sizes.map((size) => (
         <ValueTiles key={size.name} title={t(sizeTitleKey(size.name))} texts={inEveryUnit(size)} onCopy={copy} />
       ))}
+      {measurement.attributes && <AttributeTable attributes={measurement.attributes} />}
       {kindOf(measurement).hasCorners ? (
         <EdgeList shape={measurement} onCopy={copy} />
       ) : (

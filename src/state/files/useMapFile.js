@@ -2,32 +2,32 @@ import { useEffect, useState } from "react";
 import { readFileBytes } from "../../services/files/fileBytes";
 import { MAX_FILE_MB } from "../../utils/files/refusal";
 
-const STARTING = { progress: 0 };
-
 async function inspect(file, options) {
   const [bytes, { inspectMapFile }] = await Promise.all([
     readFileBytes(file, MAX_FILE_MB),
     import("../../utils/files/codecs"),
   ]);
   // Real ids are given on saving.
-  let count = 0;
-  return inspectMapFile(bytes, { ...options, fileName: file.name, createId: () => `preview-${++count}` });
+  return inspectMapFile(bytes, { ...options, fileName: file.name, createId: (place) => `preview-${place}` });
 }
 
-/** Reads a picked file, storing nothing. Gives `{ progress }`, and then `{ found }` or `{ error }`. */
-export function useMapFile(file, closedLinesAsAreas) {
-  const [latest, setLatest] = useState(STARTING);
+/**
+ * Reads a picked file with the `options` of `inspectMapFile`, storing nothing. Gives `{ progress }`, and then
+ * `{ found }` or `{ error }`. While it reads again with other options, `found` stays beside `progress`.
+ */
+export function useMapFile(file, options) {
+  const [latest, setLatest] = useState({});
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const show = (state) => signal.aborted || setLatest({ ...state, file, closedLinesAsAreas });
-    inspect(file, { signal, closedLinesAsAreas, onProgress: (progress) => show({ progress }) }).then(
+    const show = (state) => signal.aborted || setLatest(({ found }) => ({ found, ...state, options }));
+    inspect(file, { ...options, signal, onProgress: (progress) => show({ progress }) }).then(
       (found) => show({ found }),
-      (error) => show({ error }),
+      (error) => show({ error, found: undefined }),
     );
     return () => controller.abort();
-  }, [file, closedLinesAsAreas]);
+  }, [file, options]);
 
-  return latest.file === file && latest.closedLinesAsAreas === closedLinesAsAreas ? latest : STARTING;
+  return latest.options === options ? latest : { found: latest.found, progress: 0 };
 }

@@ -12,3 +12,9 @@ export const fieldsOf = (measurement) => ({
   length_m: toMillimeters(measurement.lengthM),
   ...kindOf(measurement).fields(measurement),
 });
+
+const OWN_KEYS = new Set(["name", "notes", "wkt", ...FIELDS]);
+
+/** The [key, text] pairs that came with an imported shape, under keys that no export uses for something else. */
+export const attributesOf = ({ attributes = [] }) =>
+  attributes.map(([key, text]) => [OWN_KEYS.has(key.toLowerCase()) ? `${key}_` : key, text]);

@@ -24,6 +24,10 @@ export const DETAIL_FIELDS = {
   notes: v.optional(v.string(), ""),
   groupId: v.optional(TEXT),
   color: v.optional(COLOR),
+  // What an imported file said: its [key, text] pairs, the whole parcel's area, and which of its parts this is.
+  attributes: v.optional(v.array(v.tuple([v.string(), v.string()]))),
+  declaredAreaM2: v.optional(SIZE),
+  part: v.optional(v.object({ number: SIZE, count: SIZE, otherPartsM2: SIZE })),
   createdAt: MOMENT,
   updatedAt: MOMENT,
   // Its place among those that were saved together.

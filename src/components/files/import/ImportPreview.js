@@ -3,13 +3,12 @@ import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
-import Card from "../../common/Card";
 import HintStrip from "../../common/HintStrip";
 import LongList from "../../common/LongList";
-import SwitchRow from "../../common/SwitchRow";
-import TextField from "../../common/TextField";
+import SearchField from "../../common/SearchField";
 import { useSteadyCallback } from "../../common/useSteadyCallback";
 import DetailsModal from "../../measurements/DetailsModal";
+import ImportOptions from "./ImportOptions";
 import ImportOverview from "./ImportOverview";
 import ImportRow from "./ImportRow";
 import ImportSaveBar from "./ImportSaveBar";
@@ -19,9 +18,10 @@ import { useImportChoice } from "./useImportChoice";
 const SEARCH_FROM = 10;
 
 /** What `useMapFile` found, with the choice of what to save. */
-export default function ImportPreview({ fileName, found, closedLinesAsAreas, onClosedLinesChange }) {
-  const { t } = useTranslation();
-  const { measurements, problems } = found;
+export default function ImportPreview({ fileName, found, isReading, options, onOptionsChange }) {
+  const { t, format } = useTranslation();
+  const { measurements } = found;
+  const doubtfulCount = measurements.filter(({ problems }) => problems).length;
   const choice = useImportChoice(measurements);
   const [opened, setOpened] = useState(null);
   const toggle = useSteadyCallback(choice.toggle);
@@ -30,22 +30,20 @@ export default function ImportPreview({ fileName, found, closedLinesAsAreas, onC
     <View className="gap-3 px-4 pb-2 pt-1">
       <ImportOverview fileName={fileName} measurements={measurements} />
       <LeftOutCard skipped={found.skipped} trimmed={found.trimmed} />
-      {measurements.length >= SEARCH_FROM && problems.size > 0 && (
-        <HintStrip tone="caution" icon="warning" text={t("files.import.doubtful", { count: problems.size })} />
+      {measurements.length >= SEARCH_FROM && doubtfulCount > 0 && (
+        <HintStrip tone="caution" icon="warning" text={t("files.import.doubtful", { count: doubtfulCount })} />
       )}
-      {found.hasClosedLines && (
-        <Card>
-          <SwitchRow title={t("files.import.closedLines")} isOn={closedLinesAsAreas} onChange={onClosedLinesChange} />
-        </Card>
+      {choice.savedIds.size > 0 && (
+        <HintStrip
+          icon="bookmark"
+          text={t("files.import.savedBefore", { shapes: format.number(choice.savedIds.size) })}
+        />
       )}
+      <ImportOptions found={found} options={options} onChange={onOptionsChange} />
       {measurements.length >= SEARCH_FROM && (
-        <TextField
-          icon="search"
+        <SearchField
           label={t("files.import.search")}
-          showLabel={false}
           placeholder={t("files.import.search")}
-          returnKeyType="search"
-          autoCorrect={false}
           value={choice.search}
           onChangeText={choice.setSearch}
         />
@@ -77,14 +75,14 @@ export default function ImportPreview({ fileName, found, closedLinesAsAreas, onC
         renderItem={({ item }) => (
           <ImportRow
             measurement={item}
-            problems={problems.get(item.id)}
-            isChosen={choice.isChosen(item.id)}
+            isChosen={choice.chosenIds.has(item.id)}
+            isSaved={choice.savedIds.has(item.id)}
             onToggle={toggle}
             onOpen={setOpened}
           />
         )}
       />
-      <ImportSaveBar chosen={choice.chosen} />
+      <ImportSaveBar chosen={choice.chosen} isReading={isReading} />
       <DetailsModal isVisible={opened !== null} measurement={opened} onDismiss={() => setOpened(null)} />
     </>
   );

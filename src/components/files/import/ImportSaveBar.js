@@ -11,8 +11,9 @@ import { useSingleAction } from "../../../state/app/useSingleAction";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
 import HintStrip from "../../common/HintStrip";
+import { nameWithPart } from "./nameWithPart";
 
-export default function ImportSaveBar({ chosen }) {
+export default function ImportSaveBar({ chosen, isReading }) {
   const { t, format } = useTranslation();
   const navigation = useNavigation();
   const isPremium = useIsPremium();
@@ -24,7 +25,8 @@ export default function ImportSaveBar({ chosen }) {
     setFailure(null);
     setSavedCount(0);
     try {
-      await saveMeasurements(chosen, { onProgress: (done) => setSavedCount(done) });
+      const named = chosen.map((measurement) => ({ ...measurement, name: nameWithPart(measurement, t) }));
+      await saveMeasurements(named, { onProgress: (done) => setSavedCount(done) });
     } catch (error) {
       return setFailure(error.reason);
     }
@@ -47,7 +49,7 @@ export default function ImportSaveBar({ chosen }) {
         icon={isPremium ? "bookmark" : "star"}
         tone={isPremium ? "action" : "premium"}
         className="min-h-12"
-        isBusy={isSaving}
+        isBusy={isSaving || isReading}
         isDisabled={count === 0}
         onPress={() => (isPremium ? save() : navigation.navigate("Paywall", { reason: "save" }))}
       />

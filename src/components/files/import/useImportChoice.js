@@ -1,31 +1,31 @@
 import { useDeferredValue, useMemo, useState } from "react";
-import { foldText } from "../../../utils/text/foldText";
+import { useMeasurementsStore } from "../../../state/saved/measurementsStore";
+import { findSavedCopies } from "../../../utils/measurements/copies";
+import { searchItems } from "../../../utils/measurements/listing";
 
-/** Which of a file's `measurements` to save: those that the search `listed`, less the ones that were unticked. */
+/** Which of a file's `measurements` to save. All start ticked but those already saved, and a search only hides rows. */
 export function useImportChoice(measurements) {
+  const saved = useMeasurementsStore((state) => state.measurements);
   const [search, setSearch] = useState("");
-  const [unticked, setUnticked] = useState(() => new Set());
-  const wanted = foldText(useDeferredValue(search).trim());
-  const isSearching = wanted !== "";
+  const [ticks, setTicks] = useState(() => new Map());
+  const query = useDeferredValue(search);
 
-  const texts = useMemo(
-    () => isSearching && measurements.map(({ name, notes }) => foldText(`${name}\n${notes}`)),
-    [measurements, isSearching],
+  const savedIds = useMemo(() => findSavedCopies(measurements, saved), [measurements, saved]);
+  const listed = useMemo(() => searchItems(measurements, query), [measurements, query]);
+  const chosen = useMemo(
+    () => measurements.filter(({ id }) => ticks.get(id) ?? !savedIds.has(id)),
+    [measurements, ticks, savedIds],
   );
-  const listed = useMemo(
-    () => (texts ? measurements.filter((_, index) => texts[index].includes(wanted)) : measurements),
-    [measurements, texts, wanted],
-  );
-  const chosen = useMemo(() => listed.filter(({ id }) => !unticked.has(id)), [listed, unticked]);
-  const isAllChosen = chosen.length === listed.length;
+  const chosenIds = useMemo(() => new Set(chosen.map(({ id }) => id)), [chosen]);
+  const isAllChosen = listed.every(({ id }) => chosenIds.has(id));
 
-  function toggle(id) {
-    const next = new Set(unticked);
-    if (!next.delete(id)) next.add(id);
-    setUnticked(next);
-  }
+  const tick = (ids, isTicked) => setTicks(new Map([...ticks, ...ids.map((id) => [id, isTicked])]));
+  const toggle = (id) => tick([id], !chosenIds.has(id));
+  const toggleAll = () =>
+    tick(
+      listed.map(({ id }) => id),
+      !isAllChosen,
+    );
 
-  const toggleAll = () => setUnticked(new Set(isAllChosen ? listed.map(({ id }) => id) : []));
-
-  return { search, setSearch, listed, chosen, isAllChosen, isChosen: (id) => !unticked.has(id), toggle, toggleAll };
+  return { search, setSearch, listed, chosen, chosenIds, savedIds, isAllChosen, toggle, toggleAll };
 }

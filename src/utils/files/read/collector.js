@@ -1,8 +1,10 @@
 import { adoptShape } from "../../measurements/measurement.js";
 import { findTextProblems, fitName, MAX_NAME_LENGTH } from "../../measurements/names.js";
 import { FileRefusal } from "../refusal.js";
-import { labelsOf } from "./labels.js";
-import { asOwnCircle, isClosedLine, toShape } from "./parts.js";
+import { declareAreas } from "./labels/declaredAreas.js";
+import { columnsOf, labelsOf } from "./labels/labels.js";
+import { guessNameColumns, withName } from "./labels/naming.js";
+import { toShapes } from "./shapes/toShapes.js";
 
 // When nothing could be measured, the first of these that occurred is the cause: skip reason, then refusal.
 const CAUSES = [
@@ -12,47 +14,78 @@ const CAUSES = [
   ["point", "onlyPoints"],
 ];
 
-/** Turns features into one measurement for each line or polygon part, and keeps account of all that it leaves out. */
-export function createCollector({ fileName, createId, closedLinesAsAreas }) {
-  const measurements = [];
+/** Tells the parts of one parcel which of how many they are, and what the others measure. */
+function numberParts(parts) {
+  if (parts.length < 2) return;
+  const totalM2 = parts.reduce((sum, { areaM2 }) => sum + (areaM2 ?? 0), 0);
+  parts.forEach((measurement, index) => {
+    measurement.part = { number: index + 1, count: parts.length, otherPartsM2: totalM2 - (measurement.areaM2 ?? 0) };
+  });
+}
+
+/**
+ * Turns features into one measurement for each line or polygon part, and keeps account of all that it leaves out.
+ *   createId(place)          `place` is the same for a shape whatever the other options are
+ *   linesAsAreas             measures lines as the areas that they go round
+ *   nameColumn, areaColumn   guessed where they are undefined; null is none
+ */
+export function createCollector({ fileName, createId, linesAsAreas, nameColumn, areaColumn }) {
+  const parcels = [];
   const skipped = [];
   const trimmed = {};
   const createdAt = new Date().toISOString();
-  const stem = fitName(fileName.replace(/\.\w+$/, ""), MAX_NAME_LENGTH - 7);
-  let featureCount = 0;
-  let hasClosedLines = false;
+  const stem = fitName(fileName.replace(/\.\w+(\.gz)?$/i, ""), MAX_NAME_LENGTH - 7);
+  let hasLoops = false;
+  let columns, nameColumns;
 
-  const skip = (name, reason) => skipped.push({ name, reason });
   const countOf = (reason) => skipped.filter((entry) => entry.reason === reason).length;
 
   function trim(reason, count = 1) {
     if (count > 0) trimmed[reason] = (trimmed[reason] ?? 0) + count;
   }
 
-  function addPart(part, { name, notes, values }) {
-    const { shape, reason, droppedHoleCount } = toShape(part);
-    if (reason) return skip(name, reason);
-    hasClosedLines ||= isClosedLine(shape);
-    if (closedLinesAsAreas && isClosedLine(shape)) return addPart({ ...shape, kind: "area" }, { name, notes, values });
-    const problems = findTextProblems({ name, notes });
-    if (problems.name || problems.notes) trim("texts");
-    trim("holes", droppedHoleCount);
-    const geometry = asOwnCircle(shape, values) ?? shape;
-    return measurements.push(adoptShape({ id: createId(), name, notes, ...geometry, createdAt }));
+  function* addFeature(feature, number, labels) {
+    const { name = `${stem} ${number}`.trim(), ...details } = withName(labels, nameColumns);
+    const textProblems = findTextProblems({ name, notes: details.notes });
+    const parts = [];
+    for (const { shape, place, reason, isLoop } of toShapes(feature, labels.values, { linesAsAreas, trim })) {
+      hasLoops ||= Boolean(isLoop);
+      if (reason) skipped.push({ name, reason });
+      else {
+        parts.push(adoptShape({ id: createId(`${number}.${place}`), name, ...details, ...shape, createdAt }));
+        if (textProblems.name || textProblems.notes) trim("texts");
+      }
+      yield;
+    }
+    numberParts(parts);
+    if (parts.length > 0) parcels.push({ parts, attributes: labels.attributes });
   }
 
-  /** The work that a feature needs, as one function for each part, so that the caller can pause between them. */
-  function stepsFor(feature) {
-    const labels = labelsOf(feature);
-    featureCount++;
-    labels.name ||= `${stem} ${featureCount}`.trim();
-    const outlines = feature.parts.filter((part) => part.kind !== "point");
-    if (outlines.length === 0) skip(labels.name, feature.parts.length > 0 ? "point" : "noGeometry");
-    else trim("markers", feature.parts.length - outlines.length);
-    return outlines.map((part) => () => addPart(part, labels));
+  /** Takes what `readFeatures` found, and yields its progress wherever the caller may pause. */
+  function* collect({ features, links, leftOut }) {
+    const allLabels = [];
+    for (const feature of features) {
+      allLabels.push(labelsOf(feature));
+      yield 0;
+    }
+    columns = columnsOf(allLabels);
+    nameColumns = nameColumn === undefined ? guessNameColumns(columns) : [nameColumn];
+    for (const [index, labels] of allLabels.entries()) {
+      const steps = addFeature(features[index], index + 1, labels);
+      // Let go as it is measured, a large file is never in memory twice.
+      features[index] = null;
+      while (!steps.next().done) yield index / features.length;
+    }
+    for (const { name, href } of links) skipped.push({ name: name || href, reason: "link" });
+    for (const reason of leftOut) trim(reason);
   }
 
+  /**
+   * `{ measurements, skipped, trimmed, hasLoops, columns, nameColumn, areaColumn }`. `skipped` lists
+   * `{ name, reason }`, `trimmed` counts by reason, and `columns` lists `{ key, example, isNumeric }`.
+   */
   function finish() {
+    const measurements = parcels.flatMap(({ parts }) => parts);
     // In a file of metres, or with its axes swapped, the few shapes that pass for degrees are wrong as well.
     for (const reason of ["projected", "swapped"]) {
       if (countOf(reason) > measurements.length) throw new FileRefusal(reason);
@@ -60,8 +93,16 @@ export function createCollector({ fileName, createId, closedLinesAsAreas }) {
     if (measurements.length === 0) {
       throw new FileRefusal(CAUSES.find(([reason]) => countOf(reason) > 0)?.[1] ?? "noShapes");
     }
-    return { measurements, skipped, trimmed, hasClosedLines };
+    return {
+      measurements,
+      skipped,
+      trimmed,
+      hasLoops,
+      columns: columns.map(({ key, samples, isNumeric }) => ({ key, example: samples[0], isNumeric })),
+      nameColumn: nameColumns[0] ?? null,
+      areaColumn: declareAreas(parcels, columns, areaColumn),
+    };
   }
 
-  return { skip, trim, stepsFor, finish };
+  return { collect, finish };
 }

@@ -1,16 +1,30 @@
-import { isomorphicDecode } from "@exodus/bytes/encoding-lite.js";
+import { isomorphicDecode } from "@exodus/bytes/encoding.js";
 import { FileRefusal } from "../refusal.js";
-import { readCsv } from "./csv.js";
-import { readGeoJson } from "./geojson.js";
-import { readXml } from "./xml.js";
+import { readGeoJson } from "./formats/geojson.js";
+import { isGzip, readGzip } from "./formats/gzip.js";
+import { refuseOtherFormat } from "./formats/otherFormats.js";
+import { readXml } from "./formats/xml.js";
+import { isZip, readZip } from "./formats/zip.js";
+import { readCsv } from "./tables/readTables.js";
 
-/** Chooses a reader by content: mail programs and phones rename files freely. */
-export function readDocument(bytes) {
-  // Without a byte-order mark and UTF-16's zero bytes, every format's opening is plain ASCII.
-  const opening = isomorphicDecode(bytes.subarray(0, 4096)).replace(/[^!-~]+/g, "");
+// A KMZ in a zip, or a gzipped track in a zip, is two deep.
+const MAX_PACKINGS = 2;
+
+/**
+ * Chooses a reader by content: mail programs and phones rename files freely. `packing` counts the archives around
+ * `bytes`, and in `unpacked.bytes` all that the file has unpacked to.
+ */
+export function readDocument(bytes, { depth, unpacked } = { depth: 0, unpacked: { bytes: 0 } }) {
+  const unpack = isZip(bytes) ? readZip : isGzip(bytes) ? readGzip : null;
+  if (unpack && depth >= MAX_PACKINGS) throw new FileRefusal("unknownFormat");
+  if (unpack) return unpack(bytes, unpacked, (inner) => readDocument(inner, { depth: depth + 1, unpacked }));
+
+  const start = isomorphicDecode(bytes.subarray(0, 4096));
+  refuseOtherFormat(start);
+  // Without a byte-order mark and UTF-16's zero bytes, XML and JSON open in plain ASCII.
+  const opening = start.replace(/^(\xef\xbb\xbf|\xff\xfe|\xfe\xff)|[\0- ]+/g, "");
   if (opening === "" && bytes.length <= 4096) throw new FileRefusal("empty");
   if (opening.startsWith("<")) return readXml(bytes);
-  if (/^[[{]/.test(opening)) return readGeoJson(bytes);
-  if (/wkt/i.test(opening) && !opening.startsWith("SQLite")) return readCsv(bytes);
-  throw new FileRefusal("unknownFormat");
+  if (/^(\{|\[[[{\]])/.test(opening)) return readGeoJson(bytes);
+  return readCsv(bytes);
 }

@@ -1,11 +1,10 @@
 import Papa from "papaparse";
 import { kindOf } from "../../geo/shape.js";
-import { FIELDS, fieldsOf } from "../fields.js";
+import { attributesOf, FIELDS, fieldsOf } from "../fields.js";
 import { guardCell } from "../spreadsheetText.js";
 import { linesOf, pairsText } from "./rings.js";
 
-// The outline comes last: a long one overflows a spreadsheet's cell, and must not push the figures aside.
-const COLUMNS = ["name", ...FIELDS, "notes", "WKT"];
+const COLUMNS = ["name", ...FIELDS, "notes"];
 // Excel reads UTF-8 only after a byte-order mark.
 const BYTE_ORDER_MARK = "\ufeff";
 
@@ -14,14 +13,26 @@ function wellKnownText(shape) {
   return kindOf(shape).hasArea ? `POLYGON (${lists.join(",")})` : `LINESTRING ${lists[0]}`;
 }
 
-const rowOf = (measurement) => ({
-  name: guardCell(measurement.name),
-  ...fieldsOf(measurement),
-  notes: guardCell(measurement.notes),
-  WKT: wellKnownText(measurement),
-});
+const isPlainNumber = (text) => text.length <= 11 && String(Number(text)) === text && /^-?\d/.test(text);
+const attributeCell = (text = "") => (isPlainNumber(text) ? Number(text) : guardCell(text));
+
+function rowOf(measurement, keys) {
+  const fields = fieldsOf(measurement);
+  const attributes = new Map(attributesOf(measurement));
+  return [
+    guardCell(measurement.name),
+    ...FIELDS.map((key) => fields[key]),
+    guardCell(measurement.notes),
+    ...keys.map((key) => attributeCell(attributes.get(key))),
+    wellKnownText(measurement),
+  ];
+}
 
 export function writeCsv(measurements) {
-  const quotes = (value) => typeof value === "string" && !COLUMNS.includes(value);
-  return `${BYTE_ORDER_MARK}${Papa.unparse(measurements.map(rowOf), { columns: COLUMNS, quotes })}\r\n`;
+  const keys = [...new Set(measurements.flatMap(attributesOf).map(([key]) => key))];
+  // The outline comes last: a long one overflows a spreadsheet's cell, and must not push the figures aside.
+  const fields = [...COLUMNS, ...keys.map(guardCell), "WKT"];
+  const data = measurements.map((measurement) => rowOf(measurement, keys));
+  const quotes = (value) => typeof value === "string" && value !== "WKT" && !COLUMNS.includes(value);
+  return `${BYTE_ORDER_MARK}${Papa.unparse({ fields, data }, { quotes })}\r\n`;
 }

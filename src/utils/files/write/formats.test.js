@@ -4,11 +4,11 @@ import { SAMPLE_ORIGIN, sampleMeasurement, squareAt } from "../../../../test/sam
 import { pointAt } from "../../geo/geodesic";
 import { tidyName } from "../../measurements/names";
 import { safeFileName } from "../fileName";
-import { readMapFile } from "../read/readMapFile";
+import { inspectMapFile } from "../read/inspectMapFile";
 import { FORMATS } from "./formats";
 
 const readBack = async (text) =>
-  (await readMapFile(new Uint8Array(Buffer.from(text)), { fileName: "x", createId: () => "id" })).measurements;
+  (await inspectMapFile(new Uint8Array(Buffer.from(text)), { fileName: "x", createId: () => "id" })).measurements;
 
 const AWKWARD = [
   "<b>",
@@ -55,8 +55,18 @@ const shape = fc
   }));
 
 const measurement = fc
-  .tuple(shape, text.filter(tidyName), text)
-  .map(([geometry, name, notes]) => sampleMeasurement({ ...geometry, name, notes }));
+  .tuple(shape, text.filter(tidyName), text, text.filter(Boolean))
+  .map(([geometry, name, notes, crop]) =>
+    sampleMeasurement({
+      ...geometry,
+      name,
+      notes,
+      attributes: [
+        ['Crop "2026" <a>', crop],
+        ["Lot", "007"],
+      ],
+    }),
+  );
 
 // A ring is the same ring in either direction.
 const isSameRing = (a, b) =>
@@ -68,6 +78,7 @@ test.each(Object.keys(FORMATS))("any measurements survive export as %s and impor
     expect(copies).toHaveLength(originals.length);
     originals.forEach(({ name, notes, kind, radiusM, points, holes = [], areaM2, lengthM }, index) => {
       const copy = copies[index];
+      expect(copy.attributes).toEqual(originals[index].attributes);
       expect(copy).toMatchObject({ name, notes, kind, radiusM, ...(kind !== "area" && { points }) });
       const rings = [copy.points, ...(copy.holes ?? [])];
       expect([points, ...holes].map((ring, at) => isSameRing(rings[at], ring))).toEqual(rings.map(() => true));

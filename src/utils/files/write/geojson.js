@@ -1,5 +1,5 @@
 import { kindOf } from "../../geo/shape.js";
-import { fieldsOf } from "../fields.js";
+import { attributesOf, fieldsOf } from "../fields.js";
 import { linesOf, withRightHandRule } from "./rings.js";
 
 const positionsOf = (line) => line.map(({ lat, lng }) => [lng, lat]);
@@ -11,7 +11,12 @@ const geometryOf = (shape) =>
 
 const featureOf = (measurement) => ({
   type: "Feature",
-  properties: { name: measurement.name, notes: measurement.notes, ...fieldsOf(measurement) },
+  properties: {
+    name: measurement.name,
+    notes: measurement.notes,
+    ...fieldsOf(measurement),
+    ...Object.fromEntries(attributesOf(measurement)),
+  },
   geometry: geometryOf(measurement),
 });
 

@@ -1,7 +1,7 @@
 import { kindOf } from "../../geo/shape.js";
-import { fieldsOf } from "../fields.js";
+import { attributesOf, fieldsOf } from "../fields.js";
 import { linesOf, pairsText } from "./rings.js";
-import { element, escapeMarkup, XML_HEADER } from "./xmlText.js";
+import { element, escapeMarkup, quoted, XML_HEADER } from "./xmlText.js";
 
 function geometry(shape) {
   const lines = linesOf(shape).map((line) => `<coordinates>${pairsText(line, ",", " ")}</coordinates>`);
@@ -22,8 +22,9 @@ function style(color) {
 
 function placemark(measurement) {
   const { name, notes, color } = measurement;
-  const data = Object.entries({ ...(notes && { notes }), ...fieldsOf(measurement) }).map(
-    ([key, value]) => `<Data name="${key}">${element("value", value)}</Data>`,
+  const fields = Object.entries({ ...(notes && { notes }), ...fieldsOf(measurement) });
+  const data = [...fields, ...attributesOf(measurement)].map(
+    ([key, value]) => `<Data name=${quoted(key)}>${element("value", value)}</Data>`,
   );
   const parts = [
     element("name", name),

@@ -8,5 +8,8 @@ export const escapeMarkup = (text) =>
     .replace(/[\0-\x08\v\f\x0e-\x1f\ufffe\uffff]/g, "")
     .replace(/[&<>"\r]/g, (character) => ESCAPES[character]);
 
+export const quoted = (text) => `"${escapeMarkup(text)}"`;
+
 /** An element around a text, or nothing for an empty one. */
-export const element = (tag, text) => (text === "" ? "" : `<${tag}>${escapeMarkup(text)}</${tag}>`);
+export const element = (tag, text, attributes = "") =>
+  text === "" ? "" : `<${tag}${attributes}>${escapeMarkup(text)}</${tag}>`;

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { strToU8, zipSync } from "fflate";
+import { gzipSync, strToU8, zipSync } from "fflate";
 import { gpxDocument, kmlDocument, SAMPLE_REGISTRY_KML } from "../../../../test/sampleFiles";
 import { sampleTrack } from "../../../../test/sampleMeasurements";
 import strings from "../../../locales/en.json";
@@ -64,6 +64,18 @@ test.each(
       "doc.kml": kmlDocument(link("./Layers\\my%20farm.kml")),
       "layers/my farm.kml": kmlDocument(placemark() + link("../doc.kml")),
     }),
+    "GeoJSON in a zip, beside other files": zipOf({
+      "a/fields.json": collection([feature()]),
+      "meta.json": "{}",
+      "readme.txt": "Hello",
+      "codes.csv": "code,crop\n1,oats",
+    }),
+    "gzipped KML": gzipSync(strToU8(kml())),
+    "a KMZ in a zip": zipSync({ "farm.kmz": zipOf({ "doc.kml": kml() }) }),
+    "a bare NaN": collection([feature(GEOMETRY, { name: "Große Wiese", yield: 1 })]).replace(
+      '"yield":1',
+      '"yield": NaN',
+    ),
     GeoJSON: collection([feature()]),
     "a lone feature": JSON.stringify(feature(), null, 2),
     "an array of features": JSON.stringify([feature()]),
@@ -125,11 +137,17 @@ test("a linked file in a KMZ is read where its link stands", async () => {
   expect(skipped).toEqual([{ name: "gone.kml", reason: "link" }]);
 });
 
-test("a registry's attributes and an HTML description become plain notes", async () => {
+test("a registry's attributes stay as fields, also from a table in its description", async () => {
   const table = "<style>td{}</style><table>\n<tr>\n<td>Crop</td>\n<td>Oats &amp; rye</td></tr></table>";
   const data = '<ExtendedData><Data name="AREA"><value>397415.979999999981374</value></Data></ExtendedData>';
   const { measurements } = await read(kml(`<description><![CDATA[${table}]]></description>${data}${polygon()}`));
-  expect(measurements[0].notes).toBe("Crop Oats & rye\nAREA: 397415.98");
+  expect(measurements[0]).toMatchObject({
+    notes: "",
+    attributes: [
+      ["AREA", "397415.98"],
+      ["Crop", "Oats & rye"],
+    ],
+  });
 });
 
 test("all that is left out is accounted for", async () => {
@@ -166,16 +184,17 @@ test("all that is left out is accounted for", async () => {
 
 test("a closed line is a distance, or on request an area", async () => {
   const content = collection([feature({ type: "LineString", coordinates: RING })]);
-  expect(await read(content)).toMatchObject({ hasClosedLines: true, measurements: [{ kind: "distance" }] });
-  const { measurements } = await read(content, { closedLinesAsAreas: true });
+  expect(await read(content)).toMatchObject({ hasLoops: true, measurements: [{ kind: "distance" }] });
+  const { measurements } = await read(content, { linesAsAreas: true });
   expect(measurements).toMatchObject([{ kind: "area", points: POINTS }]);
 });
 
 test("an outline that crosses itself is kept, with a warning", async () => {
-  const { problems } = await read(kml(polygon("8,47 8.01,47.01 8.01,47 8,47.01")));
-  expect([...problems.values()]).toEqual([["crossing"]]);
+  const { measurements } = await read(kml(polygon("8,47 8.01,47.01 8.01,47 8,47.01")));
+  expect(measurements[0].problems).toEqual(["crossing"]);
 });
 
+const TINY_LINE = "<LineString><coordinates>1,1 1,2</coordinates></LineString>";
 const lineOf = (count) => kml(`<LineString><coordinates>${"8.5,47.25 ".repeat(count)}</coordinates></LineString>`);
 const withRing = (ring) => collection([feature({ type: "Polygon", coordinates: [ring] })]);
 
@@ -189,10 +208,18 @@ function bomb(declared) {
 
 test.each([
   ["empty", "a blank file", () => " \n"],
-  ["unknownFormat", "a PDF", () => "%PDF-1.7"],
-  ["unknownFormat", "GML", () => "<wfs:FeatureCollection/>"],
-  ["unknownFormat", "Esri JSON", () => '{"geometryType":"esriGeometryPolygon","features":[]}'],
-  ["unknownFormat", "a zipped shapefile", () => zipOf({ "parcels.shp": "x" })],
+  ["unknownFormat", "a letter", () => "Dear neighbour"],
+  ["unknownFormat", "a zip of other things", () => zipOf({ "a.doc": "x", "b.json": '{"type":"invoice"}' })],
+  ["tooDeep", "a deeply nested type", () => `{"type":${"[".repeat(1e5)}${"]".repeat(1e5)}}`],
+  ["tooDeep", "deeply nested folders", () => kmlDocument("<Folder>".repeat(300))],
+  ["tooManyShapes", "a placemark of tiny lines", () => zipOf({ "doc.kml": kml(TINY_LINE.repeat(50_001)) })],
+  [
+    "tooManyShapes",
+    "a feature of tiny lines",
+    () => collection([feature({ type: "MultiLineString", coordinates: Array(50_001).fill([]) })]),
+  ],
+  ["tooLarge", "a gzip over 25 MB unpacked", () => gzipSync(new Uint8Array(26 * 2 ** 20), { level: 1 })],
+  ["damaged", "a gzip cut short", () => gzipSync(strToU8(kml())).slice(0, -30)],
   ["isBackup", "a backup", () => '{"format":"map-explorer-backup"}'],
   ["damaged", "KML cut short", () => SAMPLE_REGISTRY_KML.slice(0, 3000)],
   ["damaged", "a missing end tag", () => SAMPLE_REGISTRY_KML.replace("</Polygon>", "")],
@@ -205,7 +232,7 @@ test.each([
   ["projectedSystem", "a projected crs, even near its origin", () => withCrs("EPSG:3857")],
   ["projected", "metres", () => withRing(RING.map(([x, y]) => [x * 1e5, y * 1e5]))],
   ["swapped", "swapped axes", () => withRing(RING.map(([x, y]) => [y, x + 120]))],
-  ["unreadable", "a null coordinate", () => withRing([...CORNERS, [8.5, null]])],
+  ["unreadable", "a word for a coordinate", () => withRing([...CORNERS, [8.5, "north"]])],
   ["onlyPoints", "waypoints", () => `<gpx>${gpxPoints("wpt")}</gpx>`],
   ["onlyLinks", "a network link", () => kmlDocument(link("http://127.0.0.1/live.kml"))],
   ["noShapes", "no features", () => collection([])],
@@ -215,6 +242,18 @@ test.each([
 ])("the cause is %s for %s", async (reason, _title, make) => {
   await expect(read(make())).rejects.toMatchObject({ reason });
   expect(strings.files.refused).toHaveProperty(reason);
+});
+
+test.each([
+  ["PDF", "%PDF-1.7"],
+  ["GML", "<wfs:FeatureCollection/>"],
+  ["Garmin TCX", "<TrainingCenterDatabase/>"],
+  ["Esri JSON", '{"geometryType":"esriGeometryPolygon","features":[]}'],
+  ["GeoPackage", `SQLite format 3${"\0".repeat(53)}GPKG`],
+  ["AutoCAD DXF", "  0\r\nSECTION\r\n  2\r\nHEADER"],
+  ["OpenDocument", zipOf({ "content.xml": "<x/>" })],
+])("a refusal names %s", async (format, content) => {
+  await expect(read(content)).rejects.toMatchObject({ reason: "otherFormat", details: { format } });
 });
 
 test("a shape of exactly 50,000 points keeps them all", async () => {
@@ -243,6 +282,8 @@ test("any damage to a file gives measurements or a refusal, never a crash", asyn
     gpxDocument([{ name: "Hike", points: POINTS }]),
     `WKT,name\n${WKT},A\n`,
     zipOf({ "doc.kml": kml() }),
+    gzipSync(strToU8(kml())),
+    "plot,corner,x,y\nA,1,8.5,47.25\nA,2,8.501,47.25\nA,3,8.501,47.251\n\nB,1,8,47\nB,2,8.1,47\nB,3,8,47.1",
   ].map((sample) => Buffer.from(sample));
   const insert = fc.constantFrom("", "null", "<", ">", '"', "[", "1e999", "<Placemark>", "<trk>", "<Polygon/>", "\0");
   const property = fc.asyncProperty(

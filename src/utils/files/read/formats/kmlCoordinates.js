@@ -1,37 +1,36 @@
-import { MAX_SHAPE_POINTS } from "../refusal.js";
+import { MAX_SHAPE_POINTS } from "../../refusal.js";
 
 // Enough to tell that a ring is past the limit, without reading the rest.
 const MAX_TUPLES = MAX_SHAPE_POINTS + 2;
-const UNREADABLE = [{ lat: NaN, lng: NaN }];
 
 /** Null unless each of the space-separated tuples is "longitude,latitude", with or without an altitude. */
-function readTuples(text) {
-  const points = [];
+function readTuples(text, mayBeBlank) {
+  const positions = [];
   for (const tuple of text.split(/\s+/, MAX_TUPLES)) {
     const values = tuple.split(",", 5);
-    if (!values[0] || !values[1] || values[3] || values[4]) return null;
-    points.push({ lat: +values[1], lng: +values[0] });
+    const isBlank = mayBeBlank && values.length > 1 && !values[0] && !values[1];
+    if ((!isBlank && (!values[0] || !values[1])) || values[3] || values[4]) return null;
+    positions.push(values);
   }
-  return points;
+  return positions;
 }
 
 // Only one altitude throughout tells a run of triples from a run of pairs, or from decimal commas.
 function readRunOfTriples(text) {
   const values = text.split(/[\s,]+/, 3 * MAX_TUPLES).filter(Boolean);
   if (values.length < 6 || values.length % 3 !== 0 || !text.includes(".")) return null;
-  const points = [];
+  const positions = [];
   for (let index = 0; index < values.length; index += 3) {
     if (values[index + 2] !== values[2]) return null;
-    points.push({ lat: +values[index + 1], lng: +values[index] });
+    positions.push([values[index], values[index + 1]]);
   }
-  return points;
+  return positions;
 }
 
-/** The points of a <coordinates> element, also where spaces stand around its commas, or commas between its tuples. */
+/** The positions in a <coordinates> element, also where spaces stand around its commas, or commas between its tuples. */
 export function readKmlCoordinates(rawText) {
   const text = rawText.trim();
   if (text === "") return [];
-  if (!/\s,|,\s/.test(text)) return readTuples(text) ?? readRunOfTriples(text) ?? UNREADABLE;
-  const tight = text.replace(/\s+/g, " ").replace(/ ?, ?/g, ",");
-  return readTuples(tight) ?? readTuples(text) ?? readRunOfTriples(text) ?? UNREADABLE;
+  const tighten = () => text.replace(/\s+/g, " ").replace(/ ?, ?/g, ",");
+  return readTuples(text, true) ?? readTuples(tighten()) ?? readRunOfTriples(text) ?? [["?", "?"]];
 }

@@ -1,6 +1,6 @@
 // Numbers and positions, as spreadsheets and people write them in cells.
-import { parseCoordinates } from "../../src/utils/geo/parseCoordinates.js";
-import { isOnEarth } from "../../src/utils/geo/point.js";
+import { parseCoordinates } from "../geo/parseCoordinates.js";
+import { isOnEarth } from "../geo/point.js";
 
 // Spreadsheets may write -1.5 as (1.5) or as 1.5-.
 const ACCOUNTING_MINUS = /^\(([\d.]+)\)$|^([\d.]+)-$/;
@@ -15,6 +15,20 @@ export function parseDecimal(cell) {
     .replace(",", ".")
     .replace(ACCOUNTING_MINUS, "-$1$2");
   return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN;
+}
+
+const GROUPED = /^-?[1-9]\d{0,2}(?:([.,])\d{2,3}(?:\1\d{2,3})*)(?!\1)([.,]\d*)?$/;
+const withoutGaps = (cell) => cell.trim().replace(/(?<=\d)[\s'’](?=\d{3})/g, "");
+
+/** Whether a number may be read in two ways, as "1,234" may. */
+export const isAmbiguous = (cell) => /^-?[1-9]\d{0,2}[.,]\d{3}$/.test(cell);
+
+/** As `parseDecimal`, with any thousands marks. `isGrouped` says that the mark in an ambiguous number is one. */
+export function parseAmount(cell, isGrouped) {
+  const text = withoutGaps(cell);
+  const plain = isGrouped && isAmbiguous(text) ? NaN : parseDecimal(text);
+  const mark = Number.isNaN(plain) && GROUPED.exec(text)?.[1];
+  return mark ? parseDecimal(text.replaceAll(mark, "")) : plain;
 }
 
 /** Whether a column's name says that it counts degrees west or south, as "Longitude (°W)" does. */

@@ -1,5 +1,5 @@
+import { refuseTooMany } from "../../refusal.js";
 import { readKmlCoordinates } from "./kmlCoordinates.js";
-import { spacedPoint } from "./numbers.js";
 
 const TEXTS = new Set(["name", "description", "coordinates", "coord", "value", "simpledata", "href"]);
 const OVERLAYS = new Set(["groundoverlay", "screenoverlay", "photooverlay"]);
@@ -7,32 +7,29 @@ const OVERLAYS = new Set(["groundoverlay", "screenoverlay", "photooverlay"]);
 export function createKmlReader(emit) {
   // KML 2.1 lets a Schema declare its own kind of Placemark, as Google Earth does for an imported shapefile.
   const placemarkTags = new Set(["placemark"]);
-  let feature, link, polygon, track, isInnerRing, attributeName;
+  let feature, link, rings, track, position, attributeName;
+
+  const addPart = (part) => refuseTooMany(feature.parts.push(part));
 
   function addCoordinates(text, parent) {
-    if (parent === "point") return;
-    const points = readKmlCoordinates(text);
-    if (polygon && isInnerRing) polygon.holes.push(points);
-    else if (polygon) polygon.outers.push(points);
-    else if (parent === "linestring") feature.parts.push({ kind: "distance", points });
-    else if (parent === "linearring") feature.parts.push({ kind: "distance", points, isRing: true });
+    const positions = readKmlCoordinates(text);
+    if (parent === "point") [position] = positions;
+    else if (rings) rings.push(positions);
+    else if (parent === "linestring") addPart({ type: "line", positions });
+    else if (parent === "linearring") addPart({ type: "line", positions, isRing: true });
   }
 
-  function endPolygon() {
-    const [first = [], ...others] = polygon.outers;
-    // Nothing says which of several outer rings a hole belongs to.
-    if (others.length > 0 && polygon.holes.length > 0) feature.parts.push({ kind: "unreadable" });
-    else for (const points of [first, ...others]) feature.parts.push({ kind: "area", points, holes: polygon.holes });
-    polygon = null;
+  function endPart(part) {
+    addPart(part);
+    rings = position = null;
   }
 
   function closeInPlacemark(name, text, parent) {
     if (name === "coordinates") addCoordinates(text, parent);
-    else if (name === "coord" && text.trim() !== "") track?.push(spacedPoint(text));
-    else if (name === "innerboundaryis") isInnerRing = false;
-    else if (name === "polygon" && polygon) endPolygon();
-    else if (name === "track") feature.parts.push({ kind: "distance", points: track });
-    else if (name === "point" || name === "model") feature.parts.push({ kind: "point" });
+    else if (name === "coord" && text.trim() !== "") track?.push(text.trim().split(/[\s,]+/, 2));
+    else if (name === "polygon" && rings) endPart({ type: "polygon", rings });
+    else if (name === "track") endPart({ type: "line", positions: track ?? [], isRecorded: true });
+    else if (name === "point" || name === "model") endPart({ type: "point", position });
     else if (name === "simpledata" || (name === "value" && parent === "data")) {
       feature.attributes.push([attributeName, text]);
     } else if (name === "name" && placemarkTags.has(parent)) feature.name = text;
@@ -54,13 +51,12 @@ export function createKmlReader(emit) {
 
   return {
     open(name, attributes) {
-      if (placemarkTags.has(name)) feature = { parts: [], attributes: [] };
-      else if (name === "polygon") polygon = { outers: [], holes: [] };
-      else if (name === "innerboundaryis") isInnerRing = true;
+      if (placemarkTags.has(name)) feature = { id: attributes.id, parts: [], attributes: [] };
+      else if (name === "polygon") rings = [];
       else if (name === "track") track = [];
       else if (name === "data" || name === "simpledata") attributeName = attributes.name ?? "";
       else if (name === "networklink") link = { name: "", href: "" };
-      else if (OVERLAYS.has(name)) emit({ overlay: true });
+      else if (OVERLAYS.has(name)) emit({ leftOut: "overlays" });
       else if (name === "schema" && attributes.parent && attributes.name) {
         placemarkTags.add(attributes.name.toLowerCase());
       }

@@ -1,10 +1,10 @@
 import { Parser } from "htmlparser2";
-import { FileRefusal } from "../refusal.js";
+import { FileRefusal, refuseTooDeep } from "../../refusal.js";
+import { textChunks } from "../text.js";
 import { createGpxReader } from "./gpx.js";
 import { createKmlReader } from "./kml.js";
-import { textChunks } from "./text.js";
+import { refusalOfRoot } from "./otherFormats.js";
 
-const MAX_DEPTH = 200;
 const READERS = new Map([
   ["gpx", createGpxReader],
   ...["kml", "document", "folder", "placemark"].map((root) => [root, createKmlReader]),
@@ -31,9 +31,9 @@ export function* readXml(bytes) {
         const name = localName(tag);
         openedAt = parser.endIndex;
         reader ??= READERS.get(name)?.((item) => items.push(item));
-        if (!reader) throw new FileRefusal("unknownFormat");
+        if (!reader) throw refusalOfRoot(name);
         const parent = path[path.length - 1];
-        if (path.push(name) > MAX_DEPTH) throw new FileRefusal("damaged");
+        refuseTooDeep(path.push(name));
         // Markup inside a wanted text, such as HTML in a description, only parts its words.
         if (textDepth > 0) text += " ";
         else if (reader.open(name, attributes, parent)) textDepth = path.length;

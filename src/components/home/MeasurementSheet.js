@@ -33,6 +33,11 @@ export default function MeasurementSheet({ measurement, onClose }) {
               title={t("saved.editShape")}
               onPress={() => navigation.navigate("Measure", { measurementId: measurement.id })}
             />
+            <SheetAction
+              icon="flag-outline"
+              title={t("measure.tools.peg")}
+              onPress={() => navigation.navigate("Measure", { pegsOf: measurement.id })}
+            />
             <SheetAction icon="share-outline" title={t("saved.share")} onPress={() => setDialog("share")} />
           </>
         }

@@ -12,7 +12,10 @@ const CAN_GO_STALE = Platform.OS !== "web";
 
 const isOld = (fix) => CAN_GO_STALE && Boolean(fix) && Date.now() - fix.timestamp > FRESH_MS;
 
-/** `fix` is the position if it is fresh and accurate enough to measure by. `hint` words it, with `goodKey` if so. */
+/**
+ * `roughFix` is the position if it is fresh, and `fix` if it is also accurate enough to measure by. `hint` words it,
+ * with `goodKey` if so.
+ */
 export function useGpsSignal(goodKey) {
   const { t, format } = useTranslation();
   const unit = useSettingsStore((state) => state.lengthUnit);
@@ -30,6 +33,7 @@ export function useGpsSignal(goodKey) {
   if (limit) return { fix: null, hint: limit };
   if (!(fix?.accuracyM > 0) || fix === staleFix) return { fix: null, hint: { text: t("measure.gps.waiting") } };
   const accuracy = format.travel(fix.accuracyM, unit);
-  if (!isAccurate(fix)) return { fix: null, hint: { tone: "caution", text: t("measure.gps.weak", { accuracy }) } };
-  return { fix, hint: { tone: "success", text: t(goodKey, { accuracy }) } };
+  if (!isAccurate(fix))
+    return { fix: null, roughFix: fix, hint: { tone: "caution", text: t("measure.gps.weak", { accuracy }) } };
+  return { fix, roughFix: fix, hint: { tone: "success", text: t(goodKey, { accuracy }) } };
 }

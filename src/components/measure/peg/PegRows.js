@@ -1,0 +1,81 @@
+import { useKeepAwake } from "expo-keep-awake";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { haptics } from "../../../services/device/haptics";
+import { useTranslation } from "../../../state/app/languageStore";
+import { useLocationStore } from "../../../state/gps/locationStore";
+import { useMeasureViewStore } from "../../../state/measure/measureViewStore";
+import { choosePeg, usePegStore } from "../../../state/measure/pegStore";
+import { stopTool } from "../../../state/measure/toolStore";
+import { wayToPeg } from "../../../utils/measure/peg/peg";
+import Button from "../../common/Button";
+import HintStrip from "../../common/HintStrip";
+import LocationNeeded from "../../common/LocationNeeded";
+import RoundButton from "../../common/RoundButton";
+import { keepInSight, viewpointFor } from "../canvas/framing";
+import { useGpsSignal } from "../gps/useGpsSignal";
+import PegGuide from "./PegGuide";
+
+function useFraming(mapRef, pegs) {
+  // The panel is taller than the one that it replaced, which is known only once it is laid out.
+  const [firstHeight] = useState(() => useMeasureViewStore.getState().bottom);
+  const isLaidOut = useMeasureViewStore((state) => state.bottom !== firstHeight);
+  useEffect(() => {
+    mapRef.current.flyTo(viewpointFor({ kind: "distance", points: pegs }));
+  }, [mapRef, pegs, isLaidOut]);
+}
+
+/** The whole panel on the way to a corner. */
+export default function PegRows({ mapRef }) {
+  const { t } = useTranslation();
+  const pegs = usePegStore((state) => state.pegs);
+  const index = usePegStore((state) => state.index);
+  const isDenied = useLocationStore((state) => state.permission === "denied");
+  const [reached, setReached] = useState(null);
+  const peg = pegs[index];
+  const { roughFix, hint } = useGpsSignal(reached === peg ? "measure.peg.arrived" : "measure.gps.accuracy");
+  const way = roughFix && wayToPeg(roughFix, peg, reached === peg);
+  const nowReached = way?.hasArrived ? peg : null;
+  if (nowReached !== reached) setReached(nowReached);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useFraming(mapRef, pegs);
+
+  useEffect(() => {
+    if (reached) haptics.success();
+  }, [reached]);
+
+  function step(by) {
+    choosePeg(index + by);
+    keepInSight(mapRef.current, pegs[usePegStore.getState().index]);
+  }
+
+  const done = <Button title={t("measure.done")} tone="neutral" className="grow" onPress={stopTool} />;
+  if (isDenied) {
+    return (
+      <>
+        <LocationNeeded isCompact />
+        {done}
+      </>
+    );
+  }
+  return (
+    <>
+      <PegGuide title={t("measure.peg.corner", { number: index + 1, total: pegs.length })} way={way} />
+      <HintStrip icon="navigate" className="rounded-button py-1" {...hint} />
+      <View className="flex-row flex-wrap gap-1.5">
+        {pegs.length > 1 && (
+          <>
+            <RoundButton look="filled" icon="chevron-back" label={t("measure.peg.previous")} onPress={() => step(-1)} />
+            <Button
+              title={t("measure.peg.next")}
+              tone={reached ? "action" : "neutral"}
+              className="grow-[3]"
+              onPress={() => step(1)}
+            />
+          </>
+        )}
+        {done}
+      </View>
+    </>
+  );
+}

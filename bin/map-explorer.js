@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { program } from "commander";
+import { Option, program } from "commander";
 import { causeOf } from "../server/UserError.js";
 
 // Each command loads only its own code.
@@ -26,6 +26,8 @@ program
   .command("measure <file>")
   .description("measure the shapes in a map file or table")
   .option("--areas", "measure tracks and lines as the areas that they go round")
+  .option("--split <N>", "give each area's N equal shares, cut parallel to its longest edge")
+  .addOption(new Option("--inset <METRES>", "give what lies at least that far from every edge").conflicts("split"))
   .option("--json", "print JSON")
   .action(run("measure"));
 

@@ -18,7 +18,7 @@ async function read(file, options) {
   }
 }
 
-export default async function measure(file, { json, areas }) {
+export default async function measure(file, { json, areas, split, inset }) {
   const { measurements, skipped: skips, trimmed } = await read(file, { linesAsAreas: areas });
   const skipped = skips.map(({ name, reason }) => ({ name, reason: SKIPS[reason] }));
   const warnings = [
@@ -28,6 +28,10 @@ export default async function measure(file, { json, areas }) {
       reason: `${TRIMS[key]}: ${count}`,
     })),
   ];
-  const result = { measurements, skipped, warnings };
+  const isDividing = split !== undefined || inset !== undefined;
+  const shown = isDividing
+    ? (await import("../divide.js")).divide(measurements, { split, inset })
+    : { measurements, skipped: [] };
+  const result = { measurements: shown.measurements, skipped: [...skipped, ...shown.skipped], warnings };
   console.log(json ? JSON.stringify(result) : measureTable(result));
 }

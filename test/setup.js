@@ -29,3 +29,14 @@ beforeEach(async () => {
   resetLocation();
   await AsyncStorage.clear();
 });
+
+// A phone has no Buffer. Where this library sees one, it takes Expo's TextDecoder, which reads only UTF-8, for Node's.
+jest.mock("@exodus/bytes/encoding.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual("@exodus/bytes/encoding.js");
+  } finally {
+    globalThis.Buffer = Buffer;
+  }
+});

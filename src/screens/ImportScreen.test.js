@@ -60,7 +60,7 @@ test("ticks hold across searches, and what is saved is not offered twice", async
   await openPreview(PREMIUM_RECORDS, "lots.json", file);
   await search("lot 13");
   await press("Select none");
-  await screen.findByRole("button", { name: "Save 30 measurements" });
+  await screen.findByRole("button", { name: "Save 29 measurements" });
   await search("");
   await press("Select all");
   await press("Select none");

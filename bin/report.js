@@ -4,6 +4,7 @@ export const keptSummary = (source) => counted(source.kept).join(", ");
 
 export function printAdded(source) {
   console.log(`Added ${source.name} (${source.kind}): ${keptSummary(source)}`);
+  for (const note of counted(source.notes)) console.log(`  ${note}`);
   const skipped = counted(source.skipped);
   if (skipped.length > 0) console.log(["Skipped:", ...skipped].join("\n  "));
 }

@@ -2,6 +2,8 @@ import path from "node:path";
 import { listSources } from "../sources/store.js";
 import { UserError } from "../UserError.js";
 import { openTowns } from "../world/towns.js";
+import { ADDRESS_FIELDS } from "./importing/fields.js";
+import { createPositionReader } from "./importing/position.js";
 import { readRows } from "./importing/readRows.js";
 import { toCamera } from "./importing/toCamera.js";
 import { mergeCameras } from "./merge.js";
@@ -9,22 +11,30 @@ import { runAtOnce } from "./slices.js";
 import { SOURCE_KIND, writeCameras } from "./sourceFile.js";
 
 const MAX_ROWS = 200_000;
+const CAMERA_NOTES = {
+  "cameras watch roads, so the app hides them until road cameras are switched on": ({ tags }) => tags.includes("road"),
+  "addresses do not say whether they give video or stills, which the checker will find out": (camera) =>
+    camera.isMediaGuessed,
+};
 
 function convert(rows, config, progress) {
   const towns = openTowns(config.dataDir);
   const cameras = [];
-  const skipped = {};
+  const [skipped, notes] = [{}, {}];
+  const count = (table, label) => label && (table[label] = (table[label] ?? 0) + 1);
   try {
+    const context = { towns, positionOf: createPositionReader(rows, towns), isLocalOnly: config.isLocalOnly };
     rows.forEach((row, index) => {
       if (index % 500 === 0) progress(`Placing cameras: ${index} of ${rows.length}`);
-      const { camera, skipped: reason } = toCamera(row, { towns, isLocalOnly: config.isLocalOnly });
+      const { camera, skipped: reason, note } = toCamera(row, context);
       if (camera) cameras.push(camera);
-      else skipped[reason] = (skipped[reason] ?? 0) + 1;
+      count(skipped, reason);
+      count(notes, note);
     });
   } finally {
     towns.close();
   }
-  return { cameras, skipped };
+  return { cameras, skipped, notes };
 }
 
 // A list whose every row is skipped is reported like any other, but must not wipe out the cameras of its last version.
@@ -38,16 +48,20 @@ function refuseToEmpty(name, skipped, { dataDir }) {
 async function build({ input, name = path.basename(input), directory, config, progress }) {
   const rows = await readRows(input);
   if (rows.length > MAX_ROWS) throw new UserError(`A list may have ${MAX_ROWS} rows, and this has ${rows.length}.`);
-  if (!rows.some((row) => row.url)) {
+  if (!rows.some((row) => Object.keys(ADDRESS_FIELDS).some((name) => row[name]))) {
     throw new UserError('The file lists no camera address. Each camera needs one, as "streamUrl" or "url".');
   }
-  const { cameras: found, skipped } = convert(rows, config, progress);
+  const { cameras: found, skipped, notes } = convert(rows, config, progress);
   const cameras = runAtOnce(mergeCameras(found));
   if (cameras.length === 0) refuseToEmpty(name, skipped, config);
   if (found.length > cameras.length) skipped["duplicates, merged"] = found.length - cameras.length;
   writeCameras(directory, cameras);
   const videos = cameras.filter((camera) => camera.media === "video").length;
-  return { kept: { "video cameras": videos, "still cameras": cameras.length - videos }, skipped };
+  for (const [label, applies] of Object.entries(CAMERA_NOTES)) {
+    const { length } = cameras.filter(applies);
+    if (length > 0) notes[label] = length;
+  }
+  return { kept: { "video cameras": videos, "still cameras": cameras.length - videos }, skipped, notes };
 }
 
 export default { kind: SOURCE_KIND, build };

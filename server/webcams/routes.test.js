@@ -1,11 +1,15 @@
 import assert from "node:assert/strict";
+import fs from "node:fs";
 import { test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
 import { isDaylight, subsolarPoint } from "../../src/utils/geo/sun.js";
 import { addSource } from "../sources/add.js";
-import { configWithCameras, openApi } from "../testing/cameraCatalogue.js";
-import { startCameraServer, writeCameraList } from "../testing/cameraServer.js";
+import { camerasFor, configWithCameras, openApi } from "../testing/cameraCatalogue.js";
+import { writeCameraList } from "../testing/cameraServer.js";
 import { scratchConfig } from "../testing/scratch.js";
 import { NEVER_CHECKED, nextCheck } from "./checker/verdicts.js";
+import { RETRY_GAP_MS } from "./checker/wishes.js";
+import { sampleFile } from "./samples/cameras.js";
 import { openStatusStore } from "./statusStore.js";
 import { eventually } from "../testing/eventually.js";
 
@@ -109,8 +113,7 @@ test("labelled samples roll as HLS until real cameras are added", async (t) => {
 });
 
 test("a replica sees the checker's results, and has it check what is being watched", async (t) => {
-  const server = await startCameraServer();
-  t.after(() => server.close());
+  const server = await camerasFor(t);
   const config = await configWithCameras([{ title: "Hut", url: server.streamUrl("hut") }]);
   const replica = await openApi(t, { ...config, runsChecker: false });
   await openApi(t, config);
@@ -121,4 +124,35 @@ test("a replica sees the checker's results, and has it check what is being watch
   await becomes("offline");
   server.revive("hut");
   await becomes("live");
+});
+
+test("Retry answers with a new result, and pressing it again asks the camera no more often", async (t) => {
+  const server = await camerasFor(t);
+  server.kill("hut");
+  const { get } = await openApi(t, await configWithCameras([{ url: server.streamUrl("hut") }]));
+  const [{ id }] = await get("");
+  await eventually(async () => assert.notEqual((await get(`/${id}?retry=1`)).checkedAt, null));
+  const before = server.requestCount("hut");
+  await Promise.all(Array.from({ length: 30 }, () => get(`/${id}?retry=1`)));
+  assert.ok(server.requestCount("hut") <= before + 2);
+  server.revive("hut");
+  await sleep(RETRY_GAP_MS);
+  const { checkedAt } = await get(`/${id}?retry=1`);
+  assert.ok(server.requestCount("hut") > before && checkedAt !== null);
+  await eventually(async () => assert.equal((await get("")).at(0).status, "live"));
+});
+
+test("a thumbnail that comes late gets a new address, and only real pictures may be cached", async (t) => {
+  const server = await camerasFor(t);
+  const held = [];
+  server.intercept("slow", (_request, response) => held.push(response));
+  const { app, get } = await openApi(t, await configWithCameras([{ url: server.stillUrl("slow") }], { CHECKER: "0" }));
+  const cachingOf = async (url) => (await app.inject(url)).headers["cache-control"];
+  const [{ id, thumbnailUrl }] = await get("");
+  assert.equal(await cachingOf(thumbnailUrl), "no-store");
+  held[0].end(fs.readFileSync(sampleFile("peak", "jpg")));
+  await eventually(async () => assert.notEqual((await get(""))[0].thumbnailUrl, thumbnailUrl));
+  assert.equal(await cachingOf((await get(""))[0].thumbnailUrl), "public, max-age=300");
+  assert.equal(await cachingOf(`/v1/webcams/${id}`), "public, max-age=0, s-maxage=1");
+  assert.equal(await cachingOf("/v1/webcams/globe"), "public, max-age=0, s-maxage=15");
 });

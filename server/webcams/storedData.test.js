@@ -4,8 +4,9 @@ import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { listSources } from "../sources/store.js";
-import { openApi } from "../testing/cameraCatalogue.js";
+import { addList, openApi } from "../testing/cameraCatalogue.js";
 import { scratchConfig } from "../testing/scratch.js";
+import { checkAll } from "./checkAll.js";
 import { judgeAddress } from "./importing/streamAddress.js";
 
 function copyOfFixture(t) {
@@ -36,4 +37,15 @@ test("a damaged status database leaves the cameras listed, as not checked", asyn
     cameras.map(({ checkedAt }) => checkedAt),
     [null, null, null],
   );
+});
+
+test("a damaged list is set aside by name, and the others are served", async (t) => {
+  const config = copyOfFixture(t);
+  const [{ directory }] = listSources(config.dataDir);
+  await addList(config, "other.json", [{ title: "Other", lat: 46, lng: 7, url: "https://cams.example/a.jpg" }]);
+  fs.truncateSync(path.join(directory, "cameras.json"), 300);
+  const { app, byTitle } = await openApi(t, config);
+  assert.deepEqual(Object.keys(await byTitle()), ["Other"]);
+  assert.match((await app.inject("/healthz")).body, /cameras\.json/);
+  assert.match((await checkAll(config)).problems.join(), /^cameras\.json was left out/);
 });

@@ -23,11 +23,16 @@ const WORDS = {
     ville centre center centro`),
 };
 const ROAD_KIND = anyWord("traffic roads? highways? motorway");
-const ROAD_NAME =
-  anyWord(`traffic highway hwy motorway freeway interstate interchange junction roundabout autobahn autoroute
-  autostrada autopista rchtg (i|us|sr|sh)[-\\s]?\\d+ [abm]\\d{1,3}\\s.*km [nsew]b`);
+const ROAD_NUMBER = anyWord(`(i|us|sr|sh)[-\\s]?\\d+ [abm]\\d{1,3}\\s.*km rchtg (junction|jct|exit)\\s\\d+`);
+// Bars, beaches and towns are named after roads too, so these count only in a name with nothing to look at.
+const ROAD_WORD =
+  anyWord(`(?<!(air|ship|marine|boat|rail)\\s)traffic highway hwy motorway freeway interstate interchange
+  roundabout autobahn autoroute autostrada autopista (north|south|east|west)bound junction\\s(of|with)
+  (?<!,\\s)[nsew]b(?=\\s(at|@|off|on|near)) (?<=\\d\\s)[nsew]b`);
+const SIGHT = anyWord(`bar pub cafe restaurant hotel inn terrace resort golf surf(ing)? ski(ing)? marina harbou?r
+  skyline panorama museum zoo beach(?!\\s(blvd|rd|road|ave|st))`);
 const ROAD_HOST =
-  /traffic|travelwise|verkehr|movilidad|inforoute|vegvesen|asfinag|(^|\D)511\D|(^|\.)(\w{0,3}dot|eot|dgt|mto|mtocdn|informo)\./;
+  /(?<!air|ship|marine)traffic|travelwise|verkehr|movilidad|inforoute|vegvesen|asfinag|ristmikud|tripcheck|(^|\D)511\D|(^|\.)(\w{0,3}dot(?=\.(\w+\.)*(gov|us|org)$)|eot|dgt|mto|mtocdn|informo)\./;
 const MOUNTAIN_ROAD = anyWord("pass summit col passo");
 
 const categoryIn = (text) => Object.keys(WORDS).find((category) => WORDS[category].test(text));
@@ -41,7 +46,8 @@ export function classify({ row, url, town }) {
   const { hostname, pathname } = new URL(url);
   const stated = kind.split(/\s*;\s*/).find((word) => WEBCAM_CATEGORIES.includes(word));
   const isMarkedRoad = ROAD_KIND.test(`${kind} ${wordsOf(row.tags)}`);
-  const isRoad = isMarkedRoad || (!stated && (ROAD_NAME.test(title) || ROAD_HOST.test(hostname)));
+  const hasRoadName = ROAD_NUMBER.test(title) || (ROAD_WORD.test(title) && !SIGHT.test(title));
+  const isRoad = isMarkedRoad || (!stated && (hasRoadName || ROAD_HOST.test(hostname)));
   const isHigh = elevationOf(row) >= MOUNTAIN_FROM_M && !(isInTown(town) && town.population > 20_000);
   // Roads are named after beaches, bridges and castles that their cameras do not show.
   if (isRoad) return { isRoad, category: stated ?? (isHigh || MOUNTAIN_ROAD.test(title) ? "mountain" : "city") };

@@ -1,14 +1,39 @@
-// A row is what every format is read into: text under the keys of FIELDS, and perhaps `listCredit` and
-// `isOpenList`.
+// A row is what every format is read into: text under the keys of FIELDS, and perhaps `listCredit`,
+// `isOpenList` and `isOrderAssumed`.
 import { signedCell } from "../../../src/utils/tables/cells.js";
 import { plainName } from "../../../src/utils/tables/columns.js";
 
+const holding = (media, names) => names.split(" ").map((name) => [name, media]);
+
+/** The fields that may hold a camera's address, best first, and the media that their names suggest. */
+export const ADDRESS_FIELDS = Object.fromEntries([
+  ...holding("video", "streamUrl stream"),
+  ...holding(null, "url link contact:webcam cameraUrl webcamUrl url1 url2 url3"),
+  ...holding("video", "hls hlsUrl m3u8 m3u8Url videoUrl video streamingUrl streamingVideoUrl"),
+  ...holding("still", "imageUrl image snapshotUrl snapshot stillUrl stillImageUrl currentImageUrl pictureUrl picture"),
+]);
+
+const hemisphereNames = (axes, letters) =>
+  axes.flatMap((axis) => ["Ref", "Dir", "Direction", "Hem", "Hemi", "Hemisphere", letters].map((word) => axis + word));
+
+const MEDIA_WORDS = new Map([
+  ...holding("video", "video hls m3u8"),
+  ...holding("still", "still image imagestream jpeg"),
+]);
+
+/** "video" or "still", for a list's own word for its media. */
+export const plainMedia = (word = "") => MEDIA_WORDS.get(plainName(word));
+
 /** The names that each field may have as a column, property or attribute, best first. */
 export const FIELDS = {
-  url: ["streamUrl", "url", "stream", "link", "hls", "hlsUrl", "m3u8", "videoUrl", "contact:webcam", "imageUrl"],
-  lat: ["lat", "latitude", "tvg-lat", "y"],
-  lng: ["lng", "lon", "longitude", "long", "tvg-lng", "tvg-lon", "x"],
-  position: ["coordinates", "position", "latlng", "latlon", "gps"],
+  ...Object.fromEntries(Object.keys(ADDRESS_FIELDS).map((name) => [name, [name]])),
+  page: ["pageUrl", "page", "webpage", "website", "homepage", "creditUrl"],
+  lat: ["lat", "latitude", "tvg-lat", "y", "gpsLatitude"],
+  lng: ["lng", "lon", "longitude", "long", "tvg-lng", "tvg-lon", "x", "gpsLongitude"],
+  position: ["coordinates", "coords", "position", "latlng", "latlon", "gps"],
+  northSouth: ["N/S", "northSouth", ...hemisphereNames(["lat", "latitude", "gpsLatitude"], "NS")],
+  eastWest: ["E/W", "W/E", "eastWest", ...hemisphereNames(["lng", "lon", "long", "longitude", "gpsLongitude"], "EW")],
+  hemisphere: ["hemisphere", "hemispheres", "hemi"],
   title: ["title", "displayName", "name", "camera", "description"],
   country: ["countryCode", "country", "tvg-country"],
   place: ["place", "city", "town"],
@@ -31,11 +56,40 @@ export function textOf(value) {
 
 export const isObject = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
 
-export function rowOf(record) {
+// A position that is not text: `[7.4, 43.7]`, a GeoJSON point, or `{ lat, lng }`.
+function nestedPosition(entries) {
+  for (const [name, value] of entries) {
+    if (!/^(coord(inate)?s|position|location|geometry|gps|lat(lng|lon)|(lng|lon)lat)$/.test(name)) continue;
+    const pair = value?.coordinates ?? value;
+    if (Array.isArray(pair) && pair.length >= 2) {
+      const isLngFirst = pair !== value || /^(coord|lng|lon)/.test(name);
+      return {
+        lat: textOf(pair[isLngFirst ? 1 : 0]),
+        lng: textOf(pair[isLngFirst ? 0 : 1]),
+        position: "",
+        isOrderAssumed: true,
+      };
+    }
+    const { lat, lng } = isObject(value) ? cellsOf(value) : {};
+    if (lat) return { lat, lng };
+  }
+  return null;
+}
+
+function cellsOf(record) {
   const values = new Map(
-    Object.entries(record ?? {}).map(([name, value]) => [plainName(name), signedCell(name, textOf(value))]),
+    Object.entries(record).map(([name, value]) => [plainName(name), signedCell(name, textOf(value))]),
   );
-  return Object.fromEntries(
-    PLAIN_FIELDS.map(([key, names]) => [key, values.get(names.find((name) => values.get(name))) ?? ""]),
-  );
+  const row = {};
+  for (const [key, names] of PLAIN_FIELDS) {
+    const name = names.find((alias) => values.get(alias));
+    if (name) row[key] = values.get(name);
+  }
+  return row;
+}
+
+export function rowOf(record) {
+  const row = cellsOf(record ?? {});
+  if (row.lat) return row;
+  return { ...row, ...nestedPosition(Object.entries(record ?? {}).map(([name, value]) => [plainName(name), value])) };
 }

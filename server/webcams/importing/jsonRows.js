@@ -14,6 +14,7 @@ function osmRows(element) {
     name: tags.name,
     description: tags.description,
     ele: tags.ele,
+    website: tags.website ?? tags["contact:website"],
     country: element.address?.country,
     category: [...KIND_TAGS.map((key) => tags[key]), tags.historic && "landmark", tags.aerialway && "mountain"],
   });
@@ -24,7 +25,10 @@ function osmRows(element) {
 function featureRows({ geometry, properties }) {
   const [lng, lat] = [geometry?.coordinates].find((pair) => Array.isArray(pair) && !Array.isArray(pair[0])) ?? [];
   if (properties?.["contact:webcam"]) return osmRows({ lat, lon: lng, tags: properties });
-  return { ...rowOf(properties), ...(lat !== undefined && { lat: textOf(lat), lng: textOf(lng) }) };
+  return {
+    ...rowOf(properties),
+    ...(lat !== undefined && { lat: textOf(lat), lng: textOf(lng), isOrderAssumed: false }),
+  };
 }
 
 function recordRows(record) {

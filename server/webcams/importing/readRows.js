@@ -2,7 +2,7 @@ import path from "node:path";
 import { readTable } from "../../tables/readTable.js";
 import { readText } from "../../tables/readText.js";
 import { UserError } from "../../UserError.js";
-import { FIELDS } from "./fields.js";
+import { ADDRESS_FIELDS, FIELDS } from "./fields.js";
 import { jsonRows } from "./jsonRows.js";
 
 const MAX_MEGABYTES = 100;
@@ -27,5 +27,5 @@ export async function readRows(file) {
   if (start.startsWith("<")) throw new UserError(`${name} is a web page or XML. ${ACCEPTED}`);
   if (/^#EXT(M3U|INF)/m.test(start)) return (await import("./playlistRows.js")).playlistRows(text);
   if (/json$/i.test(name) || (/^[[{]/.test(start) && !/\.[ct]sv$/i.test(name))) return jsonRows(text);
-  return readTable(text, FIELDS, ["url"]);
+  return readTable(text, { ...FIELDS, anyAddress: Object.keys(ADDRESS_FIELDS) }, ["anyAddress"]);
 }

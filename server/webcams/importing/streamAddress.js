@@ -35,6 +35,12 @@ function mediaOf({ pathname, searchParams }, declared) {
   return PICTURE.test(searchParams.get("filename") ?? "") ? "still" : declared;
 }
 
+// Only the checker can tell what such an address gives. Phones block video over plain http, so that is worth no guess.
+function guessedMedia({ protocol, hostname, pathname, search }, guess) {
+  if (!guess || /\.s?html?$/i.test(pathname) || OTHER_VIDEO.test(pathname) || pathname + search === "/") return null;
+  return protocol === "http:" && !isLoopbackHost(hostname) ? "still" : guess;
+}
+
 // Streaming servers often listen on a port of their own; a picture on one comes from the camera itself.
 const isBareDevice = ({ hostname, port }, media) =>
   Boolean(literalAddress(hostname)) ||
@@ -53,12 +59,22 @@ function reasonToSkip(url, media, isLocalOnly) {
   return media === "video" && url.protocol === "http:" && !isOurs ? "plain-http videos" : null;
 }
 
-/** `{ url, media, id }`, or `{ skipped: reason }`. `declared` is the media that the list claims, if any. */
-export function judgeAddress(text, declared, isLocalOnly) {
+/** An address that a browser may be sent to, or undefined. */
+export function pageAddress(text) {
+  const url = text?.length <= 2000 && parseAddress(text);
+  return url && /^https?:$/.test(url.protocol) && !holdsSecret(url) ? url.href : undefined;
+}
+
+/**
+ * `{ url, media, isMediaGuessed, id }`, or `{ skipped: reason }`. `declared` is the media that the list claims, if any.
+ * With a `guess` at the media, an address that does not tell is kept.
+ */
+export function judgeAddress(text, declared, isLocalOnly, guess) {
   if (!text) return { skipped: "rows with no address" };
   const url = text.length <= 2000 && parseAddress(text);
   if (!url) return { skipped: "unreadable addresses" };
-  const media = mediaOf(url, declared);
+  const known = mediaOf(url, declared);
+  const media = known ?? guessedMedia(url, guess);
   const skipped = reasonToSkip(url, media, isLocalOnly);
   if (skipped) return { skipped };
 
@@ -68,5 +84,6 @@ export function judgeAddress(text, declared, isLocalOnly) {
   url.hash = "";
   // People's favorites hold these ids, so what goes into one must never change.
   const identity = `${url.host.replace(/^www\./, "")}${url.pathname}?${lasting.sort().join("&")}`;
-  return { url: url.href, media, id: createHash("sha256").update(identity).digest("hex").slice(0, 16) };
+  const id = createHash("sha256").update(identity).digest("hex").slice(0, 16);
+  return { url: url.href, media, isMediaGuessed: known ? undefined : true, id };
 }

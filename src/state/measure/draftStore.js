@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AppState } from "react-native";
 import { askBeforeLeaving } from "../../services/device/leaving";
 import { createCollection } from "../../services/storage/collection";
+import { endDivision } from "../../utils/divide/division";
 import { DRAFT_FORMAT } from "../../utils/measure/draftFormat";
 import { startHistory } from "../../utils/measure/history";
 import { withChanges } from "../../utils/saved/format";
@@ -31,7 +32,7 @@ async function store() {
       if (hasStoredDraft) await collection.remove([ID]);
     } else if (useEntitlementStore.getState().isPremium) {
       hasStoredDraft = true;
-      await collection.write([{ id: ID, ...drawing }]);
+      await collection.write([{ id: ID, ...endDivision(drawing) }]);
     }
     hasWarned = false;
   } catch {

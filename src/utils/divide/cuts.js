@@ -29,7 +29,7 @@ export function planCuts(shape, { weights, bearing }) {
   return {
     cut: (index) => endsAt(reached[index]).map(land.toPoint),
     share: (index) => ({
-      number: index + 1,
+      mark: String(index + 1),
       areaM2: (land.areaM2 * weights[index]) / total,
       point: land.toPoint(blend(...endsAt(reached[index] - weights[index] / 2), 0.5)),
     }),

@@ -6,3 +6,4 @@ export { twiceCoveredM2 } from "./overlap.js";
 export { bearingAlong, bearingOfLongestEdge, splitIntoShares } from "./shares.js";
 export { cutMover, cutTurner, planCuts } from "./cuts.js";
 export { shapeAt } from "./picking.js";
+export { solveDivision } from "./solve.js";

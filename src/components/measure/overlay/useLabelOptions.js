@@ -13,6 +13,7 @@ export const CREDIT_HEIGHT = scaled(36);
 export function useLabelOptions() {
   const { format } = useTranslation();
   const unit = useSettingsStore((state) => state.lengthUnit);
+  const areaUnit = useSettingsStore((state) => state.areaUnit);
   const { width, height } = useMeasureViewStore((state) => state.size);
   const top = useMeasureViewStore((state) => state.top);
   const bottom = useMeasureViewStore((state) => state.bottom) + CREDIT_HEIGHT;
@@ -20,6 +21,7 @@ export function useLabelOptions() {
   return useMemo(
     () => ({
       textOf: (meters) => format.quantity(meters, unit),
+      areaTextOf: (areaM2) => format.quantity(areaM2, areaUnit),
       scale: OVERLAY_SCALE,
       avoid: [
         { x: width / 2, y: top / 2, width, height: top },
@@ -27,6 +29,6 @@ export function useLabelOptions() {
         { x: width - SIDE_BUTTONS.width / 2, y: top + SIDE_BUTTONS.height / 2, ...SIDE_BUTTONS },
       ],
     }),
-    [format, unit, width, height, top, bottom],
+    [format, unit, areaUnit, width, height, top, bottom],
   );
 }

@@ -1,22 +1,19 @@
 import { View } from "react-native";
-import { clearDrawing, redo, undo, useDrawingStore } from "../../../state/measure/drawingStore";
+import { clearDrawing, useDrawingStore } from "../../../state/measure/drawingStore";
 import { useTranslation } from "../../../state/app/languageStore";
 import { setMeasureOptions } from "../../../state/measure/measureOptionsStore";
 import { COLORS } from "../../../theme/tokens";
 import RoundButton from "../../common/RoundButton";
-import RepeatButton from "./RepeatButton";
+import HistoryButtons from "./HistoryButtons";
 import SaveButton from "./SaveButton";
 
 /** On a folded panel, the button that unfolds it takes the place of "More tools". */
 export default function ActionRow({ isFolded, isMoreOpen, onMore }) {
   const { t } = useTranslation();
-  const canUndo = useDrawingStore((state) => state.past.length > 0);
-  const canRedo = useDrawingStore((state) => state.future.length > 0);
   const isEmpty = useDrawingStore((state) => state.present.points.length === 0);
   return (
     <View className="flex-row items-center">
-      <RepeatButton icon="arrow-undo-outline" label={t("measure.undo")} isDisabled={!canUndo} onStep={undo} />
-      <RepeatButton icon="arrow-redo-outline" label={t("measure.redo")} isDisabled={!canRedo} onStep={redo} />
+      <HistoryButtons />
       <RoundButton
         icon="trash-outline"
         color={COLORS.danger}

@@ -1,4 +1,5 @@
 import { haptics } from "../../../services/device/haptics";
+import { shownShapes } from "../../../state/divide/division";
 import { currentDrawing } from "../../../state/measure/drawingStore";
 import { currentViewport } from "../../../state/measure/measureViewStore";
 import { choosePeg, startPegging, usePegStore } from "../../../state/measure/pegStore";
@@ -26,7 +27,7 @@ export const pegTool = {
   icon: "flag-outline",
   isOffered: ({ points }) => points.length > 0,
   needsLocation: true,
-  start: () => startPegging([currentDrawing()]),
+  start: () => startPegging(shownShapes(currentDrawing())),
   Panel: PegRows,
   Overlay: PegMarks,
   touch: touchToChoose,

@@ -45,6 +45,19 @@ export const SHAPE_COLORS = {
   circle: ["#EF4444", "#F97316", "#FBBF24", "#84CC16", "#22D3EE"],
 };
 
+// What a user can choose for a shape or a group.
+export const PALETTE = {
+  red: "#EF4444",
+  orange: "#F97316",
+  yellow: "#EAB308",
+  green: "#84CC16",
+  teal: "#14B8A6",
+  blue: "#3B82F6",
+  purple: "#A855F7",
+  pink: "#EC4899",
+  brown: "#A16207",
+};
+
 export const WEBCAM_COLORS = { city: "#A855F7", beach: "#22D3EE", mountain: "#84CC16", landmark: "#F97316" };
 
 // Three strokes of one colour make a glowing line.
@@ -76,4 +89,4 @@ export const SHADOWS = {
   control: "0 2px 8px rgba(0,0,0,0.14)",
 };
 
-export const MOTION = { spring: { damping: 20, stiffness: 300, mass: 0.6 }, fadeMs: 200, noticeMs: 3000 };
+export const MOTION = { spring: { damping: 20, stiffness: 300, mass: 0.6 }, fadeMs: 200, noticeMs: 3000, undoMs: 8000 };

@@ -8,5 +8,5 @@ export default function NoticeSpot({ className }) {
   const isFocused = useIsFocused();
   const notice = useNoticeStore((state) => (isFocused ? state.notice : null));
   useLayoutEffect(() => (isFocused ? offerSpot() : undefined), [isFocused]);
-  return notice && <NoticeBubble text={notice.text} className={className} />;
+  return notice && <NoticeBubble {...notice} className={className} />;
 }

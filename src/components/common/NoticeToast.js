@@ -17,18 +17,19 @@ export default function NoticeToast() {
   useEffect(() => {
     if (!notice) return undefined;
     AccessibilityInfo.announceForAccessibility(notice.text);
-    const timer = setTimeout(clearNotice, Math.max(MOTION.noticeMs, notice.text.length * READING_MS_PER_LETTER));
+    const leastMs = notice.action ? MOTION.undoMs : MOTION.noticeMs;
+    const timer = setTimeout(clearNotice, Math.max(leastMs, notice.text.length * READING_MS_PER_LETTER));
     return () => clearTimeout(timer);
   }, [notice]);
 
   if (!notice || hasSpot) return null;
   return (
     <View
-      pointerEvents="none"
+      pointerEvents="box-none"
       className="absolute inset-x-4 items-center"
       style={{ bottom: insets.bottom + scaled(100) }}
     >
-      <NoticeBubble text={notice.text} />
+      <NoticeBubble {...notice} />
     </View>
   );
 }

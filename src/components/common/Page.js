@@ -7,12 +7,14 @@ import RoundButton from "./RoundButton";
 
 /**
  * A screen without a map: a title, `actions` beside it, and a column that stays readable on tablets.
- * `isTab` drops the back button. `isScrolling` scrolls and pads the content; leave it off around a list.
+ * `isTab` drops the back button, unless there is an `onBack`.
+ * `isScrolling` scrolls and pads the content; leave it off around a list.
  */
-export default function Page({ title, actions, isTab = false, isScrolling = false, children }) {
+export default function Page({ title, actions, isTab = false, isScrolling = false, onBack, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const goBack = isTab ? onBack : navigation.goBack;
   return (
     <View
       className="flex-1 bg-page"
@@ -20,12 +22,12 @@ export default function Page({ title, actions, isTab = false, isScrolling = fals
     >
       <View className="w-full max-w-[38rem] flex-1 self-center sm:pt-4">
         <View className="min-h-14 flex-row items-center gap-1 px-2 pt-1">
-          {!isTab && <RoundButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />}
+          {goBack && <RoundButton icon="chevron-back" label={t("common.back")} onPress={goBack} />}
           <AppText
-            variant={isTab ? "page" : "title"}
+            variant={goBack ? "title" : "page"}
             role="heading"
             numberOfLines={2}
-            className={isTab ? "flex-1 px-2" : "flex-1"}
+            className={goBack ? "flex-1" : "flex-1 px-2"}
           >
             {title}
           </AppText>

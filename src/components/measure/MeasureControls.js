@@ -4,6 +4,7 @@ import { setMeasureView } from "../../state/measure/measureViewStore";
 import NoticeSpot from "../common/NoticeSpot";
 import ControlPanel from "./panel/ControlPanel";
 import MapKey from "./MapKey";
+import GroupStrip from "./group/GroupStrip";
 import MeasureHeader from "./header/MeasureHeader";
 import UnrecordedStrip from "./gps/UnrecordedStrip";
 import ProblemStrip from "./header/ProblemStrip";
@@ -34,6 +35,7 @@ export default function MeasureControls({ mapRef, saved }) {
         onLayout={reportHeight("top")}
       >
         <MeasureHeader />
+        <GroupStrip />
       </View>
       <View pointerEvents="box-none" className="flex-1">
         <View pointerEvents="box-none" className="absolute inset-2 flex-row gap-2">

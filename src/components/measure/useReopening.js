@@ -33,7 +33,7 @@ export function useReopening(mapRef) {
   const reopened = useReopened();
   const hasUnsavedDrawing = useDrawingStore((state) => Boolean(wanted) && isUnsaved(state.present, reopened));
   // A walk joins the drawing only when it ends.
-  const hasToolAtWork = useToolStore((state) => Boolean(state.tool?.isExclusive));
+  const hasToolAtWork = useToolStore((state) => Boolean(state.tool?.isExclusive && state.tool.stop));
   const isReplacing = hasUnsavedDrawing || hasToolAtWork;
   const isAsking = Boolean(wanted) && (isReplacing || hasTooManyCorners(wanted));
   const dismiss = () => navigation.setParams({ measurementId: undefined });

@@ -1,86 +1,69 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
+import { postNotice } from "../../state/app/noticeStore";
+import { storedGroup, useGroup, useGroupsStore } from "../../state/saved/groupsStore";
+import { editMeasurement, saveMeasurements, useMeasurementsStore } from "../../state/saved/measurementsStore";
+import { useWorkingGroup, workInGroup } from "../../state/saved/savedViewStore";
 import { COLORS } from "../../theme/tokens";
-import AppText from "../common/AppText";
-import Button from "../common/Button";
-import CardModal from "../common/CardModal";
-import HintStrip from "../common/HintStrip";
+import { pickShape } from "../../utils/measurements/measurement";
+import { membershipOf } from "../../utils/saved/group";
 import TextField from "../common/TextField";
-import { useMeasurementForm } from "./useMeasurementForm";
+import FormModal from "./FormModal";
+import ColorChoice from "./groups/ColorChoice";
+import GroupField from "./groups/GroupField";
+import { useNamedForm } from "./useNamedForm";
 
-function OpenForm({ onDismiss, ...target }) {
+async function saveNew(shape, { name, notes, group: chosen }) {
+  const group = await storedGroup(chosen);
+  const [saved] = await saveMeasurements([{ ...pickShape(shape), name, notes, ...membershipOf(group) }]);
+  await workInGroup(group);
+  return saved;
+}
+
+async function saveEdit(original, shape, { name, notes, color, group: chosen }) {
+  const group = await storedGroup(chosen);
+  const changes = { ...(shape && pickShape(shape)), name, notes };
+  if (group?.id !== original.groupId) Object.assign(changes, membershipOf(group));
+  return editMeasurement(original.id, color === original.color ? changes : { ...changes, color });
+}
+
+function OpenForm({ shape, measurementId, onSaved, onDismiss }) {
   const { t } = useTranslation();
-  const form = useMeasurementForm(target);
-  // It waits, hidden and with its text, while the Paywall is up.
-  const isFocused = useIsFocused();
-  const [isAsking, setIsAsking] = useState(false);
-  const { kind } = target.shape ?? form.original;
-
-  function handleDismiss() {
-    if (form.isBusy) return;
-    if (form.isChanged) setIsAsking(true);
-    else onDismiss();
-  }
-
-  // The question takes the form's place. On iOS, a dialog that closes along with one above it stays up for good.
-  if (isAsking) {
-    const keepTyping = () => setIsAsking(false);
-    const answers = (
-      <>
-        <Button title={t("common.cancel")} tone="neutral" className="grow" onPress={keepTyping} />
-        <Button title={t("saved.form.discard")} tone="danger" className="grow" onPress={onDismiss} />
-      </>
-    );
-    return (
-      <CardModal
-        isVisible
-        title={t("saved.form.discardTitle")}
-        icon="warning"
-        color={COLORS.danger}
-        footer={answers}
-        onDismiss={keepTyping}
-      >
-        <AppText>{t("saved.form.discardMessage")}</AppText>
-      </CardModal>
-    );
-  }
-
-  // The failure sits with the buttons, where the keyboard cannot scroll it out of sight.
-  const footer = (
-    <View className="flex-1 gap-2">
-      {form.failure && <HintStrip tone="danger" icon="alert-circle" text={form.failure} />}
-      <View className="flex-row flex-wrap gap-2">
-        <Button title={t("common.cancel")} tone="neutral" className="grow" onPress={handleDismiss} />
-        <Button title={t("common.save")} className="grow-[3]" isBusy={form.isBusy} onPress={form.submit} />
-      </View>
-    </View>
+  const [original] = useState(() =>
+    useMeasurementsStore.getState().measurements.find(({ id }) => id === measurementId),
   );
+  const ownGroup = useGroup(original?.groupId);
+  const workingGroup = useWorkingGroup();
+  const hasGroups = useGroupsStore((state) => state.groups.length > 0);
+  const { name = "", notes = "", color } = original ?? {};
+
+  const form = useNamedForm({
+    initial: { name, notes, color, group: original ? ownGroup : workingGroup },
+    store: (values) => (original ? saveEdit(original, shape, values) : saveNew(shape, values)),
+    onSaved(saved) {
+      postNotice(t("saved.form.saved", { name: saved.name }));
+      onSaved(saved);
+    },
+  });
 
   return (
-    <CardModal
-      isVisible={isFocused}
-      title={t(form.original ? "saved.form.editTitle" : "saved.form.saveTitle")}
+    <FormModal
+      form={form}
+      title={t(original ? "saved.form.editTitle" : "saved.form.saveTitle")}
       icon="bookmark"
       color={COLORS.premium}
-      footer={footer}
-      onDismiss={handleDismiss}
+      onDismiss={onDismiss}
     >
-      <TextField
-        {...form.field("name")}
-        autoFocus
-        placeholder={t(`saved.form.example.${kind}`)}
-        returnKeyType="done"
-        onSubmitEditing={form.submit}
-      />
+      <TextField {...form.field("name")} autoFocus placeholder={t(`saved.form.example.${(shape ?? original).kind}`)} />
       <TextField {...form.field("notes")} multiline />
-    </CardModal>
+      {(hasGroups || !shape) && <GroupField {...form.choice("group")} />}
+      {!shape && <ColorChoice {...form.choice("color")} />}
+    </FormModal>
   );
 }
 
 /**
- * Names and stores `shape`, or changes the measurement `measurementId` (only its name and notes, without `shape`).
+ * Names and stores `shape`, or changes the measurement `measurementId` (only its details, without `shape`).
  * `onSaved(measurement)` follows a successful write; the parent closes the form then.
  */
 export default function SaveMeasurementModal({ isVisible, ...form }) {

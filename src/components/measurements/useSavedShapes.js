@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { useMeasurementsStore } from "../../state/saved/measurementsStore";
+import { useShown } from "../../state/saved/useShown";
 import { shapeColor } from "../../theme/shapeColor";
 import { footprintOf, isFewPoints, shapesInView, thinForZoom } from "../../utils/geo/footprint";
 import { createViewport } from "../../utils/geo/viewport";
@@ -41,7 +42,10 @@ function nearestToCenter(measurements, viewpoint) {
 
 /** The saved measurements to draw on a map of `size`: `shapes` for MapSurface, and the records that are `inView`. */
 export function useSavedShapes(viewpoint, { width, height }, glowingId) {
-  const measurements = useMeasurementsStore((state) => state.measurements);
+  const measurements = useShown(
+    useMeasurementsStore((state) => state.measurements),
+    glowingId,
+  );
   return useMemo(() => {
     const around = { width: width * OVERSCAN, height: height * OVERSCAN };
     const near = shapesInView(measurements, viewpoint, around);

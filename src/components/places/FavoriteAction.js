@@ -1,5 +1,6 @@
 import { haptics } from "../../services/device/haptics";
 import { addFavorites, findFavorite, removeFavorites, useFavoritesStore } from "../../state/saved/favoritesStore";
+import { deleteWithUndo } from "../../state/saved/deletion";
 import { useTranslation } from "../../state/app/languageStore";
 import { postNotice } from "../../state/app/noticeStore";
 import { useSingleAction } from "../../state/app/useSingleAction";
@@ -12,8 +13,9 @@ export default function FavoriteAction({ place }) {
   const favorite = useFavoritesStore((state) => findFavorite(state.favorites, place));
 
   const [toggle] = useSingleAction(async () => {
+    if (favorite) return deleteWithUndo([favorite], () => removeFavorites([favorite.id]));
     try {
-      await (favorite ? removeFavorites([favorite.id]) : addFavorites([place]));
+      await addFavorites([place]);
     } catch {
       haptics.error();
       postNotice(t("common.writeFailed"));

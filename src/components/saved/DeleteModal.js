@@ -1,15 +1,14 @@
-import { haptics } from "../../services/device/haptics";
 import { useTranslation } from "../../state/app/languageStore";
-import { postNotice } from "../../state/app/noticeStore";
 import { useSingleAction } from "../../state/app/useSingleAction";
+import { deleteWithUndo } from "../../state/saved/deletion";
 import ConfirmModal from "../common/ConfirmModal";
 
-/** Asks before deleting `items`. `onDelete()` resolves once storage has let them go. */
-export default function DeleteModal({ items, onDelete, onDismiss }) {
+/** Asks before deleting `items`. `remove(ids)` resolves to its undo once storage has let them go. */
+export default function DeleteModal({ items, remove, onDeleted, onDismiss }) {
   const { t } = useTranslation();
 
   const [handleConfirm] = useSingleAction(async () => {
-    await onDelete().then(haptics.success, () => postNotice(t("common.writeFailed")));
+    if (await deleteWithUndo(items, () => remove(items.map(({ id }) => id)))) onDeleted?.();
     onDismiss();
   });
 

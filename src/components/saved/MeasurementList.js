@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "../../state/app/languageStore";
-import { useMeasurementsStore } from "../../state/saved/measurementsStore";
-import { chooseOrder, useSavedChoices, useSavedViewStore } from "../../state/saved/savedViewStore";
-import { searchItems, sortMeasurements } from "../../utils/measurements/listing";
+import { chooseOrder, setSavedView } from "../../state/saved/savedViewStore";
 import ImportButton from "../files/import/ImportButton";
+import FavoriteDialogs from "./FavoriteDialogs";
+import FavoriteRow from "./FavoriteRow";
+import GroupCard from "./groups/GroupCard";
+import GroupRow from "./groups/GroupRow";
 import MeasurementDialogs from "./MeasurementDialogs";
 import MeasurementRow from "./MeasurementRow";
 import NothingSaved from "./NothingSaved";
@@ -12,21 +14,21 @@ import SavedList from "./SavedList";
 import SearchRow from "./SearchRow";
 import SelectionBar from "./SelectionBar";
 import SortButton from "./SortButton";
+import { useSavedRows } from "./useSavedRows";
 
-export default function MeasurementList({ selection }) {
-  const { t, language } = useTranslation();
+/** The groups and the measurements in none, or all that the open `group` holds. */
+export default function MeasurementList({ group, selection }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const measurements = useMeasurementsStore((state) => state.measurements);
+  const rows = useSavedRows(group);
   const list = useRef(null);
-  const query = useSavedViewStore((state) => state.query);
-  const revealedAt = useSavedViewStore((state) => state.revealedAt);
-  const order = useSavedChoices((state) => (revealedAt ? "newest" : state.order));
   const [unfoldedId, setUnfoldedId] = useState(null);
   const [dialog, setDialog] = useState(null);
-  const sorted = useMemo(() => sortMeasurements(measurements, order, language), [measurements, order, language]);
-  const shown = useMemo(() => searchItems(sorted, query), [sorted, query]);
+  const dismiss = () => setDialog(null);
   const { ids, toggle } = selection;
-  const selected = ids && sorted.filter(({ id }) => ids.has(id));
+  const selected = useMemo(() => ids && rows.sorted.filter(({ id }) => ids.has(id)), [ids, rows.sorted]);
+  const data = useMemo(() => [...rows.groups, ...rows.measurements, ...rows.favorites], [rows]);
+  const shapesIn = (own) => rows.membersOf(own).measurements;
 
   const handleAction = useCallback(
     (action, measurement) => {
@@ -37,24 +39,41 @@ export default function MeasurementList({ selection }) {
       if (action === "show") navigation.navigate("Map", { measurementId: id });
       else if (action === "reopen") navigation.navigate("Measure", { measurementId: id });
       else if (action === "unfold" || action === "fold") setUnfoldedId(action === "unfold" ? id : null);
-      else if (action === "select") toggle(id);
+      else if (action === "select") toggle([measurement]);
       else setDialog({ action, measurements: [measurement] });
     },
     [navigation, toggle],
   );
 
-  const renderItem = ({ item }) => (
-    <MeasurementRow
-      measurement={item}
-      isUnfolded={item.id === unfoldedId}
-      isSelected={ids?.has(item.id)}
-      onAction={handleAction}
-    />
-  );
+  function renderItem({ item, index }) {
+    if (index < rows.groups.length) {
+      return (
+        <GroupRow
+          group={item}
+          {...rows.membersOf(item)}
+          isSelected={ids ? shapesIn(item).length > 0 && shapesIn(item).every(({ id }) => ids.has(id)) : undefined}
+          onOpen={() => setSavedView({ groupId: item.id, query: "" })}
+          onSelect={() => toggle(shapesIn(item))}
+        />
+      );
+    }
+    if (!item.points) return <FavoriteRow favorite={item} onAction={setDialog} />;
+    return (
+      <MeasurementRow
+        measurement={item}
+        showsGroup={!group}
+        isUnfolded={item.id === unfoldedId}
+        isSelected={ids?.has(item.id)}
+        onAction={handleAction}
+      />
+    );
+  }
+
+  const isEmpty = !group && data.length === 0 && (!rows.isSearching || rows.sorted.length === 0);
 
   return (
     <>
-      {measurements.length === 0 ? (
+      {isEmpty ? (
         <NothingSaved
           icon="shapes-outline"
           message={t("saved.emptyMeasurements")}
@@ -66,19 +85,29 @@ export default function MeasurementList({ selection }) {
       ) : (
         <>
           <SearchRow>
-            <SortButton order={order} onChange={chooseOrder} />
+            <SortButton order={rows.order} onChange={chooseOrder} />
           </SearchRow>
-          <SavedList key={revealedAt ?? order} ref={list} data={shown} renderItem={renderItem} />
+          <SavedList
+            key={[rows.order, rows.revealedAt, group?.id].join()}
+            ref={list}
+            data={data}
+            renderItem={renderItem}
+            ListHeaderComponent={
+              group && !rows.isSearching ? <GroupCard group={group} {...rows.membersOf(group)} /> : null
+            }
+            {...(!rows.isSearching && { ListEmptyComponent: null })}
+          />
         </>
       )}
       {selected && (
         <SelectionBar
           selected={selected}
-          onSelectAll={() => selection.add(shown)}
+          onSelectAll={() => selection.add([...rows.groups.flatMap(shapesIn), ...rows.measurements])}
           onAction={(action) => setDialog({ action, measurements: selected })}
         />
       )}
-      {dialog && <MeasurementDialogs {...dialog} onDeleted={selection.end} onDismiss={() => setDialog(null)} />}
+      {dialog?.measurements && <MeasurementDialogs {...dialog} onGone={selection.end} onDismiss={dismiss} />}
+      {dialog?.favorite && <FavoriteDialogs {...dialog} onDismiss={dismiss} />}
     </>
   );
 }

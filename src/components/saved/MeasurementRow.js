@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
+import { useGroup } from "../../state/saved/groupsStore";
 import { classes } from "../../theme/classes";
 import { shapeColor } from "../../theme/shapeColor";
 import { COLORS } from "../../theme/tokens";
@@ -25,10 +26,12 @@ const ACTIONS = [
  * `onAction(action, measurement)` reports one of ACTIONS, or "show", "unfold", "fold" or "select".
  * `isSelected` is undefined outside a selection.
  */
-export default memo(function MeasurementRow({ measurement, isUnfolded, isSelected, onAction }) {
+export default memo(function MeasurementRow({ measurement, showsGroup, isUnfolded, isSelected, onAction }) {
   const { t } = useTranslation();
   const sizeText = useSizeText();
   const { name, notes, areaM2, lengthM, problems = [] } = measurement;
+  const group = useGroup(showsGroup && measurement.groupId);
+  const caption = [group?.name, notes].filter(Boolean).join(" · ");
   const isSelecting = isSelected !== undefined;
   const sizes = areaM2 === null ? [sizeText.length(lengthM)] : [sizeText.area(areaM2), sizeText.length(lengthM)];
 
@@ -56,9 +59,9 @@ export default memo(function MeasurementRow({ measurement, isUnfolded, isSelecte
               ))}
             </View>
             <ProblemNote measurements={[measurement]} />
-            {Boolean(notes) && (
+            {Boolean(caption) && (
               <AppText variant="caption" numberOfLines={1} className="text-left">
-                {notes}
+                {caption}
               </AppText>
             )}
           </View>

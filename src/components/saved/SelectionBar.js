@@ -1,24 +1,28 @@
 import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
-import { listTotals, sizeTitleKey } from "../../utils/measurements/sizes";
 import AppText from "../common/AppText";
 import RoundButton from "../common/RoundButton";
-import ProblemNote from "../measurements/ProblemNote";
-import { useSizeText } from "../measurements/useSizeText";
+import Totals from "../measurements/Totals";
 
 /** The totals of the `selected` measurements, and what can be done with them. */
 export default function SelectionBar({ selected, onSelectAll, onAction }) {
   const { t } = useTranslation();
-  const sizeText = useSizeText();
   const isEmpty = selected.length === 0;
   return (
     <View className="rounded-t-panel border border-b-0 border-divider bg-white py-1 pl-4 pr-2">
-      <View className="flex-row items-center">
-        <AppText variant="section" aria-live="polite" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-end">
+        <AppText variant="section" aria-live="polite" className="grow">
           {t("saved.selected", { count: selected.length })}
         </AppText>
         <RoundButton icon="checkmark-done" color={COLORS.action} label={t("saved.selectAll")} onPress={onSelectAll} />
+        <RoundButton
+          icon="folder-outline"
+          color={COLORS.action}
+          label={t("saved.group.moveTitle")}
+          isDisabled={isEmpty}
+          onPress={() => onAction("move")}
+        />
         <RoundButton
           icon="share-outline"
           color={COLORS.action}
@@ -34,15 +38,7 @@ export default function SelectionBar({ selected, onSelectAll, onAction }) {
           onPress={() => onAction("delete")}
         />
       </View>
-      <View className="flex-row flex-wrap gap-x-5">
-        {listTotals(selected).map(({ name, value, isArea }) => (
-          <View key={name} className="shrink pb-1.5">
-            <AppText variant="caption">{t(sizeTitleKey(name))}</AppText>
-            <AppText variant="strong">{isArea ? sizeText.area(value) : sizeText.length(value)}</AppText>
-          </View>
-        ))}
-      </View>
-      <ProblemNote measurements={selected} />
+      <Totals measurements={selected} />
     </View>
   );
 }

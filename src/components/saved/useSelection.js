@@ -8,10 +8,11 @@ export function useSelection() {
   const end = useCallback(() => setIds(null), []);
   const add = (items) => setIds(new Set([...(ids ?? []), ...items.map(({ id }) => id)]));
 
-  const toggle = useCallback((id) => {
+  const toggle = useCallback((items) => {
     setIds((current) => {
       const next = new Set(current);
-      if (!next.delete(id)) next.add(id);
+      const areAllIn = items.every(({ id }) => next.has(id));
+      items.forEach(({ id }) => (areAllIn ? next.delete(id) : next.add(id)));
       return next;
     });
   }, []);

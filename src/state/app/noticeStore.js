@@ -3,8 +3,8 @@ import { create } from "zustand";
 /** `spotCount` counts the places on screen that show the notice themselves. */
 export const useNoticeStore = create(() => ({ notice: null, spotCount: 0 }));
 
-/** Shows an already translated line for a few seconds. */
-export const postNotice = (text) => useNoticeStore.setState({ notice: { text } });
+/** Shows an already translated line for a few seconds. `action` ({ title, run }) adds a button. */
+export const postNotice = (text, action) => useNoticeStore.setState({ notice: { text, action } });
 
 export const clearNotice = () => useNoticeStore.setState({ notice: null });
 

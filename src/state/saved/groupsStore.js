@@ -1,9 +1,13 @@
 // Each change rejects if a write fails. Groups need no premium.
+import { useMemo } from "react";
 import { newId } from "../../services/app/ids";
+import { sortMeasurements } from "../../utils/measurements/listing";
 import { createNamer, fitName } from "../../utils/measurements/names";
 import { withChanges } from "../../utils/saved/format";
 import { GROUP_FORMAT, membershipOf } from "../../utils/saved/group";
-import { editFavorites, removeFavorites, useFavoritesStore } from "./favoritesStore";
+import { translate, useTranslation } from "../app/languageStore";
+import { postNotice } from "../app/noticeStore";
+import { removeFavorites, useFavoritesStore } from "./favoritesStore";
 import { editDetails, removeMeasurements, useMeasurementsStore } from "./measurementsStore";
 import { createRecordStore } from "./recordStore";
 
@@ -15,6 +19,13 @@ export const loadGroups = store.load;
 
 /** The group with this id, or undefined. */
 export const useGroup = (groupId) => useGroupsStore((state) => state.groups.find(({ id }) => id === groupId));
+
+/** The groups by name. */
+export function useSortedGroups() {
+  const { language } = useTranslation();
+  const groups = useGroupsStore((state) => state.groups);
+  return useMemo(() => sortMeasurements(groups, "name", language), [groups, language]);
+}
 
 const namerFor = (groups) => createNamer(groups.map(({ name }) => name));
 const idsOf = (records) => records.map(({ id }) => id);
@@ -43,6 +54,9 @@ export async function ensureGroups(drafts) {
   return drafts.map((draft) => byKey.get(keyOf(draft)));
 }
 
+/** The group that a form holds, made first if it is only a `{ name }`. No group stays none. */
+export const storedGroup = async (chosen) => (!chosen || chosen.id ? chosen : (await ensureGroups([chosen]))[0]);
+
 /** Changes a group's `name`, `color` or `isHidden`. A new colour, or the want of one, goes to all its shapes. */
 export async function editGroup(id, changes) {
   const before = store.list().find((group) => group.id === id);
@@ -56,11 +70,12 @@ export async function editGroup(id, changes) {
   });
 }
 
-/** Puts these records in `group`, or in none. */
-export async function moveToGroup({ measurements = [], favorites = [] }, group) {
-  await editDetails(idsOf(measurements), membershipOf(group));
-  await editFavorites(idsOf(favorites), { groupId: group?.id });
-}
+/** Keeps a group off the map, or shows it again. A failed write only posts a notice. */
+export const setHidden = ({ id }, isHidden) =>
+  editGroup(id, { isHidden }).catch(() => postNotice(translate("common.writeFailed")));
+
+/** Puts `measurements` in `group`, or in none. */
+export const moveToGroup = (measurements, group) => editDetails(idsOf(measurements), membershipOf(group));
 
 /** Deletes a group, with what it holds or without. Resolves to `undo()`. */
 export async function removeGroup(id, { withMembers }) {

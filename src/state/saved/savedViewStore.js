@@ -2,6 +2,7 @@ import { nullable, picklist, string } from "valibot";
 import { create } from "zustand";
 import { ORDERS } from "../../utils/measurements/listing";
 import { createStoredValue } from "../app/storedValue";
+import { setHidden, useGroup } from "./groupsStore";
 
 const choices = createStoredValue(
   "savedChoices",
@@ -15,6 +16,19 @@ const choices = createStoredValue(
 /** Saved's `order`, and the group that new shapes join. Both outlast a restart. */
 export const useSavedChoices = choices.useStore;
 export const loadSavedChoices = choices.load;
+
+/** The group that new shapes and points join, if there is one and it shows on the map. */
+export function useWorkingGroup() {
+  const group = useGroup(useSavedChoices((state) => state.workingGroupId));
+  return group?.isHidden ? undefined : group;
+}
+
+/** Has new shapes and points join `group`, or none. */
+export async function workInGroup(group) {
+  const workingGroupId = group?.id ?? null;
+  if (workingGroupId !== useSavedChoices.getState().workingGroupId) await choices.update({ workingGroupId });
+  if (group?.isHidden) await setHidden(group, false);
+}
 
 /**
  * What the Saved screen shows: the `list` (null until one is chosen), the `query`, and the open group. `revealedAt` is

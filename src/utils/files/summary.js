@@ -2,8 +2,8 @@ import { coordinateText } from "../geo/coordinateText.js";
 import { listSizes, listTotals } from "../measurements/sizes.js";
 
 /**
- * A numbered report for a message. `words` has `sizeLine(size)`, `warningsOf(shapes)`, `placeLine(text)` and
- * `totalTitle`, in the user's language and units.
+ * A numbered report for a message. `words` has `sizeLine(size)`, `warningsOf(shapes)`, `placeLine(text)`,
+ * `totalTitle` and perhaps a `totalNote`, in the user's language and units.
  */
 export function writeSummary(measurements, words, coordFormat) {
   const isList = measurements.length > 1;
@@ -14,6 +14,6 @@ export function writeSummary(measurements, words, coordFormat) {
     words.placeLine(coordinateText(measurement.points[0], coordFormat)),
     measurement.notes,
   ]);
-  if (isList) blocks.push([words.totalTitle, ...listTotals(measurements).map(words.sizeLine)]);
+  if (isList) blocks.push([words.totalTitle, ...listTotals(measurements).map(words.sizeLine), words.totalNote]);
   return `${blocks.map((lines) => lines.filter(Boolean).join("\n")).join("\n\n")}\n`;
 }

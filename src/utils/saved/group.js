@@ -1,4 +1,6 @@
 import * as v from "valibot";
+import { footprintOf } from "../geo/footprint.js";
+import { wrapLng } from "../geo/viewport.js";
 import { COLOR, defineFormat, MOMENT, TEXT } from "./format.js";
 
 /**
@@ -23,4 +25,29 @@ export function sortIntoGroups(records, groups) {
   const members = new Map([null, ...groups.map(({ id }) => id)].map((id) => [id, []]));
   for (const record of records) (members.get(record.groupId) ?? members.get(null)).push(record);
   return members;
+}
+
+/** Enough points to give the box around these records. */
+export const extremesOf = ({ measurements, favorites }) => [
+  ...measurements.flatMap((shape) => {
+    const { south, north, middle, halfSpan } = footprintOf(shape);
+    return [
+      { lat: south, lng: middle.lng - halfSpan },
+      { lat: north, lng: middle.lng + halfSpan },
+    ];
+  }),
+  ...favorites,
+];
+
+/** Those of `others` whose box meets that of `shape`. */
+export function shapesBeside(shape, others) {
+  const own = footprintOf(shape);
+  return others.filter((other) => {
+    const { south, north, middle, halfSpan } = footprintOf(other);
+    return (
+      south <= own.north &&
+      north >= own.south &&
+      Math.abs(wrapLng(middle.lng - own.middle.lng)) <= halfSpan + own.halfSpan
+    );
+  });
 }

@@ -29,7 +29,7 @@ function layOut(shapes, side, textOf) {
  * Shapes on their map, with labels and a caption. The ref's `capture()` resolves to a JPEG of it, in base64.
  * A live map comes out black in a capture, so the captured card lies over the map and is given its snapshot first.
  */
-export default function ShapePicture({ ref, shapes, title, mapType: wantedType }) {
+export default function ShapePicture({ ref, shapes, title, note, mapType: wantedType }) {
   const ownType = useMapType();
   const mapType = wantedType ?? ownType;
   const { length, warningsOf } = useShareWords();
@@ -73,7 +73,12 @@ export default function ShapePicture({ ref, shapes, title, mapType: wantedType }
             </View>
           )}
         </View>
-        <SizesCaption shapes={shapes} drawnCount={drawn.length} title={title} warnings={warningsOf(shapes)} />
+        <SizesCaption
+          shapes={shapes}
+          drawnCount={drawn.length}
+          title={title}
+          warnings={[...warningsOf(shapes), note].filter(Boolean)}
+        />
       </View>
     </View>
   );

@@ -9,9 +9,9 @@ import ShareChoices from "./ShareChoices";
 import { useShare } from "./useShare";
 
 // The dialog stays up under the system's sheet: iOS drops a sheet that opens while a dialog is closing.
-function OpenShare({ measurements, mapType, onDismiss }) {
+function OpenShare({ measurements, title, mapType, onDismiss }) {
   const { t } = useTranslation();
-  const share = useShare(measurements, onDismiss);
+  const share = useShare(measurements, onDismiss, title);
   const picture = useRef(null);
   const [showPicture, setShowPicture] = useState(false);
 
@@ -36,7 +36,13 @@ function OpenShare({ measurements, mapType, onDismiss }) {
   return (
     <CardModal isVisible title={t("files.share.title")} icon="share-outline" footer={footer} onDismiss={onDismiss}>
       {showPicture ? (
-        <ShapePicture ref={picture} shapes={share.items} title={share.title} mapType={mapType} />
+        <ShapePicture
+          ref={picture}
+          shapes={share.items}
+          title={share.title}
+          note={share.overlapText}
+          mapType={mapType}
+        />
       ) : (
         <ShareChoices
           isDisabled={share.isBusy}
@@ -49,7 +55,8 @@ function OpenShare({ measurements, mapType, onDismiss }) {
   );
 }
 
-/** Shares saved `measurements`, or one unsaved shape. `mapType` overrules the user's own for the picture. */
+/** Shares saved `measurements`, or one unsaved shape. `title` names several.
+ * `mapType` overrules the user's own for the picture. */
 export default function ShareModal({ isVisible, ...share }) {
   return isVisible && share.measurements.length > 0 ? <OpenShare {...share} /> : null;
 }

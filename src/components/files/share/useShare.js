@@ -4,14 +4,16 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { shareFailureText } from "../../../state/files/refusalText";
 import { useSettingsStore } from "../../../state/app/settingsStore";
 import { useSingleAction } from "../../../state/app/useSingleAction";
+import { findOverlap, useOverlap } from "../../../state/saved/overlap";
 import { shapeColor } from "../../../theme/shapeColor";
 import { safeFileName } from "../../../utils/files/fileName";
 import { writeSummary } from "../../../utils/files/summary";
 import { measureShape } from "../../../utils/geo/shape";
+import { useOverlapText } from "../../measurements/useOverlapText";
 import { useShareWords } from "../useShareWords";
 
 /** Sends `measurements` out, and calls `onShared` once the sheet has gone. An unsaved shape goes under the name of its kind. */
-export function useShare(measurements, onShared) {
+export function useShare(measurements, onShared, givenTitle) {
   const { t } = useTranslation();
   const words = useShareWords();
   const coordFormat = useSettingsStore((state) => state.coordFormat);
@@ -29,7 +31,10 @@ export function useShare(measurements, onShared) {
       })),
     [measurements, t],
   );
-  const title = items.length === 1 ? items[0].name : t("files.measurementCount", { count: items.length });
+  const title =
+    givenTitle ?? (items.length === 1 ? items[0].name : t("files.measurementCount", { count: items.length }));
+  const wordOverlap = useOverlapText();
+  const overlapText = wordOverlap(useOverlap(items));
 
   const [run, isBusy] = useSingleAction(async (send) => {
     setFailure(null);
@@ -46,16 +51,22 @@ export function useShare(measurements, onShared) {
     await shareFile({ name: safeFileName(title, extension), mimeType, text: write(items) });
   }
 
+  async function sendText() {
+    const totalNote = wordOverlap(await findOverlap(items));
+    await shareText({ title, text: writeSummary(items, { ...words, totalNote }, coordFormat) });
+  }
+
   const sendPicture = async (capture) =>
     shareFile({ name: safeFileName(title, "jpg"), mimeType: "image/jpeg", base64: await capture() });
 
   return {
     items,
     title,
+    overlapText,
     isBusy,
     failure,
     asFile: (extension) => run(() => sendFile(extension)),
-    asText: () => run(() => shareText({ title, text: writeSummary(items, words, coordFormat) })),
+    asText: () => run(sendText),
     asPicture: (capture) => run(() => sendPicture(capture)),
   };
 }

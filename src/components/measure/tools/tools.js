@@ -10,6 +10,7 @@
 //   hintKey, Panel       a line with a way out, or its own rows ({ mapRef }), in place of the kind picker
 //   isExclusive          its Panel is the whole panel, and the drawing has no handles and takes no touches
 //   touch(scene, spot)   gives a touch's callbacks in place of the drawing's (see touch/beginTouch.js)
+//   showsPoints          the favorites in view have their pins
 //   holdsMap             one finger never pans the map
 //   Overlay              draws in the sheet that follows the map, with { viewport, color }
 import { editDrawing } from "../../../state/measure/drawingStore";
@@ -27,6 +28,7 @@ import {
 import PositionRows from "../gps/PositionRows";
 import WalkRows from "../gps/WalkRows";
 import { DrawingDetailsModal, DrawingShareModal } from "./DrawingModals";
+import { pointTool } from "./point/pointTool";
 import { touchToTrace } from "./trace/touchToTrace";
 import TypedPointModal from "./typed/TypedPointModal";
 
@@ -67,6 +69,7 @@ export const TOOLS = [
     Panel: WalkRows,
     isExclusive: true,
   },
+  pointTool,
   {
     name: "details",
     icon: "list-outline",

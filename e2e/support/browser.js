@@ -1,5 +1,6 @@
 import { chromium } from "playwright-core";
 import { findChromium } from "../../scripts/lib/chromium.js";
+import { RELEASED_KEY } from "../../src/services/storage/releasedRows.js";
 import { rowsOf, writeRecords } from "./storage.js";
 
 // Chromium stays on loopback: every other name fails to resolve.
@@ -40,6 +41,7 @@ async function storeAsReleased(context, url, records) {
 }
 
 async function storeInDatabase(context, url, records) {
+  if (Object.keys(records).length === 0) return;
   const writer = await blankPageAt(context, url);
   await writeRecords(writer, records);
   await writer.close();
@@ -47,7 +49,7 @@ async function storeInDatabase(context, url, records) {
 
 /**
  * Opens the app on a fresh touch phone. `records` are stored first, once, as { key: data }: where release 1.0
- * kept them, or with `isMoved` straight in the database, which has room for more. `position` ({ lat, lng }) grants
+ * kept them, and later kinds, or with `isMoved` all, in the database, which has room for more. `position` ({ lat, lng }) grants
  * location; `prepare(page)` runs before the page loads; the rest goes to Playwright's `newContext`.
  * Uncaught errors collect in `page.errors`.
  */
@@ -66,7 +68,14 @@ export async function openApp(browser, url, { records = {}, isMoved, position, p
     ...options,
   });
   context.setDefaultTimeout(45_000);
-  await (isMoved ? storeInDatabase : storeAsReleased)(context, url, records);
+  const isReleased = (key) => !isMoved && (RELEASED_KEY.test(key) || key.startsWith("draft:"));
+  const only = (isWanted) => Object.fromEntries(Object.entries(records).filter(([key]) => isWanted(key)));
+  await storeAsReleased(context, url, only(isReleased));
+  await storeInDatabase(
+    context,
+    url,
+    only((key) => !isReleased(key)),
+  );
   const page = await context.newPage();
   page.errors = [];
   page.on("pageerror", (error) => page.errors.push(error));

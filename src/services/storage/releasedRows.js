@@ -3,7 +3,7 @@
 export const ROWS = "rows";
 export const MOVED = "moved";
 
-const RELEASED_KEY =
+export const RELEASED_KEY =
   /^(settings|camera|entitlement|billing|quota|gpsStats|webcamShelf)$|^(part:)?(measurement|favorite):/;
 
 function checksumOf(text) {

@@ -12,7 +12,8 @@ export const REFUSALS = {
   ...TABLE_REFUSALS,
   badCell: ({ row, column, value }) =>
     `row ${row}: "${printable(value)}" under "${printable(column)}" is not a coordinate.`,
-  plotsUnclear: ({ row }) => `row ${row} may start another plot or go on with the same. Add a column named "plot".`,
+  plotsUnclear: ({ row }) =>
+    `row ${row} may start another plot or go on with the same. Give each row its plot's name, in a column named "plot".`,
   noColumns: () =>
     "the table has no shapes in it. It needs a header with latitude and longitude, easting and northing, or X and Y, or a column of well-known text.",
   tooManyShapes: ({ limit }) => `it has more than ${format.number(limit)} shapes, which is the limit. Split it.`,

@@ -28,7 +28,7 @@ export const isAreaKey = (key) => AREA_KEY.test(spaced(key)) || unitIn(key) !== 
 
 /** A cell in m², where a cell with no unit of its own counts `unitM2`. */
 function squareMeters(cell = "", { unitM2, isGrouped }) {
-  const [, amount, unit] = /^([\d.,'’\s]*(?:e[+-]?\d+)?)(.*)$/is.exec(cell.slice(0, 40));
+  const [, amount, unit] = /^([\d.,'’\s]*(?:e[+-]?\d+)?)(.*)$/is.exec(cell.slice(0, 40).normalize("NFKC"));
   const size = unit === "" ? unitM2 : /\d.*\p{L}/u.test(unit) ? NaN : (unitIn(unit) ?? unitM2);
   return parseAmount(amount, isGrouped) * size;
 }

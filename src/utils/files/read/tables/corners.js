@@ -2,14 +2,14 @@ import { isAmbiguous, parseAmount, parseDecimal, parsePosition, signedCell } fro
 import { checkColumn } from "../../../tables/columns.js";
 import { FileRefusal } from "../../refusal.js";
 import { UNNAMED_GRID } from "../shapes/placing.js";
-import { isBlank } from "../shapes/positions.js";
+import { isNote, isSumOrRule } from "./remarks.js";
 
-const SUM_ROW =
-  /^(grand |sub)?(totale?|totaal|sum|summe|somme|suma|gesamt|razem|toplam|итого|всего|разом|合計|합계|average|mean)\W*$/i;
 // No plot is this many degrees wide, so such figures are a site's own metres.
 const MAX_PLOT_DEGREES = 2;
 
 const hasDigit = (cell = "") => /\p{Nd}/u.test(cell);
+
+const isRemark = (cells, columns) => isNote(cells) && columns.some((at) => !cells[at] || /\p{L}{3}/u.test(cells[at]));
 
 /** Whether "1,234" has a thousands mark: it has where the other cells use the other mark for their decimals. */
 function hasGroupedNumbers(cells, isGrid) {
@@ -39,7 +39,7 @@ function positionReader({ header: { xAt, yAt, isDegrees, isGrid }, names, rows }
 }
 
 /**
- * The rows of a table of corners, each with its `position`. That is [] for a corner whose cells are blank. Titles, units,
+ * The rows of a table of corners, each with its `position`. That is [] for a corner with no figures. Titles, units,
  * sums and notes are left out, and a corner that cannot be read refuses the table.
  */
 export function readCorners(table) {
@@ -49,24 +49,17 @@ export function readCorners(table) {
   const readPosition = positionReader(table);
   const corners = [];
   let heading;
-  for (const { number, cells } of rows) {
-    const filled = cells.filter(Boolean);
-    if (SUM_ROW.test(filled[0])) continue;
+  for (const { number, cells } of rows.filter((row) => !isSumOrRule(row.cells))) {
     const position = readPosition(cells);
-    const isText = filled.length === 1 && /\p{L}{2}/u.test(filled[0]) && !(position && header.xAt === header.yAt);
     const hasFigures = columns.some((at) => hasDigit(cells[at]));
-    if (isText) heading = filled[0];
-    else if (position || (!hasFigures && columns.every((at) => isBlank(cells[at]) || cells[at] === "-"))) {
+    const isNumbered = cells.some((cell) => /^\p{L}?\d+$/u.test(cell));
+    if (position || (!hasFigures && isNumbered)) {
       corners.push({ number, cells, position: position ?? [], heading });
       heading = undefined;
-    } else if (
-      hasFigures
-        ? !header.isNote(cells) || filled.some((cell) => !/\p{L}{3}/u.test(cell))
-        : corners.length > 0 && cells.some(hasDigit)
-    ) {
+    } else if (hasFigures && !isRemark(cells, columns)) {
       const at = columns.find((one) => Number.isNaN(parseDecimal(cells[one]))) ?? header.yAt;
       throw new FileRefusal("badCell", { row: number, column: names[at], value: (cells[at] ?? "").slice(0, 40) });
-    }
+    } else if (cells.filter(Boolean).length === 1) heading = cells.find(Boolean);
   }
   return corners;
 }
@@ -74,7 +67,8 @@ export function readCorners(table) {
 /** What a table of corners says of its system, where it has no column for that. */
 export function systemOfCorners({ header, names }, positions) {
   if (header.isDegrees) return undefined;
-  const isWide = positions.some((one, index) => Math.abs(one[0] - positions[index - 1]?.[0]) > MAX_PLOT_DEGREES);
+  const sound = positions.filter(([x, y]) => x || y);
+  const isWide = sound.some(([x]) => Math.abs(x - sound[0][0]) > MAX_PLOT_DEGREES);
   const isInMeters = /[\s_([](m|ft)[)\]]?$/i.test(names[header.xAt]);
   return header.isGrid || isWide || isInMeters ? UNNAMED_GRID : undefined;
 }

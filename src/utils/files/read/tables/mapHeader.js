@@ -1,5 +1,6 @@
 // Where a table keeps its shapes: whole in one column, or a corner a row.
 import { foldText } from "../../../text/foldText.js";
+import { isNote } from "./remarks.js";
 import { rateShapeCell } from "./shapeCells.js";
 
 const namesOf = (text) => text.split(" ").map(foldText);
@@ -39,7 +40,6 @@ function axisName(name) {
   return words.filter((word) => !FILLER.test(word)).join("") || words.join("");
 }
 
-const isNote = (cells) => !cells.some((cell) => rateShapeCell(cell) > 0 || /^[-+]?\d+[.,]\d|^\d{3}/.test(cell));
 const filledCount = (cells) => cells.filter(Boolean).length;
 
 function shapeHeader(rows) {
@@ -49,19 +49,13 @@ function shapeHeader(rows) {
   const best = ratings.reduce((most, rating) => Math.max(most, rating), 0);
   if (best === 0) return null;
   const shapeAt = ratings.indexOf(best);
-  const above = rows.slice(
-    0,
-    rows.findIndex((cells) => rateShapeCell(cells[shapeAt]) > 0),
-  );
-  // A title fills fewer cells than the header does.
-  const width = (cells) => (cells?.[shapeAt] ? filledCount(cells) : 0);
-  const index = above.reduce(
-    (found, cells, at) =>
-      width(cells) > width(above[found]) || (width(cells) === 1 && width(above[found]) === 1) ? at : found,
-    -1,
-  );
+  const firstShape = rows.findIndex((cells) => rateShapeCell(cells[shapeAt]) > 0);
+  // A title fills fewer cells than the header does, or in a table of one column stands above it.
+  const widths = rows.slice(0, firstShape).map((cells) => (cells[shapeAt] ? filledCount(cells) : 0));
+  const width = Math.max(1, ...widths);
+  const index = width > 1 ? widths.indexOf(width) : widths.lastIndexOf(width);
   const isWhole = rows.every((cells, at) => at <= index || rateShapeCell(cells[shapeAt]) !== 1);
-  return { index, shapeAt, isNote, score: 1000 * best + (isWhole ? 500 : 0) + width(above[index]) };
+  return { index, shapeAt, isNote, score: 1000 * best + (isWhole ? 500 : 0) + width };
 }
 
 function cornerHeader(cells, index, rows) {

@@ -41,6 +41,10 @@ function areApart([a, b]) {
   return isFar || b.slice(0, -1).some(({ position }) => taken.has(position.join())) || crosses([...a, ...b]);
 }
 
+/** Whether each of `groups` is an outline that cannot go on from the one before. */
+export const arePlotsApart = (groups) =>
+  areOutlines(groups) && groups.slice(1).every((group, at) => areApart([placed(groups[at]), placed(group)]));
+
 /** An empty row or a heading may stand between two plots, or just anywhere. */
 function cutAtGaps(corners, isNamed) {
   const blocks = cut(corners, (corner, run) => corner.number > run.at(-1).number + 1);

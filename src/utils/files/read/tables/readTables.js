@@ -5,15 +5,16 @@ import { unguardCell } from "../../spreadsheetText.js";
 import { progressInText, wholeText } from "../text.js";
 import { findMapHeader } from "./mapHeader.js";
 import { readPlots } from "./plots.js";
-import { readShapeCell } from "./shapeCells.js";
+import { isNote, isSumOrRule } from "./remarks.js";
+import { rateShapeCell, readShapeCell } from "./shapeCells.js";
 
 const SYSTEM_KEY = /^(epsg|epsgcode|srid|crs)$/;
 
-function* shapeRows({ header: { shapeAt, isNote }, names, rows }) {
+function* shapeRows({ header: { shapeAt }, names, rows }) {
   refuseTooMany(rows.length);
   for (const { cells } of rows) {
-    const isOnlyText = isNote(cells) && (cells.filter(Boolean).length === 1 || cells.length > names.length);
-    if (isOnlyText && (cells[shapeAt] || cells.length < names.length)) continue;
+    const isRemark = isNote(cells) && cells.length !== names.length;
+    if (isRemark || (isSumOrRule(cells) && rateShapeCell(cells[shapeAt]) === 0)) continue;
     const attributes = cells.map((cell, at) => [unguardCell(names[at] || String(at + 1)), unguardCell(cell)]);
     yield { attributes: attributes.filter((_, at) => at !== shapeAt), ...readShapeCell(cells[shapeAt]) };
   }
@@ -34,7 +35,7 @@ export function* readTable(table) {
 
 export function* readCsv(bytes) {
   const text = yield* wholeText(bytes);
-  const isText = !/[\0-\x08]/.test(text.slice(0, 4096));
+  const isText = text.slice(0, 4096).split(/[\0-\x08]/).length < 5;
   const table = isText && tableInText(text, findMapHeader);
   if (table) return yield* readTable(table);
   throw new FileRefusal(isText && /\d *[,;\t| ] *-?\d/.test(text.slice(0, 4096)) ? "noColumns" : "unknownFormat");

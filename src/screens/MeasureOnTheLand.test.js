@@ -106,7 +106,7 @@ test("an arrow leads to a saved shape's corner, pulses there once, and goes on t
   expect(takeHaptics()).toHaveLength(1);
 
   await press("Next corner");
-  expect(screen.getByText("Corner 2 of 4")).toBeTruthy();
+  expect(screen.getByText(/^Corner 2 of 4/)).toBeTruthy();
   expect(distance()).toHaveTextContent(/^10[01] m$/);
   await press("Done");
   await waitFor(() => expect(screen.queryByTestId("peg-distance")).toBeNull());

@@ -1,5 +1,6 @@
 import { useDrawingStore } from "../../state/measure/drawingStore";
 import { useMeasureViewStore } from "../../state/measure/measureViewStore";
+import { useToolStore } from "../../state/measure/toolStore";
 import ScaleBar from "../map/ScaleBar";
 import ShapeLegend from "../measurements/ShapeLegend";
 import { viewpointFor } from "./canvas/framing";
@@ -8,11 +9,12 @@ import { viewpointFor } from "./canvas/framing";
 export default function MapKey({ mapRef, measurements }) {
   const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const isBlank = useDrawingStore((state) => state.present.points.length === 0);
+  const isToolAlone = useToolStore((state) => Boolean(state.tool?.isExclusive));
   const handlePick = (id) => mapRef.current.flyTo(viewpointFor(measurements.find((own) => own.id === id)));
   return (
     <>
       <ScaleBar viewpoint={viewpoint} />
-      {isBlank && <ShapeLegend measurements={measurements} onPick={handlePick} />}
+      {isBlank && !isToolAlone && <ShapeLegend measurements={measurements} onPick={handlePick} />}
     </>
   );
 }

@@ -41,12 +41,9 @@ export function useGround({ mapType, traffic, isTilted, view, isActive }) {
   }, [isActive, isGoogle, credit]);
 
   const { lat, lng, zoom } = view.viewpoint;
-  const needsStreets = isActive && !isGoogle && zoom >= STREETS_FROM_ZOOM;
+  const needsStreets = isActive && status === "off" && !isDark && zoom >= STREETS_FROM_ZOOM;
   const isEmpty = useCoverage(needsStreets ? { lat: nearby(lat), lng: nearby(wrapLng(lng)) } : null).data === false;
-  const notes = [
-    status === "failed" && t("map.googleFailed"),
-    status === "off" && isDark && t("map.satelliteNeedsKey"),
-    isEmpty && t("map.uncovered"),
-  ];
-  return { style, credit, note: notes.filter(Boolean).join("\n"), isDark };
+  const lack = isDark ? "map.satelliteNeedsKey" : isEmpty && "map.uncovered";
+  const noteKey = status === "failed" ? "map.googleFailed" : status === "off" && lack;
+  return { style, credit, note: noteKey && t(noteKey), isDark };
 }

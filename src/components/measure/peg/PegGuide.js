@@ -15,10 +15,7 @@ export default function PegGuide({ title, way }) {
   const { meters, bearing, withinM, hasArrived = false } = way ?? {};
   const isPointing = bearing !== undefined;
   const within = withinM && t("measure.peg.within", { distance: format.travel(withinM, unit) });
-  const notes = isPointing && [
-    t("measure.peg.bearing", { degrees: Math.round(bearing) % 360 }),
-    !heading && t("measure.peg.northUp"),
-  ];
+  const hint = t(isPointing && !heading ? "measure.peg.northUp" : "measure.peg.choose");
 
   return (
     <View className="flex-row items-center gap-3 px-2 py-1">
@@ -27,7 +24,7 @@ export default function PegGuide({ title, way }) {
         hasArrived={hasArrived}
       />
       <View className="flex-1">
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label">{isPointing ? `${title} · ${Math.round(bearing) % 360}°` : title}</AppText>
         <AppText
           testID="peg-distance"
           variant="title"
@@ -37,7 +34,7 @@ export default function PegGuide({ title, way }) {
           {isPointing ? format.travel(meters, unit) : (within ?? "—")}
         </AppText>
         <AppText variant="caption" maxFontSizeMultiplier={1.15}>
-          {notes ? notes.filter(Boolean).join(" · ") : t("measure.peg.choose")}
+          {hint}
         </AppText>
       </View>
     </View>

@@ -7,7 +7,8 @@ import { useLocationStore } from "../../../state/gps/locationStore";
 import { useMeasureViewStore } from "../../../state/measure/measureViewStore";
 import { choosePeg, usePegStore } from "../../../state/measure/pegStore";
 import { stopTool } from "../../../state/measure/toolStore";
-import { wayToPeg } from "../../../utils/measure/peg/peg";
+import { metersBetween } from "../../../utils/geo/geodesic";
+import { nearestPeg, wayToPeg } from "../../../utils/measure/peg/peg";
 import Button from "../../common/Button";
 import HintStrip from "../../common/HintStrip";
 import LocationNeeded from "../../common/LocationNeeded";
@@ -16,12 +17,17 @@ import { keepInSight, viewpointFor } from "../canvas/framing";
 import { useGpsSignal } from "../gps/useGpsSignal";
 import PegGuide from "./PegGuide";
 
+const NEAR_M = 200;
+
+/** Shows every corner, and the walker if near. */
 function useFraming(mapRef, pegs) {
   // The panel is taller than the one that it replaced, which is known only once it is laid out.
   const [firstHeight] = useState(() => useMeasureViewStore.getState().bottom);
   const isLaidOut = useMeasureViewStore((state) => state.bottom !== firstHeight);
   useEffect(() => {
-    mapRef.current.flyTo(viewpointFor({ kind: "distance", points: pegs }));
+    const { fix } = useLocationStore.getState();
+    const isNear = fix && nearestPeg(pegs, (peg) => metersBetween(fix, peg)).gap < NEAR_M;
+    mapRef.current.flyTo(viewpointFor({ kind: "distance", points: isNear ? [...pegs, fix] : pegs }));
   }, [mapRef, pegs, isLaidOut]);
 }
 

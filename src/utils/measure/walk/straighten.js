@@ -90,7 +90,9 @@ export function straighten(points, { isClosed = false, share = 1, maxCount = Inf
 
   let count = corners.length;
   let limit = FIRST_SHARE * share;
-  const isWanted = (strain) => count > 3 && (strain <= share || count > maxCount);
+  // Few plots are triangles, so a fourth corner goes only if it is hardly one.
+  const isWanted = (strain) =>
+    count > 3 && (strain <= (isClosed && count === 4 ? share / 2 : share) || count > maxCount);
   for (;;) {
     const countBefore = count;
     let least = Infinity;

@@ -1,17 +1,20 @@
 // Whose turn it is to use the line. What people look at has places of its own, so it never queues behind routine work.
-import { isRoutine } from "./priority.js";
+import { isRoutine, isUnasked } from "./priority.js";
 
 const PER_HOST = { routine: 4, all: 6 };
-const SCREENFUL = 16;
+const SCREENFUL = 24;
+const FOR_THE_PLAYER = 8;
 
 export function createTurns(line) {
   // By priority, highest first, and then by arrival.
   const waiting = [];
   const open = { routine: 0, watched: 0 };
 
-  function hasRoom({ host, lane }) {
-    if (lane === "watched") return host.open < PER_HOST.all && open.watched < Math.max(line.width(), SCREENFUL);
-    return host.open < PER_HOST.routine && open.routine < Math.max(line.width() - open.watched, 1);
+  function hasRoom({ host, lane, priority }) {
+    if (lane === "routine")
+      return host.open < PER_HOST.routine && open.routine < Math.max(line.width() - open.watched, 1);
+    const places = Math.max(line.width(), SCREENFUL) + (isUnasked(priority) ? 0 : FOR_THE_PLAYER);
+    return host.open < PER_HOST.all && open.watched < places;
   }
 
   function count({ host, lane }, change) {

@@ -1,4 +1,5 @@
 import { isLive } from "./catalogue.js";
+import { isCurrent } from "./checker/verdicts.js";
 
 // Phones cache a picture by its address alone, so the address changes when the picture is due to.
 const THUMBNAIL_PERIOD_MS = 10 * 60_000;
@@ -8,10 +9,10 @@ const FOTO_WEBCAM_PAGE = /^https?:\/\/(www\.)?foto-webcam\.eu\/webcam\/[^/]+\//;
 
 const isoOf = (time) => (time ? new Date(time).toISOString() : null);
 
-// A live result that has grown too old says nothing about the camera now, so it reads as not checked.
+// A result that has grown too old says nothing about the camera now, so it reads as not checked.
 function checkedAtOf(camera, now) {
   if (camera.isSample) return now;
-  return camera.check?.isLive && !isLive(camera, now) ? null : camera.check?.checkedAt;
+  return camera.check && isCurrent(camera.check, now) ? camera.check.checkedAt : null;
 }
 
 function streamUrlOf({ isSample, isVideo, record, check }, base) {

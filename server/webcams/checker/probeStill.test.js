@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { withPicture } from "../pictures/decode.js";
 import { sampleFile } from "../samples/cameras.js";
 import { probeStill } from "./probeStill.js";
-import { NEVER_CHECKED, nextCheck } from "./verdicts.js";
+import { isCurrent, liveUntil, NEVER_CHECKED, nextCheck } from "./verdicts.js";
 
 const HOUR = 3_600_000;
 const picture = (background) => sharp({ create: { width: 64, height: 36, channels: 3, background } }).jpeg();
@@ -87,4 +87,16 @@ test("a progressive JPEG that would take too much memory is compared undecoded",
   const changed = Buffer.from(small).fill(7, small.length - 20, small.length - 10);
   assert.equal(await withPicture(small, () => "decoded"), null);
   assert.equal((await checkAfter(null, { bytes: small }, { bytes: changed })).isLive, true);
+});
+
+test("a slow camera that was last seen long ago is not called offline until it has had time to change", async (t) => {
+  let now = Date.now();
+  const live = await checkAfter(null, { bytes: RED }, { bytes: BLUE });
+  t.mock.method(Date, "now", () => now);
+  now += 12 * HOUR;
+  const undecided = await checkAfter(await checkAfter(live, DAWN, DAWN), DAWN);
+  assert.equal(isCurrent(undecided, now), false);
+  assert.ok(liveUntil(await checkAfter(undecided, NOON)) > now);
+  now += 2 * HOUR;
+  assert.match((await checkAfter(undecided, DAWN)).reason, /not changing/);
 });

@@ -6,6 +6,7 @@ const SECOND_CHANCE_MS = 10_000;
 const DOUBT_MS = MINUTE;
 const CLOCK_SLACK_MS = 5000;
 const NO_VERDICT_MS = MINUTE;
+const SPREAD = 0.2;
 const MAX_BACK_OFF_MS = 12 * 60 * MINUTE;
 
 export const NEVER_CHECKED = {
@@ -32,6 +33,12 @@ export const NEVER_CHECKED = {
 /** Until when a result may be shown as live. */
 export const liveUntil = ({ isLive, checkedAt, doubtedAt }) =>
   isLive ? Math.min(checkedAt + TRUST_MS, (doubtedAt ?? Infinity) + DOUBT_MS) : -Infinity;
+
+const backOffMs = (failures) => Math.min(MINUTE * 2 ** failures, MAX_BACK_OFF_MS);
+
+/** Whether a result still says anything. An offline one lapses once the check that should follow it is long overdue. */
+export const isCurrent = (check, now) =>
+  check.isLive ? liveUntil(check) > now : now - check.checkedAt < (1 + SPREAD) * backOffMs(check.failures) + TRUST_MS;
 
 /** A live result that must be confirmed now, or lapse. */
 export const doubted = (check, now) => ({ ...check, doubtedAt: now, nextAt: Math.max(check.holdUntil, now) });
@@ -60,7 +67,7 @@ export function nextCheck(previous, outcome, now, chance = Math.random()) {
     triedAt: now,
     holdUntil: retryAt ?? 0,
   };
-  const after = (delayMs) => Math.max(tried.holdUntil, now + Math.round(delayMs * (1 + chance / 5)));
+  const after = (delayMs) => Math.max(tried.holdUntil, now + Math.round(delayMs * (1 + chance * SPREAD)));
   if (isLive === null) return { ...tried, nextAt: after(askAgainMs) };
   if (isLive) return { ...tried, isLive, failures: 0, doubtedAt: null, checkedAt: now, nextAt: after(RECHECK_MS) };
 
@@ -74,6 +81,6 @@ export function nextCheck(previous, outcome, now, chance = Math.random()) {
     failures,
     doubtedAt: null,
     checkedAt: now,
-    nextAt: after(Math.min(MINUTE * 2 ** failures, MAX_BACK_OFF_MS)),
+    nextAt: after(backOffMs(failures)),
   };
 }

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { liveUntil, NEVER_CHECKED, nextCheck } from "./verdicts.js";
+import { isCurrent, liveUntil, NEVER_CHECKED, nextCheck } from "./verdicts.js";
 
 const [MINUTE, HOUR] = [60_000, 3_600_000];
 const FAILURE = { isLive: false, reason: "HTTP 404" };
@@ -27,4 +27,9 @@ test("a dead camera is asked less and less often", () => {
 test("an attempt with no verdict changes nothing but the next time, which honours Retry-After", () => {
   const held = nextCheck(live, { isLive: null, retryAt: 5 * HOUR }, 2000);
   assert.deepEqual([held.isLive, held.checkedAt, held.failures, held.nextAt], [true, 1000, 0, 5 * HOUR]);
+});
+
+test("an offline result that is not renewed lapses too", () => {
+  const dead = nextCheck(NEVER_CHECKED, FAILURE, 1000, 1);
+  assert.deepEqual([isCurrent(dead, dead.nextAt + MINUTE), isCurrent(dead, HOUR)], [true, false]);
 });

@@ -19,8 +19,8 @@ function listedGapMs({ check }) {
 }
 
 // An attempt that we withheld ourselves has told us nothing, so it does not count as a check.
-const isRested = ({ holdUntil, triedAt, checkedAt, doubtedAt }, gapMs, now) =>
-  holdUntil <= now && now - triedAt >= RETRY_GAP_MS && now - (doubtedAt ?? checkedAt) >= gapMs;
+const isRested = ({ holdUntil, triedAt, checkedAt, doubtedAt, seenAt }, gapMs, now) =>
+  holdUntil <= now && now - triedAt >= RETRY_GAP_MS && now - Math.max(checkedAt, doubtedAt, seenAt) >= gapMs;
 
 function createQueue(checker, { priority, burst, perSecond, gapMs }) {
   let [waiting, allowance, steppedAt] = [[], burst, 0];

@@ -1,20 +1,22 @@
 import { useDrawingStore } from "../../state/measure/drawingStore";
 import { useMeasureViewStore } from "../../state/measure/measureViewStore";
 import { useToolStore } from "../../state/measure/toolStore";
+import { useWorkingGroup } from "../../state/saved/savedViewStore";
 import ScaleBar from "../map/ScaleBar";
 import ShapeLegend from "../measurements/ShapeLegend";
 import { viewpointFor } from "./canvas/framing";
 
-/** The scale, and the legend of the saved `measurements` in view, which makes way once drawing starts. */
+/** The scale, and the legend of the saved `measurements` in view, which makes way for a drawing or a group's total. */
 export default function MapKey({ mapRef, measurements }) {
   const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const isBlank = useDrawingStore((state) => state.present.points.length === 0);
   const isToolAlone = useToolStore((state) => Boolean(state.tool?.isExclusive));
+  const hasGroupStrip = Boolean(useWorkingGroup());
   const handlePick = (id) => mapRef.current.flyTo(viewpointFor(measurements.find((own) => own.id === id)));
   return (
     <>
       <ScaleBar viewpoint={viewpoint} />
-      {isBlank && !isToolAlone && <ShapeLegend measurements={measurements} onPick={handlePick} />}
+      {isBlank && !hasGroupStrip && !isToolAlone && <ShapeLegend measurements={measurements} onPick={handlePick} />}
     </>
   );
 }

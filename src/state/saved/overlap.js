@@ -24,17 +24,17 @@ export async function findOverlap(shapes) {
   }
 }
 
-/** As `findOverlap`, and 0 until it is known. */
+/** As `findOverlap`, and the answer before it meanwhile, so that a note does not blink at each change. */
 export function useOverlap(shapes) {
-  const [answer, setAnswer] = useState(null);
+  const [answer, setAnswer] = useState(0);
   useEffect(() => {
     if (shapes.length < 2) return undefined;
     let isWanted = true;
-    const timer = setTimeout(() => findOverlap(shapes).then((m2) => isWanted && setAnswer({ shapes, m2 })), SETTLE_MS);
+    const timer = setTimeout(() => findOverlap(shapes).then((m2) => isWanted && setAnswer(m2)), SETTLE_MS);
     return () => {
       isWanted = false;
       clearTimeout(timer);
     };
   }, [shapes]);
-  return answer?.shapes === shapes ? answer.m2 : 0;
+  return shapes.length < 2 ? 0 : answer;
 }

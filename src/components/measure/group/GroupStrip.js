@@ -10,6 +10,9 @@ import OverlapNote from "../../measurements/OverlapNote";
 import { useSizeText } from "../../measurements/useSizeText";
 import { useRunningTotal } from "./useRunningTotal";
 
+// It takes its room from the map.
+const COMPACT = { maxFontSizeMultiplier: 1 };
+
 function Strip({ group }) {
   const { t } = useTranslation();
   const sizeText = useSizeText();
@@ -23,15 +26,15 @@ function Strip({ group }) {
       <GlassPanel shadow="control" className="flex-row items-center gap-2 pl-3.5">
         <Icon name="folder" size={18} color={group.color ?? COLORS.action} />
         <View className="flex-1 py-1">
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-            <AppText variant="label" numberOfLines={1} className="shrink text-ink">
+          <View className="flex-row items-baseline justify-between gap-x-2">
+            <AppText variant="label" numberOfLines={1} {...COMPACT} className="shrink text-ink">
               {group.name}
             </AppText>
-            <AppText variant="label" className="shrink">
+            <AppText variant="label" {...COMPACT} className="max-w-[70%] text-right">
               {sizes.join(" · ")}
             </AppText>
           </View>
-          <OverlapNote overlapM2={overlapM2} />
+          <OverlapNote overlapM2={overlapM2} variant="tiny" className="font-regular text-caution" {...COMPACT} />
         </View>
         <RoundButton
           icon="close"
@@ -47,5 +50,5 @@ function Strip({ group }) {
 /** The group that the next shape joins, with its running total. */
 export default function GroupStrip() {
   const group = useWorkingGroup();
-  return group ? <Strip group={group} /> : null;
+  return group ? <Strip key={group.id} group={group} /> : null;
 }

@@ -46,3 +46,17 @@ test("a free user's double tap on Save buys nothing", async () => {
   await control(page, /^Lifetime/, "radio").tap();
   assert.deepEqual(await storedUnder(page, "billing"), []);
 });
+
+test("a double tap on a tool's tile adds no corner, nor does a tap on the map's credit", async () => {
+  const { page, doubleTap } = await drawField();
+  const { x, y } = await page
+    .getByTestId("measure-map")
+    .getByText(/OpenStreetMap/)
+    .boundingBox();
+  await page.touchscreen.tap(x + 30, y + 6);
+  await control(page, "More tools").tap();
+  await doubleTap(control(page, "Cut out"), () => control(page, "Done").waitFor());
+  await control(page, "Undo").tap();
+  await control(page, "Area", "radio").waitFor();
+  await seeText(page, "4 corners");
+});

@@ -74,10 +74,3 @@ export async function saveAs(page, name, notes = "") {
 
 export const assertNear = (actual, expected, tolerance) =>
   assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);
-
-/** The red, green, blue and alpha that a drag has painted at `spot`. */
-export const livePaintAt = (page, spot) =>
-  page.getByTestId("live-layer").evaluate((canvas, { x, y }) => {
-    const scale = canvas.width / canvas.clientWidth;
-    return [...canvas.getContext("2d").getImageData(x * scale, y * scale, 1, 1).data];
-  }, spot);

@@ -5,12 +5,31 @@
 /** Google's map cannot be told to stand still in time for a drag, so views over the handles keep touches from it. */
 export const NEEDS_SHIELDS = true;
 
+const LOGO = { width: 80, height: 34 };
+
+/** Google's logo lies at the left, just above what covers the map's `bottom`. */
+export const isOnCredit = ({ x, y }, { size, bottom }) =>
+  x < LOGO.width && y > size.height - bottom - LOGO.height && y < size.height - bottom;
+
 const spotOf = ({ pageX, pageY }) => ({ x: pageX, y: pageY });
 
-/** The props through which a view feeds a touch reader (see utils/gestures/touchReader.js). */
-export const touchProps = (reader) => ({
-  onTouchStart: ({ nativeEvent }) => reader.down(spotOf(nativeEvent), nativeEvent.touches.length),
-  onTouchMove: ({ nativeEvent }) => reader.move(spotOf(nativeEvent)),
-  onTouchEnd: reader.up,
-  onTouchCancel: reader.cancel,
+/** The props through which a view feeds a touch reader (see utils/gestures/touchReader.js), and any relay of pinches. */
+export const touchProps = (reader, relay) => ({
+  onTouchStart({ nativeEvent }) {
+    const { touches, changedTouches = [nativeEvent] } = nativeEvent;
+    reader.down(spotOf(nativeEvent), touches.length);
+    relay?.down(touches.map(spotOf), changedTouches.map(spotOf));
+  },
+  onTouchMove({ nativeEvent }) {
+    reader.move(spotOf(nativeEvent));
+    relay?.move(nativeEvent.touches.map(spotOf));
+  },
+  onTouchEnd() {
+    reader.up();
+    relay?.end();
+  },
+  onTouchCancel() {
+    reader.cancel();
+    relay?.end();
+  },
 });

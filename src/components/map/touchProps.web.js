@@ -4,6 +4,13 @@ import { usePreviewStore } from "../../state/measure/previewStore";
 /** The web's map stops panning the moment it is told to. */
 export const NEEDS_SHIELDS = false;
 
+/** The credit lets touches through to the map, so it is found by where it lies. */
+export function isOnCredit({ x, y }) {
+  const credit = document.querySelector("[data-testid=measure-map] [data-testid=map-credit]");
+  const { left, right, top, bottom } = credit?.getBoundingClientRect() ?? {};
+  return x >= left && x <= right && y >= top && y <= bottom;
+}
+
 const spotOf = ({ clientX, clientY, pointerType }) => ({ x: clientX, y: clientY, isMouse: pointerType !== "touch" });
 
 // Moves are heard at the window, ahead of React and the map, which have no use for a drag's and are spared them.

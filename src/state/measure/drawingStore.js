@@ -2,6 +2,7 @@
 import { create } from "zustand";
 import { emptyDrawing } from "../../utils/measure/drawing";
 import { amend, record, startHistory, stepBack, stepForward } from "../../utils/measure/history";
+import { asKind } from "../../utils/measure/thinning";
 
 export const useDrawingStore = create(() => startHistory(emptyDrawing("area")));
 
@@ -24,7 +25,7 @@ export const redo = () => useDrawingStore.setState(stepForward);
 
 export const clearDrawing = () => editDrawing(({ kind }) => emptyDrawing(kind));
 
-export const chooseKind = (kind) => editDrawing((drawing) => (drawing.kind === kind ? drawing : emptyDrawing(kind)));
+export const chooseKind = (kind) => editDrawing((drawing) => asKind(drawing, kind));
 
 /** Clears the drawing once it is saved. Undo brings it back as that measurement, so that it is not saved twice. */
 export function finishDrawing(measurementId) {

@@ -13,6 +13,8 @@ export const useMeasureViewStore = create(() => ({
   size: Dimensions.get("window"),
   top: 110,
   bottom: 170,
+  // A touch of ours moves the map, and settles it on the lift. Until then the touched handle must stay as it is.
+  isSteered: false,
 }));
 
 export const setMeasureView = (changes) => useMeasureViewStore.setState(changes);
@@ -22,7 +24,36 @@ export function settleViewpoint(viewpoint) {
   rememberViewpoint(viewpoint);
 }
 
-export const viewportOf = (viewpoint, { width, height }) => createViewport({ ...viewpoint, width, height });
+export const startSteering = () => setMeasureView({ isSteered: true });
+
+export function stopSteering() {
+  setMeasureView({ isSteered: false });
+  settleViewpoint(useMeasureViewStore.getState().viewpoint);
+}
+
+const viewports = new WeakMap();
+
+/** The same object for as long as the map shows the same, so that what was laid out for it can be kept. */
+export function viewportOf(viewpoint, { width, height }) {
+  const known = viewports.get(viewpoint);
+  if (known?.width !== width || known.height !== height) {
+    viewports.set(viewpoint, createViewport({ ...viewpoint, width, height }));
+  }
+  return viewports.get(viewpoint);
+}
+
+const SLACK = { points: 0.5, zoom: 0.005 };
+
+/** How far what was laid out at rest has since slid on the screen. */
+export function driftOf({ viewpoint, restingViewpoint }) {
+  const { x, y } = createViewport({ ...viewpoint, width: 0, height: 0 }).project(restingViewpoint);
+  return { x, y, isZooming: Math.abs(viewpoint.zoom - restingViewpoint.zoom) > SLACK.zoom };
+}
+
+export function isMapMoving(view = useMeasureViewStore.getState()) {
+  const { x, y, isZooming } = driftOf(view);
+  return isZooming || Math.hypot(x, y) > SLACK.points;
+}
 
 export function currentViewport() {
   const { viewpoint, size } = useMeasureViewStore.getState();

@@ -44,6 +44,20 @@ export function triangleOn(a, c) {
   return (b) => base.TestPoint(b.lat, b.lng, false, true).area;
 }
 
+/** A line or ring that grows: `add(point)` extends it, and `sizesWith(point)` measures it with one point more. */
+export function growingOutline(points, isClosed) {
+  const outline = WGS84.Polygon(!isClosed);
+  const add = ({ lat, lng }) => outline.AddPoint(lat, lng);
+  points.forEach(add);
+  return {
+    add,
+    sizesWith({ lat, lng }) {
+      const { area = 0, perimeter } = outline.TestPoint(lat, lng, false, true);
+      return { areaM2: Math.abs(area), lengthM: perimeter };
+    },
+  };
+}
+
 const EARTH_M2 = 510_065_621_724_088.4;
 
 /** A ring parts the Earth in two; this is the smaller part, given any sum of signed areas that make up the ring. */

@@ -14,6 +14,7 @@
 //   fields(shape)             what an exported file needs beside the outline
 //   edges(shape, viewport)    the screen edges that carry a length (see screenEdges.js)
 //   guides(shape)             lines that a picture shows beside the outline
+//   nearestOnCurve(shape, point)         where a curved outline comes nearest, or null
 //   handles(shape, edges, viewport)      what a finger can take: { type, ring, index, x, y }
 //   moveHandle(shape, handle, point)     the shape with that handle at `point`
 //   addPoint(drawing, point, viewport?)  what a tap, a typed point or a fix does

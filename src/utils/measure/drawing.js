@@ -58,7 +58,7 @@ export function insertCorner(drawing, { ring, index }, point) {
 export const moveHandle = (drawing, handle, point) => kindOf(drawing).moveHandle(drawing, handle, point);
 
 /** A finished cut-out goes with its third corner, and the whole drawing with the outline's last. */
-export function removeHandle(drawing, { ring, index }) {
+export function removeCorner(drawing, { ring, index }) {
   const next = changeRing(drawing, ring, (points) => points.filter((_point, number) => number !== index));
   if (next.points.length === 0) return emptyDrawing(drawing.kind);
   if (ring === 0 || ring === drawing.activeRing || next.holes[ring - 1].length >= area.minPoints) return next;

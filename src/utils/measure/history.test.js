@@ -11,7 +11,7 @@ const add = (drawing, point) => edits.addPoints(drawing, [point]);
 const reset = (_drawing, _point, pick) => edits.emptyDrawing(pick % 4 ? "area" : "distance");
 const EDITS = [
   ...Array(6).fill(add),
-  ...[edits.insertCorner, edits.moveHandle, edits.removeHandle, edits.removeHandle].map(onCorner),
+  ...[edits.insertCorner, edits.moveHandle, edits.removeCorner, edits.removeCorner].map(onCorner),
   edits.beginCutOut,
   edits.endCutOut,
   reset,

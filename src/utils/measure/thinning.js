@@ -1,6 +1,8 @@
 // Fewer points for the same line, by the Douglas-Peucker rule. The points kept are the line's own.
-import { gapBetween, gapToSegment, planeAround } from "../geo/plane.js";
-import { activePoints, addPoints, isPolygon, MAX_CORNERS, roomIn } from "./drawing.js";
+import { closeLoop } from "../geo/closeLoop.js";
+import { gapToSegment, planeAround } from "../geo/plane.js";
+import { kindOf } from "../geo/shape.js";
+import { emptyDrawing, isPolygon, MAX_CORNERS } from "./drawing.js";
 
 /** Each inner point that strays more than `tolerance`, ranked never above the point that split its stretch. */
 function rankPoints(spots, tolerance) {
@@ -21,36 +23,18 @@ function rankPoints(spots, tolerance) {
   return ranked;
 }
 
-/** Keeps the ends and the points that matter most: those off the line by over `toleranceM`, `maxCount` at most. */
-function thinPoints(points, { toleranceM, maxCount }) {
-  if (points.length <= 2 || maxCount < 2) return points.slice(0, maxCount);
-  const inner = rankPoints(points.map(planeAround(points)), toleranceM)
+/** The indexes to keep: the ends, and the spots that are off the line by over `tolerance`, `maxCount` at most. */
+export function keptIndexes(spots, tolerance, maxCount = Infinity) {
+  if (spots.length <= 2 || maxCount < 2) return spots.slice(0, maxCount).map((_spot, index) => index);
+  const inner = rankPoints(spots, tolerance)
     .sort((a, b) => b.rank - a.rank)
     .slice(0, maxCount - 2)
-    .sort((a, b) => a.index - b.index);
-  return [points[0], ...inner.map(({ index }) => points[index]), points.at(-1)];
+    .map(({ index }) => index);
+  return [0, ...inner.sort((a, b) => a - b), spots.length - 1];
 }
 
-// A line that comes back within this share of its reach has closed its loop.
-const CLOSING_SHARE = 0.1;
-
-/** A hand or a walker that closes a loop runs on past its start, which would cross the first edge. This stops short. */
-function withoutOvershoot(points) {
-  const spots = points.map(planeAround(points));
-  const gaps = spots.map((spot) => gapBetween(spots[0], spot));
-  const reach = gaps.reduce((widest, gap) => Math.max(widest, gap), 0);
-  let closest = gaps.indexOf(reach);
-  for (let index = closest; index < gaps.length; index++) if (gaps[index] < gaps[closest]) closest = index;
-  const isLoop = gaps[closest] < CLOSING_SHARE * reach && gaps.slice(closest).every((gap) => gap < reach / 2);
-  return isLoop && closest < points.length - 1 ? points.slice(0, closest) : points;
-}
-
-/** `drawing` with a traced or walked `line` added, thinned to points that can be edited. */
-export function addLine(drawing, line, toleranceM) {
-  const isWholeRing = isPolygon(drawing) && activePoints(drawing).length === 0 && line.length > 3;
-  const points = isWholeRing ? withoutOvershoot(line) : line;
-  return addPoints(drawing, thinPoints(points, { toleranceM, maxCount: roomIn(drawing) }));
-}
+export const thinPoints = (points, { toleranceM, maxCount }) =>
+  keptIndexes(points.map(planeAround(points)), toleranceM, maxCount).map((index) => points[index]);
 
 export const hasTooManyCorners = (shape) => isPolygon(shape) && shape.points.length > MAX_CORNERS;
 
@@ -59,4 +43,13 @@ export function simplifiedCopy(drawing) {
   const thin = (ring) =>
     ring.length > MAX_CORNERS ? thinPoints(ring, { toleranceM: 0, maxCount: MAX_CORNERS }) : ring;
   return { ...drawing, points: thin(drawing.points), holes: drawing.holes.map(thin), measurementId: null };
+}
+
+/** An area and a path keep their points on becoming each other. Either way it is a new shape, without cut-outs. */
+export function asKind(drawing, kind) {
+  if (drawing.kind === kind) return drawing;
+  const empty = emptyDrawing(kind);
+  if (!kindOf(drawing).hasCorners || !kindOf(empty).hasCorners) return empty;
+  const changed = { ...drawing, kind, holes: [], activeRing: 0, measurementId: null };
+  return hasTooManyCorners(changed) ? simplifiedCopy({ ...changed, points: closeLoop(drawing.points) }) : changed;
 }

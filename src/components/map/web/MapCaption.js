@@ -12,6 +12,7 @@ export default function MapCaption({ credit, note, inset }) {
       )}
       {Boolean(credit) && (
         <AppText
+          testID="map-credit"
           variant="tiny"
           allowFontScaling={false}
           className="rounded-pill bg-glass px-1 font-regular tracking-tight"

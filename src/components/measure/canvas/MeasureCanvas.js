@@ -9,7 +9,7 @@ import { useToolStore } from "../../../state/measure/toolStore";
 import { shapeColor } from "../../../theme/shapeColor";
 import { mapShapesOf } from "../../../utils/measure/drawing";
 import MapSurface from "../../map/MapSurface";
-import LiveLayer from "../overlay/LiveLayer";
+import LiveLayer from "../overlay/live/LiveLayer";
 import RestingLayer from "../overlay/RestingLayer";
 import { useActiveTool } from "../tools/useActiveTool";
 import { useCanvasMapType } from "./useCanvasMapType";

@@ -1,13 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useLayoutEffect, useState } from "react";
 import { useViewpointStore } from "../../../state/map/viewpointStore";
-import { setMeasureView, settleViewpoint } from "../../../state/measure/measureViewStore";
-import { usePreviewStore } from "../../../state/measure/previewStore";
+import { setMeasureView, settleViewpoint, useMeasureViewStore } from "../../../state/measure/measureViewStore";
 
 const onViewpointChange = (viewpoint) => setMeasureView({ viewpoint });
 
-// A drag that scrolls the map settles it on the lift. Until then the touched handle must stay as it is.
-const onViewpointIdle = (viewpoint) => usePreviewStore.getState().preview || settleViewpoint(viewpoint);
+const onViewpointIdle = (viewpoint) => useMeasureViewStore.getState().isSteered || settleViewpoint(viewpoint);
 
 /** MapSurface's viewpoint props, for a map that opens wherever the Map screen was left. */
 export function useCanvasViewpoint(mapRef) {

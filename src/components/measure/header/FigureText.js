@@ -1,8 +1,7 @@
 import { useTranslation } from "../../../state/app/languageStore";
 import { textScale } from "../../../theme/scale";
 import AppText from "../../common/AppText";
-import LiveText from "./LiveText";
-import { useFigure } from "./useFigure";
+import { LiveText, useFigure } from "./useFigure";
 
 // A figure is never cut short: a long one takes smaller type. Each size comes with the width of its average letter.
 const SIZES = [

@@ -2,8 +2,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { useSettingsStore } from "../../../state/app/settingsStore";
 import { SMALLER_UNITS, UNIT_SIZES } from "../../../utils/units/units";
 import AppText from "../../common/AppText";
-import LiveText from "./LiveText";
-import { useFigure } from "./useFigure";
+import { LiveText, useFigure } from "./useFigure";
 
 /** Two decimals of "0.03 ha" say little, so a figure under one of its unit is repeated in a smaller one. */
 export default function FinerFigure({ field, setting }) {

@@ -1,22 +1,28 @@
-import { StyleSheet, View } from "react-native";
-import { useMeasureViewStore, viewportOf } from "../../../state/measure/measureViewStore";
+import { Platform, StyleSheet, View } from "react-native";
+import { driftOf, isMapMoving, useMeasureViewStore } from "../../../state/measure/measureViewStore";
 
-const ZOOM_SLACK = 0.005;
+// A phone's map tells where it is a frame or two late, so what followed it would trail the outline.
+const CAN_KEEP_UP = Platform.OS === "web";
+
+function transformOf(view) {
+  if (!isMapMoving(view)) return "still";
+  const { x, y, isZooming } = driftOf(view);
+  return CAN_KEEP_UP && !isZooming ? `translateX(${x}px) translateY(${y}px)` : "hidden";
+}
 
 /**
- * Slides what was laid out for the resting viewpoint along with a pan, and hides it during a zoom. So a frame costs one
- * style change, however many handles there are.
+ * Slides what was laid out for the resting viewpoint along with a pan, or hides it until the map rests. So a frame
+ * costs one style change at most, however many handles there are.
  */
 export default function FollowMap({ children }) {
-  const viewpoint = useMeasureViewStore((state) => state.viewpoint);
-  const restingViewpoint = useMeasureViewStore((state) => state.restingViewpoint);
-  const { x, y } = viewportOf(viewpoint, { width: 0, height: 0 }).project(restingViewpoint);
-  const opacity = Math.abs(viewpoint.zoom - restingViewpoint.zoom) > ZOOM_SLACK ? 0 : 1;
+  const transform = useMeasureViewStore(transformOf);
+  const style = { still: null, hidden: { opacity: 0 } };
   return (
     <View
-      pointerEvents="box-none"
+      testID="follow-map"
+      pointerEvents={transform === "still" ? "box-none" : "none"}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, { opacity, transform: [{ translateX: x }, { translateY: y }] }]}
+      style={[StyleSheet.absoluteFill, transform in style ? style[transform] : { transform }]}
     >
       {children}
     </View>

@@ -1,44 +1,79 @@
 import { useMemo } from "react";
-import { Path } from "react-native-svg";
+import { Platform, StyleSheet, View } from "react-native";
+import Svg, { G, Path } from "react-native-svg";
+import { useShallow } from "zustand/react/shallow";
 import { useMeasureOptionsStore } from "../../../state/measure/measureOptionsStore";
 import { useMeasureViewStore, viewportOf } from "../../../state/measure/measureViewStore";
+import { usePreviewStore } from "../../../state/measure/previewStore";
+import { COLORS } from "../../../theme/tokens";
 import { faultyLines, figuresOf } from "../../../utils/measure/figures";
-import { layOutDrawing } from "../../../utils/measure/touch/handles";
 import { linesPath } from "../../../utils/measure/overlay/svgPaths";
+import { layOutDrawing } from "../../../utils/measure/touch/handles";
+import { NEEDS_SHIELDS } from "../../map/touchProps";
 import UnrecordedEdges from "../gps/UnrecordedEdges";
+import TouchShields from "../touch/TouchShields";
+import EdgeLabels from "./EdgeLabels";
 import FollowMap from "./FollowMap";
 import Handles from "./Handles";
-import { faultStrokes } from "./markStrokes";
-import RestingLabels from "./RestingLabels";
-import Sheet from "./Sheet";
-import Strokes from "./Strokes";
-import { NEEDS_SHIELDS } from "../../map/touchProps";
-import TouchShields from "../touch/TouchShields";
+
+// A browser then slides the sheet along with a pan, and does not paint it anew.
+const OWN_LAYER = Platform.select({ web: { contain: "strict", willChange: "transform" } });
+
+/** As a drag starts, the labels that it makes stale go and the others fade. No move changes them again. */
+function RestingLabels({ labels }) {
+  const stale = usePreviewStore(useShallow(({ preview }) => preview?.replaces));
+  return (
+    <G opacity={stale ? 0.45 : 1}>
+      <EdgeLabels labels={labels.filter(({ key }) => !stale?.includes(key))} />
+    </G>
+  );
+}
+
+/** Marks edges that cross. The white dashes tell them from the orange ones without relying on colour. */
+function Faults({ drawing, viewport }) {
+  const d = linesPath(faultyLines(drawing, figuresOf(drawing).edges), viewport);
+  if (!d) return null;
+  return (
+    <G fill="none" strokeLinejoin="round">
+      <Path d={d} stroke={COLORS.dangerBright} strokeWidth={6} testID="crossing-edges" />
+      <Path d={d} stroke={COLORS.white} strokeWidth={2} strokeDasharray="6 6" />
+    </G>
+  );
+}
 
 /** The handles, labels and warnings of the drawing at rest. The map itself draws its lines. */
 export default function RestingLayer({ drawing, tool, color, labelOptions }) {
   const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const size = useMeasureViewStore((state) => state.size);
   const showLabels = useMeasureOptionsStore((state) => state.showLabels);
-  const viewport = useMemo(() => viewportOf(viewpoint, size), [viewpoint, size]);
+  const viewport = viewportOf(viewpoint, size);
+  const layOut = tool.layOut ?? layOutDrawing;
+  const hasHandles = Boolean(tool.layOut) || !tool.isExclusive;
   const { handles, labels, guides } = useMemo(
-    () => layOutDrawing(drawing, viewport, labelOptions),
-    [drawing, viewport, labelOptions],
+    () => layOut(drawing, viewport, labelOptions),
+    [layOut, drawing, viewport, labelOptions],
   );
 
   return (
-    <FollowMap>
-      <Sheet viewport={viewport} testID="resting-layer">
-        {guides.length > 0 && (
-          <Path d={linesPath(guides, viewport)} stroke={color} strokeWidth={2} strokeDasharray="5 5" />
-        )}
-        <UnrecordedEdges drawing={drawing} viewport={viewport} />
-        <Strokes strokes={faultStrokes(faultyLines(drawing, figuresOf(drawing).edges), viewport)} />
-        {!tool.isExclusive && <Handles handles={handles} color={color} />}
-        {showLabels && <RestingLabels labels={labels} viewpoint={viewpoint} />}
-        {tool.Overlay && <tool.Overlay viewport={viewport} color={color} />}
-      </Sheet>
-      {NEEDS_SHIELDS && !tool.isExclusive && <TouchShields handles={handles} isWhole={tool.holdsMap} />}
-    </FollowMap>
+    <>
+      <FollowMap>
+        <View pointerEvents="none" testID="resting-layer" style={[StyleSheet.absoluteFill, OWN_LAYER]}>
+          <Svg width={viewport.width} height={viewport.height}>
+            {guides.length > 0 && (
+              <Path d={linesPath(guides, viewport)} stroke={color} strokeWidth={2} strokeDasharray="5 5" />
+            )}
+            <UnrecordedEdges drawing={drawing} viewport={viewport} />
+            <Faults drawing={drawing} viewport={viewport} />
+            {hasHandles && <Handles handles={handles} color={color} />}
+            {showLabels && <RestingLabels labels={labels} />}
+            {tool.Overlay && <tool.Overlay viewport={viewport} color={color} />}
+          </Svg>
+        </View>
+        {NEEDS_SHIELDS && hasHandles && !tool.holdsMap && <TouchShields handles={handles} />}
+      </FollowMap>
+      {NEEDS_SHIELDS && tool.holdsMap && (
+        <View testID="touch-shield" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </>
   );
 }

@@ -11,6 +11,7 @@
 //   isExclusive          its Panel is the whole panel, and the drawing has no handles and takes no touches
 //   touch(scene, spot)   gives a touch's callbacks in place of the drawing's (see touch/beginTouch.js)
 //   showsPoints          the favorites in view have their pins
+//   layOut(drawing, viewport, labelOptions)   its own { handles, labels, guides }, in place of the drawing's
 //   holdsMap             one finger never pans the map
 //   Overlay              draws in the sheet that follows the map, with { viewport, color }
 import { editDrawing } from "../../../state/measure/drawingStore";

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { translate } from "../../../state/app/languageStore";
+import { shieldLastTap } from "../../../state/app/lastTapStore";
 import { postNotice } from "../../../state/app/noticeStore";
 import { requestLocation } from "../../../state/gps/locationStore";
 import { startTool } from "../../../state/measure/toolStore";
@@ -10,6 +11,8 @@ export function useToolMenu() {
 
   async function pick(row) {
     setOpen(null);
+    // The tile goes, and leaves the map under the finger.
+    shieldLastTap();
     if (row.needsLocation && (await requestLocation()) !== "granted") return setOpen("location");
     let tool = row;
     try {

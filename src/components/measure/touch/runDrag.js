@@ -1,11 +1,16 @@
 import { haptics } from "../../../services/device/haptics";
 import { currentDrawing, editDrawing } from "../../../state/measure/drawingStore";
 import { useMeasureOptionsStore } from "../../../state/measure/measureOptionsStore";
-import { currentViewport, settleViewpoint, useMeasureViewStore } from "../../../state/measure/measureViewStore";
-import { showPreview } from "../../../state/measure/previewStore";
+import {
+  currentViewport,
+  startSteering,
+  stopSteering,
+  useMeasureViewStore,
+} from "../../../state/measure/measureViewStore";
+import { showPreview, usePreviewStore } from "../../../state/measure/previewStore";
 import { scaled } from "../../../theme/scale";
-import { scrollSpeed } from "../../../utils/measure/touch/edgeScroll";
-import { liveLabels } from "../../../utils/measure/overlay/liveLabels";
+import { watchEdges } from "../../../utils/measure/touch/edgeScroll";
+import { liveLabels, loupeSpot } from "../../../utils/measure/overlay/liveLabels";
 import { createSnapper } from "../../../utils/measure/touch/snapping";
 import { shiftViewpoint } from "../../../utils/geo/viewport";
 
@@ -13,37 +18,55 @@ import { shiftViewpoint } from "../../../utils/geo/viewport";
 const AIM_LIFT = scaled(52);
 const LONGEST_FRAME_S = 0.1;
 
+/** Gives a function that keeps the loupe's picture up with the map, taking one at a time. */
+function followPicture(map) {
+  let [taken, isBusy] = [null, false];
+  return async (viewport) => {
+    if (viewport === taken || isBusy) return;
+    [taken, isBusy] = [viewport, true];
+    // Without a picture, the loupe shows only its crosshair.
+    const uri = await map.snapshot().catch(() => null);
+    isBusy = false;
+    if (uri && usePreviewStore.getState().preview?.viewport === viewport)
+      usePreviewStore.setState({ picture: { uri, viewport } });
+  };
+}
+
 /**
  * Carries a drag (see utils/measure/touch/drags.js) from the first move to the lift: aims, snaps to `neighbors`, scrolls
- * the `map` near the screen's edge, and shows the preview.
+ * the `map` near the screen's edge, and shows the preview. `grip` is the { x, y } from the finger to the handle that it
+ * took, which then moves just as the finger does. Without one, an aimed drag aims above the finger.
  */
-export function runDrag(drag, { map, neighbors, labelOptions }) {
+export function runDrag(drag, { map, neighbors, labelOptions }, grip) {
   const before = currentDrawing();
-  const canSnap = drag.isAimed && useMeasureOptionsStore.getState().isSnapping;
+  const canSnap = (drag.canSnap ?? drag.isAimed) && useMeasureOptionsStore.getState().isSnapping;
+  const insets = useMeasureViewStore.getState();
+  const speedAt = drag.holdsMapStill ? () => null : watchEdges(insets.size, insets);
+  const takePicture = followPicture(map);
   let finger, speed, frame, snapper;
   let hasSnapped = false;
+  startSteering();
 
   function snap(aim, viewport) {
-    if (!canSnap || speed) return null;
-    const { viewpoint } = useMeasureViewStore.getState();
-    if (snapper?.viewpoint !== viewpoint) snapper = { viewpoint, find: createSnapper(neighbors, viewport) };
+    if (!canSnap || speed || neighbors.length === 0) return null;
+    if (snapper?.viewport !== viewport) snapper = { viewport, find: createSnapper(neighbors, viewport) };
     return snapper.find(aim);
   }
 
   function update() {
     const viewport = currentViewport();
-    const aim = { x: finger.x, y: finger.y - (drag.isAimed && !finger.isMouse ? AIM_LIFT : 0) };
-    speed = scrollSpeed({ finger, aim }, viewport, useMeasureViewStore.getState());
-    const snapped = snap(aim, viewport);
+    const needsRoom = drag.isAimed && !finger.isMouse;
+    const offset = grip ?? { x: 0, y: needsRoom ? -AIM_LIFT : 0 };
+    const spot = { x: finger.x + offset.x, y: finger.y + offset.y };
+    speed = speedAt({ finger, aim: spot });
+    const snapped = snap(spot, viewport);
     if (snapped && !hasSnapped) haptics.light();
     hasSnapped = Boolean(snapped);
-    const preview = {
-      ...drag.move(snapped ?? viewport.unproject(aim)),
-      viewport,
-      hasSnapped,
-      aim: drag.isAimed && (snapped ? viewport.project(snapped) : aim),
-    };
-    showPreview({ ...preview, labels: liveLabels(preview, labelOptions) });
+    const aim = drag.isAimed && (snapped ? viewport.project(snapped) : spot);
+    const loupe = needsRoom && grip && !speed && loupeSpot(aim, viewport, insets.top, labelOptions.scale);
+    const preview = { ...drag.move(snapped ?? viewport.unproject(spot), viewport), viewport, hasSnapped, aim, loupe };
+    showPreview({ ...preview, labels: preview.labels ?? liveLabels(preview, labelOptions) });
+    if (loupe) takePicture(viewport);
   }
 
   // A phone's map reports its viewpoint a frame or two late, so each step starts from the last one asked for.
@@ -71,7 +94,7 @@ export function runDrag(drag, { map, neighbors, labelOptions }) {
       // Another finger may have pressed Undo meanwhile.
       if (isCompleted && currentDrawing() === before && editDrawing(drag.finish)) haptics.medium();
       showPreview(null);
-      settleViewpoint(useMeasureViewStore.getState().viewpoint);
+      stopSteering();
     },
   };
 }

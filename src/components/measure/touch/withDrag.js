@@ -1,9 +1,9 @@
 import { runDrag } from "./runDrag";
 
-/** Adds the callbacks that run a drag, once `start(drag)` is called, and that keep the map still till the lift. */
+/** Adds the callbacks that run a drag, once `start(drag, grip)` is called, and that keep the map still till the lift. */
 export function withDrag(scene, describe) {
   let running = null;
-  const start = (drag) => (running = runDrag(drag, scene));
+  const start = (drag, grip) => (running = runDrag(drag, scene, grip));
   const callbacks = describe(start);
   return {
     ...callbacks,

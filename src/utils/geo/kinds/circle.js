@@ -1,5 +1,5 @@
 import { clamp } from "../../math.js";
-import { metersBetween, pointAt } from "../geodesic.js";
+import { bearingBetween, metersBetween, pointAt } from "../geodesic.js";
 import { isOnScreen, screenEdge } from "../screenEdges.js";
 import { wrapLng } from "../viewport.js";
 
@@ -54,6 +54,7 @@ export const circle = {
   fields: ({ points: [center], radiusM }) => ({ radius_m: radiusM, center_lat: center.lat, center_lng: center.lng }),
   edges,
   guides: (shape) => [[shape.points[0], rimAt(shape, 90)]],
+  nearestOnCurve: (shape, point) => rimAt(shape, bearingBetween(shape.points[0], point)),
   handles: (shape, [{ a, b }]) => [
     { type: "rim", ring: 0, index: 0, ...b },
     { type: "center", ring: 0, index: 0, ...a },

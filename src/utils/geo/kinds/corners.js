@@ -42,8 +42,12 @@ export function withCorners({ hasArea, minPoints, maxPoints }) {
     fields: () => ({}),
     edges: (shape, viewport) => edgesInView(ringsOf(shape), hasArea, viewport),
     guides: () => [],
+    nearestOnCurve: () => null,
     handles(shape, edges, viewport) {
-      const splittable = edges.filter(({ ring }) => hasRoom(shape, ring));
+      // While a cut-out is drawn, no other ring takes a corner.
+      const splittable = edges.filter(
+        ({ ring }) => hasRoom(shape, ring) && (!shape.activeRing || ring === shape.activeRing),
+      );
       return [...midpointHandles(splittable, viewport), ...cornerHandles(shape, viewport)];
     },
     moveHandle: (shape, { ring, index }, point) =>

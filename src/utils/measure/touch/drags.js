@@ -1,14 +1,16 @@
-// A drag runs from a finger's first move to its lift. `move(point)` gives a preview without changing the drawing, and `finish()` the new drawing.
+// A drag runs from a finger's first move to its lift. `move(point, viewport)` gives a preview without changing the drawing, and
+// `finish()` the new drawing. One that `isAimed` has a crosshair, one that `canSnap` (as aimed ones do) is pulled to
+// saved shapes, and one that `holdsMapStill` does not scroll the map at the screen's edge.
 // A preview is { figures, edges, lines, faults, replaces }: `edges` ({ from, to, meters }) get labels, `lines` (lists of
 // points) are only drawn, `faults` are the [from, to] of edges that cross, and `replaces` names the labels now stale.
+// Its `trail`, if any, holds lists of lines that will not change again, and any `labels` stand in for those of the edges.
 import { pointBetween } from "../../geo/geodesic.js";
 import { kindOf, ringsOf } from "../../geo/shape.js";
 import { activePoints, addAt, insertCorner, moveHandle, pointOf } from "../drawing.js";
 import { faultyLines, figuresOf, neighborsOf, watchFigures } from "../figures.js";
 import { edgeKey } from "../overlay/labelLayout.js";
-import { addLine } from "../thinning.js";
 
-const NOTHING = { edges: [], lines: [], faults: [], replaces: [] };
+export const EMPTY_PREVIEW = { edges: [], lines: [], faults: [], replaces: [] };
 
 /** `isNew` tells that the corner is not in the drawing at rest, where it replaces one edge and not two. */
 function cornerDrag(drawing, corner, isNew) {
@@ -26,7 +28,7 @@ function cornerDrag(drawing, corner, isNew) {
       place = point;
       const figures = figuresAt(point);
       return {
-        ...NOTHING,
+        ...EMPTY_PREVIEW,
         figures,
         replaces,
         edges: neighbors.map((from, side) => ({ from, to: point, meters: figures.sidesM[side] })),
@@ -44,12 +46,13 @@ function wholeDrag(drawing, handle) {
   let moved = drawing;
   return {
     isAimed,
+    canSnap: true,
     move(point) {
       moved = moveHandle(drawing, handle, point);
       const outline = kind.outline(moved);
       const figures = { ...figuresOf(moved), ...kind.dimensions(moved) };
       const edges = isAimed ? [] : [{ from: moved.points[0], to: point, meters: figures.radius }];
-      return { ...NOTHING, figures, replaces: [edgeKey({ index: 0 })], edges, lines: [[...outline, outline[0]]] };
+      return { ...EMPTY_PREVIEW, figures, replaces: [edgeKey({ index: 0 })], edges, lines: [[...outline, outline[0]]] };
     },
     finish: () => moved,
   };
@@ -71,21 +74,4 @@ export function dragForHandle(drawing, handle) {
   if (!kindOf(drawing).hasCorners) return wholeDrag(drawing, handle);
   const isNew = handle.type === "midpoint";
   return cornerDrag(isNew ? splitEdge(drawing, handle) : drawing, handle, isNew);
-}
-
-/** Follows the finger freehand, and keeps the points that are off the line by more than `toleranceM`. */
-export function tracingDrag(drawing, toleranceM) {
-  const traced = [];
-  const finish = () => addLine(drawing, traced, toleranceM);
-  return {
-    isAimed: false,
-    move(point) {
-      traced.push(point);
-      const { areaM2, lengthM } = figuresOf(finish());
-      // The edge that would close an area crosses the line at times, which is no news until the finger lifts.
-      const figures = { areaM2, lengthM, problems: [] };
-      return { ...NOTHING, figures, lines: [[...activePoints(drawing).slice(-1), ...traced]] };
-    },
-    finish,
-  };
 }

@@ -1,15 +1,23 @@
+import { clamp } from "../../math.js";
+
 const ZONE = 32;
 const TOP_SPEED = 420;
-
-const push = (position, low, high) =>
-  Math.min(1, Math.max(0, position - (high - ZONE)) / ZONE) - Math.min(1, Math.max(0, low + ZONE - position) / ZONE);
+// A finger that starts near an edge must go this much nearer, so that a nudge there is only a nudge.
+const APPROACH = 16;
 
 /**
- * How fast the map scrolls under a drag, in points a second, or null. It starts where the `finger` nears a side or the
- * panel, or where the crosshair at `aim` nears the header. `insets` are the heights that those two cover.
+ * Gives a function for how fast the map scrolls under a drag, in points a second, or null. It starts where the `finger`
+ * nears a side or the panel, or where the crosshair at `aim` nears the header. `insets` are the heights that those cover.
  */
-export function scrollSpeed({ finger, aim }, { width, height }, insets) {
-  const x = push(finger.x, 0, width);
-  const y = push(aim.y, insets.top, Infinity) + push(finger.y, -Infinity, height - insets.bottom + ZONE / 2);
-  return x === 0 && y === 0 ? null : { x: x * TOP_SPEED, y: y * TOP_SPEED };
+export function watchEdges({ width, height }, insets) {
+  const farthest = {};
+  function push(side, room) {
+    farthest[side] = Math.max(farthest[side] ?? room, room);
+    return clamp((Math.min(ZONE, farthest[side] - APPROACH) - room) / ZONE, 0, 1);
+  }
+  return ({ finger, aim }) => {
+    const x = push("right", width - finger.x) - push("left", finger.x);
+    const y = push("bottom", height - insets.bottom + ZONE / 2 - finger.y) - push("top", aim.y - insets.top);
+    return x === 0 && y === 0 ? null : { x: x * TOP_SPEED, y: y * TOP_SPEED };
+  };
 }

@@ -5,11 +5,19 @@ import { labelEdges } from "../overlay/labelLayout.js";
 
 export const GRAB_RADIUS = 22;
 const HANDLE_SIZE = 10;
+// A dot as drawn, and a little more for a finger's aim.
+const DOT_RADIUS = 11;
+
+// A touch asks for what was just laid out.
+const known = new WeakMap();
 
 function partsOf(drawing, viewport) {
   if (drawing.points.length === 0) return { edges: [], handles: [] };
-  const edges = kindOf(drawing).edges(drawing, viewport);
-  return { edges, handles: kindOf(drawing).handles(drawing, edges, viewport) };
+  if (known.get(drawing)?.viewport !== viewport) {
+    const edges = kindOf(drawing).edges(drawing, viewport);
+    known.set(drawing, { viewport, edges, handles: kindOf(drawing).handles(drawing, edges, viewport) });
+  }
+  return known.get(drawing);
 }
 
 export const handlesOf = (drawing, viewport) => partsOf(drawing, viewport).handles;
@@ -22,15 +30,24 @@ export function layOutDrawing(drawing, viewport, { avoid = [], ...options }) {
   return { handles, labels, guides: edges.filter((edge) => edge.isGuide).map(({ from, to }) => [from, to]) };
 }
 
-/** The handle nearest to `spot` within a finger's reach, or null. */
+/** The handle nearest to `spot` within a finger's reach, or null. The reach is square, as a view over it is. */
 export function handleAt(handles, spot) {
-  let [nearest, nearestGap] = [null, GRAB_RADIUS];
+  let [nearest, nearestGap] = [null, Infinity];
   for (const handle of handles) {
+    if (Math.abs(handle.x - spot.x) > GRAB_RADIUS || Math.abs(handle.y - spot.y) > GRAB_RADIUS) continue;
     const gap = gapBetween(handle, spot);
     if (gap < nearestGap) [nearest, nearestGap] = [handle, gap];
   }
   return nearest;
 }
 
-/** Whether a touch that took hold of `handle` missed its dot, and so was likely meant for the ground beside it. */
-export const isBeside = (handle, spot) => gapBetween(handle, spot) > HANDLE_SIZE;
+/**
+ * What a tap or a hold at `spot` is meant for, though a drag from there would take `handle`: "handle", the "ground"
+ * beside it, or ground that is "tooClose" to a corner of the same ring to tell.
+ */
+export function targetOf(drawing, handle, spot) {
+  const gap = gapBetween(handle, spot);
+  if (gap <= DOT_RADIUS) return "handle";
+  const isOwnPoint = handle.type !== "midpoint" && handle.ring === drawing.activeRing;
+  return isOwnPoint && gap < GRAB_RADIUS ? "tooClose" : "ground";
+}

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { SAMPLE_ORIGIN, sampleMeasurement } from "../../../../test/sampleMeasurements";
-import { metersBetween } from "../../geo/geodesic";
+import { metersBetween, pointAt } from "../../geo/geodesic";
 import { createViewport } from "../../geo/viewport";
 import { createSnapper } from "./snapping";
 
@@ -33,4 +33,14 @@ test("a path has no closing edge to snap to", () => {
   const onClosingEdge = { x: start.x, y: start.y - 50 };
   expect(createSnapper([field], viewport)(onClosingEdge)).not.toBeNull();
   expect(createSnapper([{ ...field, kind: "distance" }], viewport)(onClosingEdge)).toBeNull();
+});
+
+test("a saved circle pulls to its true rim and to its centre", () => {
+  const circle = { kind: "circle", points: [SAMPLE_ORIGIN], radiusM: 100 };
+  const snapAt = (bearing, meters) =>
+    createSnapper([circle], viewport)(viewport.project(pointAt(SAMPLE_ORIGIN, bearing, meters)));
+  for (const bearing of [0, 47, 90, 200])
+    expect(metersBetween(SAMPLE_ORIGIN, snapAt(bearing, 104))).toBeCloseTo(100, 6);
+  expect(snapAt(10, 5)).toEqual(SAMPLE_ORIGIN);
+  expect(snapAt(90, 50)).toBeNull();
 });

@@ -21,7 +21,7 @@ import { useCanvasViewpoint } from "./useCanvasViewpoint";
 const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && setMeasureView({ size: layout });
 
 /** The map with the drawing on it. `saved` holds the saved `shapes` to draw and those `inView` to snap to. */
-export default function MeasureCanvas({ mapRef, saved }) {
+export default function MeasureCanvas({ mapRef, pins, saved }) {
   const drawing = useDrawing();
   const tool = useActiveTool();
   const toolShapes = useToolStore((state) => state.shapes);
@@ -55,6 +55,7 @@ export default function MeasureCanvas({ mapRef, saved }) {
         isFlat
         mapType={mapType}
         shapes={shapes}
+        pins={pins}
         userFix={fix}
         creditInset={bottom}
         {...viewpointProps}

@@ -28,6 +28,7 @@ import {
 } from "../../../utils/measure/drawing";
 import PositionRows from "../gps/PositionRows";
 import WalkRows from "../gps/WalkRows";
+import { pegTool } from "../peg/pegTool";
 import { DrawingDetailsModal, DrawingShareModal } from "./DrawingModals";
 import { pointTool } from "./point/pointTool";
 import { touchToTrace } from "./trace/touchToTrace";
@@ -71,6 +72,7 @@ export const TOOLS = [
     isExclusive: true,
   },
   pointTool,
+  pegTool,
   {
     name: "details",
     icon: "list-outline",

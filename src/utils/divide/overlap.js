@@ -1,69 +1,73 @@
 // How much ground a list of shapes covers more than once.
 import Flatbush from "flatbush";
 import { footprintOf } from "../geo/footprint.js";
-import { kindOf, measureShape } from "../geo/shape.js";
+import { kindOf, measureShape, ringsOf } from "../geo/shape.js";
 import { wrapLng } from "../geo/viewport.js";
 import { groundOf } from "./ground.js";
-import { unite } from "./plane/overlay.js";
-import { sum } from "./plane/rings.js";
-import { sharedArea, traceEdges } from "./sharedArea.js";
+import { compareRegions, coveredPart, traceRegion } from "./plane/coverage.js";
+import { oriented, sum } from "./plane/rings.js";
 
-// Less than this share of the smaller shape is two surveys of one boundary.
-const LEAST_OVERLAP = 1e-5;
-// Over more degrees than this, or nearer a pole, edges are not straight in latitude and longitude.
-const [WIDEST_DEGREES, HIGHEST_LAT] = [0.5, 85];
+// An overlap that is thinner than this, on average along all edges, is rounding.
+const ROUNDING_M = 1e-5;
+// Over more degrees than this an edge bows out of its ends' box, and nearer a pole a ring may go round it.
+const [WIDEST_DEGREES, HIGHEST_LAT] = [0.25, 85];
 
-const isCurved = ({ south, north, halfSpan }) =>
-  Math.max(north - south, 2 * halfSpan) > WIDEST_DEGREES || Math.max(north, -south) > HIGHEST_LAT;
+const spanOf = ({ south, north, halfSpan }) => Math.max(north - south, 2 * halfSpan);
 
-/** The groups of two or more shapes that overlap, directly or through others. */
-function findClusters(shapes) {
-  const footprints = shapes.map(footprintOf);
-  const boxOf = ({ south, north, middle, halfSpan }, turn) => {
-    const lng = wrapLng(middle.lng) + turn;
-    return [lng - halfSpan, south < -HIGHEST_LAT ? -90 : south, lng + halfSpan, north > HIGHEST_LAT ? 90 : north];
-  };
-  const index = new Flatbush(shapes.length);
-  for (const footprint of footprints) index.add(...boxOf(footprint, 0));
-  index.finish();
-
-  const traces = [];
-  const traceOf = (number) => (traces[number] ??= traceEdges(shapes[number]));
-  function doOverlap(a, b) {
-    if (isCurved(footprints[a]) || isCurved(footprints[b])) return true;
-    return sharedArea(traceOf(a), traceOf(b)) > LEAST_OVERLAP * Math.min(traceOf(a).area, traceOf(b).area);
-  }
-
-  const seen = new Set();
-  const clusters = [];
-  for (let first = 0; first < shapes.length; first++) {
-    if (seen.has(first)) continue;
-    seen.add(first);
-    const cluster = [first];
-    for (const member of cluster) {
-      for (const other of [0, 360, -360].flatMap((turn) => index.search(...boxOf(footprints[member], turn)))) {
-        if (seen.has(other) || !doOverlap(member, other)) continue;
-        seen.add(other);
-        cluster.push(other);
-      }
-    }
-    if (cluster.length > 1) clusters.push(cluster.map((number) => shapes[number]));
-  }
-  return clusters;
+function boxOf(shape, turn) {
+  const footprint = footprintOf(shape);
+  const { south, north, middle, halfSpan } = footprint;
+  const lng = wrapLng(middle.lng) + turn;
+  const bow = spanOf(footprint) > WIDEST_DEGREES ? halfSpan / 2 : 0;
+  return [
+    lng - halfSpan,
+    south < -HIGHEST_LAT ? -90 : south - bow,
+    lng + halfSpan,
+    north > HIGHEST_LAT ? 90 : north + bow,
+  ];
 }
 
-function twiceCoveredIn(cluster) {
-  const { regionOf, pieceOf } = groundOf(cluster);
-  const polygons = cluster.flatMap(regionOf);
-  const areaOf = (region) => sum(region, (polygon) => pieceOf(polygon).areaM2);
-  return Math.max(0, areaOf(polygons) - areaOf(unite(polygons)));
+/** The groups of shapes whose boxes meet, directly or through others, as `members` and the `pairs` of them that meet. */
+function findClusters(shapes) {
+  const index = new Flatbush(shapes.length);
+  for (const shape of shapes) index.add(...boxOf(shape, 0));
+  index.finish();
+
+  const places = new Map();
+  return shapes.flatMap((_, first) => {
+    if (places.has(first)) return [];
+    places.set(first, 0);
+    const [numbers, pairs] = [[first], []];
+    for (const number of numbers) {
+      for (const other of new Set([0, 360, -360].flatMap((turn) => index.search(...boxOf(shapes[number], turn))))) {
+        if (!places.has(other)) places.set(other, numbers.push(other) - 1);
+        if (other > number) pairs.push([places.get(number), places.get(other)]);
+      }
+    }
+    return pairs.length > 0 ? { members: numbers.map((number) => shapes[number]), pairs } : [];
+  });
+}
+
+function twiceCoveredIn({ members, pairs }) {
+  const { toPlane, regionOf } = groundOf(members);
+  const isPlain = (shape) => kindOf(shape).hasCorners && !shape.problems && spanOf(footprintOf(shape)) < WIDEST_DEGREES;
+  const traces = members.map((shape, number) => {
+    const region = isPlain(shape) ? [ringsOf(shape).map((ring) => ring.map(toPlane))] : regionOf(shape);
+    return traceRegion(region.flatMap(oriented), number);
+  });
+  for (const [own, other] of pairs) compareRegions(traces[own], traces[other]);
+  const areaM2 = sum(traces, coveredPart);
+  return areaM2 > ROUNDING_M * sum(members, ({ lengthM }) => lengthM) ? areaM2 : 0;
 }
 
 /**
  * The m² by which the areas of `shapes` add up to more than the ground that they cover. Paths are left out. It refuses
- * shapes that overlap and together span more than 8,000 km.
+ * shapes that are near each other and together span more than 8,000 km.
  */
 export function twiceCoveredM2(shapes) {
-  const areas = shapes.filter((shape) => kindOf(shape).hasArea && (shape.areaM2 ?? measureShape(shape).areaM2) > 0);
+  const areas = shapes
+    .filter((shape) => kindOf(shape).hasArea)
+    .map((shape) => ("areaM2" in shape ? shape : { ...shape, ...measureShape(shape) }))
+    .filter(({ areaM2 }) => areaM2 > 0);
   return areas.length > 1 ? sum(findClusters(areas), twiceCoveredIn) : 0;
 }

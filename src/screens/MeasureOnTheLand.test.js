@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { takeHaptics } from "expo-haptics";
 import { emitHeading, emitPosition, resetLocation } from "expo-location";
-import { AppState } from "react-native";
+import { AppState, Dimensions } from "react-native";
 import { panMap, viewpointOfMap } from "react-native-maps";
 import { launchApp, openTab, press } from "../../test/launchApp";
 import { measurementRecords, sampleMeasurement } from "../../test/sampleMeasurements";
@@ -9,6 +9,7 @@ import { storeRecords } from "../../test/storeRecords";
 import { along, ground, route } from "../../test/walks";
 import { currentDrawing } from "../state/measure/drawingStore";
 import { pointAt } from "../utils/geo/geodesic";
+import { createViewport } from "../utils/geo/viewport";
 
 const HERE = ground([0, 0]);
 const near = (point, digits) => ({ lat: expect.closeTo(point.lat, digits), lng: expect.closeTo(point.lng, digits) });
@@ -43,6 +44,7 @@ test("far out, Measure offers a search, which asks about an ambiguous position a
   await press(/3°30′0.0″W/);
   await screen.findByText("Tap the first corner, or hold to aim");
   expect(viewpointOfMap("measure-map")).toMatchObject(near({ lat: 40.5, lng: -3.5 }, 2));
+  expect(screen.getByTestId("map-marker").props.coordinate).toEqual({ latitude: 40.5, longitude: -3.5 });
 });
 
 test("Area goes from satellite to the standard map and back without Premium", async () => {
@@ -111,4 +113,27 @@ test("an arrow leads to a saved shape's corner, pulses there once, and goes on t
   await press("Done");
   await waitFor(() => expect(screen.queryByTestId("peg-distance")).toBeNull());
   expect(currentDrawing().points).toEqual([]);
+});
+
+test("any corner of the drawing is chosen by a tap, which adds no point", async () => {
+  const spotOf = (point) =>
+    createViewport({ ...Dimensions.get("window"), ...viewpointOfMap("measure-map") }).project(point);
+  function tap(place) {
+    const { x, y } = spotOf(ground(place));
+    const nativeEvent = { pageX: x, pageY: y, touches: [{}] };
+    for (const name of ["touchStart", "touchEnd"])
+      fireEvent(screen.getByTestId("measure-canvas"), name, { nativeEvent });
+  }
+  resetLocation("granted");
+  await storeRecords({ camera: { camera: { ...HERE, zoom: 17 } } });
+  await launchApp();
+  await openTab("Measure");
+  route("0,0 80,0 80,60").forEach(tap);
+  await press("More tools");
+  await press("Walk to a corner");
+  await standAt(ground([80, 100]));
+  tap([80, 60]);
+  expect(screen.getByText("Corner 3 of 3 · 180°")).toBeTruthy();
+  expect(screen.getByTestId("peg-distance")).toHaveTextContent("40 m");
+  expect(currentDrawing().points).toHaveLength(3);
 });

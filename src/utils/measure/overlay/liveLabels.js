@@ -15,7 +15,8 @@ export function loupeSpot(aim, { width }, top, scale) {
   const [radius, reach] = [LOUPE_RADIUS * scale, LOUPE_REACH * scale];
   const highest = top + radius + LABEL_ROOM * scale;
   if (aim.y - reach >= highest) return { x: clamp(aim.x, radius, width - radius), y: aim.y - reach };
-  return { x: aim.x + (aim.x > width / 2 ? -reach : reach), y: Math.max(highest, aim.y - reach / 2) };
+  // The left is clear of the side buttons, and a little lower is clear of a warning.
+  return { x: aim.x + (aim.x >= reach + radius ? -reach : reach), y: Math.max(highest + radius, aim.y) };
 }
 
 /** Above the crosshair or the loupe, where the hand cannot cover it and an edge of any length has room. */

@@ -8,11 +8,11 @@ const styles = StyleSheet.create({
   line: {
     ...MOVING,
     left: -LENGTH / 2,
-    top: -2.5,
+    top: -2.75,
     width: LENGTH,
-    height: 5,
-    borderTopWidth: 1.75,
-    borderBottomWidth: 1.75,
+    height: 5.5,
+    borderTopWidth: 2,
+    borderBottomWidth: 2,
   },
   fault: { ...MOVING, left: -LENGTH / 2, top: -3.5, width: LENGTH, height: 7, borderTopWidth: 2, borderBottomWidth: 2 },
 });

@@ -17,6 +17,7 @@ export const REFUSALS = {
   noColumns: () =>
     "the table has no shapes in it. It needs a header with latitude and longitude, easting and northing, or X and Y, or a column of well-known text.",
   tooManyShapes: ({ limit }) => `it has more than ${format.number(limit)} shapes, which is the limit. Split it.`,
+  tooManyRows: ({ limit }) => `the table has more than ${format.number(limit)} rows, which is the limit. Split it.`,
   tooDeep: ({ limit }) => `it is nested more than ${limit} levels deep, which is the limit. Export it again.`,
   otherFormat: ({ format: name }) => `its format is ${name}, which is not read. Export it as one of ${READ_FORMATS}.`,
   tooLarge: ({ limit }) =>

@@ -1,8 +1,9 @@
 export const MAX_FILE_MB = 25;
 export const MAX_BACKUP_MB = 200;
 export const MAX_SHAPE_POINTS = 50_000;
-export const MAX_SHAPES = 50_000;
-export const MAX_DEPTH = 200;
+const MAX_SHAPES = 50_000;
+const MAX_ROWS = 250_000;
+const MAX_DEPTH = 200;
 
 /** The formats that are read, for a refusal to list. */
 export const READ_FORMATS = "GeoJSON, KML, KMZ, GPX, CSV, XLSX, ZIP, GZIP";
@@ -22,6 +23,10 @@ export function refuseAbove(limitMb, byteCount) {
 
 export function refuseTooMany(shapeCount) {
   if (shapeCount > MAX_SHAPES) throw new FileRefusal("tooManyShapes", { limit: MAX_SHAPES });
+}
+
+export function refuseTooManyRows(rowCount) {
+  if (rowCount > MAX_ROWS) throw new FileRefusal("tooManyRows", { limit: MAX_ROWS });
 }
 
 export function refuseTooDeep(depth) {

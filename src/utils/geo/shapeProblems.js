@@ -89,17 +89,19 @@ function levelsOf(corners) {
 /** For cut-outs that cross nothing: one place inside each tells which rings it lies in. */
 function misplacedHoles([outline, ...holes], edgesIn) {
   const outer = holes.length > 0 && levelsOf(outline);
+  let testCount = 0;
   return holes.flatMap((hole) => {
     const { low, high } = levelsOf(hole);
     if (low < outer.low - MARGIN_M || high > outer.high + MARGIN_M) return [{ problem: "holeOutside", hole }];
     const y = low + (high - low) * PROBE_LEVEL;
     const walls = hole.map((edge) => crossingAtLevel(edge, y)).filter((x) => x !== null);
     walls.sort((a, b) => a - b);
-    if (!(walls[1] - walls[0] > MARGIN_M)) return [];
+    if (!(walls[1] - walls[0] > MARGIN_M) || testCount > MAX_TESTS) return [];
     const x = (walls[0] + walls[1]) / 2;
 
     const around = new Set();
     for (const edge of edgesIn([x, y, Infinity, y])) {
+      testCount++;
       const isPassed = edge.ring !== hole[0].ring && (crossingAtLevel(edge, y) ?? x) > x;
       if (isPassed && !around.delete(edge.ring)) around.add(edge.ring);
     }

@@ -9,12 +9,14 @@ import { FileRefusal } from "../files/refusal.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_ROWS = 100;
+// As many as a spreadsheet has.
+const MAX_COLUMNS = 16_384;
 // In files that are typed, a space may stand between the separator and a quoted cell.
-const QUOTED_CELL_OR_RETURN = /(?<![^,;\t|\r\n]) *((?:"[^"]*")+)|\r\n?/g;
+const QUOTED_CELL_OR_RETURN = /(?<![^,;\t|\r\n]) *((?:"[^"]*"){1,9999})|\r\n?/g;
 
 // Papa Parse takes one kind of line end for a whole table, and would join the rows that end in another.
 const withUnixRowEnds = (text) => text.replace(QUOTED_CELL_OR_RETURN, (_, cell) => cell ?? "\n");
-const trimmed = (cells) => cells.map((cell) => cell.trim());
+const trimmed = (cells) => cells.slice(0, MAX_COLUMNS).map((cell) => cell.trim());
 
 function toTable(grid, header, separator) {
   const names = trimmed(grid[header.index] ?? []);

@@ -1,6 +1,6 @@
 import { adoptShape } from "../../measurements/measurement.js";
 import { findTextProblems, fitName, MAX_NAME_LENGTH } from "../../measurements/names.js";
-import { FileRefusal } from "../refusal.js";
+import { FileRefusal, MAX_FILE_MB, refuseAbove } from "../refusal.js";
 import { declareAreas } from "./labels/declaredAreas.js";
 import { columnsOf, labelsOf } from "./labels/labels.js";
 import { guessNameColumns, withName } from "./labels/naming.js";
@@ -36,6 +36,7 @@ export function createCollector({ fileName, createId, linesAsAreas, nameColumn, 
   const createdAt = new Date().toISOString();
   const stem = fitName(fileName.replace(/\.\w+(\.gz)?$/i, ""), MAX_NAME_LENGTH - 7);
   let hasLoops = false;
+  let repeatedBytes = 0;
   let columns, nameColumns;
 
   const countOf = (reason) => skipped.filter((entry) => entry.reason === reason).length;
@@ -52,6 +53,8 @@ export function createCollector({ fileName, createId, linesAsAreas, nameColumn, 
       hasLoops ||= Boolean(isLoop);
       if (reason) skipped.push({ name, reason });
       else {
+        // Each part of a parcel is saved with all of its texts.
+        if (parts.length > 0) refuseAbove(MAX_FILE_MB, (repeatedBytes += JSON.stringify(details).length));
         parts.push(adoptShape({ id: createId(`${number}.${place}`), name, ...details, ...shape, createdAt }));
         if (textProblems.name || textProblems.notes) trim("texts");
       }

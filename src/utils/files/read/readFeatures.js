@@ -26,7 +26,7 @@ export async function readFeatures(bytes, pacer) {
     if (item.feature) found.features.push(item.feature);
     if (item.link) found.links.push(item.link);
     if (item.leftOut) found.leftOut.push(item.leftOut);
-    if (item.feature || item.link) refuseTooMany((shapeCount += item.feature?.parts.length || 1));
+    if (item.feature || item.link || item.leftOut) refuseTooMany((shapeCount += item.feature?.parts.length || 1));
     if (pacer.isDue()) await pacer.pause(progress);
   }
   return found;

@@ -22,11 +22,14 @@ function wordsIn(bytes) {
   return Uint8Array.from(text.repeat(Math.ceil(SAMPLE_BYTES / text.length)), (letter) => letter.charCodeAt(0));
 }
 
+/** The likeliest encoding of a text that states none. */
+export const guessEncoding = (bytes) => chardet.detect(wordsIn(bytes));
+
 /** Yields `{ text, progress }` in the encoding that the file states for itself, or else in the likeliest one. */
 export function* textChunks(bytes) {
   const declared = XML_DECLARATION.exec(isomorphicDecode(bytes.subarray(0, 200)))?.[1];
   try {
-    const decoder = new TextDecoder(getBOMEncoding(bytes) ?? declared ?? chardet.detect(wordsIn(bytes)), {
+    const decoder = new TextDecoder(getBOMEncoding(bytes) ?? declared ?? guessEncoding(bytes), {
       fatal: true,
     });
     for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {

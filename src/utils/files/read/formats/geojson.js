@@ -22,7 +22,7 @@ function textOf(value) {
 const typeOf = (object) => textOf(object?.type).toLowerCase();
 
 const toLine = (positions) => ({ type: "line", positions: listOf(positions) });
-const toPolygon = (rings) => ({ type: "polygon", rings: listOf(rings).map(listOf) });
+const toPolygon = (rings) => ({ type: "polygon", rings: eachOf(rings, (ring) => [listOf(ring)]) });
 const toPoint = (position) => ({ type: "point", position });
 
 function eachOf(members, toPart) {

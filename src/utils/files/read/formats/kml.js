@@ -14,7 +14,7 @@ export function createKmlReader(emit) {
   function addCoordinates(text, parent) {
     const positions = readKmlCoordinates(text);
     if (parent === "point") [position] = positions;
-    else if (rings) rings.push(positions);
+    else if (rings) refuseTooMany(rings.push(positions));
     else if (parent === "linestring") addPart({ type: "line", positions });
     else if (parent === "linearring") addPart({ type: "line", positions, isRing: true });
   }

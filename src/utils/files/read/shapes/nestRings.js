@@ -1,7 +1,8 @@
 import { measureOutline } from "../../../geo/geodesic.js";
 import { findShapeProblems } from "../../../geo/shapeProblems.js";
 
-const MAX_OUTLINES = 200;
+// Each outline found has all other rings checked again.
+const MAX_RING_CHECKS = 40_000;
 
 /**
  * The `{ points, holes }` that a polygon's rings make, in whatever order and winding they come. The largest ring is the
@@ -16,7 +17,8 @@ export function nestRings(rings) {
     const others = rest.filter((ring) => ring !== points);
     const { problems, edges } = findShapeProblems({ kind: "area", points, holes: others });
     const faulty = new Set(edges.map(({ ring }) => ring));
-    const canPart = problems.join() === "holeOutside" && !faulty.has(0) && polygons.length < MAX_OUTLINES;
+    const canPart =
+      problems.join() === "holeOutside" && !faulty.has(0) && (polygons.length + 1) * rings.length < MAX_RING_CHECKS;
     const isOutside = (_, index) => canPart && faulty.has(index + 1);
     polygons.push({ points, holes: others.filter((ring, index) => !isOutside(ring, index)) });
     rest = others.filter(isOutside);

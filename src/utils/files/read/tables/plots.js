@@ -7,6 +7,7 @@ import { readCorners, systemOfCorners } from "./corners.js";
 import { toOutlines } from "./outlines.js";
 import { groupCorners, refuseStrayCorner, sortColumns } from "./plotColumns.js";
 
+const MAX_COLUMNS = 255;
 const TIME_KEY = /^(time|timestamp|datetime|utc|zeit)$/;
 
 const positionsOf = (corners) => corners.map(({ position }) => position);
@@ -25,7 +26,8 @@ export function readPlots(table) {
   const corners = readCorners(table);
   const columns = names
     .map((key, at) => ({ key, at, name: plainName(key) }))
-    .filter(({ at }) => at !== header.xAt && at !== header.yAt);
+    .filter(({ at }) => at !== header.xAt && at !== header.yAt)
+    .slice(0, MAX_COLUMNS);
   const { plots, owners, rings, labels } = sortColumns(corners, columns);
   for (const corner of corners) corner.label = corner.cells[labels?.at];
   const isTrack = columns.some(({ name }) => TIME_KEY.test(name)) && !labels && plots.length === 0;

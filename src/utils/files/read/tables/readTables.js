@@ -1,6 +1,6 @@
 import { plainName } from "../../../tables/columns.js";
 import { tableInText } from "../../../tables/rows.js";
-import { FileRefusal, refuseTooMany } from "../../refusal.js";
+import { FileRefusal, refuseTooMany, refuseTooManyRows } from "../../refusal.js";
 import { unguardCell } from "../../spreadsheetText.js";
 import { progressInText, wholeText } from "../text.js";
 import { findMapHeader } from "./mapHeader.js";
@@ -9,6 +9,13 @@ import { isNote, isSumOrRule } from "./remarks.js";
 import { rateShapeCell, readShapeCell } from "./shapeCells.js";
 
 const SYSTEM_KEY = /^(epsg|epsgcode|srid|crs)$/;
+
+function countFilledLines(text) {
+  const line = /[^\s,;|][^\r\n]*/g;
+  let count = 0;
+  while (line.test(text)) count++;
+  return count;
+}
 
 function* shapeRows({ header: { shapeAt }, names, rows }) {
   refuseTooMany(rows.length);
@@ -35,6 +42,7 @@ export function* readTable(table) {
 
 export function* readCsv(bytes) {
   const text = yield* wholeText(bytes);
+  refuseTooManyRows(countFilledLines(text));
   const isText = text.slice(0, 4096).split(/[\0-\x08]/).length < 5;
   const table = isText && tableInText(text, findMapHeader);
   if (table) return yield* readTable(table);

@@ -7,12 +7,12 @@ import { isBlank } from "../shapes/positions.js";
 const WKT =
   /^(?:srid\s*=\s*(\d+)\s*;\s*)?((?:multi)?(?:point|linestring|polygon|surface|curve)|geometrycollection|(?:curve|compound)\w+?|circularstring)\s*(?:zm?|m)?\s*(?:\(|empty$)/i;
 const GEOSHAPE = /^-?\d+\.\d+(?: +[-\d.]+){1,3} *; *-?\d+\.\d+ +-?\d/;
-const GEOJSON = /^\{[^]*"coordinates"/;
+const GEOJSON = /^\{[^]{0,2000}"coordinates"/;
 const NUMBER = /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d+)?$/i;
 
 /** 2 for a cell that holds a line or polygon, 1 for a point or a shape cut short, and 0 for any other. */
 export function rateShapeCell(cell = "") {
-  const type = WKT.exec(cell)?.[2];
+  const type = WKT.exec(cell.slice(0, 100))?.[2];
   if (type) return /point/i.test(type) || !/(\)|empty)$/i.test(cell) ? 1 : 2;
   return GEOSHAPE.test(cell) || GEOJSON.test(cell) ? 2 : 0;
 }
@@ -50,7 +50,7 @@ export function readShapeCell(cell = "") {
   if (isBlank(cell)) return { parts: [] };
   try {
     if (GEOSHAPE.test(cell)) return readGeoshape(cell);
-    if (!cell.startsWith("{")) return readWkt(cell, WKT.exec(cell)?.[1]);
+    if (!cell.startsWith("{")) return readWkt(cell, WKT.exec(cell.slice(0, 100))?.[1]);
     const json = JSON.parse(cell);
     return { parts: partsOf(json.geometry ?? json) };
   } catch (error) {

@@ -176,6 +176,11 @@ test.each([
   expect(strings.files.refused).toHaveProperty(reason);
 });
 
+test("a table past the limit is refused before it is read", async () => {
+  await expect(read(`x,y${"\n1,2".repeat(250_000)}`)).rejects.toMatchObject({ reason: "tooManyRows" });
+  expect(strings.files.refused).toHaveProperty("tooManyRows");
+});
+
 test("a site's own metres never pass for degrees", async () => {
   await expect(read("x,y\n0,0\n50,0\n50,30\n0,30")).rejects.toBeInstanceOf(Error);
 });

@@ -27,8 +27,11 @@ export function createBudget(dailyBytes) {
       unsaved.set(slot, (unsaved.get(slot) ?? 0) + bytes);
     },
     allows: (share) => spentIn(SLOTS.day) < share * dailyBytes,
-    /** Whether the last hour took no more than its part of `share`. Work that can wait asks this, and so lasts all day. */
-    isOnPace: (share) => spentIn(SLOTS.hour) < (share * dailyBytes) / 24,
+    /** Whether the last hour took less than its part of `share`, and of what is left. Work that can wait asks this. */
+    isOnPace(share) {
+      const allowed = share * dailyBytes;
+      return spentIn(SLOTS.hour) < Math.min(allowed / 24, (allowed - spentIn(SLOTS.day)) / 8);
+    },
     /** `exchange(unsaved)` stores our `[slot, bytes]` pairs, and returns those of all processes. It may throw. */
     share(exchange) {
       saved = exchange(unsaved);

@@ -2,7 +2,7 @@
 // It is of the pixels, since a frozen picture may be saved again with new metadata.
 import { createHash } from "node:crypto";
 import { crc32 } from "node:zlib";
-import { withPicture } from "../pictures/decode.js";
+import { decodePicture } from "../pictures/decode.js";
 
 const [COLUMNS, ROWS] = [8, 6];
 const TILES = COLUMNS * ROWS;
@@ -42,9 +42,7 @@ const fromBytes = (bytes) =>
     .slice(0, TILES) + VIEW;
 
 export async function fingerprintOf(bytes) {
-  const colours = await withPicture(bytes, (picture) =>
-    picture.resize(WIDTH, HEIGHT, { fit: "fill" }).removeAlpha().toColourspace("srgb").raw().toBuffer(),
-  );
+  const colours = await decodePicture(bytes, { width: WIDTH, height: HEIGHT, isRaw: true });
   return colours ? fromPixels(colours) : fromBytes(bytes);
 }
 

@@ -1,18 +1,25 @@
-import { PRIORITY } from "../../net/priority.js";
+import { crc32 } from "node:zlib";
+import { isRoutine, isUnasked } from "../../net/priority.js";
 import { isCard, isFingerprint, isSamePicture } from "./fingerprint.js";
 import { glanceAt, hasValidator, isSameEdition, lookAt, statedTime } from "./stillRequests.js";
 
 // Some cameras send one picture an hour.
 const MAX_AGE_MS = 90 * 60_000;
 const SECOND_LOOK_MS = 6000;
-// For this long after the picture itself was seen to be live, checks go by its headers.
-const HEADERS_TRUSTED_MS = { [PRIORITY.routine]: 6 * 3_600_000, [PRIORITY.listed]: 10 * 60_000 };
+const HALF_DAY_MS = 12 * 3_600_000;
 // Servers that take turns at serving old copies do not make a camera live.
 const REMEMBERED_PICTURES = 4;
 
 const UNDECIDED = { isLive: null, reason: "its next picture is awaited", askAgainMs: 10 * 60_000 };
 
 const isRecent = (time) => time !== null && Date.now() - time < MAX_AGE_MS;
+
+// For this long after the picture itself was seen to be live, checks go by its headers. In routine checks it differs by
+// camera, so that their downloads do not all fall due at once.
+function headersTrustedMs(url, priority) {
+  if (isRoutine(priority)) return HALF_DAY_MS + (crc32(url) % (2 * HALF_DAY_MS));
+  return isUnasked(priority) ? 10 * 60_000 : 0;
+}
 
 /** When the picture changed between two looks: as the server says if that fits, or else as early as it can have. */
 const changeTime = (earlier, { edition }) => Math.max(earlier.seenAt, statedTime(edition) ?? 0);
@@ -99,7 +106,7 @@ function earlierLook(check) {
 export async function probeStill({ priority, wait, previous, ...camera }) {
   const earlier = earlierLook(previous);
   const held = earlier?.edition;
-  if (earlier?.isLive && hasValidator(held) && Date.now() - held.lookedAt < HEADERS_TRUSTED_MS[priority]) {
+  if (earlier?.isLive && hasValidator(held) && Date.now() - held.lookedAt < headersTrustedMs(camera.url, priority)) {
     const outcome = await judgeByHeaders(camera, priority, earlier);
     if (outcome) return outcome;
   }

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
-import { withPicture } from "../pictures/decode.js";
+import { PRIORITY } from "../../net/priority.js";
+import { decodePicture } from "../pictures/decode.js";
 import { sampleFile } from "../samples/cameras.js";
 import { probeStill } from "./probeStill.js";
 import { isCurrent, liveUntil, NEVER_CHECKED, nextCheck } from "./verdicts.js";
@@ -16,7 +17,7 @@ const dated = (bytes, ageMs) => ({ bytes, headers: { "last-modified": new Date(D
 
 async function checkAfter(previous, ...answers) {
   const client = { get: async (_url, _options, digest) => digest({ headers: {}, ...answers.shift() }) };
-  const outcome = await probeStill({ client, priority: 0, wait: async () => {}, previous });
+  const outcome = await probeStill({ client, priority: PRIORITY.opened, wait: async () => {}, previous });
   return nextCheck(previous ?? NEVER_CHECKED, outcome, Date.now());
 }
 
@@ -85,7 +86,7 @@ test("a progressive JPEG that would take too much memory is compared undecoded",
   small.writeUInt16BE(3000, frame + 5);
   small.writeUInt16BE(18_000, frame + 7);
   const changed = Buffer.from(small).fill(7, small.length - 20, small.length - 10);
-  assert.equal(await withPicture(small, () => "decoded"), null);
+  assert.equal(await decodePicture(small, { width: 9, height: 9 }), null);
   assert.equal((await checkAfter(null, { bytes: small }, { bytes: changed })).isLive, true);
 });
 

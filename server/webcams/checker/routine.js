@@ -6,20 +6,25 @@ const SURVEY_MS = 2000;
 // Few repeat checks run at once, so that they cannot spend far ahead of their pace.
 const REPEATS_AT_ONCE = 48;
 
-/** The cameras that are due: in doubt, never checked, checked before (the longest overdue first), and roads. */
-function survey({ cameras, columns: { dueAt, isRoad } }, checker, budget, now) {
+/** Whether the budget has room for each kind of check, most pressing first. */
+function roomIn(budget) {
+  const first = budget.allows(SHARE.routine);
+  return { doubted: first, first, repeats: budget.isOnPace(SHARE.routine), roads: budget.isOnPace(SHARE.roads) };
+}
+
+function kindOf({ isRoad, check }) {
+  if (isRoad) return "roads";
+  if (!check?.triedAt) return "first";
+  return check.doubtedAt === null ? "repeats" : "doubted";
+}
+
+/** The cameras that are due, by kind, the longest overdue first. */
+function survey({ cameras, columns: { dueAt } }, checker, room, now) {
   const due = { doubted: [], first: [], repeats: [], roads: [] };
-  if (!budget.allows(SHARE.routine)) return due;
-  const wantsRepeats = budget.isOnPace(SHARE.routine);
-  const wantsRoads = budget.allows(SHARE.roads) && budget.isOnPace(SHARE.roads);
-  for (let at = 0; at < dueAt.length; at++) {
-    if (dueAt[at] > now || (isRoad[at] && !wantsRoads)) continue;
-    const camera = cameras[at];
-    if (checker.isUnderWay(camera, PRIORITY.routine)) continue;
-    if (isRoad[at]) due.roads.push(camera);
-    else if (dueAt[at] === 0) due.first.push(camera);
-    else if (camera.check.doubtedAt !== null) due.doubted.push(camera);
-    else if (wantsRepeats) due.repeats.push(camera);
+  for (let at = 0; room.first && at < dueAt.length; at++) {
+    if (dueAt[at] > now) continue;
+    const kind = kindOf(cameras[at]);
+    if (room[kind] && !checker.isUnderWay(cameras[at], PRIORITY.routine)) due[kind].push(cameras[at]);
   }
   for (const list of [due.repeats, due.roads]) list.sort((a, b) => dueAt[a.index] - dueAt[b.index]);
   return due;
@@ -30,10 +35,12 @@ export function createRoutine(checker, budget) {
   let [due, surveyed, surveyedAt] = [null, null, 0];
 
   return function step(catalogue, now) {
+    const room = roomIn(budget);
     if (catalogue !== surveyed || Math.abs(now - surveyedAt) >= SURVEY_MS)
-      [due, surveyed, surveyedAt] = [survey(catalogue, checker, budget, now), catalogue, now];
-    for (const name of ["doubted", "first"]) due[name] = checker.start(due[name]);
-    for (const name of ["repeats", "roads"])
-      due[name] = checker.start(due[name], PRIORITY.routine, REPEATS_AT_ONCE - checker.runningCount());
+      [due, surveyed, surveyedAt] = [survey(catalogue, checker, room, now), catalogue, now];
+    for (const kind of Object.keys(due).filter((name) => room[name])) {
+      const limit = kind === "repeats" || kind === "roads" ? REPEATS_AT_ONCE - checker.runningCount() : undefined;
+      due[kind] = checker.start(due[kind], PRIORITY.routine, limit);
+    }
   };
 }

@@ -6,6 +6,7 @@ import { configWithCameras, openApi } from "../../testing/cameraCatalogue.js";
 import { startCameraServer } from "../../testing/cameraServer.js";
 import { createPoliteClient } from "../../net/politeClient.js";
 import { sampleFile } from "../samples/cameras.js";
+import { decodePicture } from "./decode.js";
 import { createPictureCache } from "./pictureCache.js";
 import { placeholderFor } from "./placeholder.js";
 import { firstFrame, hasFfmpeg } from "./videoFrame.js";
@@ -89,4 +90,10 @@ test("anything but a photograph gives a placeholder, and no still", async (t) =>
   const [{ thumbnailUrl, streamUrl }] = await get("");
   assert.deepEqual((await app.inject(thumbnailUrl)).rawPayload, await placeholderFor("beach"));
   assert.equal((await app.inject(streamUrl)).statusCode, 404);
+});
+
+test("a progressive picture that needs a process of its own is resized like any other", async () => {
+  const large = sharp({ create: { width: 4000, height: 2000, channels: 3, background: "teal" } });
+  const bytes = await large.jpeg({ progressive: true }).toBuffer();
+  assert.equal(await sizeOf(await decodePicture(bytes, { width: 400, height: 400, fit: "inside" })), "jpeg 400x200");
 });

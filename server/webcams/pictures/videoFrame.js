@@ -1,21 +1,14 @@
 // One frame of a stream, by ffmpeg where it is installed. It may open nothing but its pipes and is told the container,
 // so that a segment cannot pose as a playlist and make it fetch something.
-import { execFile } from "node:child_process";
 import PQueue from "p-queue";
 import { loadSegment, withPlaylist } from "../hls.js";
+import { pipeThrough } from "./pipeThrough.js";
 
 const SEGMENT_START_BYTES = 600_000;
 const decoders = new PQueue({ concurrency: 2 });
 let isInstalled;
 
-/** Resolves to its output, or to null if it fails. */
-const runFfmpeg = (args, input) =>
-  new Promise((resolve) => {
-    const options = { encoding: "buffer", timeout: 10_000, killSignal: "SIGKILL", maxBuffer: 16e6 };
-    const child = execFile("ffmpeg", args, options, (error, output) => resolve(error ? null : output));
-    // It stops reading once it has a frame.
-    child.stdin?.on("error", () => {}).end(input);
-  });
+const runFfmpeg = (args, input) => pipeThrough("ffmpeg", args, input, 10_000);
 
 export function firstFrame(bytes, container) {
   const args = `-v quiet -protocol_whitelist pipe -threads 1 -max_pixels 9000000 -f ${container} -i pipe:0

@@ -9,6 +9,7 @@ import { useToolStore } from "../../../state/measure/toolStore";
 import { shapeColor } from "../../../theme/shapeColor";
 import { mapShapesOf } from "../../../utils/measure/drawing";
 import MapSurface from "../../map/MapSurface";
+import { usePointPins } from "../group/usePointPins";
 import LiveLayer from "../overlay/live/LiveLayer";
 import RestingLayer from "../overlay/RestingLayer";
 import { useActiveTool } from "../tools/useActiveTool";
@@ -25,6 +26,8 @@ export default function MeasureCanvas({ mapRef, pins, saved }) {
   const drawing = useDrawing();
   const tool = useActiveTool();
   const toolShapes = useToolStore((state) => state.shapes);
+  const pointPins = usePointPins(tool);
+  const allPins = useMemo(() => [...pins, ...pointPins], [pins, pointPins]);
   const mapType = useCanvasMapType();
   const isFocused = useIsFocused();
   const fix = useLocationStore((state) => (isFocused ? state.fix : null));
@@ -55,7 +58,7 @@ export default function MeasureCanvas({ mapRef, pins, saved }) {
         isFlat
         mapType={mapType}
         shapes={shapes}
-        pins={pins}
+        pins={allPins}
         userFix={fix}
         creditInset={bottom}
         {...viewpointProps}

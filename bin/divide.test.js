@@ -46,7 +46,7 @@ function checkShares(field, weights, bearing) {
   return pieces;
 }
 
-function checkEveryTool(field, roll) {
+async function checkEveryTool(field, roll) {
   const wholeM2 = referenceArea(field);
   const sideM = Math.sqrt(wholeM2);
   checkShares(field, [1 + roll(), 1 + roll(), 1 + 3 * roll()], 360 * roll());
@@ -58,8 +58,8 @@ function checkEveryTool(field, roll) {
   const rest = subtract(field, [quarters[0]]);
   expectSound(rest);
   expectArea(totalArea(rest), wholeM2 - referenceArea(quarters[0]));
-  expectArea(wholeM2 + twiceCoveredM2(quarters), wholeM2);
-  assert.ok(Math.abs(twiceCoveredM2([field, ...quarters]) / wholeM2 - 1) < 1e-5);
+  expectArea(wholeM2 + (await twiceCoveredM2(quarters)), wholeM2);
+  assert.ok(Math.abs((await twiceCoveredM2([field, ...quarters])) / wholeM2 - 1) < 1e-5);
 
   const [a, b] = field.points.slice(Math.floor(roll() * (field.points.length - 1)));
   const alongEdge = [180, 0].map((turn) => pointAt(a, bearingBetween(a, b) + turn, 3 * sideM));
@@ -73,20 +73,20 @@ function checkEveryTool(field, roll) {
 
 const seeds = (length) => Array.from({ length }, (_, seed) => seed);
 
-test("random fields split, merge, subtract and inset with nothing lost", () => {
-  for (const roll of seeds(80).map(dice)) checkEveryTool(randomField(roll), roll);
+test("random fields split, merge, subtract and inset with nothing lost", async () => {
+  for (const roll of seeds(80).map(dice)) await checkEveryTool(randomField(roll), roll);
 });
 
-test("so does a field of 3,000 corners", () => {
+test("so does a field of 3,000 corners", async () => {
   const center = { lat: 60, lng: 25 };
   const points = seeds(3000).map((step) => pointAt(center, 0.12 * step, 900 + 80 * Math.sin(step / 30)));
-  checkEveryTool({ kind: "area", points }, dice(1));
+  await checkEveryTool({ kind: "area", points }, dice(1));
 });
 
 test("so does every real field", { skip: !process.env.REAL_DATA_DIR && "needs REAL_DATA_DIR" }, async () => {
   const fields = await realFields();
   assert.ok(fields.length > 60);
-  fields.forEach((field, seed) => checkEveryTool(field, dice(seed)));
+  for (const [seed, field] of fields.entries()) await checkEveryTool(field, dice(seed));
 });
 
 const hasGdal = !spawnSync("ogrinfo", ["--version"]).error;

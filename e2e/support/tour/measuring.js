@@ -12,6 +12,26 @@ async function chooseTool({ tap }, key) {
   await tap(key);
 }
 
+async function landTools(visitor) {
+  const { tap, see, stop, closeDialog, visitDialog } = visitor;
+  await tap("measure.tools.split");
+  await tap("divide.more");
+  await stop("measure-split");
+  await visitDialog("divide.result", "measure-split-result");
+  await tap("divide.by.percent", "radio");
+  await tap("measure.done");
+  await see("divide.errors.notPercentages");
+  await stop("measure-split-percent");
+  await closeDialog();
+  await tap("divide.leave");
+  for (const name of ["offset", "subtract"]) {
+    await chooseTool(visitor, `measure.tools.${name}`);
+    await visitor.find("divide.leave").waitFor();
+    await stop(`measure-${name}`);
+    await tap("divide.leave");
+  }
+}
+
 async function area(visitor) {
   const { page, tab, tap, see, stop, type, closeDialog, visitDialog } = visitor;
   await tab("Measure");
@@ -29,6 +49,7 @@ async function area(visitor) {
   await tap("measure.tools.cutOut");
   await stop("measure-cut-out");
   await tap("measure.done");
+  await landTools(visitor);
   await chooseTool(visitor, "measure.tools.type");
   await tap("measure.typed.add");
   await stop("measure-typed-point");

@@ -2,7 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "../../state/app/languageStore";
 import { shapeColor } from "../../theme/shapeColor";
+import { kindOf } from "../../utils/geo/shape";
 import AppText from "../common/AppText";
+import Chip from "../common/Chip";
 import ShareModal from "../files/share/ShareModal";
 import DetailsModal from "../measurements/DetailsModal";
 import ShapeThumbnail from "../measurements/ShapeThumbnail";
@@ -42,6 +44,14 @@ export default function MeasurementSheet({ measurement, onClose }) {
           </>
         }
       >
+        {kindOf(measurement).hasArea && (
+          <Chip
+            title={t("measure.tools.split")}
+            icon="grid-outline"
+            className="self-start"
+            onPress={() => navigation.navigate("Measure", { measurementId: measurement.id, isSplitting: true })}
+          />
+        )}
         {Boolean(measurement.notes) && (
           <AppText numberOfLines={2} className="pt-2">
             {measurement.notes}

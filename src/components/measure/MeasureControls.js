@@ -57,7 +57,7 @@ export default function MeasureControls({ mapRef, saved }) {
         )}
       </View>
       <View pointerEvents="box-none" className={`${COLUMN} pb-1.5`} onLayout={reportHeight("bottom")}>
-        <ControlPanel mapRef={mapRef} isMoreOpen={isMenuOpen} onMore={menu.toggle} />
+        <ControlPanel mapRef={mapRef} isMoreOpen={isMenuOpen} onMore={menu.toggle} onPick={menu.pick} />
       </View>
       <ToolModals open={menu.open} mapRef={mapRef} onDismiss={menu.close} />
     </View>

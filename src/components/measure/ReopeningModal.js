@@ -1,14 +1,13 @@
 import { useTranslation } from "../../state/app/languageStore";
 import { drawingOf } from "../../utils/measure/drawing";
-import { hasTooManyCorners } from "../../utils/measure/thinning";
 import ConfirmModal from "../common/ConfirmModal";
 import SimplifyModal from "./tools/SimplifyModal";
 
-/** Asks before a saved `measurement` opens: it has too many corners, or it `isReplacing` an unsaved drawing. */
-export default function ReopeningModal({ measurement, isReplacing, onChoose, onDismiss }) {
+/** Asks before a saved `measurement` opens: it `isCrowded` with corners, or it `isReplacing` an unsaved drawing. */
+export default function ReopeningModal({ measurement, isCrowded, isReplacing, onChoose, onDismiss }) {
   const { t } = useTranslation();
   const warning = isReplacing ? t("saved.replace.message", { name: measurement.name }) : undefined;
-  if (hasTooManyCorners(measurement)) {
+  if (isCrowded) {
     return <SimplifyModal measurement={measurement} warning={warning} onChoose={onChoose} onDismiss={onDismiss} />;
   }
   return (

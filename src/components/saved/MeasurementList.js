@@ -38,6 +38,7 @@ export default function MeasurementList({ group, selection }) {
         requestAnimationFrame(() => list.current?.scrollToItem({ item: measurement, viewPosition: 0.3 }));
       if (action === "show") navigation.navigate("Map", { measurementId: id });
       else if (action === "reopen") navigation.navigate("Measure", { measurementId: id });
+      else if (action === "split") navigation.navigate("Measure", { measurementId: id, isSplitting: true });
       else if (action === "unfold" || action === "fold") setUnfoldedId(action === "unfold" ? id : null);
       else if (action === "select") toggle([measurement]);
       else setDialog({ action, measurements: [measurement] });

@@ -18,6 +18,7 @@ const ACTIONS = [
   { action: "details", titleKey: "saved.details.title", icon: "list" },
   { action: "edit", titleKey: "saved.edit", icon: "pencil" },
   { action: "reopen", titleKey: "saved.editShape", icon: "shapes-outline" },
+  { action: "split", titleKey: "measure.tools.split", icon: "grid-outline" },
   { action: "share", titleKey: "saved.share", icon: "share-outline" },
   { action: "delete", titleKey: "common.delete", icon: "trash-outline", iconColor: COLORS.danger },
 ];
@@ -88,9 +89,11 @@ export default memo(function MeasurementRow({ measurement, showsGroup, isUnfolde
       </View>
       {isUnfolded && !isSelecting && (
         <View className="flex-row flex-wrap gap-x-1.5 border-t border-divider px-2.5 py-1">
-          {ACTIONS.map(({ action, titleKey, ...chip }) => (
-            <Chip key={action} title={t(titleKey)} {...chip} onPress={() => onAction(action, measurement)} />
-          ))}
+          {ACTIONS.filter(({ action }) => action !== "split" || areaM2 !== null).map(
+            ({ action, titleKey, ...chip }) => (
+              <Chip key={action} title={t(titleKey)} {...chip} onPress={() => onAction(action, measurement)} />
+            ),
+          )}
         </View>
       )}
     </View>

@@ -16,7 +16,8 @@ export async function findOverlap(shapes) {
   const known = byLast.get(areas.at(-1));
   if (known?.areas.length === areas.length && areas.every((own, index) => own === known.areas[index])) return known.m2;
   try {
-    const m2 = (await import("../../utils/divide/geometry")).twiceCoveredM2(areas);
+    const { twiceCoveredM2 } = await import("../../utils/divide/geometry");
+    const m2 = await twiceCoveredM2(areas);
     byLast.set(areas.at(-1), { areas, m2 });
     return m2;
   } catch {

@@ -2,6 +2,7 @@
 import { blend } from "../geo/plane.js";
 import { clamp, RADIANS } from "../math.js";
 import { landOf } from "./ground.js";
+import { LABEL_LEVELS } from "./pieceLabels.js";
 import { sum } from "./plane/rings.js";
 import { sweepAcross } from "./plane/sweep.js";
 import { runningTotals } from "./shares.js";
@@ -11,7 +12,7 @@ const LEAST_PART = 0.002;
 
 /**
  * For the shares that `splitIntoShares` would give: `cut(index)` is the [from, to] of the cut after the share at `index`,
- * and `share(index)` that share's area and a point amid it.
+ * and `share(index)` that share's area and points for its label.
  */
 export function planCuts(shape, { weights, bearing }) {
   const land = landOf(shape);
@@ -28,11 +29,11 @@ export function planCuts(shape, { weights, bearing }) {
 
   return {
     cut: (index) => endsAt(reached[index]).map(land.toPoint),
-    share: (index) => ({
-      mark: String(index + 1),
-      areaM2: (land.areaM2 * weights[index]) / total,
-      point: land.toPoint(blend(...endsAt(reached[index] - weights[index] / 2), 0.5)),
-    }),
+    share(index) {
+      const ends = endsAt(reached[index] - weights[index] / 2);
+      const points = LABEL_LEVELS.map((level) => land.toPoint(blend(...ends, level)));
+      return { mark: String(index + 1), areaM2: (land.areaM2 * weights[index]) / total, points };
+    },
   };
 }
 

@@ -3,6 +3,7 @@ import Flatbush from "flatbush";
 import { footprintOf } from "../geo/footprint.js";
 import { kindOf, measureShape, ringsOf } from "../geo/shape.js";
 import { wrapLng } from "../geo/viewport.js";
+import { createPacer } from "../pacer.js";
 import { groundOf } from "./ground.js";
 import { compareRegions, coveredPart, traceRegion } from "./plane/coverage.js";
 import { oriented, sum } from "./plane/rings.js";
@@ -48,26 +49,35 @@ function findClusters(shapes) {
   });
 }
 
-function twiceCoveredIn({ members, pairs }) {
+const isPlain = (shape) => kindOf(shape).hasCorners && !shape.problems && spanOf(footprintOf(shape)) < WIDEST_DEGREES;
+
+async function twiceCoveredIn({ members, pairs }, pacer) {
   const { toPlane, regionOf } = groundOf(members);
-  const isPlain = (shape) => kindOf(shape).hasCorners && !shape.problems && spanOf(footprintOf(shape)) < WIDEST_DEGREES;
-  const traces = members.map((shape, number) => {
+  const traces = [];
+  function traceOf(number) {
+    const shape = members[number];
     const region = isPlain(shape) ? [ringsOf(shape).map((ring) => ring.map(toPlane))] : regionOf(shape);
     return traceRegion(region.flatMap(oriented), number);
-  });
-  for (const [own, other] of pairs) compareRegions(traces[own], traces[other]);
+  }
+  for (const pair of pairs) {
+    compareRegions(...pair.map((number) => (traces[number] ??= traceOf(number))));
+    if (pacer.isDue()) await pacer.pause();
+  }
   const areaM2 = sum(traces, coveredPart);
   return areaM2 > ROUNDING_M * sum(members, ({ lengthM }) => lengthM) ? areaM2 : 0;
 }
 
 /**
- * The m² by which the areas of `shapes` add up to more than the ground that they cover. Paths are left out. It refuses
- * shapes that are near each other and together span more than 8,000 km.
+ * Resolves to the m² by which the areas of `shapes` add up to more than the ground that they cover, working in slices.
+ * Paths are left out. It refuses shapes that are near each other and together span more than 8,000 km.
  */
-export function twiceCoveredM2(shapes) {
+export async function twiceCoveredM2(shapes) {
   const areas = shapes
     .filter((shape) => kindOf(shape).hasArea)
     .map((shape) => ("areaM2" in shape ? shape : { ...shape, ...measureShape(shape) }))
     .filter(({ areaM2 }) => areaM2 > 0);
-  return areas.length > 1 ? sum(findClusters(areas), twiceCoveredIn) : 0;
+  const pacer = createPacer();
+  let totalM2 = 0;
+  for (const cluster of areas.length > 1 ? findClusters(areas) : []) totalM2 += await twiceCoveredIn(cluster, pacer);
+  return totalM2;
 }

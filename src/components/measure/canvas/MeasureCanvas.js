@@ -10,6 +10,7 @@ import { shapeColor } from "../../../theme/shapeColor";
 import { mapShapesOf } from "../../../utils/measure/drawing";
 import MapSurface from "../../map/MapSurface";
 import { usePointPins } from "../group/usePointPins";
+import { divisionShapes } from "../divide/canvas/divisionShapes";
 import LiveLayer from "../overlay/live/LiveLayer";
 import RestingLayer from "../overlay/RestingLayer";
 import { useActiveTool } from "../tools/useActiveTool";
@@ -38,10 +39,10 @@ export default function MeasureCanvas({ mapRef, pins, saved }) {
   useLocationUpdates(isFocused);
 
   const color = shapeColor({ kind: drawing.kind });
-  const own = useMemo(
-    () => mapShapesOf(drawing).map((shape) => ({ ...shape, color, isGlowing: true })),
-    [drawing, color],
-  );
+  const own = useMemo(() => {
+    const pieces = divisionShapes(drawing);
+    return [...mapShapesOf(drawing).map((shape) => ({ ...shape, color, isGlowing: pieces.length === 0 })), ...pieces];
+  }, [drawing, color]);
   const shapes = useMemo(() => [...saved.shapes, ...own, ...toolShapes], [saved.shapes, own, toolShapes]);
 
   return (

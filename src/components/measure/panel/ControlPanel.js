@@ -20,7 +20,7 @@ const swipeToFold = (isFolded) =>
     .activeOffsetY(isFolded ? SWIPE : -SWIPE)
     .onEnd((event, isCompleted) => isCompleted && setMeasureOptions({ isFolded }));
 
-export default function ControlPanel({ mapRef, isMoreOpen, onMore }) {
+export default function ControlPanel({ mapRef, isMoreOpen, onMore, onPick }) {
   const tool = useActiveTool();
   const isFolded = useMeasureOptionsStore((state) => state.isFolded);
   const swipe = useMemo(() => Gesture.Race(swipeToFold(true), swipeToFold(false)), []);
@@ -28,7 +28,7 @@ export default function ControlPanel({ mapRef, isMoreOpen, onMore }) {
   function renderTop() {
     if (tool.Panel) return <tool.Panel mapRef={mapRef} />;
     if (tool.hintKey) return <HintRow tool={tool} />;
-    return isFolded ? null : <KindRows mapRef={mapRef} />;
+    return isFolded ? null : <KindRows mapRef={mapRef} onPick={onPick} />;
   }
 
   return (

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { chooseKind, useDrawing } from "../../../state/measure/drawingStore";
 import { useTranslation } from "../../../state/app/languageStore";
 import { setMeasureOptions } from "../../../state/measure/measureOptionsStore";
@@ -11,16 +11,24 @@ import SegmentedControl from "../../common/SegmentedControl";
 import FindLandRows from "../find/FindLandRows";
 import { useIsLandUnfound } from "../find/useLandSearch";
 import RadiusButton from "../tools/RadiusButton";
+import { useUsableTools } from "../tools/useUsableTools";
+import QuickTools from "./QuickTools";
 
 const ICONS = { area: "shapes-outline", distance: "analytics-outline", circle: "disc-outline" };
 const TONES = { adjust: "success", radius: "success", full: "caution" };
+// A shorter screen has no room for both the hint and a row of tools.
+const TALL_SCREEN = 700;
 
-/** The panel's usual top: the hint for the next step, and the picker of the kind of shape. */
-export default function KindRows({ mapRef }) {
+/** The panel's usual top: the hint for the next step, the most used tools, and the picker of the kind of shape. */
+export default function KindRows({ mapRef, onPick }) {
   const { t } = useTranslation();
   const drawing = useDrawing();
   const isUnfound = useIsLandUnfound();
+  const tools = useUsableTools().filter((tool) => tool.isQuick);
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
   const step = nextStep(drawing);
+  const hint = <HintStrip className="flex-1 rounded-button py-1" tone={TONES[step]} text={t(`measure.hint.${step}`)} />;
+  const needsOwnRow = tools.length > 1 && (isTall || step === "full");
   const kinds = KIND_NAMES.map((kind) => ({
     value: kind,
     title: t(`units.kind.${kind}`),
@@ -33,10 +41,14 @@ export default function KindRows({ mapRef }) {
       {isUnfound ? (
         <FindLandRows mapRef={mapRef} />
       ) : (
-        <View className="flex-row gap-1">
-          <HintStrip className="flex-1 rounded-button py-1" tone={TONES[step]} text={t(`measure.hint.${step}`)} />
-          {"radius" in kindOf(drawing).dimensions(drawing) && <RadiusButton mapRef={mapRef} />}
-        </View>
+        <>
+          {needsOwnRow && <View className="flex-row">{hint}</View>}
+          <View className="flex-row gap-1">
+            {tools.length <= 1 && hint}
+            <QuickTools tools={tools} onPick={onPick} />
+            {"radius" in kindOf(drawing).dimensions(drawing) && <RadiusButton mapRef={mapRef} />}
+          </View>
+        </>
       )}
       <View className="flex-row items-center">
         <SegmentedControl

@@ -1,7 +1,8 @@
 // Every tool of the Measure screen. A row needs `name` (its title is measure.tools.NAME, or `titleKey`) and `icon`:
 //
-//   isOffered(drawing)   it is in the menu; a tool stops once this is false
-//   canUse(drawing)      its tile is enabled
+//   isOffered(drawing)   it suits this kind of drawing; a tool stops once this is false
+//   canUse(drawing)      it can start now, and is shown only then
+//   isQuick              it is on the panel itself, not in the menu
 //   needsLocation        the permission is asked for first
 //   load()               imports the rest of a heavy tool's row, as a default export
 //   Dialog               opens over the screen, with { isVisible, mapRef, onDismiss }; the active tool stays
@@ -26,6 +27,7 @@ import {
   MAX_CORNERS,
   roomIn,
 } from "../../../utils/measure/drawing";
+import { COMBINE_TOOLS, splitTool } from "../divide/divideTools";
 import PositionRows from "../gps/PositionRows";
 import WalkRows from "../gps/WalkRows";
 import { pegTool } from "../peg/pegTool";
@@ -47,7 +49,10 @@ export const TOOLS = [
     isImplied: (drawing) => drawing.activeRing > 0,
     leave: () => editDrawing(endCutOut),
     hintKey: "measure.hint.cutOut",
+    isQuick: true,
   },
+  splitTool,
+  ...COMBINE_TOOLS,
   {
     name: "trace",
     icon: "brush-outline",
@@ -69,6 +74,7 @@ export const TOOLS = [
     start: startWalk,
     stop: finishWalk,
     Panel: WalkRows,
+    isQuick: true,
     isExclusive: true,
   },
   pointTool,
@@ -80,5 +86,12 @@ export const TOOLS = [
     canUse: isComplete,
     Dialog: DrawingDetailsModal,
   },
-  { name: "share", icon: "share-outline", titleKey: "saved.share", canUse: isComplete, Dialog: DrawingShareModal },
+  {
+    name: "share",
+    icon: "share-outline",
+    titleKey: "saved.share",
+    canUse: isComplete,
+    Dialog: DrawingShareModal,
+    isQuick: true,
+  },
 ];

@@ -11,7 +11,7 @@ const SHORTEST_EDGE = 30;
 const MAX_CANDIDATES = 150;
 
 // Widths of Inter SemiBold in ems, rounded up, since text cannot be measured before it is drawn.
-const emsOf = (letter) => (/[\s.,]/.test(letter) ? 0.3 : /[\dk-lt-yfi]/.test(letter) ? 0.65 : 0.95);
+const emsOf = (letter) => (/[\s.,·]/.test(letter) ? 0.3 : /[\dk-lt-yfi]/.test(letter) ? 0.65 : 0.95);
 
 export function labelSize(text, scale = 1) {
   const ems = [...text].reduce((sum, letter) => sum + emsOf(letter), 0);

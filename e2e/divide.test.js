@@ -1,0 +1,86 @@
+// The land tools by touch.
+import assert from "node:assert/strict";
+import fs from "node:fs";
+import { test } from "node:test";
+import { PREMIUM_RECORDS } from "../test/premiumRecords.js";
+import { boxAt, expectArea, pointIn, referenceArea } from "../test/sampleFields.js";
+import { measurementRecords, SAMPLE_ORIGIN, sampleMeasurement } from "../test/sampleMeasurements.js";
+import { assertNear, openMeasure, pickTool, storedUnder, viewportOn } from "./support/measure.js";
+import { control, eventually, seeText, setUpSuite, tapControl } from "./support/suite.js";
+
+const suite = setUpSuite();
+const VIEWPOINT = { ...SAMPLE_ORIGIN, zoom: 17 };
+
+/** Draws a field of 200 by 100 m, and gives the page, the fingers and the screen spot of meters east and north. */
+async function drawField(records) {
+  const page = await suite.open({ records: { camera: { camera: VIEWPOINT }, ...records } });
+  const fingers = await openMeasure(page);
+  const { project } = await viewportOn(page, VIEWPOINT);
+  const at = (x, y) => project(pointIn(x, y));
+  for (const spot of [at(-100, 0), at(100, 0), at(100, 100), at(-100, 100)]) await fingers.tap(spot);
+  await seeText(page, "2.00 ha");
+  return { page, fingers, at };
+}
+
+async function middleOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+test("a cut is dragged and turned with the areas live, and the shares are sent for free", async () => {
+  const { page, fingers, at } = await drawField();
+  const scripts = () => page.evaluate(() => performance.getEntriesByType("resource").map(({ name }) => name));
+  assert.doesNotMatch(String(await scripts()), /geometry/);
+  await tapControl(page, "Split");
+  await seeText(page, "2 · 1.00 ha");
+  assert.match(String(await scripts()), /geometry/);
+
+  await fingers.tap(at(-100, 75));
+  await eventually(async () => assertNear((await middleOf(page.getByTestId("cut-move"))).x, at(0, 0).x, 2));
+  await fingers.down(at(0, 0));
+  for (const x of [-15, -30, -50]) await fingers.move(at(x, 0));
+  await page.getByTestId("live-layer").getByText("1 · 0.50 ha").waitFor();
+  await fingers.up();
+  await seeText(page, "25 · 75 %");
+  await fingers.drag(await middleOf(page.getByTestId("cut-turn")), at(-10, 110));
+  await page.getByTestId("live-layer").waitFor({ state: "detached" });
+
+  await tapControl(page, "Share");
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    page.getByRole("button", { name: /^GeoJSON/ }).tap(),
+  ]);
+  const { features } = JSON.parse(fs.readFileSync(await download.path()));
+  const rings = features.map(({ geometry }) => geometry.coordinates[0].map(([lng, lat]) => ({ lat, lng })));
+  assert.deepEqual(
+    rings.map((points) => Math.round(referenceArea({ points }) / 50) * 50),
+    [5000, 15_000],
+  );
+  assert.ok(
+    rings[0].some(({ lng }) => lng > pointIn(-30, 0).lng),
+    "The cut did not turn",
+  );
+});
+
+test("a merged field is inset, and its strip and remainder are stored", async () => {
+  const east = sampleMeasurement({ ...boxAt(50, -60, 50, 100), name: "East" });
+  const { page, fingers, at } = await drawField({ ...PREMIUM_RECORDS, ...measurementRecords([east]) });
+  await pickTool(page, "Merge");
+  await seeText(page, "Tap the saved shapes to join to this one");
+  await fingers.tap(at(75, -30));
+  await seeText(page, "2.30 ha");
+  await tapControl(page, "Result");
+  await tapControl(page, "Go on with “Area + East”");
+
+  await pickTool(page, "Inset or outset");
+  await tapControl(page, "Result");
+  await page.getByLabel("Name", { exact: true }).fill("Farm");
+  await control(page.getByRole("dialog"), "Save").tap();
+  await seeText(page, "Saved 2 pieces");
+  const stored = await storedUnder(page, "measurement:");
+  const [inner, strip] = ["Farm Remainder", "Farm Strip"].map((name) => stored.find((own) => own.name === name));
+  // Five corners point out and one in, on an edge of 720 m.
+  assertNear(referenceArea(strip), 720 * 3 - 5 * 9 + (9 * Math.PI) / 4, 1);
+  expectArea(inner.areaM2, referenceArea(inner));
+  assert.equal(stored.length, 3);
+});

@@ -83,6 +83,9 @@ async function distance(visitor) {
   await stop("measure-walk");
   await tap("measure.gps.finish");
   await stop("measure-distance");
+  await chooseTool(visitor, "measure.tools.peg");
+  await stop("measure-peg");
+  await tap("measure.done");
 }
 
 async function circle({ tap, see, stop, type }) {

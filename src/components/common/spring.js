@@ -5,8 +5,8 @@ import { MOTION } from "../../theme/tokens";
 export const SpringView = Animated.View;
 
 /**
- * A number that moves a SpringView by one `transform`: "translateX" or "translateY" in points, or "rotate" in degrees.
- * Gives the view's style, and `{ get(), set(value), springTo(value, options) }`.
+ * A number that moves a SpringView by one `transform`: "translateX" or "translateY" in points, "rotate" in degrees, or
+ * "scale". Gives the view's style, and `{ get(), set(value), springTo(value, options) }`.
  */
 export function useSpring(transform, initial) {
   const shared = useSharedValue(initial);

@@ -1,30 +1,30 @@
 import { useEffect } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
 import { scaled } from "../../../theme/scale";
 import { COLORS } from "../../../theme/tokens";
 import Icon from "../../common/Icon";
+import { SpringView, useSpring } from "../../common/spring";
 
 const SIZE = scaled(64);
 const DISC = { width: SIZE, height: SIZE, borderRadius: SIZE / 2, alignItems: "center", justifyContent: "center" };
-const BEAT_MS = 300;
-const HALF_BEATS = 6;
+const BEAT = { from: 1.3, spring: { damping: 4 } };
 
 /** An arrow turned by `degrees`, or a flag where there is no direction to give. It beats on arrival. */
 export default function PegArrow({ degrees, hasArrived }) {
-  const scale = useSharedValue(1);
-  const beat = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [beat, scale] = useSpring("scale", 1);
   useEffect(() => {
-    scale.set(hasArrived ? withRepeat(withTiming(1.15, { duration: BEAT_MS }), HALF_BEATS, true) : 1);
+    if (!hasArrived) return;
+    scale.set(BEAT.from);
+    scale.springTo(1, BEAT.spring);
   }, [hasArrived, scale]);
 
   const isPointing = degrees !== undefined;
   const backgroundColor = hasArrived ? COLORS.success : isPointing ? COLORS.action : COLORS.subtle;
   return (
-    <Animated.View aria-hidden style={[DISC, { backgroundColor }, beat]}>
+    <SpringView aria-hidden style={[DISC, { backgroundColor }, beat]}>
       <View testID="peg-arrow" style={{ transform: [{ rotate: `${degrees ?? 0}deg` }] }}>
         <Icon name={isPointing ? "arrow-up" : "flag"} size={isPointing ? 44 : 30} color={COLORS.white} />
       </View>
-    </Animated.View>
+    </SpringView>
   );
 }

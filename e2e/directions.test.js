@@ -58,3 +58,16 @@ test("acceptance check 9: three fixes 80 m off the route bring a new route", asy
   await tapControl(page, "End");
   await control(page, "Map", "tab").waitFor();
 });
+
+test("the browser's Back asks before it ends a trip, each time", async () => {
+  const { page } = await askDirections();
+  await tapControl(page, "Start");
+  await control(page, "End").waitFor();
+  for (const answer of ["Cancel", "End"]) {
+    await page.evaluate(() => history.back());
+    await seeText(page, "End this trip?");
+    await control(page.locator("[aria-modal]"), answer).tap();
+    await page.getByText("End this trip?").waitFor({ state: "detached" });
+  }
+  await control(page, "Start").waitFor();
+});

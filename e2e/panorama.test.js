@@ -36,3 +36,16 @@ test("arrows walk along the street as one view, and turn with a drag", async () 
   await (await fingersOn(page)).drag({ x: 340, y: 300 }, { x: 60, y: 300 });
   await eventually(async () => assert.ok((await arrow(page, "N").boundingBox()).x < before.x - 20));
 });
+
+test("sharp tiles that fail are fetched again by themselves", async () => {
+  const page = await suite.open();
+  const asked = new Set();
+  await page.route(/\/v1\/panos\/.+\/[1-9]\d*\.jpg/, (route) => {
+    const url = route.request().url();
+    return asked.has(url) ? route.continue() : asked.add(url) && route.abort();
+  });
+  await tapControl(page, "Landmarks");
+  const answered = page.waitForResponse(/\/v1\/panos\/.+\/1\.jpg/);
+  await openSample(page);
+  assert.equal((await answered).status(), 200);
+});

@@ -19,10 +19,11 @@ export function followBrowserHistory(navigation) {
   function handleTravel() {
     const isBack = !isCatchingUp && entryDepth() < stepsBack(navigation.getRootState());
     isCatchingUp = false;
-    if (isBack && !document.querySelector("[aria-modal]")) return navigation.goBack();
+    if (isBack && !document.querySelector("[aria-modal]")) navigation.goBack();
     // The top dialog answers Esc, and asks first where typed text would be lost.
-    if (isBack) document.dispatchEvent(new KeyboardEvent("keyup", { key: "Escape" }));
-    return catchUp();
+    else if (isBack) document.dispatchEvent(new KeyboardEvent("keyup", { key: "Escape" }));
+    // A screen or a dialog that stays gets its entry back.
+    catchUp();
   }
 
   const stopListening = navigation.addListener("state", catchUp);

@@ -15,6 +15,7 @@ export default function GpsScreen() {
   const isFocused = useIsFocused();
   const permission = useLocationStore((state) => state.permission);
   const fix = useLocationStore((state) => (isFocused ? state.fix : null));
+  const isLost = useLocationStore((state) => state.isLost);
   const limit = useLocationLimit();
   useLocationUpdates(isFocused);
 
@@ -22,7 +23,8 @@ export default function GpsScreen() {
     <Page title={t("gps.title")} isTab isScrolling>
       <Compass isActive={isFocused} />
       {permission === "granted" && limit && <HintStrip {...limit} />}
-      {permission === "granted" && <Readouts fix={fix} />}
+      {fix && isLost && <HintStrip tone="caution" icon="locate" text={t("gps.signalLost")} />}
+      {permission === "granted" && <Readouts fix={isLost ? null : fix} />}
       {permission === "granted" &&
         (fix ? <PositionCard fix={fix} /> : <HintStrip icon="locate" text={t("gps.noFix")} />)}
       {permission !== null && permission !== "granted" && (

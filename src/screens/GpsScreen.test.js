@@ -125,3 +125,18 @@ test("the sensors stop when the screen is left", async () => {
   await openTab("Saved");
   await waitFor(() => expect(countWatchers() + Magnetometer.getListenerCount()).toBe(0));
 });
+
+test("a lost signal blanks the speed, and the address keeps its text while it refreshes", async () => {
+  await openGps();
+  await move({ lat: 42.5, lng: 1.52, speed: 25 });
+  await screen.findByText("1 Sample Street, Sampleton");
+  fetch.backend.hang("/v1/address");
+  jest.useFakeTimers();
+  await move({ lat: 42.51, lng: 1.52, speed: 25 });
+  expect(screen.getByText("1 Sample Street, Sampleton")).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTimeAsync(9000));
+  await readout("Speed: —");
+  expect(screen.getByText(/^GPS signal lost/)).toBeOnTheScreen();
+  jest.useRealTimers();
+});

@@ -5,6 +5,8 @@ import { emitPosition, resetLocation } from "expo-location";
 import { speak } from "expo-speech";
 import { longPressMap } from "react-native-maps";
 import { launchApp, press } from "../../test/launchApp";
+import { backendUrl } from "../services/backend/client";
+import { readRecord, writeRecord } from "../services/storage/records";
 import { pointAt } from "../utils/geo/geodesic";
 
 const HERE = { lat: 42.5, lng: 1.52 };
@@ -33,6 +35,11 @@ async function leaveRoute() {
   for (let fix = 0; fix < 3; fix++) await moveTo(OFF_ROUTE);
 }
 
+const routeRequests = () =>
+  fetch.backend.requests.filter(({ path }) => path === "/v1/routes").map(({ params }) => params);
+
+afterEach(() => jest.useRealTimers());
+
 test("check 8: three routes are listed, each with its duration, distance and arrival time", async () => {
   await askDirections();
   expect(await screen.findAllByRole("radio", { name: /min, [\d.]+ km, Arrive \d+:\d\d/ })).toHaveLength(3);
@@ -59,7 +66,7 @@ test("a failed re-route keeps the old route, and is not repeated at once", async
   await leaveRoute();
   await screen.findByText("No new route yet. Keeping the old one.");
   expect(routeStart().longitude).toBeCloseTo(HERE.lng, 4);
-  expect(fetch.backend.requests.filter(({ path }) => path === "/v1/routes")).toHaveLength(2);
+  expect(routeRequests()).toHaveLength(2);
 });
 
 test("the voice speaks each cue once, falls silent when off, and arrival is declared", async () => {
@@ -74,6 +81,59 @@ test("the voice speaks each cue once, falls silent when off, and arrival is decl
   await moveTo(pointAt(CITY, 270, 20));
   await screen.findByText("You have arrived");
   expect(speak).toHaveBeenCalledTimes(2);
+});
+
+test("distances follow the length unit, a re-route sends the course, and the top speed is kept", async () => {
+  await writeRecord("settings", { lengthUnit: "mi", speedUnit: "kmh" });
+  await askDirections();
+  expect(await screen.findAllByRole("radio", { name: /min, [\d.]+ mi,/ })).toHaveLength(3);
+  await press("Start");
+  await screen.findByText("10.4 mi");
+  for (let fix = 0; fix < 3; fix++) await moveTo({ ...OFF_ROUTE, speed: 20, heading: 218 });
+  expect(routeRequests().at(-1)).toMatchObject({ heading: "218", units: "imperial" });
+  await waitFor(async () => expect((await readRecord("gpsStats")).maxSpeedMps).toBe(20));
+});
+
+test("a chosen alternative stays chosen as the user moves along it, and arrival times move on", async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 1, 10, 0) });
+  await askDirections();
+  const choices = () => screen.findAllByRole("radio", { name: /Arrive/ });
+  const chosen = () => screen.getByRole("radio", { name: /Arrive/, checked: true });
+  await press((await choices())[1].props.accessibilityLabel, "radio");
+  await moveTo(pointAt(HERE, 96, 330));
+  await waitFor(() => expect(routeStart().longitude).toBeGreaterThan(HERE.lng + 0.003));
+  expect(chosen()).toBe((await choices())[1]);
+  expect(chosen()).toHaveAccessibleName(/^39 min.*10:39/);
+  jest.setSystemTime(Date.now() + 19 * 60_000);
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(chosen()).toHaveAccessibleName(/^39 min.*10:59/);
+});
+
+test("a lost signal is said until the next fix", async () => {
+  jest.useFakeTimers();
+  await startDriving();
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.getByText(/^GPS signal lost/)).toBeOnTheScreen();
+  expect(screen.getByText("—")).toBeOnTheScreen();
+  await moveTo(HERE);
+  expect(screen.queryByText(/^GPS signal lost/)).toBeNull();
+});
+
+test("a road that ends short says so before and at arrival", async () => {
+  const END = pointAt(CITY, 270, 695);
+  const path = backendUrl("/v1/routes", {
+    origin: `${HERE.lat},${HERE.lng}`,
+    dest: `${END.lat},${END.lng}`,
+    mode: "drive",
+  });
+  fetch.backend.answer("/v1/routes", await (await fetch(path)).json());
+  await askDirections();
+  await screen.findByText("The road ends 695 m short");
+  await press("Start");
+  await moveTo(END);
+  await screen.findByRole("button", { name: "Done" });
+  expect(screen.getByText("The road ends 695 m short")).toBeOnTheScreen();
+  expect(speak).toHaveBeenLastCalledWith("The road ends 695 m short", expect.anything());
 });
 
 test("the screen stays on from Start to End, and only then", async () => {

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { messagesTo, sendFromPage } from "react-native-webview";
 import { launchApp, press } from "../../test/launchApp";
 import { PREMIUM_RECORDS } from "../../test/premiumRecords";
+import { backendUrl } from "../services/backend/client";
 import { readRecord, writeRecord } from "../services/storage/records";
 import { PAGE_STATUS } from "../utils/pages/messages";
 
@@ -73,12 +74,23 @@ test("a view that fails to load costs nothing, and can be tried again", async ()
   expect(await viewsOpened()).toBe(0);
 });
 
-test("landmarks filter by country, and one without imagery opens on the map", async () => {
+test("landmarks show their credit, filter by country and open in 360°", async () => {
   await openLandmarks();
   await press("All countries");
   await press("Italy", "radio");
-  expect(screen.queryByText("Eiffel Tower")).toBeNull();
-  await press("Colosseum, Italy · No street view here");
-  expect(await screen.findByRole("button", { name: "Directions" })).toBeOnTheScreen();
-  expect(screen.getByText("Colosseum")).toBeOnTheScreen();
+  expect(screen.queryByText("Sample Tower")).toBeNull();
+  await press(/^Sample Arena, Italy\sSample author/);
+  expect(await screen.findByTestId("panorama-page")).toBeOnTheScreen();
+});
+
+test("with no photos, Landmarks says how to get them, and offers the sample street", async () => {
+  const landmarks = await (await fetch(backendUrl("/v1/landmarks"))).json();
+  fetch.backend.answer(
+    "/v1/landmarks",
+    landmarks.filter(({ isSample }) => isSample),
+  );
+  await openLandmarks();
+  await screen.findByText(/map-explorer get landmarks/);
+  expect(screen.queryByText("All countries")).toBeNull();
+  await openSample();
 });

@@ -5,6 +5,7 @@ import { viewpointOfMap, panMap } from "react-native-maps";
 import { launchApp, press } from "../../test/launchApp";
 import { SAMPLE_ORIGIN } from "../../test/sampleMeasurements";
 import { REQUEST_TIMEOUT_MS } from "../services/backend/client";
+import { pointAt } from "../utils/geo/geodesic";
 
 const FIELD = "Search places or coordinates";
 const type = (text) => fireEvent.changeText(screen.getByPlaceholderText("Search places"), text);
@@ -53,19 +54,20 @@ test("outside the server's regions a category has no map data, and a town is sti
   expect(viewpointOfMap().zoom).toBeCloseTo(12.5);
 });
 
-test("the best-known city of a name comes before nearer namesakes", async () => {
-  const place = (name, distanceM, population) => ({
-    placeId: `${distanceM}`,
-    name,
-    lat: 0,
-    lng: 0,
-    distanceM,
-    rating: null,
-    population,
-  });
+test("the best match leads, and distances are from the user or left out", async () => {
+  const place = (name, north, isBest) => {
+    const { lat, lng } = pointAt(SAMPLE_ORIGIN, 0, north);
+    return { placeId: `${north}`, name, lat, lng, distanceM: 173, rating: null, isBest };
+  };
+  fetch.backend.answer("/v1/nearby", [place("Paris Bar", 10), place("Paris", 2000), place("Paris", 7e5, true)]);
   await openSearch();
-  fetch.backend.answer("/v1/nearby", [place("Paris Bar", 10), place("Paris", 2000, 900), place("Paris", 7e5, 2e6)]);
   type("paris");
+  expect(await rowLabels(/^Paris/)).toEqual(["Paris", "Paris Bar", "Paris"]);
+  expect(fetch.backend.requests.at(-1).params).toMatchObject({ text: "paris", lang: "en" });
+
+  await openSearch(SAMPLE_ORIGIN);
+  type("paris");
+  await press("Map area", "radio");
   expect(await rowLabels(/^Paris/)).toEqual(["Paris, 700 km", "Paris Bar, 10 m", "Paris, 2.0 km"]);
 });
 

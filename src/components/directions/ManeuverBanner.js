@@ -2,6 +2,8 @@ import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
 import { useNetworkStore } from "../../state/app/networkStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
+import { arrivalText } from "../../state/directions/arrivalText";
+import { useLocationStore } from "../../state/gps/locationStore";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import HintStrip from "../common/HintStrip";
@@ -19,11 +21,13 @@ const SIGNS = {
   ferry: ["boat", 0],
 };
 
-export default function ManeuverBanner({ session, progress: { step, toStepM } }) {
+export default function ManeuverBanner({ session, progress: { step, toStepM }, endsShort }) {
   const { t, format } = useTranslation();
-  const speedUnit = useSettingsStore((state) => state.speedUnit);
+  const lengthUnit = useSettingsStore((state) => state.lengthUnit);
   const isOnline = useNetworkStore((state) => state.isOnline);
   const hasArrived = session.state === "arrived";
+  const isLost = useLocationStore((state) => state.isLost) && !hasArrived;
+  const distance = isLost ? "—" : format.travel(toStepM, lengthUnit);
   const [icon, angle] = SIGNS[hasArrived ? "arrive" : step.maneuver] ?? ["arrow-up", 0];
   const failure = [!isOnline && t("common.offline"), t("directions.rerouteFailed")].filter(Boolean).join(" · ");
 
@@ -36,14 +40,17 @@ export default function ManeuverBanner({ session, progress: { step, toStepM } })
           </View>
         </View>
         <View className="flex-1">
-          <AppText variant="page">{hasArrived ? t("directions.arrived") : format.travel(toStepM, speedUnit)}</AppText>
+          <AppText variant={hasArrived ? "title" : "page"}>{hasArrived ? arrivalText(session) : distance}</AppText>
           {!hasArrived && (
             <AppText variant="strong">
-              {step.maneuver === "arrive" ? t("directions.toDestination") : step.instruction}
+              {step.maneuver === "arrive"
+                ? t(endsShort ? "directions.toRouteEnd" : "directions.toDestination")
+                : step.instruction}
             </AppText>
           )}
         </View>
       </View>
+      {isLost && <HintStrip tone="caution" icon="locate" text={t("gps.signalLost")} />}
       {session.state === "rerouting" && <HintStrip icon="sync" text={t("directions.rerouting")} />}
       {session.state === "navigating" && session.hasFailedReroute && <HintStrip tone="caution" text={failure} />}
     </View>

@@ -1,18 +1,17 @@
 import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
-import { useSettingsStore } from "../../state/app/settingsStore";
 import { classes } from "../../theme/classes";
 import AppText from "../common/AppText";
 import Tappable from "../common/Tappable";
-import { tripText } from "./tripText";
+import { useTripText } from "./useTripText";
 
 export default function RouteChoices({ routes, chosen, onChoose }) {
-  const translator = useTranslation();
-  const speedUnit = useSettingsStore((state) => state.speedUnit);
+  const { t } = useTranslation();
+  const tripText = useTripText();
   return (
-    <View role="radiogroup" aria-label={translator.t("directions.routes")} className="flex-row gap-1.5">
+    <View role="radiogroup" aria-label={t("directions.routes")} className="flex-row gap-1.5">
       {routes.map((route) => {
-        const { duration, distance, arrival } = tripText(translator, route.durationS, route.distanceM, speedUnit);
+        const { duration, distance, arrival } = tripText(route.durationS, route.distanceM);
         const isChosen = route === chosen;
         return (
           <Tappable

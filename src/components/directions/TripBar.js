@@ -4,14 +4,13 @@ import { updateSettings, useSettingsStore } from "../../state/app/settingsStore"
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import RoundButton from "../common/RoundButton";
-import { tripText } from "./tripText";
+import { useTripText } from "./useTripText";
 
-export default function TripBar({ progress, hasArrived, onEnd }) {
-  const translator = useTranslation();
-  const { t } = translator;
-  const speedUnit = useSettingsStore((state) => state.speedUnit);
+export default function TripBar({ progress, shortfall, hasArrived, onEnd }) {
+  const { t } = useTranslation();
+  const tripText = useTripText();
   const voiceOn = useSettingsStore((state) => state.voiceOn);
-  const { duration, distance, arrival } = tripText(translator, progress.remainingS, progress.remainingM, speedUnit);
+  const { duration, distance, arrival } = tripText(progress.remainingS, progress.remainingM);
   if (hasArrived) return <Button title={t("directions.done")} className="m-2.5" onPress={onEnd} />;
   return (
     <View className="flex-row items-center gap-2 p-2.5 pl-4">
@@ -20,6 +19,11 @@ export default function TripBar({ progress, hasArrived, onEnd }) {
           {duration}
         </AppText>
         <AppText variant="label">{`${distance} · ${arrival}`}</AppText>
+        {shortfall && (
+          <AppText variant="caption" className="text-caution">
+            {shortfall}
+          </AppText>
+        )}
       </View>
       <RoundButton
         look="filled"

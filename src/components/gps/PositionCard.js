@@ -1,3 +1,4 @@
+import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
@@ -27,7 +28,7 @@ export default function PositionCard({ fix }) {
   const { t } = useTranslation();
   const coordFormat = useSettingsStore((state) => state.coordFormat);
   const isOnline = useNetworkStore((state) => state.isOnline);
-  const address = useAddress(useAddressPoint(fix));
+  const address = useAddress(useAddressPoint(fix), { placeholderData: keepPreviousData });
 
   function addressLine() {
     if (!isOnline || address.error?.reason === "offline") return t("gps.addressOffline");

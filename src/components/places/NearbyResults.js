@@ -1,6 +1,9 @@
+import { useMemo } from "react";
 import { useTranslation } from "../../state/app/languageStore";
+import { useLocationStore } from "../../state/gps/locationStore";
 import { useCoverage } from "../../state/places/useCoverage";
 import { useNearby } from "../../state/places/useNearby";
+import { metersBetween } from "../../utils/geo/geodesic";
 import QueryStatus from "../common/QueryStatus";
 import StatusMessage from "../common/StatusMessage";
 import PlaceList from "./PlaceList";
@@ -10,7 +13,13 @@ import SearchStatus from "./SearchStatus";
 export default function NearbyResults({ origin, wanted, onPick }) {
   const { t } = useTranslation();
   const nearby = useNearby(origin, wanted);
-  const places = nearby.isPaused && nearby.isPlaceholderData ? undefined : nearby.data;
+  const fix = useLocationStore((state) => state.fix);
+  const found = nearby.isPaused && nearby.isPlaceholderData ? undefined : nearby.data;
+  // A distance is from the user, as on the place's sheet, wherever the search was centred.
+  const places = useMemo(
+    () => found?.map((place) => ({ ...place, distanceM: fix ? metersBetween(fix, place) : undefined })),
+    [found, fix],
+  );
   const coverage = useCoverage(places?.length === 0 ? origin : null);
 
   if (places?.length > 0) return <PlaceList places={places} onPick={onPick} />;

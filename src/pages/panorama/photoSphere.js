@@ -4,6 +4,7 @@ import { wrapLng } from "../../utils/geo/viewport.js";
 
 const { degToRad } = MathUtils;
 const SEGMENTS = { around: 64, down: 32 };
+const RETRY_MS = { first: 1000, longest: 10_000 };
 const loader = new TextureLoader();
 
 // Tile `index` of a grid, with the photo's middle facing -z.
@@ -33,12 +34,16 @@ export async function loadPhotoSphere({ preview, tiles, columns, rows, heading, 
   await addPatch(preview, [0, 1, 1], 0);
   return {
     group,
-    // A tile that fails leaves the preview showing there.
+    // A tile that fails leaves the preview showing there, and is asked for again while the photo is in view.
     sharpen(lookHeading, onTile) {
       const bearingOf = (index) => (heading ?? 0) + (((index % columns) + 0.5) / columns - 0.5) * 360;
       const turnTo = (index) => Math.abs(wrapLng(bearingOf(index) - lookHeading));
       const order = [...tiles.keys()].sort((a, b) => turnTo(a) - turnTo(b));
-      for (const index of order) addPatch(tiles[index], [index, columns, rows], 1).then(onTile, () => {});
+      function addTile(index, waitMs) {
+        const retry = () => setTimeout(addTile, waitMs, index, Math.min(2 * waitMs, RETRY_MS.longest));
+        if (!isDisposed) addPatch(tiles[index], [index, columns, rows], 1).then(onTile, retry);
+      }
+      for (const index of order) addTile(index, RETRY_MS.first);
     },
     dispose() {
       isDisposed = true;

@@ -29,7 +29,9 @@ const LANDMARK = object({
   name: string(),
   countryCode: COUNTRY_CODE,
   ...POINT,
-  panoId: nullable(string()),
+  panoId: string(),
+  picture: PATH,
+  credit: nullable(string()),
   isSample: optional(boolean(), false),
 });
 
@@ -43,4 +45,7 @@ export async function getPanoTiles(panoId, signal) {
   return { ...panorama, preview: backendUrl(panorama.preview), tiles: panorama.tiles.map((path) => backendUrl(path)) };
 }
 
-export const listLandmarks = (signal) => getJson("/v1/landmarks", { schema: array(LANDMARK), signal });
+export async function listLandmarks(signal) {
+  const landmarks = await getJson("/v1/landmarks", { schema: array(LANDMARK), signal });
+  return landmarks.map((landmark) => ({ ...landmark, picture: backendUrl(landmark.picture) }));
+}

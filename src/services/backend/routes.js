@@ -1,6 +1,7 @@
 import { array, check, maxLength, minLength, object, picklist, pipe, regex, string } from "valibot";
 import { isOnEarth, POINT } from "../../utils/geo/point";
 import { routePoints } from "../../utils/guidance/routeLine";
+import { isImperial } from "../../utils/units/units";
 import { getJson } from "./client";
 import { between, COUNT, DISTANCE_M } from "./fields";
 
@@ -34,9 +35,17 @@ const ROUTE = object({
 
 const pair = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 
-export const getRoutes = (origin, dest, mode, { lang, signal }) =>
+/** `heading` is the course at `origin`, if it is known. Spoken distances are in the system of `lengthUnit`. */
+export const getRoutes = (origin, dest, mode, { lang, lengthUnit, heading, signal }) =>
   getJson("/v1/routes", {
-    params: { origin: pair(origin), dest: pair(dest), mode, lang },
+    params: {
+      origin: pair(origin),
+      dest: pair(dest),
+      mode,
+      lang,
+      heading,
+      units: isImperial(lengthUnit) ? "imperial" : "metric",
+    },
     schema: pipe(array(ROUTE), maxLength(3)),
     signal,
   });

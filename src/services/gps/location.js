@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
-import { watchReadings } from "./positionReadings";
+import { REPORTS_STANDING_STILL, watchReadings } from "./positionReadings";
 
 async function accessOf(pending) {
   try {
@@ -37,5 +37,24 @@ const toFix = ({ coords, timestamp }) => ({
   timestamp,
 });
 
-/** Calls `onFix` about once a second. Returns a function that stops it. */
-export const watchPosition = (onFix) => watchReadings((reading) => onFix(toFix(reading)));
+const SILENCE_MS = 8000;
+
+/** Calls `onFix` about once a second, and `onLost` when one is overdue. Returns a function that stops it. */
+export function watchPosition(onFix, onLost) {
+  let timer;
+  function expectFix(isDue = true) {
+    clearTimeout(timer);
+    if (isDue) timer = setTimeout(onLost, SILENCE_MS);
+  }
+  function handleReading(reading) {
+    // A browser reports only changes, so its silence means something only after movement or an error.
+    expectFix(REPORTS_STANDING_STILL || reading.coords.speed > 0);
+    onFix(toFix(reading));
+  }
+  expectFix(REPORTS_STANDING_STILL);
+  const stopReadings = watchReadings(handleReading, () => expectFix());
+  return () => {
+    expectFix(false);
+    stopReadings();
+  };
+}

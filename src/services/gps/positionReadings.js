@@ -8,6 +8,8 @@ const WATCH_OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 
+export const REPORTS_STANDING_STILL = true;
+
 /** Calls `onReading({ coords, timestamp })` as the device moves. Returns a function that stops it. */
 export function watchReadings(onReading) {
   const started = Location.watchPositionAsync(WATCH_OPTIONS, onReading).catch(() => null);

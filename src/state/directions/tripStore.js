@@ -3,6 +3,7 @@ import { create } from "zustand";
 import { getRoutes } from "../../services/backend/routes";
 import * as guidance from "../../utils/guidance/session";
 import { useTranslation } from "../app/languageStore";
+import { useSettingsStore } from "../app/settingsStore";
 import { useLocationStore, useLocationUpdates } from "../gps/locationStore";
 
 /** `session` is the navigation session of utils/guidance. It is never stored. */
@@ -15,7 +16,8 @@ export const startTrip = (destination, route) =>
   useTripStore.setState({ session: guidance.followRoute(guidance.requestRoutes(destination), route) });
 
 async function reroute(session) {
-  const options = { lang: useTranslation.getState().language };
+  const { lengthUnit } = useSettingsStore.getState();
+  const options = { lang: useTranslation.getState().language, lengthUnit, heading: session.course };
   const request = getRoutes(session.position, guidance.destinationOf(session), session.route.mode, options);
   const [route] = await request.catch(() => []);
   // The answer belongs to this trip only, and another may have begun since.

@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { minValue, number, pipe, string } from "valibot";
 import { raiseMaxSpeed } from "../../utils/gps/speed";
 import { useLocationStore } from "./locationStore";
@@ -23,8 +22,8 @@ function recordFix({ fix }) {
   if (raised > maxSpeedMps) stats.update({ maxSpeedMps: raised });
 }
 
-/** The maximum speed in m/s, which follows the GPS for as long as the caller is mounted. */
-export function useMaxSpeed() {
-  useEffect(() => useLocationStore.subscribe((state, before) => state.fix !== before.fix && recordFix(state)), []);
-  return stats.useStore((state) => state.maxSpeedMps);
-}
+// Whichever screen has the GPS on, its fixes count.
+useLocationStore.subscribe((state, before) => state.fix !== before.fix && recordFix(state));
+
+/** The maximum speed in m/s. */
+export const useMaxSpeed = () => stats.useStore((state) => state.maxSpeedMps);

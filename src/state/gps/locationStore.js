@@ -8,8 +8,9 @@ import { useIsInForeground } from "../app/useIsInForeground";
  * `permission` is null until read, then "granted", "denied", "undetermined", or "off" while the device's location is.
  * `isApproximate` says that only a position good to some kilometres was granted.
  * `fix` is the latest { lat, lng, accuracyM, altitudeM, speedMps, course, timestamp }, or null.
+ * `isLost` says that no fix has followed it in time, as in a tunnel.
  */
-export const useLocationStore = create(() => ({ permission: null, isApproximate: false, fix: null }));
+export const useLocationStore = create(() => ({ permission: null, isApproximate: false, fix: null, isLost: false }));
 
 async function applyAccess(pending) {
   const access = await pending;
@@ -36,8 +37,11 @@ let stopWatching;
 let stoppedAt = 0;
 
 function startWatching() {
-  if (Date.now() - stoppedAt > LEFTOVER_FIX_MS) useLocationStore.setState({ fix: null });
-  stopWatching = watchPosition((latest) => useLocationStore.setState({ fix: latest }));
+  if (Date.now() - stoppedAt > LEFTOVER_FIX_MS) useLocationStore.setState({ fix: null, isLost: false });
+  stopWatching = watchPosition(
+    (fix) => useLocationStore.setState({ fix, isLost: false }),
+    () => useLocationStore.setState(({ fix }) => ({ isLost: fix !== null })),
+  );
 }
 
 /** Keeps `fix` current while `isActive` and the app is in front. It never prompts. All callers share one GPS watch. */

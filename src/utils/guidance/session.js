@@ -1,7 +1,8 @@
 // Navigation as a state machine: idle → routing → navigating ⇄ rerouting → arrived or ended.
 // Each function gives the next session, or the same one where its event means nothing in that state.
 import { metersBetween } from "../geo/geodesic.js";
-import { createRouteLine, locateOnRoute } from "./routeLine.js";
+import { courseOf } from "../gps/course.js";
+import { createRouteLine, locateOnRoute, routePoints } from "./routeLine.js";
 
 const OFF_ROUTE_FIXES = 3;
 const REROUTE_INTERVAL_MS = 10_000;
@@ -17,6 +18,7 @@ export const IDLE_SESSION = {
   line: null,
   alongM: 0,
   position: null,
+  course: null,
   reroutedAt: -Infinity,
   hasFailedReroute: false,
 };
@@ -39,20 +41,28 @@ export const failReroute = (session) =>
 
 export const endSession = (session) => (isUnderWay(session) ? { ...session, state: "ended" } : session);
 
-function hasArrived(session, position, alongM) {
-  const destination = destinationOf(session);
-  if (metersBetween(position, destination) <= ARRIVAL_M) return true;
+/** How far from `destination` a route ends, or 0 where it comes near enough to arrive. */
+export function shortfallOf(route, destination) {
+  const meters = metersBetween(routePoints(route).at(-1), destination);
+  return meters > ARRIVAL_M ? meters : 0;
+}
+
+export const isAtDestination = (session) => metersBetween(session.position, destinationOf(session)) <= ARRIVAL_M;
+
+function hasArrived(session, alongM) {
+  if (isAtDestination(session)) return true;
   // No road comes within 30 m of a summit or the middle of a park: there the end of the route stands in.
-  const { points, lengthM } = session.line;
-  return alongM !== null && lengthM - alongM <= ARRIVAL_M && metersBetween(points.at(-1), destination) > ARRIVAL_M;
+  const isAtEnd = alongM !== null && session.line.lengthM - alongM <= ARRIVAL_M;
+  return isAtEnd && shortfallOf(session.route, destinationOf(session)) > 0;
 }
 
 export function applyFix(session, position, now) {
   if (!isUnderWay(session)) return session;
   const movedM = session.position ? metersBetween(session.position, position) : 0;
   const alongM = locateOnRoute(session.line, position, session.alongM, movedM);
-  const next = { ...session, position };
-  if (hasArrived(session, position, alongM)) return { ...next, state: "arrived" };
+  // A car that has stopped still faces the way that it came.
+  const next = { ...session, position, course: courseOf(position, session.position) ?? session.course };
+  if (hasArrived(next, alongM)) return { ...next, state: "arrived" };
   if (alongM !== null) return { ...next, alongM, offRouteCount: 0, hasFailedReroute: false };
 
   next.offRouteCount += 1;

@@ -1,6 +1,7 @@
 import { encode } from "@googlemaps/polyline-codec";
 import fc from "fast-check";
 import { pointAt } from "../geo/geodesic.js";
+import { keepChoice } from "./keepChoice.js";
 import { progressOf } from "./progress.js";
 import { applyFix, endSession, failReroute, followRoute, IDLE_SESSION, requestRoutes } from "./session.js";
 
@@ -77,4 +78,24 @@ test("a route that doubles back skips no step, however the fixes wander", () => 
     }),
     { seed: 2 },
   );
+});
+
+test("the course is the device's, or the last step's, and outlasts a stop", () => {
+  const courseAfter = (...fixes) => drive(navigating(), fixes).course;
+  expect(courseAfter({ ...at(0), speedMps: 0, course: 0 })).toBeNull();
+  expect(courseAfter({ ...at(0), speedMps: 9, course: 218 }, { ...at(1), speedMps: 0, course: 0 })).toBe(218);
+  expect(courseAfter(at(0), { ...at(0, 20), speedMps: -1, course: -1 })).toBeCloseTo(90);
+});
+
+test("a chosen route is found among fresh ones, or else its remainder stays while the user is on it", () => {
+  const [here, end] = [at(330), at(1000, 1000)];
+  const [direct, same] = [routeThrough(here, at(330, 1000), end), routeThrough(here, at(1000), end)];
+  expect(keepChoice([direct, same], CORNER_ROUTE, here)).toEqual({ routes: [direct, same], chosen: same });
+  expect(keepChoice([direct], CORNER_ROUTE, at(330, 200)).chosen).toBe(direct);
+
+  const { routes, chosen } = keepChoice([direct], CORNER_ROUTE, here);
+  expect(routes).toEqual([direct, chosen]);
+  expect(chosen.polyline).toBe(same.polyline);
+  const { toStepM, remainingS } = progressOf(navigating(chosen));
+  expect([toStepM, remainingS, chosen.distanceM / 10, chosen.durationS].map(Math.round)).toEqual([670, 167, 167, 167]);
 });

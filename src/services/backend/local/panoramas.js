@@ -20,12 +20,17 @@ const PANORAMAS = {
   north: panorama("north", 0.0001, { panoId: "south", bearing: 180 }),
 };
 
+function landmark(name, countryCode, panoId) {
+  const { lat, lng, preview: picture } = PANORAMAS[panoId];
+  return { id: name, name, countryCode, lat, lng, panoId, picture, credit: "Sample author" };
+}
+
 export default {
   "/v1/pano": ({ lat, lng }) => ({ panoId: Math.hypot(lat, lng) < 0.001 ? "south" : null }),
   "/v1/panos/": (_params, path) => PANORAMAS[path.split("/").at(-1)],
   "/v1/landmarks": () => [
-    { id: "sample-street", name: "Sample street", countryCode: "ZZ", lat: 0, lng: 0, panoId: "south", isSample: true },
-    { id: "eiffel-tower", name: "Eiffel Tower", countryCode: "FR", lat: 48.8583, lng: 2.2945, panoId: null },
-    { id: "colosseum", name: "Colosseum", countryCode: "IT", lat: 41.8902, lng: 12.4922, panoId: null },
+    landmark("Sample Tower", "FR", "north"),
+    landmark("Sample Arena", "IT", "north"),
+    { ...landmark("Sample street", "ZZ", "south"), isSample: true },
   ],
 };

@@ -77,10 +77,11 @@ function createStreetList() {
   };
 }
 
+/** `db` has a database called `scratch` attached, for the drafts. */
 export function createPlaceWriter(db) {
   db.exec(`${ADDRESS_SCHEMA} ${PLACE_SCHEMA}
-    CREATE TEMP TABLE drafts (lat, place);
-    CREATE TEMP TABLE draft_words (id INTEGER PRIMARY KEY, name, town, number, area);`);
+    CREATE TABLE scratch.drafts (lat, place);
+    CREATE TABLE scratch.draft_words (id INTEGER PRIMARY KEY, name, town, number, area);`);
   const insertDraft = db.prepare("INSERT INTO drafts VALUES (?, ?)");
   const surroundings = createSurroundingsWriter(db);
   let [drafted, unnamed] = [0, 0];
@@ -125,6 +126,8 @@ export function createPlaceWriter(db) {
       const kept = { places: 0, addresses: 0, streets: 0, towns: 0 };
       const isListed = createStreetList();
       let done = 0;
+      // Sorting the drafts themselves would write them all again, to the system's temporary folder.
+      db.exec("CREATE INDEX scratch.drafts_by_lat ON drafts (lat)");
       for (const draft of db.prepare("SELECT place FROM drafts ORDER BY lat").pluck().iterate()) {
         if (done++ % 1000 === 0) await progress(done / drafted);
         const place = withAddress(JSON.parse(draft), addresses, towns);

@@ -3,6 +3,7 @@ import fs from "node:fs";
 import Database from "better-sqlite3";
 import { isOnEarth } from "../../src/utils/geo/point.js";
 import { isClosed, joinLines, nestRings } from "./geometry.js";
+import { createNodePositions, packSteps, unpackSteps } from "./nodePositions.js";
 
 /** A database that is thrown away if anything fails, and so needs no journal. Everything is one transaction. */
 export function createDraftDatabase(file, schema = "") {
@@ -25,17 +26,15 @@ export function createElementStore(file) {
   const insertNode = db.prepare("REPLACE INTO nodes VALUES (?, ?, ?, ?)");
   const insertWay = db.prepare("REPLACE INTO ways VALUES (?, ?, ?)");
   const insertRelation = db.prepare("REPLACE INTO relations VALUES (?, ?, ?)");
-  const positions = db
-    .prepare("SELECT lng, lat FROM json_each(?) LEFT JOIN nodes ON nodes.id = value ORDER BY key")
-    .raw();
+  const positions = createNodePositions(db);
   const refsOfWay = db.prepare("SELECT refs FROM ways WHERE id = ?").pluck();
   const tagged = (table) => db.prepare(`SELECT * FROM ${table} WHERE tags NOT NULL`).iterate();
 
   /** A way is one line, or several where the extract leaves some of its nodes out. */
-  function linesOf(refs = "[]") {
+  function linesOf(refs) {
     const lines = [[]];
-    for (const position of positions.all(refs)) {
-      if (position[0] === null) lines.push([]);
+    for (const position of (refs ? unpackSteps(refs) : []).map(positions.positionOf)) {
+      if (!position) lines.push([]);
       else lines.at(-1).push(position);
     }
     return { lines: lines.filter((line) => line.length > 1), isCut: lines.length > 1 };
@@ -53,9 +52,11 @@ export function createElementStore(file) {
     add(element) {
       const { type, id } = element;
       const tags = element.tags ? JSON.stringify(element.tags) : null;
-      if (type === "node" && isOnEarth({ lat: element.lat, lng: element.lon }))
-        insertNode.run(id, element.lon, element.lat, tags);
-      if (type === "way") insertWay.run(id, JSON.stringify(element.refs), tags);
+      if (type === "node" && isOnEarth({ lat: element.lat, lng: element.lon })) {
+        positions.add(element);
+        if (tags) insertNode.run(id, element.lon, element.lat, tags);
+      }
+      if (type === "way") insertWay.run(id, packSteps(element.refs), tags);
       if (type === "relation" && tags && (isArea(element.tags) || isCountry(element.tags))) {
         insertRelation.run(id, JSON.stringify(element.members.filter((member) => member.type === "way")), tags);
       }
@@ -71,6 +72,7 @@ export function createElementStore(file) {
 
     /** Yields `{ key, tags }` with a `position`, or with `lines` and `polygons` (a closed way has both). */
     *shapes() {
+      positions.finish();
       for (const { id, lng, lat, tags } of tagged("nodes")) {
         yield { key: `n${id}`, tags: JSON.parse(tags), position: [lng, lat], lines: [], polygons: [] };
       }
@@ -93,7 +95,7 @@ export function createElementStore(file) {
 
     discard() {
       db.close();
-      fs.rmSync(file);
+      fs.rmSync(file, { force: true });
     },
   };
 }

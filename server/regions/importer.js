@@ -1,8 +1,10 @@
+import fs from "node:fs";
 import path from "node:path";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { createMapWriter } from "../basemap/mapWriter.js";
 import { createPlaceWriter } from "../places/placeWriter.js";
 import { buildGraph } from "../routing/buildGraph.js";
+import { requireFreeSpace } from "../sources/freeSpace.js";
 import { UserError } from "../UserError.js";
 import { openTowns } from "../world/towns.js";
 import { createCoverageWriter } from "./coverage.js";
@@ -10,6 +12,9 @@ import { createDraftDatabase, createElementStore } from "./elementStore.js";
 import { readOsm } from "./readOsm.js";
 import { REGION_FILE, REGION_FORMAT } from "./region.js";
 import { roadKind } from "./tags.js";
+
+// The most that an import takes on disk, in sizes of its file.
+const PEAK_SIZES = 12;
 
 // The words for one and for many.
 const KEPT = {
@@ -51,6 +56,7 @@ async function writeShapes({ db, elements, towns, progress }) {
     if (isUsed && isLocal(shape.tags))
       (shape.position ? [shape.position] : (shape.lines[0] ?? shape.polygons[0][0])).forEach(cover);
   }
+  elements.discard();
   return {
     ...map.finish(),
     ...(await places.finish(towns, (share) => report(`Indexing places: ${percent(share)}`))),
@@ -72,13 +78,16 @@ async function readElements({ input, progress }, elements) {
 async function writeDatabase({ directory, config, progress }, elements) {
   const towns = openTowns(config.dataDir);
   const db = createDraftDatabase(path.join(directory, REGION_FILE));
+  const scratch = path.join(directory, "scratch.sqlite");
   try {
+    db.prepare("ATTACH ? AS scratch").run(scratch);
     const counts = await writeShapes({ db, elements, towns, progress });
     db.exec("COMMIT");
     return counts;
   } finally {
     towns.close();
     db.close();
+    fs.rmSync(scratch, { force: true });
   }
 }
 
@@ -100,6 +109,7 @@ async function writeRegion(job, elements) {
 }
 
 async function build(job) {
+  requireFreeSpace(job.directory, PEAK_SIZES * fs.statSync(job.input).size, `Adding ${path.basename(job.input)}`);
   const elements = createElementStore(path.join(job.directory, "elements.sqlite"));
   const { counts, obstacle } = await writeRegion(job, elements).finally(elements.discard);
   const kept = describe(counts, KEPT);

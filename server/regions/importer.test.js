@@ -124,3 +124,9 @@ test("where the routing engine has no binary, all but directions works", { skip:
   assert.equal((await get("nearby?lat=46.62&lng=2.52&category=hotel"))[0].name, "Sample Hotel");
   assert.deepEqual(await get("routes?origin=46.62,2.52&dest=46.625,2.525"), []);
 });
+
+test("an extract that the disk has no room for is refused before any work", async (t) => {
+  const { file } = writeSampleRegion(scratchDir());
+  t.mock.method(fs, "statfsSync", () => ({ blocks: 1e9, bsize: 1, bavail: 5 * fs.statSync(file).size }));
+  await assert.rejects(addSource(scratchConfig(), file, { progress: assert.fail }), /needs about 1 MB of disk/);
+});

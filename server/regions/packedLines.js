@@ -1,7 +1,7 @@
 // Lines as bytes: each one's length, then the step from position to position in OpenStreetMap's own unit.
 import { PbfReader, PbfWriter } from "pbf";
 
-const UNITS_PER_DEGREE = 1e7;
+export const UNITS_PER_DEGREE = 1e7;
 // Lines this short are never thinned, so that small rings stay rings.
 const SHORT_LINE = 8;
 

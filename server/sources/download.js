@@ -1,7 +1,9 @@
 import fs from "node:fs";
+import path from "node:path";
 import { pipeline } from "node:stream/promises";
 import { createOutgoing } from "../net/outgoing.js";
 import { UserError } from "../UserError.js";
+import { requireFreeSpace } from "./freeSpace.js";
 
 const MAX_GIGABYTES = 20;
 const megabytes = (bytes) => (bytes / 1e6).toFixed(1);
@@ -20,6 +22,7 @@ export async function download(config, url, file, progress = () => {}) {
     async function* counted(chunks) {
       let received = 0;
       for await (const chunk of chunks) {
+        if (received === 0) requireFreeSpace(path.dirname(file), total, "it");
         received += chunk.length;
         refuseIfTooLarge(Math.max(total, received));
         progress(`Downloading: ${megabytes(received)}${total ? ` of ${megabytes(total)}` : ""} MB`);
@@ -33,7 +36,9 @@ export async function download(config, url, file, progress = () => {}) {
     fs.rmSync(part, { force: true });
     // A fault of our disk is not the publisher's.
     if (["ENOSPC", "EDQUOT", "EROFS"].includes(error.code)) throw error;
-    throw new UserError(`Could not download ${url}: ${error.message || error.code}.`, { cause: error });
+    throw new UserError(`Could not download ${url}: ${(error.message || error.code).replace(/\.$/, "")}.`, {
+      cause: error,
+    });
   } finally {
     await outgoing.close();
   }

@@ -13,8 +13,13 @@ import { readOsm } from "./readOsm.js";
 import { REGION_FILE, REGION_FORMAT } from "./region.js";
 import { roadKind } from "./tags.js";
 
-// The most that an import takes on disk, in sizes of its file.
-const PEAK_SIZES = 12;
+// The disk that an import takes at its peak. A city full of addresses takes more than its file's size suggests, so the
+// room is checked again once the elements are counted.
+const ROOM = { fixed: 10e6, perFileByte: 7, graphPerFileByte: 5, perShape: 200, perPlace: 650 };
+
+function requireRoom({ input, directory }, bytesFor) {
+  requireFreeSpace(directory, ROOM.fixed + bytesFor(fs.statSync(input).size), `Adding ${path.basename(input)}`);
+}
 
 // The words for one and for many.
 const KEPT = {
@@ -65,13 +70,18 @@ async function writeShapes({ db, elements, towns, progress }) {
 }
 
 /** Resolves to whether the extract has a road. */
-async function readElements({ input, progress }, elements) {
-  let hasRoads = false;
-  for await (const block of readOsm(input)) {
-    block.elements.forEach(elements.add);
-    hasRoads ||= block.elements.some(({ type, tags }) => type === "way" && tags && roadKind(tags));
-    progress(`Reading ${path.basename(input)}: ${percent(block.share)}`);
+async function readElements(job, elements) {
+  let [hasRoads, bytes] = [false, 0];
+  for await (const block of readOsm(job.input)) {
+    for (const element of block.elements) {
+      const { type, tags } = element;
+      elements.add(element);
+      hasRoads ||= Boolean(type === "way" && tags && roadKind(tags));
+      if (tags) bytes += ROOM.perShape + (tags.name || tags["addr:housenumber"] ? ROOM.perPlace : 0);
+    }
+    job.progress(`Reading ${path.basename(job.input)}: ${percent(block.share)}`);
   }
+  requireRoom(job, (size) => bytes + size * ROOM.graphPerFileByte);
   return hasRoads;
 }
 
@@ -109,7 +119,7 @@ async function writeRegion(job, elements) {
 }
 
 async function build(job) {
-  requireFreeSpace(job.directory, PEAK_SIZES * fs.statSync(job.input).size, `Adding ${path.basename(job.input)}`);
+  requireRoom(job, (size) => size * ROOM.perFileByte);
   const elements = createElementStore(path.join(job.directory, "elements.sqlite"));
   const { counts, obstacle } = await writeRegion(job, elements).finally(elements.discard);
   const kept = describe(counts, KEPT);

@@ -128,5 +128,5 @@ test("where the routing engine has no binary, all but directions works", { skip:
 test("an extract that the disk has no room for is refused before any work", async (t) => {
   const { file } = writeSampleRegion(scratchDir());
   t.mock.method(fs, "statfsSync", () => ({ blocks: 1e9, bsize: 1, bavail: 5 * fs.statSync(file).size }));
-  await assert.rejects(addSource(scratchConfig(), file, { progress: assert.fail }), /needs about 1 MB of disk/);
+  await assert.rejects(addSource(scratchConfig(), file, { progress: assert.fail }), /needs about 11 MB of disk/);
 });

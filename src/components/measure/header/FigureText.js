@@ -1,6 +1,7 @@
 import { useTranslation } from "../../../state/app/languageStore";
 import { textScale } from "../../../theme/scale";
 import AppText from "../../common/AppText";
+import { QUICK_TEXT } from "../overlay/live/moving";
 import { LiveText, useFigure } from "./useFigure";
 
 // A figure is never cut short: a long one takes smaller type. Each size comes with the width of its average letter.
@@ -19,7 +20,13 @@ export default function FigureText({ field, unit, room, testID }) {
     SIZES.find(([, letterWidth]) => text.length * letterWidth <= room / textScale(GROWTH))?.[0] ?? "tiny";
   const variant = useFigure((figures) => fitting(textOf(figures)));
   return (
-    <AppText variant={variant} testID={testID} maxFontSizeMultiplier={GROWTH} className="shrink text-ink">
+    <AppText
+      variant={variant}
+      testID={testID}
+      maxFontSizeMultiplier={GROWTH}
+      className="shrink text-ink"
+      style={QUICK_TEXT}
+    >
       <LiveText textOf={textOf} />
     </AppText>
   );

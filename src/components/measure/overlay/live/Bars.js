@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { liveBars } from "../../../../utils/measure/overlay/liveBars";

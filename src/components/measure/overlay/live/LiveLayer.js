@@ -1,5 +1,6 @@
+/** @jsxImportSource react */
 // Plain views that move by their transforms. An SVG would cost Android a new bitmap of its whole size on every move,
-// painted in software.
+// painted in software. They use no classes, so the first line spares them NativeWind's wrapper.
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePreviewStore } from "../../../../state/measure/previewStore";

@@ -1,11 +1,13 @@
+/** @jsxImportSource react */
 import { StyleSheet, Text } from "react-native";
 import { COLORS, FONTS, RADII } from "../../../../theme/tokens";
 import { LABEL } from "../../../../utils/measure/overlay/labelLayout";
-import { movedTo, MOVING } from "./moving";
+import { movedTo, MOVING, QUICK_TEXT } from "./moving";
 
 const styles = StyleSheet.create({
   pill: {
     ...MOVING,
+    ...QUICK_TEXT,
     overflow: "hidden",
     borderRadius: RADII.pill,
     backgroundColor: COLORS.white,

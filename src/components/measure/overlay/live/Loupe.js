@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { useMemo } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { usePreviewStore } from "../../../../state/measure/previewStore";

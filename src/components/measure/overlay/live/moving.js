@@ -10,3 +10,8 @@ export const movedTo = ({ x, y }) => ({ transform: [{ translateX: x }, { transla
 
 /** The style of a moving square that reaches `radius` from its middle. */
 export const squareOf = (radius) => ({ ...MOVING, left: -radius, top: -radius, width: 2 * radius, height: 2 * radius });
+
+/** Digits need no kerning or ligatures, which are a good part of what new text costs a browser. */
+export const QUICK_TEXT = Platform.select({
+  web: { textRendering: "optimizeSpeed", fontKerning: "none", fontVariantLigatures: "none" },
+});

@@ -2,8 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "../../state/app/languageStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
 import { coordinateText } from "../../utils/geo/coordinateText";
-import { kindOf } from "../../utils/geo/shape";
-import { findShapeProblems } from "../../utils/geo/shapeProblems";
+import { kindOf, measureShape } from "../../utils/geo/shape";
 import { listSizes, sizeTitleKey } from "../../utils/measurements/sizes";
 import { AREA_UNITS, LENGTH_UNITS } from "../../utils/units/units";
 import AppText from "../common/AppText";
@@ -21,7 +20,7 @@ function OpenDetails({ measurement, onDismiss }) {
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
   const coordFormat = useSettingsStore((state) => state.coordFormat);
   const sizes = useMemo(() => listSizes(measurement), [measurement]);
-  const { problems } = useMemo(() => findShapeProblems(measurement), [measurement]);
+  const { problems = [] } = useMemo(() => measureShape(measurement), [measurement]);
   const [copy, outcome] = useCopy();
   const parcelLines = useParcelLines();
 

@@ -128,8 +128,8 @@ function report(pairs, rings, edgesIn) {
  * Gives a function from a new place for the corner `loose` ({ ring, index }) to the shape's problems. Only the edges
  * at that corner are tested again.
  */
-export function watchShapeProblems({ kind, points, holes }, loose) {
-  if (kind !== "area" || points.length < 3) return () => NO_PROBLEMS;
+export function watchShapeProblems({ points, holes }, loose) {
+  if (points.length < 3) return () => NO_PROBLEMS;
   const toPlane = planeAround(points);
   const allRings = [points, ...(holes ?? [])].map((ring, number) => linkCorners(ring, number, toPlane));
   const rings = allRings.filter((ring) => ring.length >= 3);

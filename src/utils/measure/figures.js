@@ -57,7 +57,7 @@ export function watchFigures(drawing, corner) {
   const outlineShare = (sidesM) => (corner.ring === 0 ? sidesM.reduce((sum, meters) => sum + meters, 0) : 0);
   const restM = figuresOf(drawing).lengthM - outlineShare(sidesOf(pointOf(drawing, corner)));
   const areaAt = watchArea(drawing, corner, neighbors);
-  const problemsAt = watchShapeProblems(drawing, corner);
+  const problemsAt = isPolygon(drawing) ? watchShapeProblems(drawing, corner) : () => NO_PROBLEMS;
   const isSmall = ringsOf(drawing).flat().length <= FEW_CORNERS;
 
   return (point) => {

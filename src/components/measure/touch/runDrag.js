@@ -7,30 +7,17 @@ import {
   stopSteering,
   useMeasureViewStore,
 } from "../../../state/measure/measureViewStore";
-import { showPreview, usePreviewStore } from "../../../state/measure/previewStore";
+import { showPreview } from "../../../state/measure/previewStore";
 import { scaled } from "../../../theme/scale";
 import { watchEdges } from "../../../utils/measure/touch/edgeScroll";
 import { liveLabels, loupeSpot } from "../../../utils/measure/overlay/liveLabels";
 import { createSnapper } from "../../../utils/measure/touch/snapping";
 import { shiftViewpoint } from "../../../utils/geo/viewport";
+import { followPicture } from "./loupePicture";
 
 /** How far above a finger the crosshair sits. */
 const AIM_LIFT = scaled(52);
 const LONGEST_FRAME_S = 0.1;
-
-/** Gives a function that keeps the loupe's picture up with the map, taking one at a time. */
-function followPicture(map) {
-  let [taken, isBusy] = [null, false];
-  return async (viewport) => {
-    if (viewport === taken || isBusy) return;
-    [taken, isBusy] = [viewport, true];
-    // Without a picture, the loupe shows only its crosshair.
-    const uri = await map.snapshot().catch(() => null);
-    isBusy = false;
-    if (uri && usePreviewStore.getState().preview?.viewport === viewport)
-      usePreviewStore.setState({ picture: { uri, viewport } });
-  };
-}
 
 /**
  * Carries a drag (see utils/measure/touch/drags.js) from the first move to the lift: aims, snaps to `neighbors`, scrolls
@@ -42,7 +29,7 @@ export function runDrag(drag, { map, neighbors, labelOptions }, grip) {
   const canSnap = (drag.canSnap ?? drag.isAimed) && useMeasureOptionsStore.getState().isSnapping;
   const insets = useMeasureViewStore.getState();
   const speedAt = drag.holdsMapStill ? () => null : watchEdges(insets.size, insets);
-  const takePicture = followPicture(map);
+  const picture = followPicture(map, update);
   let finger, speed, frame, snapper;
   let hasSnapped = false;
   startSteering();
@@ -63,10 +50,14 @@ export function runDrag(drag, { map, neighbors, labelOptions }, grip) {
     if (snapped && !hasSnapped) haptics.light();
     hasSnapped = Boolean(snapped);
     const aim = drag.isAimed && (snapped ? viewport.project(snapped) : spot);
-    const loupe = needsRoom && grip && !speed && loupeSpot(aim, viewport, insets.top, labelOptions.scale);
+    const loupe =
+      needsRoom &&
+      grip &&
+      !speed &&
+      picture.covers(viewport, spot) &&
+      loupeSpot(aim, viewport, insets.top, labelOptions.scale);
     const preview = { ...drag.move(snapped ?? viewport.unproject(spot), viewport), viewport, hasSnapped, aim, loupe };
     showPreview({ ...preview, labels: preview.labels ?? liveLabels(preview, labelOptions) });
-    if (loupe) takePicture(viewport);
   }
 
   // A phone's map reports its viewpoint a frame or two late, so each step starts from the last one asked for.
@@ -91,6 +82,7 @@ export function runDrag(drag, { map, neighbors, labelOptions }, grip) {
     },
     end(isCompleted) {
       if (frame) cancelAnimationFrame(frame);
+      picture.stop();
       // Another finger may have pressed Undo meanwhile.
       if (isCompleted && currentDrawing() === before && editDrawing(drag.finish)) haptics.medium();
       showPreview(null);

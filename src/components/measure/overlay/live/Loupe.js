@@ -25,11 +25,8 @@ const styles = StyleSheet.create({
 
 /** Shows the ground at `aim`, which the finger hides, out of a picture of the map. */
 export default function Loupe({ preview: { aim, loupe, viewport, hasSnapped } }) {
-  const uri = usePreviewStore(({ picture }) => picture?.viewport === viewport && picture.uri);
-  const contents = useMemo(
-    () => uri && <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />,
-    [uri],
-  );
+  const uri = usePreviewStore(({ picture }) => picture?.uri);
+  const contents = useMemo(() => <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />, [uri]);
   const marks = useMemo(
     () => (
       <>

@@ -6,7 +6,7 @@ import { createFormatter } from "../src/utils/units/formatter.js";
 
 const format = createFormatter("en", (unit) => (unit === "m2" ? "m²" : unit));
 const POINT_LIMIT = `more than ${format.number(MAX_SHAPE_POINTS)} points`;
-const toDegrees = (option) => `Convert it to WGS84 first: ogr2ogr ${option}-t_srs EPSG:4326 out.geojson FILE`;
+const NAME_GRID = "Name its coordinate system with --grid EPSG:CODE.";
 
 export const REFUSALS = {
   ...TABLE_REFUSALS,
@@ -24,12 +24,19 @@ export const REFUSALS = {
     `it is larger than the limit of ${limit} MB, zipped or unzipped. Split it into smaller files.`,
   tooManyPoints: () => `its shape has ${POINT_LIMIT}, which is the limit. Simplify or split it.`,
   empty: () => "the file is empty.",
-  damaged: () => "the file is damaged or cut short: it is not well-formed XML, JSON, CSV or ZIP. Export it again.",
+  damaged: () =>
+    "the file is damaged or cut short: it is not well-formed XML, JSON, CSV, ZIP or Shapefile. Export it again.",
   encoding: () => "its text is not in the encoding that it states. Save it as UTF-8.",
   unknownFormat: () => `its format is not one that is read. Export it as one of ${READ_FORMATS}.`,
   isBackup: () => "this is a backup of the app, not a map file. Restore it in the app's Settings.",
-  projected: () => `its coordinates are projected (meters or feet), not degrees. ${toDegrees("-s_srs EPSG:CODE ")}`,
-  projectedSystem: ({ system }) => `it uses ${system}, a projected or unknown coordinate system. ${toDegrees("")}`,
+  projected: () => `its coordinates are projected (meters or feet), and it does not say in which grid. ${NAME_GRID}`,
+  projectedSystem: ({ system }) =>
+    `"${printable(system)}" is a projected or geographic coordinate system that cannot be placed. Export the file in WGS84. If that name is wrong: ${NAME_GRID}`,
+  outsideGrid: ({ system }) => `its coordinates lie outside the area of "${printable(system)}". ${NAME_GRID}`,
+  axesUnclear: ({ system }) =>
+    `in "${printable(system)}", its X may be the easting or the northing. Say which with --x-is east or --x-is north.`,
+  noShp: () => "this is only a part of a Shapefile. Give the .shp file, or a zip of all its files.",
+  tooMuchText: () => "the shapes have more attributes than a Shapefile can hold. Write GeoJSON instead.",
   swapped: () => "its latitudes pass 90°, so latitude and longitude seem swapped. Export it with the axes in order.",
   unreadable: () => "its coordinates are missing or are not numbers with a decimal point. Export it again.",
   onlyLinks: () => "it only links to another file (NetworkLink), which is never fetched. Download that file instead.",
@@ -43,7 +50,7 @@ export const SKIPS = {
   tooFewPoints: "too few points for a line or polygon",
   tooManyPoints: `${POINT_LIMIT}, which is the limit`,
   unreadable: "its coordinates or geometry are unreadable",
-  projected: "its coordinates are outside the range of degrees",
+  projected: "its coordinates are outside the range of degrees, or of its grid",
   swapped: "its latitude and longitude seem swapped",
   link: "a link to another file is never fetched",
 };

@@ -1,25 +1,30 @@
 import { randomUUID } from "node:crypto";
-import fs from "node:fs";
 import path from "node:path";
-import { buffer } from "node:stream/consumers";
 import { UserError } from "../../server/UserError.js";
 import { inspectMapFile } from "../../src/utils/files/read/inspectMapFile.js";
-import { FileRefusal, MAX_FILE_MB } from "../../src/utils/files/refusal.js";
-import { measureTable, PROBLEMS, REFUSALS, SKIPS, TRIMS } from "../measureText.js";
+import { about, prepareOutput, readInput } from "../mapFiles.js";
+import { measureTable, PROBLEMS, SKIPS, TRIMS } from "../measureText.js";
 
-async function read(file, options) {
-  if (fs.statSync(file).isDirectory()) throw new UserError(`${file} is a folder. Give one map file.`);
-  // One byte past the limit is enough to refuse a file of any size.
-  const bytes = await buffer(fs.createReadStream(file, { end: MAX_FILE_MB * 2 ** 20, highWaterMark: 2 ** 20 }));
-  try {
-    return await inspectMapFile(bytes, { fileName: path.basename(file), createId: () => randomUUID(), ...options });
-  } catch (error) {
-    throw error instanceof FileRefusal ? new UserError(`${file}: ${REFUSALS[error.reason](error.details)}`) : error;
+async function chosenGrid(definition, xIs) {
+  if (definition === undefined) {
+    if (xIs) throw new UserError("--x-is needs --grid.");
+    return undefined;
   }
+  const { findSystem } = await import("../../src/utils/files/grids/index.js");
+  const { name, system } = findSystem(definition);
+  if (!system) throw new UserError(`--grid: "${name}" cannot be placed. Give a code such as EPSG:25832.`);
+  return { definition, isSwapped: xIs && xIs === "north" };
 }
 
-export default async function measure(file, { json, areas, split, inset }) {
-  const { measurements, skipped: skips, trimmed } = await read(file, { linesAsAreas: areas });
+const read = (file, options) =>
+  about(file, async () =>
+    inspectMapFile(await readInput(file), { fileName: path.basename(file), createId: () => randomUUID(), ...options }),
+  );
+
+export default async function measure(file, { json, areas, split, inset, grid, xIs, to, keepGrid }) {
+  const save = (to !== undefined || keepGrid) && (await prepareOutput(to ?? "", { input: file, keepGrid }));
+  const options = { linesAsAreas: areas, grid: await chosenGrid(grid, xIs) };
+  const { measurements, skipped: skips, trimmed } = await read(file, options);
   const skipped = skips.map(({ name, reason }) => ({ name, reason: SKIPS[reason] }));
   const warnings = [
     ...measurements.flatMap(({ name, problems = [] }) => problems.map((key) => ({ name, reason: PROBLEMS[key] }))),
@@ -33,5 +38,6 @@ export default async function measure(file, { json, areas, split, inset }) {
     ? (await import("../divide.js")).divide(measurements, { split, inset })
     : { measurements, skipped: [] };
   const result = { measurements: shown.measurements, skipped: [...skipped, ...shown.skipped], warnings };
+  if (save) await save(shown.measurements, measurements);
   console.log(json ? JSON.stringify(result) : measureTable(result));
 }

@@ -12,12 +12,13 @@ const MAX_MESSAGE_LENGTH = 50_000;
  */
 export const IS_SHEET_END_KNOWN = Platform.OS !== "ios";
 
-/** Offers a file, given as `text` or as `base64`, through the system's share sheet. */
-export async function shareFile({ name, mimeType, text, base64 }) {
+/** Offers a file, given as `text`, `bytes` or `base64`, through the system's share sheet. */
+export async function shareFile({ name, mimeType, text, bytes, base64 }) {
   // The copy stays in the cache, since the receiving app may read it long after the sheet has closed.
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(text ?? base64, { encoding: text === undefined ? "base64" : "utf8" });
+  if (bytes) file.write(bytes);
+  else file.write(text ?? base64, { encoding: text === undefined ? "base64" : "utf8" });
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

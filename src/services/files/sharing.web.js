@@ -3,8 +3,8 @@ import { textFile } from "../../utils/files/fileName";
 
 const KEEP_LINK_MS = 60_000;
 
-export async function shareFile({ name, mimeType, text, base64 }) {
-  const content = text ?? Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+export async function shareFile({ name, mimeType, text, bytes, base64 }) {
+  const content = text ?? bytes ?? Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
   const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_LINK_MS);

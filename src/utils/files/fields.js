@@ -18,3 +18,11 @@ const OWN_KEYS = new Set(["name", "notes", "wkt", ...FIELDS]);
 /** The [key, text] pairs that came with an imported shape, under keys that no export uses for something else. */
 export const attributesOf = ({ attributes = [] }) =>
   attributes.map(([key, text]) => [OWN_KEYS.has(key.toLowerCase()) ? `${key}_` : key, text]);
+
+export const attributeKeysOf = (measurements) => [...new Set(measurements.flatMap(attributesOf).map(([key]) => key))];
+
+/** The grid that those of `measurements` that were imported in one all came in. */
+export function sharedGridOf(measurements) {
+  const grids = measurements.flatMap(({ grid }) => grid ?? []);
+  return grids.every(({ definition }) => definition === grids[0].definition) ? grids[0] : undefined;
+}

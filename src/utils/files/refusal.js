@@ -6,7 +6,7 @@ const MAX_ROWS = 250_000;
 const MAX_DEPTH = 200;
 
 /** The formats that are read, for a refusal to list. */
-export const READ_FORMATS = "GeoJSON, KML, KMZ, GPX, CSV, XLSX, ZIP, GZIP";
+export const READ_FORMATS = "Shapefile, GeoJSON, KML, KMZ, GPX, CSV, XLSX, ZIP, GZIP";
 
 /** A file that cannot be used. `reason` is a key of `files.refused`, and `details` fill in that message. */
 export class FileRefusal extends Error {

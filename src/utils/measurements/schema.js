@@ -28,6 +28,8 @@ export const DETAIL_FIELDS = {
   attributes: v.optional(v.array(v.tuple([v.string(), v.string()]))),
   declaredAreaM2: v.optional(SIZE),
   part: v.optional(v.object({ number: SIZE, count: SIZE, otherPartsM2: SIZE })),
+  // The coordinate system that it came in: "EPSG:n", or the text of a .prj that has no code.
+  grid: v.optional(v.object({ name: TEXT, definition: TEXT })),
   createdAt: MOMENT,
   updatedAt: MOMENT,
   // Its place among those that were saved together.

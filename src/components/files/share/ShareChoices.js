@@ -4,14 +4,28 @@ import { COLORS } from "../../../theme/tokens";
 import Icon from "../../common/Icon";
 import ListRow from "../../common/ListRow";
 
-const FILES = [
-  { extension: "kml", title: "KML", icon: "earth-outline" },
-  { extension: "geojson", title: "GeoJSON", icon: "layers-outline" },
-  { extension: "gpx", title: "GPX", icon: "navigate-outline" },
-  { extension: "csv", title: "CSV", icon: "grid-outline" },
+/** A Shapefile comes in WGS84, and also in the `grid` that the shapes came in. */
+const filesFor = (grid, t) => [
+  { extension: "kml", title: "KML", icon: "earth-outline", detail: t("files.share.kml") },
+  { extension: "geojson", title: "GeoJSON", icon: "layers-outline", detail: t("files.share.geojson") },
+  { extension: "gpx", title: "GPX", icon: "navigate-outline", detail: t("files.share.gpx") },
+  { extension: "csv", title: "CSV", icon: "grid-outline", detail: t("files.share.csv") },
+  ...(grid ? [grid, undefined] : [undefined]).map((one) => ({
+    extension: "zip",
+    grid: one,
+    title: "Shapefile",
+    icon: "business-outline",
+    detail: t("files.share.shapefile", { system: one?.name ?? "WGS84" }),
+  })),
+  {
+    extension: "corners.csv",
+    title: t("files.share.corners"),
+    icon: "list-outline",
+    detail: t("files.share.cornersHelp"),
+  },
 ];
 
-export default function ShareChoices({ isDisabled, onPicture, onText, onFile }) {
+export default function ShareChoices({ grid, isDisabled, onPicture, onText, onFile }) {
   const { t } = useTranslation();
   return (
     <View className="-m-4 py-1">
@@ -31,14 +45,8 @@ export default function ShareChoices({ isDisabled, onPicture, onText, onFile }) 
         onPress={onText}
       />
       <View className="mx-4 my-1 h-px bg-divider" />
-      {FILES.map(({ extension, ...row }) => (
-        <ListRow
-          key={extension}
-          {...row}
-          detail={t(`files.share.${extension}`)}
-          isDisabled={isDisabled}
-          onPress={() => onFile(extension)}
-        />
+      {filesFor(grid, t).map(({ extension, grid: fileGrid, ...row }) => (
+        <ListRow key={row.detail} {...row} isDisabled={isDisabled} onPress={() => onFile(extension, fileGrid)} />
       ))}
     </View>
   );

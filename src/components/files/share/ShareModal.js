@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
+import { sharedGridOf } from "../../../utils/files/fields";
 import Button from "../../common/Button";
 import CardModal from "../../common/CardModal";
 import HintStrip from "../../common/HintStrip";
@@ -45,6 +46,7 @@ function OpenShare({ measurements, title, mapType, onDismiss }) {
         />
       ) : (
         <ShareChoices
+          grid={sharedGridOf(measurements)}
           isDisabled={share.isBusy}
           onPicture={() => setShowPicture(true)}
           onText={share.asText}

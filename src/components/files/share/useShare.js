@@ -1,12 +1,13 @@
 import { useMemo, useState } from "react";
 import { IS_SHEET_END_KNOWN, shareFile, shareText } from "../../../services/files/sharing";
 import { useTranslation } from "../../../state/app/languageStore";
-import { shareFailureText } from "../../../state/files/refusalText";
+import { refusalText, shareFailureText } from "../../../state/files/refusalText";
 import { useSettingsStore } from "../../../state/app/settingsStore";
 import { useSingleAction } from "../../../state/app/useSingleAction";
 import { findOverlap, useOverlap } from "../../../state/saved/overlap";
 import { shapeColor } from "../../../theme/shapeColor";
 import { safeFileName } from "../../../utils/files/fileName";
+import { FileRefusal } from "../../../utils/files/refusal";
 import { writeSummary } from "../../../utils/files/summary";
 import { measureShape } from "../../../utils/geo/shape";
 import { useOverlapText } from "../../measurements/useOverlapText";
@@ -14,7 +15,8 @@ import { useShareWords } from "../useShareWords";
 
 /** Sends `measurements` out, and calls `onShared` once the sheet has gone. An unsaved shape goes under the name of its kind. */
 export function useShare(measurements, onShared, givenTitle) {
-  const { t } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const words = useShareWords();
   const coordFormat = useSettingsStore((state) => state.coordFormat);
   const [failure, setFailure] = useState(null);
@@ -42,13 +44,15 @@ export function useShare(measurements, onShared, givenTitle) {
       await send();
       if (IS_SHEET_END_KNOWN) onShared();
     } catch (error) {
-      setFailure(shareFailureText(error, t));
+      setFailure(error instanceof FileRefusal ? refusalText(error, translator) : shareFailureText(error, t));
     }
   });
 
-  async function sendFile(extension) {
+  async function sendFile(extension, grid) {
     const { mimeType, write } = (await import("../../../utils/files/codecs")).FORMATS[extension];
-    await shareFile({ name: safeFileName(title, extension), mimeType, text: write(items) });
+    const content = await write(items, { title, grid });
+    const kind = typeof content === "string" ? "text" : "bytes";
+    await shareFile({ name: safeFileName(title, extension), mimeType, [kind]: content });
   }
 
   async function sendText() {
@@ -65,7 +69,7 @@ export function useShare(measurements, onShared, givenTitle) {
     overlapText,
     isBusy,
     failure,
-    asFile: (extension) => run(() => sendFile(extension)),
+    asFile: (extension, grid) => run(() => sendFile(extension, grid)),
     asText: () => run(sendText),
     asPicture: (capture) => run(() => sendPicture(capture)),
   };

@@ -45,17 +45,18 @@ export function createCollector({ fileName, createId, linesAsAreas, nameColumn, 
     if (count > 0) trimmed[reason] = (trimmed[reason] ?? 0) + count;
   }
 
-  function* addFeature(feature, number, labels) {
+  function* addFeature(feature, number, labels, { createPlace, grid }) {
     const { name = `${stem} ${number}`.trim(), ...details } = withName(labels, nameColumns);
     const textProblems = findTextProblems({ name, notes: details.notes });
     const parts = [];
-    for (const { shape, place, reason, isLoop } of toShapes(feature, labels.values, { linesAsAreas, trim })) {
+    const shapes = toShapes(feature, labels.values, { linesAsAreas, trim, place: createPlace() });
+    for (const { shape, place, reason, isLoop } of shapes) {
       hasLoops ||= Boolean(isLoop);
       if (reason) skipped.push({ name, reason });
       else {
         // Each part of a parcel is saved with all of its texts.
         if (parts.length > 0) refuseAbove(MAX_FILE_MB, (repeatedBytes += JSON.stringify(details).length));
-        parts.push(adoptShape({ id: createId(`${number}.${place}`), name, ...details, ...shape, createdAt }));
+        parts.push(adoptShape({ id: createId(`${number}.${place}`), name, ...details, ...shape, grid, createdAt }));
         if (textProblems.name || textProblems.notes) trim("texts");
       }
       yield;
@@ -64,8 +65,8 @@ export function createCollector({ fileName, createId, linesAsAreas, nameColumn, 
     if (parts.length > 0) parcels.push({ parts, attributes: labels.attributes });
   }
 
-  /** Takes what `readFeatures` found, and yields its progress wherever the caller may pause. */
-  function* collect({ features, links, leftOut }) {
+  /** Takes what `readFeatures` and `findPlacers` found, and yields its progress wherever the caller may pause. */
+  function* collect({ features, links, leftOut }, placers) {
     const allLabels = [];
     for (const feature of features) {
       allLabels.push(labelsOf(feature));
@@ -74,7 +75,7 @@ export function createCollector({ fileName, createId, linesAsAreas, nameColumn, 
     columns = columnsOf(allLabels);
     nameColumns = nameColumn === undefined ? guessNameColumns(columns) : [nameColumn];
     for (const [index, labels] of allLabels.entries()) {
-      const steps = addFeature(features[index], index + 1, labels);
+      const steps = addFeature(features[index], index + 1, labels, placers.get(features[index].system));
       // Let go as it is measured, a large file is never in memory twice.
       features[index] = null;
       while (!steps.next().done) yield index / features.length;

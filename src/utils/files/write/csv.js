@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { kindOf } from "../../geo/shape.js";
-import { attributesOf, FIELDS, fieldsOf } from "../fields.js";
+import { attributeKeysOf, attributesOf, FIELDS, fieldsOf } from "../fields.js";
 import { guardCell } from "../spreadsheetText.js";
 import { linesOf, pairsText } from "./rings.js";
 
@@ -28,11 +28,16 @@ function rowOf(measurement, keys) {
   ];
 }
 
+/** The text of a CSV file for `{ fields, data }`. All text is quoted but our own `plainWords`. */
+export function spreadsheetOf(table, plainWords) {
+  const quotes = (value) => typeof value === "string" && !plainWords.includes(value);
+  return `${BYTE_ORDER_MARK}${Papa.unparse(table, { quotes })}\r\n`;
+}
+
 export function writeCsv(measurements) {
-  const keys = [...new Set(measurements.flatMap(attributesOf).map(([key]) => key))];
+  const keys = attributeKeysOf(measurements);
   // The outline comes last: a long one overflows a spreadsheet's cell, and must not push the figures aside.
   const fields = [...COLUMNS, ...keys.map(guardCell), "WKT"];
   const data = measurements.map((measurement) => rowOf(measurement, keys));
-  const quotes = (value) => typeof value === "string" && value !== "WKT" && !COLUMNS.includes(value);
-  return `${BYTE_ORDER_MARK}${Papa.unparse({ fields, data }, { quotes })}\r\n`;
+  return spreadsheetOf({ fields, data }, [...COLUMNS, "WKT"]);
 }

@@ -2,7 +2,6 @@
 import { FileRefusal } from "../../refusal.js";
 
 const BY_START = [
-  [/^\0\0'\n/, "Shapefile"],
   [/^SQLite format 3\0[^]{52}GP/, "GeoPackage"],
   [/^SQLite format 3/, "SQLite"],
   [/^[^]{8}\.FIT/, "Garmin FIT"],
@@ -35,7 +34,6 @@ const BY_ROOT_TAG = [
 ];
 
 const BY_PACKED_NAME = [
-  [/\.shp$/i, "Shapefile"],
   [/^content\.xml$/, "OpenDocument"],
   [/^word\/document\.xml$/, "Word"],
   [/\.iwa$/, "Apple Numbers"],

@@ -1,4 +1,5 @@
 import { FileRefusal } from "../../refusal.js";
+import { LAYER_FILE, layersIn, readLayer, refuseLoneSibling, stemOf } from "../shapefile/layers.js";
 import { isWorkbook, readWorkbook } from "../tables/workbook.js";
 import { formatOfPacked, otherFormat } from "./otherFormats.js";
 import { listZip, progressInPacked, unzipFiles } from "./unzip.js";
@@ -52,16 +53,42 @@ function* readFiles(files, readInner) {
   return refusals;
 }
 
+const isShpName = (name) => /\.shp$/i.test(name);
+
+/** Beside a Shapefile, tables and XML describe it, and a map file of its name holds the same shapes again. */
+function wantedAmong(names) {
+  const layers = new Set(names.filter(isShpName).map(stemOf));
+  if (layers.size === 0) return (name) => MAP_FILE.test(name) || MAYBE_MAP_FILE.test(name);
+  return (name) => (layers.has(stemOf(name)) ? LAYER_FILE.test(name) : MAP_FILE.test(name) || /\.zip$/i.test(name));
+}
+
+/** Reads the Shapefiles and other map files among `{ name, bytes }`. */
+export function* readTogether(allFiles, readInner) {
+  const isWanted = wantedAmong(allFiles.map(({ name }) => name));
+  const files = allFiles.filter(({ name }) => isWanted(name));
+  const layers = layersIn(files);
+  for (const [index, layer] of layers.entries()) {
+    for (const item of readLayer(layer, layers.length > 1)) {
+      if (item.progress) item.progress = progressInPacked((index + item.progress) / layers.length);
+      yield item;
+    }
+  }
+  const others = files.filter(({ name }) => !LAYER_FILE.test(name));
+  const refusals = yield* readFiles(others, readInner);
+  if (layers.length > 0 || refusals.length < others.length) return;
+  throw refusals.find(({ reason }) => reason !== "unknownFormat") ?? otherFormat();
+}
+
 /** Reads a workbook, or the map files in a KMZ or ZIP. */
 export function* readZip(bytes, unpacked, readInner) {
   const sizes = listZip(bytes);
   if (isWorkbook(sizes)) return yield* readWorkbook(bytes, sizes, unpacked);
   const names = [...sizes.keys()];
+  refuseLoneSibling(names.filter((name) => !name.endsWith("/")));
   const other = formatOfPacked(names);
-  if (other && !names.some((name) => MAP_FILE.test(name))) throw otherFormat(other);
+  if (other && !names.some((name) => MAP_FILE.test(name) || isShpName(name))) throw otherFormat(other);
 
-  const wanted = new Map([...sizes].filter(([name]) => MAP_FILE.test(name) || MAYBE_MAP_FILE.test(name)));
-  const refusals = yield* readFiles(yield* unzipFiles(bytes, wanted, unpacked), readInner);
-  if (refusals.length < wanted.size) return undefined;
-  throw refusals.find(({ reason }) => reason !== "unknownFormat") ?? otherFormat();
+  const isWanted = wantedAmong(names);
+  const wanted = new Map([...sizes].filter(([name]) => isWanted(name)));
+  return yield* readTogether(yield* unzipFiles(bytes, wanted, unpacked), readInner);
 }

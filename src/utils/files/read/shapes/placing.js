@@ -1,17 +1,14 @@
 // The one place where a file's own x and y become points on WGS84. A feature's `system` is what its file declares: the
-// text of a `crs` member or "EPSG:n" for an SRID, UNNAMED_GRID for eastings and northings, or undefined.
+// text of a .prj or of a `crs` member, "EPSG:n" for an SRID, UNNAMED_GRID for eastings and northings, or undefined.
 import { wrapLng } from "../../../geo/viewport.js";
 import { FileRefusal } from "../../refusal.js";
+import { typicalSample } from "./gridSample.js";
 
 export const UNNAMED_GRID = "unnamed grid";
 
-// EPSG keeps 4000 to 4799 for latitude and longitude from Greenwich. National systems added since lie outside that
-// block: Taiwan, Iraq, the Balkans, Costa Rica, Turkey, Chile, Argentina, Uruguay, Peru, Ukraine, the USA, Mexico,
-// Japan, Italy, Russia, Australia, Canada and France.
-const OTHER_CODES_IN_DEGREES = new Set([
-  3821, 3824, 3889, 3906, 4937, 4979, 5365, 5252, 5360, 5340, 5381, 5373, 5561, 6318, 6365, 6668, 6706, 7683, 7844,
-  8255, 9777, 9782,
-]);
+const WGS84 = /^[\w:./]*\b(CRS84|4326)$/i;
+// No real file has more, and each costs a search of the EPSG table.
+const MAX_SYSTEMS = 200;
 
 /** Longitudes from 180 to 360 are brought into range. */
 function placeDegrees(positions) {
@@ -26,13 +23,50 @@ function placeDegrees(positions) {
   return { points };
 }
 
+const IN_DEGREES = { createPlace: () => placeDegrees };
+const NOWHERE = { createPlace: () => () => ({ reason: "unreadable" }) };
+
+/** A placer, or `{ problem, name }`. */
+async function placerIn({ definition, isSwapped }, sample) {
+  const { findSystem, placerOf, textOfSystem } = await import("../../grids/index.js");
+  const { name, system } = findSystem(definition);
+  if (!system) return { problem: "projectedSystem", name };
+  const placer = placerOf(system, sample, isSwapped);
+  const grid = { name: system.name, definition: textOfSystem(system) };
+  return placer.isWgs84 ? IN_DEGREES : { ...placer, name: system.name, grid };
+}
+
+/** What a file declares comes first. The `chosen` grid stands in where that is missing, unknown or plainly wrong. */
+async function placerFor(declared, sample, chosen) {
+  const mayBeWgs84 = declared === undefined || WGS84.test(declared);
+  if (!sample) return mayBeWgs84 ? IN_DEGREES : NOWHERE;
+  const isNamed = !mayBeWgs84 && declared !== UNNAMED_GRID;
+  const own = isNamed ? await placerIn({ definition: declared }, sample) : { problem: "projected" };
+  if (!own.problem) return own;
+  const isInDegrees = mayBeWgs84 && sample.isInRange;
+  if (isInDegrees && (declared || !chosen)) return IN_DEGREES;
+  const placer = chosen ? await placerIn(chosen, sample) : own;
+  if (isInDegrees && placer.problem === "outsideGrid") return IN_DEGREES;
+  if (placer.problem) throw new FileRefusal(placer.problem, { system: placer.name, sample });
+  return { ...placer, sample };
+}
+
 /**
- * Gives a function from a list of [x, y] numbers to `{ points }`, or to `{ reason }` where they are no place on Earth.
- * Refuses a system that it cannot place.
+ * Resolves to a Map from each `system` of the features to `{ createPlace, grid?, sample? }`. `createPlace()` gives one
+ * feature's function from [x, y] numbers to `{ points }`, or to `{ reason }` where they are no place on Earth. `sample`
+ * is there where the `chosen` grid, a `{ definition, isSwapped? }`, was needed. Refuses a system that it cannot place.
  */
-export function placerFor(system) {
-  if (system === UNNAMED_GRID) throw new FileRefusal("projected");
-  const epsg = system && Number(/(?:^|epsg\b.*?)(\d{4,6})\D*$/i.exec(system.slice(0, 200))?.[1]);
-  if (!epsg || (epsg >= 4000 && epsg < 4800) || OTHER_CODES_IN_DEGREES.has(epsg)) return placeDegrees;
-  throw new FileRefusal("projectedSystem", { system: `EPSG:${epsg}` });
+export async function findPlacers(features, chosen, pacer) {
+  const bySystem = new Map();
+  for (const feature of features) {
+    if (!bySystem.has(feature.system)) bySystem.set(feature.system, []);
+    bySystem.get(feature.system).push(feature);
+  }
+  if (bySystem.size > MAX_SYSTEMS) throw new FileRefusal("damaged");
+  const placers = new Map();
+  for (const [system, members] of bySystem) {
+    placers.set(system, await placerFor(system, typicalSample(members), chosen));
+    if (pacer.isDue()) await pacer.pause(0);
+  }
+  return placers;
 }

@@ -3,7 +3,6 @@ import { MAX_SHAPE_POINTS } from "../../refusal.js";
 import { asOwnCircle, circleAround } from "./circles.js";
 import { groupLoops } from "./loops.js";
 import { nestRings } from "./nestRings.js";
-import { placerFor } from "./placing.js";
 import { readPositions } from "./positions.js";
 
 const isSamePoint = (a, b) => a.lat === b.lat && a.lng === b.lng;
@@ -64,10 +63,11 @@ function toCircle({ position }, { place, values }) {
 
 /**
  * Yields `{ shape, place, isLoop? }` for each shape of a feature, in file order, or `{ reason }` for a part that cannot
- * be measured. `values` are its attributes, and `trim(reason, count)` is told of all that a shape loses.
+ * be measured. `values` are its attributes, `place` is from placing.js, and
+ * `trim(reason, count)` is told of all that a shape loses.
  */
-export function* toShapes({ parts, system }, values, options) {
-  const context = { ...options, values, place: placerFor(system) };
+export function* toShapes({ parts }, values, options) {
+  const context = { ...options, values };
   const lines = [];
   let pointCount = 0;
   for (const [place, part] of parts.entries()) {

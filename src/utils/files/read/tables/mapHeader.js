@@ -21,7 +21,7 @@ const AXES = [
     x: namesOf("easting eastings rechtswert ostwert"),
     y: namesOf("northing northings hochwert nordwert"),
   },
-  { x: namesOf("x х"), y: namesOf("y у") },
+  { hasPlainAxes: true, x: namesOf("x х"), y: namesOf("y у") },
   { x: namesOf("e east ost est este leste oost"), y: namesOf("n north nord norte noord") },
 ];
 const POSITION = namesOf(
@@ -64,7 +64,14 @@ function cornerHeader(cells, index, rows) {
   const axes = AXES.find(({ x, y }) => placeOf(x) >= 0 && placeOf(y) >= 0);
   const header = { index, isNote, score: 1600 + filledCount(cells) };
   if (axes)
-    return { ...header, xAt: placeOf(axes.x), yAt: placeOf(axes.y), isDegrees: axes.isDegrees, isGrid: axes.isGrid };
+    return {
+      ...header,
+      xAt: placeOf(axes.x),
+      yAt: placeOf(axes.y),
+      isDegrees: axes.isDegrees,
+      isGrid: axes.isGrid,
+      hasPlainAxes: axes.hasPlainAxes,
+    };
   const at = placeOf(POSITION);
   const holdsPairs =
     at >= 0 && rows.slice(index + 1).some((row) => /\d[.,°].*[\s,;].*\d[.,°]/.test(row[at]?.slice(0, 120)));

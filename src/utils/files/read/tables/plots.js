@@ -12,10 +12,10 @@ const TIME_KEY = /^(time|timestamp|datetime|utc|zeit)$/;
 
 const positionsOf = (corners) => corners.map(({ position }) => position);
 
-function partOf(outlines, isTrack) {
+function partOf(outlines, isTrack, isLine) {
   const [first] = outlines;
   if (first.length === 1) return { type: "point", position: first[0].position };
-  if (isTrack || first.length === 2)
+  if (isTrack || isLine || first.length === 2)
     return { type: "line", positions: positionsOf(outlines.flat()), isRecorded: isTrack };
   return { type: "polygon", rings: outlines.map(positionsOf) };
 }
@@ -31,6 +31,8 @@ export function readPlots(table) {
   const { plots, owners, rings, labels } = sortColumns(corners, columns);
   for (const corner of corners) corner.label = corner.cells[labels?.at];
   const isTrack = columns.some(({ name }) => TIME_KEY.test(name)) && !labels && plots.length === 0;
+  // Our own table of corners says which are lines.
+  const kindAt = names.indexOf("kind");
 
   function toFeature(outlines) {
     const rows = outlines.flat();
@@ -40,8 +42,9 @@ export function readPlots(table) {
     return {
       name: heading,
       attributes: shared.map(({ key, at }) => [key, first[at]]),
-      parts: [partOf(outlines, isTrack)],
+      parts: [partOf(outlines, isTrack, first[kindAt] === "distance")],
       system: systemOfCorners(table, positionsOf(outlines[0])),
+      hasPlainAxes: header.hasPlainAxes,
     };
   }
 

@@ -1,0 +1,6 @@
+/** A name in one spelling: ESRI's "D_OSGB_1936" is EPSG's "OSGB 1936". */
+export const nameKey = (name) =>
+  String(name)
+    .toLowerCase()
+    .replace(/^\W*(d|gcs)_|[ _]ensemble$/g, "")
+    .replace(/[^a-z0-9+]/g, "");

@@ -1,0 +1,23 @@
+// An old datum is distorted, so EPSG has a shift to WGS84 for each region of it.
+import { degreesOutside, overlapOf } from "./boxes.js";
+
+export const WORLD = [-180, -90, 180, 90];
+// A datum is still good a little past the last region that has a shift.
+const MAX_DEGREES_OUTSIDE = 0.1;
+const SLIGHT_M = 3;
+
+export const isSlight = ({ helmert }) => Math.hypot(...helmert.slice(0, 3)) < SLIGHT_M;
+
+/** The shift that PROJ would take at a point: the most accurate one that covers it. Undefined where there is none. */
+export function shiftAt(point, { datum: { shifts }, box = WORLD }) {
+  if (!Number.isFinite(point.lat + point.lng)) return undefined;
+  const covering = shifts
+    .filter((shift) => degreesOutside(point, shift.box) === 0)
+    .sort((a, b) => overlapOf(b.box, box) - overlapOf(a.box, box) || a.accuracy - b.accuracy);
+  if (covering.length > 0) {
+    return covering.reduce((best, shift) => (shift.accuracy < best.accuracy && !shift.isOffshore ? shift : best));
+  }
+  const gapTo = (shift) => degreesOutside(point, shift.box);
+  const nearest = shifts.reduce((best, shift) => (gapTo(shift) < gapTo(best) ? shift : best));
+  return gapTo(nearest) <= MAX_DEGREES_OUTSIDE || isSlight(nearest) ? nearest : undefined;
+}

@@ -1,0 +1,54 @@
+import { strToU8, zipSync } from "fflate";
+import { kindOf } from "../../../geo/shape.js";
+import { attributeKeysOf, attributesOf, FIELDS, fieldsOf } from "../../fields.js";
+import { safeFileName } from "../../fileName.js";
+import { projectorFor } from "../projectorFor.js";
+import { linesOf } from "../rings.js";
+import { writeDbf } from "./dbf.js";
+import { LINE, POLYGON, writeShp } from "./shp.js";
+
+const decimalsOf = (key) => (/_m2?$/.test(key) ? 3 : 9);
+
+function columnsOf(measurements) {
+  const column = (key, rows, decimals) => ({ key, decimals, values: rows.map((row) => row[key]) });
+  const fields = measurements.map(fieldsOf);
+  const attributes = measurements.map((measurement) => new Map(attributesOf(measurement)));
+  const used = FIELDS.filter((key) => fields.some((row) => row[key] !== undefined));
+  return [
+    column("name", measurements),
+    ...used.map((key) => column(key, fields, typeof fields[0][key] === "string" ? undefined : decimalsOf(key))),
+    column("notes", measurements),
+    ...attributeKeysOf(measurements).map((key) => ({ key, values: attributes.map((row) => row.get(key)) })),
+  ];
+}
+
+function isClockwise(ring) {
+  const [[x0, y0]] = ring;
+  const turn = ([x, y], [nextX, nextY] = ring[0]) => (x - x0) * (nextY - y0) - (nextX - x0) * (y - y0);
+  return ring.reduce((sum, position, index) => sum + turn(position, ring[index + 1]), 0) < 0;
+}
+
+/** A Shapefile tells a hole by its winding, on the grid's own axes: the outline is clockwise. */
+const wound = (rings) => rings.map((ring, index) => (isClockwise(ring) === (index === 0) ? ring : ring.reverse()));
+
+/** A zip with a layer of areas and one of lines, since a layer holds one type. It is in `grid`, or else in WGS84. */
+export async function writeShapefile(measurements, { title = "", grid } = {}) {
+  const { prj, project } = await projectorFor(grid);
+  const layers = [
+    { ending: "areas", type: POLYGON, members: measurements.filter((one) => kindOf(one).hasArea) },
+    { ending: "lines", type: LINE, members: measurements.filter((one) => !kindOf(one).hasArea) },
+  ].filter(({ members }) => members.length > 0);
+
+  const entries = layers.flatMap(({ ending, type, members }) => {
+    const shapes = members.map((member) => project(linesOf(member)));
+    const files = {
+      ...writeShp(type, type === POLYGON ? shapes.map(wound) : shapes),
+      dbf: writeDbf(columnsOf(members)),
+      prj: strToU8(prj),
+      cpg: strToU8("UTF-8"),
+    };
+    const stem = safeFileName(title, "").replace(/\.$/, layers.length > 1 ? `_${ending}.` : ".");
+    return Object.entries(files).map(([extension, bytes]) => [stem + extension, bytes]);
+  });
+  return zipSync(Object.fromEntries(entries), { level: 1 });
+}

@@ -7,6 +7,7 @@ import AppText from "../common/AppText";
 import Chip from "../common/Chip";
 import ShareModal from "../files/share/ShareModal";
 import DetailsModal from "../measurements/DetailsModal";
+import ProblemNote from "../measurements/ProblemNote";
 import ShapeThumbnail from "../measurements/ShapeThumbnail";
 import MapSheet from "../map/MapSheet";
 import SheetAction from "../map/SheetAction";
@@ -52,6 +53,7 @@ export default function MeasurementSheet({ measurement, onClose }) {
             onPress={() => navigation.navigate("Measure", { measurementId: measurement.id, isSplitting: true })}
           />
         )}
+        <ProblemNote measurements={[measurement]} />
         {Boolean(measurement.notes) && (
           <AppText numberOfLines={2} className="pt-2">
             {measurement.notes}

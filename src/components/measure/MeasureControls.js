@@ -49,7 +49,7 @@ export default function MeasureControls({ mapRef, saved }) {
         </View>
         {isMenuOpen && (
           <>
-            <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={menu.close} />
+            <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={menu.closeByTap} />
             <View testID="tool-menu" pointerEvents="box-none" className={`${COLUMN} flex-1 justify-end py-1.5`}>
               <ToolMenu onPick={menu.pick} />
             </View>

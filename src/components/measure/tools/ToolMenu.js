@@ -1,12 +1,26 @@
 import { ScrollView, View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { setMeasureOptions, useMeasureOptionsStore } from "../../../state/measure/measureOptionsStore";
+import { COLORS } from "../../../theme/tokens";
+import AppText from "../../common/AppText";
+import Icon from "../../common/Icon";
+import Tappable from "../../common/Tappable";
 import GlassPanel from "../../common/GlassPanel";
 import SwitchRow from "../../common/SwitchRow";
 import { useIsLandUnfound } from "../find/useLandSearch";
-import ToolTile from "./ToolTile";
 import { useActiveTool } from "./useActiveTool";
 import { titleKeyOf, useUsableTools } from "./useUsableTools";
+
+function ToolTile({ icon, title, ...press }) {
+  return (
+    <Tappable label={title} className="w-1/2 flex-row items-center justify-start gap-1.5 pl-2 py-1" {...press}>
+      <Icon name={icon} color={COLORS.action} />
+      <AppText variant="label" maxFontSizeMultiplier={1.25} className="flex-1 text-ink">
+        {title}
+      </AppText>
+    </Tappable>
+  );
+}
 
 /** The tools behind "More". It is an overlay, since iOS cannot open one dialog while another is closing. */
 export default function ToolMenu({ onPick }) {

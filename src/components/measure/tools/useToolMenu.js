@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { translate } from "../../../state/app/languageStore";
-import { shieldLastTap } from "../../../state/app/lastTapStore";
+import { noteTap, shieldLastTap } from "../../../state/app/lastTapStore";
 import { postNotice } from "../../../state/app/noticeStore";
 import { requestLocation } from "../../../state/gps/locationStore";
 import { startTool } from "../../../state/measure/toolStore";
@@ -24,5 +24,11 @@ export function useToolMenu() {
     else startTool(tool);
   }
 
-  return { open, pick, close: () => setOpen(null), toggle: () => setOpen(open === "menu" ? null : "menu") };
+  function closeByTap({ nativeEvent }) {
+    setOpen(null);
+    noteTap(nativeEvent);
+    shieldLastTap();
+  }
+
+  return { open, pick, closeByTap, close: () => setOpen(null), toggle: () => setOpen(open === "menu" ? null : "menu") };
 }

@@ -2,6 +2,7 @@
 import { parsePosition } from "../../../src/utils/tables/cells.js";
 import { metersBetween } from "../../../src/utils/geo/geodesic.js";
 import { countryAt } from "../../world/countries.js";
+import { statedCountry } from "./statedCountry.js";
 
 const SAMPLE_ROWS = 200;
 const IN_TOWN_M = 10_000;
@@ -36,9 +37,7 @@ function inHemispheres(point, { northSouth = "", eastWest = "", hemisphere = "" 
 }
 
 // Cameras stand near towns. Named columns are overruled only by nearly all rows, and a bare pair by most.
-function isListSwapped(rows, isInTown) {
-  const stride = Math.ceil(rows.length / SAMPLE_ROWS);
-  const sample = rows.filter((_row, index) => index % stride === 0);
+function isListSwapped(sample, isInTown) {
   const pairs = sample.map(bothOrders).filter((pair) => pair.some(Boolean));
   const [written, swapped] = [0, 1].map((order) => pairs.filter((pair) => isInTown(pair[order])).length);
   if (sample.every((row) => row.isOrderAssumed)) return swapped > written;
@@ -59,16 +58,29 @@ function fitToCountry(point, countryCode) {
   return fit ?? { point, note: ABROAD };
 }
 
-/** Returns `positionOf(row, countryCode)` for the rows of one list, which gives `{ point, note }` or `{ skipped }`. */
+// A column that fits few rows in any reading means something else, such as the operator's own country.
+function areCountriesTelling(sample) {
+  const fits = sample.flatMap((row) => {
+    const [point, countryCode] = [bothOrders(row).find(Boolean), statedCountry(row)];
+    return point && countryCode ? [fitToCountry(point, countryCode).note !== ABROAD] : [];
+  });
+  return sample.length > 0 && 2 * fits.filter(Boolean).length >= fits.length;
+}
+
+/** Returns `positionOf(row)` for the rows of one list, which gives `{ point, note }` or `{ skipped }`. */
 export function createPositionReader(rows, towns) {
   const isInTown = (point) => Boolean(point && towns.nearest(point, IN_TOWN_M));
   const hasHemisphere = (row) => row.northSouth || row.eastWest || row.hemisphere;
+  const ownRows = rows.filter((row) => !row.isOpenList);
+  const sample = ownRows.filter((_row, index) => index % Math.ceil(ownRows.length / SAMPLE_ROWS) === 0);
   const isSwapped = isListSwapped(
-    rows.filter((row) => !row.isOpenList && !hasHemisphere(row)),
+    sample.filter((row) => !hasHemisphere(row)),
     isInTown,
   );
+  const goesByCountry = areCountriesTelling(sample);
 
-  return function positionOf(row, countryCode) {
+  return function positionOf(row) {
+    const countryCode = statedCountry(row);
     if (!row.lat && !row.lng && !row.position) return NO_POSITION;
     const [written, swapped] = bothOrders(row);
     const fitsSwapped = () =>
@@ -80,6 +92,6 @@ export function createPositionReader(rows, towns) {
     const point = inHemispheres(read, row);
     if (!point) return { skipped: "rows whose hemisphere is not N, S, E or W, or goes against the sign" };
     const note = read === written ? undefined : SWAPPED;
-    return { note, ...(countryCode && !row.isOpenList ? fitToCountry(point, countryCode) : { point }) };
+    return { note, ...(countryCode && goesByCountry ? fitToCountry(point, countryCode) : { point }) };
   };
 }

@@ -28,6 +28,12 @@ const LISTS = {
   "one hemisphere column": [csv("lat,lng,hemisphere", "33.45,70.66,SW"), SANTIAGO],
   "signs left out, with a country": [csv("lat,lng,country", "47.6,122.33,US", "33.45,70.66,Chile"), SEATTLE, SANTIAGO],
   "cameras far from any town": [csv("lat,lng", "-70.67,-8.27", "32.5,-75.3"), "-70.67,-8.27", "32.5,-75.3"],
+  "a country column that fits few rows": [
+    csv("lat,lng,country", `${MUNICH},US`, `${MONACO},US`, "40,100,US"),
+    MUNICH,
+    MONACO,
+    "40,100",
+  ],
   "a camera just across its border": [csv("lat,lng,country", "50.95,1.85,GB"), "50.95,1.85"],
 };
 

@@ -1,28 +1,19 @@
 import timeZoneAt from "@photostructure/tz-lookup";
-import countries from "i18n-iso-countries";
-import { plainName } from "../../../src/utils/tables/columns.js";
 import { countryAt } from "../../world/countries.js";
 import { joinCredits } from "../merge.js";
 import { bestAddress } from "./bestAddress.js";
 import { classify } from "./classify.js";
+import { statedCountry } from "./statedCountry.js";
 import { judgeAddress } from "./streamAddress.js";
 import { readableTitle, tidyText, titleFromPosition } from "./titles.js";
 
 const NEARBY_TOWN_M = 100_000;
 
-// Lists give a country by its code or its English name.
-const COUNTRY_CODES = new Map(
-  Object.entries(countries.getNames("en", { select: "all" })).flatMap(([code, names]) =>
-    [code, ...names].map((name) => [plainName(name), code]),
-  ),
-);
-
 /** `{ camera }` as it is stored, perhaps with a `note` on how it was read, or `{ skipped: reason }`. */
 export function toCamera(row, { towns, positionOf, isLocalOnly }) {
   const address = bestAddress(row, isLocalOnly);
   if (address.skipped) return address;
-  const statedCountry = COUNTRY_CODES.get(plainName(row.country ?? ""));
-  const { point, note, skipped } = positionOf(row, statedCountry);
+  const { point, note, skipped } = positionOf(row);
   if (skipped) return { skipped };
 
   const { id, url, media, isMediaGuessed, pageUrl, pictureUrl = null } = address;
@@ -32,7 +23,7 @@ export function toCamera(row, { towns, positionOf, isLocalOnly }) {
   const { category, isRoad } = classify({ row, url, town });
   const title = readableTitle(row, isRoad);
   const poster = judgeAddress(row.poster, "still", isLocalOnly);
-  const countryCode = statedCountry ?? countryAt(point) ?? anyTown().countryCode;
+  const countryCode = statedCountry(row) ?? countryAt(point) ?? anyTown().countryCode;
   // The app writes the place beside the country, so a town across the border would read as a mistake.
   const isNearTown = town?.countryCode === countryCode;
   const camera = {

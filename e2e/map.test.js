@@ -47,7 +47,7 @@ test("acceptance check 10: a favorite outlasts a restart, and opens with one tap
   await openTab(page, "Saved");
   await page.getByRole("radio", { name: /Favorites/ }).tap();
   await page
-    .getByRole("button", { name: /^(?!Delete|Actions).*Main Street/ })
+    .getByRole("button", { name: /^(?!Delete|Edit|Actions).*Main Street/ })
     .last()
     .tap();
   await page.getByTestId("place-sheet").getByText(coordinates).waitFor();

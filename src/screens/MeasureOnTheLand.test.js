@@ -47,6 +47,16 @@ test("far out, Measure offers a search, which asks about an ambiguous position a
   expect(screen.getByTestId("map-marker").props.coordinate).toEqual({ latitude: 40.5, longitude: -3.5 });
 });
 
+test("a place's sheet opens Measure at that place", async () => {
+  await launchApp();
+  await press("Search places or coordinates");
+  fireEvent.changeText(screen.getByPlaceholderText(/./), "31U DQ 48251 11935");
+  await press(/^48\.858225, 2\.294496/);
+  await press("Measure here");
+  await screen.findByText("Tap the first corner, or hold to aim");
+  expect(viewpointOfMap("measure-map")).toMatchObject(near({ lat: 48.8582, lng: 2.2945 }, 2));
+});
+
 test("Area goes from satellite to the standard map and back without Premium", async () => {
   const mapType = () => screen.getByTestId("measure-map").props.mapType;
   await launchApp();

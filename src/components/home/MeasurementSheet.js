@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
 import { shapeColor } from "../../theme/shapeColor";
 import { kindOf } from "../../utils/geo/shape";
@@ -36,23 +37,25 @@ export default function MeasurementSheet({ measurement, onClose }) {
               title={t("saved.editShape")}
               onPress={() => navigation.navigate("Measure", { measurementId: measurement.id })}
             />
-            <SheetAction
-              icon="flag-outline"
-              title={t("measure.tools.peg")}
-              onPress={() => navigation.navigate("Measure", { pegsOf: measurement.id })}
-            />
             <SheetAction icon="share-outline" title={t("saved.share")} onPress={() => setDialog("share")} />
           </>
         }
       >
-        {kindOf(measurement).hasArea && (
+        <View className="flex-row flex-wrap gap-x-1.5">
+          {kindOf(measurement).hasArea && (
+            <Chip
+              title={t("measure.tools.split")}
+              icon="grid-outline"
+              onPress={() => navigation.navigate("Measure", { measurementId: measurement.id, isSplitting: true })}
+            />
+          )}
           <Chip
-            title={t("measure.tools.split")}
-            icon="grid-outline"
-            className="self-start"
-            onPress={() => navigation.navigate("Measure", { measurementId: measurement.id, isSplitting: true })}
+            title={t("measure.tools.peg")}
+            icon="flag-outline"
+            className="max-w-full"
+            onPress={() => navigation.navigate("Measure", { pegsOf: measurement.id })}
           />
-        )}
+        </View>
         <ProblemNote measurements={[measurement]} />
         {Boolean(measurement.notes) && (
           <AppText numberOfLines={2} className="pt-2">

@@ -9,6 +9,7 @@ import { coordinateText } from "../../utils/geo/coordinateText";
 import { metersBetween } from "../../utils/geo/geodesic";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
+import Chip from "../common/Chip";
 import HintStrip from "../common/HintStrip";
 import MapSheet from "../map/MapSheet";
 import SheetAction from "../map/SheetAction";
@@ -52,11 +53,6 @@ export default function PlaceSheet({ place, onClose }) {
             title={t("places.directions")}
             onPress={() => navigation.navigate("Directions", { destination: described })}
           />
-          <SheetAction
-            icon="shapes-outline"
-            title={t("places.measureHere")}
-            onPress={() => navigation.navigate("Measure", { place })}
-          />
           <FavoriteAction place={described} />
           <SheetAction
             icon="eye-outline"
@@ -78,6 +74,12 @@ export default function PlaceSheet({ place, onClose }) {
         )}
         {panorama.data === null && <AppText variant="caption">{t("places.noStreetView")}</AppText>}
       </View>
+      <Chip
+        title={t("places.measureHere")}
+        icon="shapes-outline"
+        className="self-start"
+        onPress={() => navigation.navigate("Measure", { place })}
+      />
       {failed.length > 0 && (
         <View className="flex-row items-center gap-1">
           <HintStrip tone="caution" className="flex-1" text={t(`common.${troubleOf(failed[0])}`)} />

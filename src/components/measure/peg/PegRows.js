@@ -39,6 +39,7 @@ export default function PegRows({ mapRef }) {
   const isDenied = useLocationStore((state) => state.permission === "denied");
   const [reached, setReached] = useState(null);
   const peg = pegs[index];
+  const isAlone = pegs.length === 1;
   const { roughFix, hint } = useGpsSignal(reached === peg ? "measure.peg.arrived" : "measure.gps.accuracy");
   const way = roughFix && wayToPeg(roughFix, peg, reached === peg);
   const nowReached = way?.hasArrived ? peg : null;
@@ -55,32 +56,33 @@ export default function PegRows({ mapRef }) {
     keepInSight(mapRef.current, pegs[usePegStore.getState().index]);
   }
 
-  const done = <Button title={t("measure.done")} tone="neutral" className="grow" onPress={stopTool} />;
-  if (isDenied) {
-    return (
-      <>
-        <LocationNeeded isCompact />
-        {done}
-      </>
-    );
-  }
   return (
     <>
-      <PegGuide title={t("measure.peg.corner", { number: index + 1, total: pegs.length })} way={way} />
-      <HintStrip icon="navigate" className="rounded-button py-1" {...hint} />
-      <View className="flex-row flex-wrap gap-1.5">
-        {pegs.length > 1 && (
-          <>
-            <RoundButton look="filled" icon="chevron-back" label={t("measure.peg.previous")} onPress={() => step(-1)} />
-            <Button
-              title={t("measure.peg.next")}
-              tone={reached ? "action" : "neutral"}
-              className="grow-[3]"
-              onPress={() => step(1)}
-            />
-          </>
-        )}
-        {done}
+      {isDenied ? (
+        <LocationNeeded isCompact />
+      ) : (
+        <>
+          <PegGuide title={t("measure.peg.corner", { number: index + 1, total: pegs.length })} way={way} />
+          <HintStrip icon="navigate" className="rounded-button py-1" {...hint} />
+        </>
+      )}
+      <View className="flex-row items-center gap-1.5">
+        <RoundButton
+          look="filled"
+          icon="chevron-back"
+          label={t("measure.peg.previous")}
+          isDisabled={isAlone}
+          onPress={() => step(-1)}
+        />
+        <Button
+          title={t("measure.peg.next")}
+          tone={reached ? "action" : "neutral"}
+          className="flex-1"
+          mostTextScale={1}
+          isDisabled={isAlone}
+          onPress={() => step(1)}
+        />
+        <RoundButton look="filled" icon="close" label={t("measure.done")} onPress={stopTool} />
       </View>
     </>
   );

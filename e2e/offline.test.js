@@ -41,11 +41,10 @@ async function releaseAfterReload(page) {
 test("after one visit the app can be installed, and reloads and measures with no connection", async () => {
   const page = await visit();
   const session = await page.context().newCDPSession(page);
-  const { installabilityErrors } = await session.send("Page.getInstallabilityErrors");
-  assert.deepEqual(
-    installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito"),
-    [],
-  );
+  const { errors, data } = await session.send("Page.getAppManifest");
+  const { display, icons } = JSON.parse(data);
+  assert.deepEqual([errors, display], [[], "standalone"]);
+  for (const { src } of icons) assert.equal((await fetch(page.url() + src)).headers.get("content-type"), "image/png");
 
   site.isDown = true;
   await page.context().setOffline(true);

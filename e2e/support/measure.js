@@ -5,13 +5,16 @@ import { control, eventually, openTab, seeText, tapControl } from "./suite.js";
 import { readRows } from "./storage.js";
 import { fingersOn } from "./touch.js";
 
-/** Four corners that are clear of the controls on every screen size. */
+/** Four corners that are clear of the controls on all but the smallest screen. */
 export const SQUARE = [
   { x: 70, y: 190 },
   { x: 220, y: 190 },
   { x: 220, y: 340 },
   { x: 70, y: 340 },
 ];
+
+// On a small phone, the map's credit lies under the square's lower corners.
+const squareOn = (page) => SQUARE.map(({ x, y }) => ({ x, y: page.viewportSize().height < 600 ? y - 40 : y }));
 
 /** Opens the Measure tab with `tool` ("Area", "Distance" or "Circle") chosen, and gives the fingers. */
 export async function openMeasure(page, tool = "Area") {
@@ -22,7 +25,7 @@ export async function openMeasure(page, tool = "Area") {
 }
 
 /** Opens Measure and taps `spots` as an area's corners or a path's points. */
-export async function drawShape(page, spots = SQUARE, tool = "Area") {
+export async function drawShape(page, spots = squareOn(page), tool = "Area") {
   const fingers = await openMeasure(page, tool);
   for (const spot of spots) await fingers.tap(spot);
   await seeText(page, new RegExp(`\\b${spots.length} (corners|points)`));

@@ -8,8 +8,6 @@ const DAY_MS = 24 * 3_600_000;
 const UNREADABLE_MS = 10 * 60_000;
 const LIMITS = { maxBytes: 512_000, keepBytes: 512_000 };
 
-export const BARRED = "robots.txt bars it";
-
 /** Returns `requireLeave(url)`, which throws unless a robot may fetch it. `fetchFile(url, limits)` gives `{ bytes }`. */
 export function createRobots(fetchFile) {
   async function fetchMethod(origin, _stale, { options }) {
@@ -29,8 +27,12 @@ export function createRobots(fetchFile) {
   return async function requireLeave(url) {
     const robots = await rules.fetch(url.origin);
     if (!robots.isDisallowed(url.href, USER_AGENT)) return;
-    throw new OutgoingError("withheld", robots.isBroken ? "the host's robots.txt cannot be read" : BARRED, {
-      askAgainMs: robots.isBroken ? UNREADABLE_MS : DAY_MS,
-    });
+    throw new OutgoingError(
+      "withheld",
+      robots.isBroken ? "the host's robots.txt cannot be read" : "robots.txt bars it",
+      {
+        askAgainMs: robots.isBroken ? UNREADABLE_MS : DAY_MS,
+      },
+    );
   };
 }

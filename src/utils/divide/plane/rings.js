@@ -15,7 +15,7 @@ export const after = (ring, index) => ring[(index + 1) % ring.length];
 export const closed = (ring) => [...ring, ring[0]];
 
 /** Positive for a counter-clockwise ring. */
-export const ringArea = (ring) =>
+const ringArea = (ring) =>
   sum(ring, (a, index) => (a.x - after(ring, index).x) * (a.y + after(ring, index).y - 2 * ring[0].y)) / 2;
 
 export const polygonArea = (polygon) => sum(polygon, (ring, index) => (index ? -1 : 1) * Math.abs(ringArea(ring)));

@@ -9,6 +9,7 @@ import { useIsPremium } from "../../../../state/billing/entitlementStore";
 import { storePieces } from "../../../../state/divide/storePieces";
 import { requestLocation } from "../../../../state/gps/locationStore";
 import { startTool } from "../../../../state/measure/toolStore";
+import { useWorkingGroup } from "../../../../state/saved/savedViewStore";
 import Button from "../../../common/Button";
 import CardModal from "../../../common/CardModal";
 import HintStrip from "../../../common/HintStrip";
@@ -22,6 +23,7 @@ export default function ResultModal({ pieces, originals, nameField, onDismiss })
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPremium = useIsPremium();
+  const workingGroup = useWorkingGroup();
   const [isReplacing, setIsReplacing] = useState(false);
   const [failure, setFailure] = useState(null);
 
@@ -31,7 +33,7 @@ export default function ResultModal({ pieces, originals, nameField, onDismiss })
       return navigation.navigate("Paywall", { reason: "save" });
     }
     try {
-      await storePieces(pieces, originals, isReplacing);
+      await storePieces(pieces, { originals, isReplacing, workingGroup });
       haptics.success();
       postNotice(t("divide.saved", { count: pieces.length }));
     } catch (error) {

@@ -155,7 +155,7 @@ test("the map pans and zooms under the drawing without adding points, and labels
   const viewpointNow = async () => (await storedUnder(page, "camera"))[0].camera;
   await eventually(async () => assert.ok((await viewpointNow()).zoom > 17.5));
   const { lng } = await viewpointNow();
-  await fingers.drag({ x: 100, y: 600 }, { x: 200, y: 600 });
+  await fingers.drag({ x: 100, y: 520 }, { x: 200, y: 520 });
   await eventually(async () => assert.ok((await viewpointNow()).lng < lng));
   await tapControl(page, "Hide labels");
   assert.deepEqual(await labelsOn(page), []);
@@ -196,9 +196,12 @@ test("a mouse adds, drags with no offset, and deletes", async () => {
   await page.mouse.up();
 });
 
+// Clear of the credit, which lies just above the panel.
+const SMALL_SQUARE = SQUARE.map(({ x, y }) => ({ x, y: y - 50 }));
+
 test("on a small phone the map keeps most of the screen, and a swipe folds the panel", async () => {
   const page = await open({}, VIEWPOINT, { viewport: SCREENS.small });
-  const fingers = await drawShape(page);
+  const fingers = await drawShape(page, SMALL_SQUARE);
   const panel = await page.getByTestId("control-panel").boundingBox();
   const header = await page.getByText("4 corners").boundingBox();
   assert.ok(panel.y - header.y - header.height > SCREENS.small.height / 2);
@@ -210,7 +213,7 @@ test("on a small phone the map keeps most of the screen, and a swipe folds the p
 
 test("a swipe that stutters still folds the panel on its way down, and unfolds it on its way up", async () => {
   const page = await open({}, VIEWPOINT, { viewport: SCREENS.small });
-  const fingers = await drawShape(page);
+  const fingers = await drawShape(page, SMALL_SQUARE);
   async function swipe(travel) {
     const { y } = await page.getByTestId("control-panel").boundingBox();
     await fingers.dragInJerks({ x: 160, y: y + 14 }, { x: 160, y: y + 14 + travel });

@@ -20,4 +20,10 @@ export function namePieces(pieces, sourceName, wordFor = () => "") {
 }
 
 /** What a piece takes over from the measurement that it was made of. A declared area was the whole's, and is left. */
-export const heritageOf = ({ notes, groupId, color, attributes }) => ({ notes, groupId, color, attributes });
+export const heritageOf = ({ notes, groupId, color, attributes, grid }) => ({
+  notes,
+  groupId,
+  color,
+  attributes,
+  grid,
+});

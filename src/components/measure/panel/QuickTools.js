@@ -13,7 +13,7 @@ export default function QuickTools({ tools, onPick }) {
     <Tappable
       key={tool.name}
       label={t(titleKeyOf(tool))}
-      className={classes("items-center rounded-button px-1", tools.length > 1 ? "shrink grow" : "max-w-[40%]")}
+      className={classes("-my-1 items-center rounded-button px-1", tools.length > 1 ? "shrink grow" : "max-w-[40%]")}
       onPress={() => onPick(tool)}
     >
       <Icon name={tool.icon} color={COLORS.action} />

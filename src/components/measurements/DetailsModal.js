@@ -53,7 +53,7 @@ function OpenDetails({ measurement, onDismiss }) {
       {sizes.map((size) => (
         <ValueTiles key={size.name} title={t(sizeTitleKey(size.name))} texts={inEveryUnit(size)} onCopy={copy} />
       ))}
-      {measurement.attributes && <AttributeTable attributes={measurement.attributes} />}
+      {measurement.attributes && <AttributeTable attributes={measurement.attributes} onCopy={copy} />}
       {kindOf(measurement).hasCorners ? (
         <EdgeList shape={measurement} onCopy={copy} />
       ) : (

@@ -39,7 +39,7 @@ function membersOf(id) {
 }
 
 /** Resolves to a group for each of `drafts` ({ name, color? }): the one that has that name, or else a new one. */
-export async function ensureGroups(drafts) {
+async function ensureGroups(drafts) {
   const keyOf = ({ name }) => fitName(name).normalize().toLowerCase();
   const createdAt = new Date().toISOString();
   await store.put((groups) => {

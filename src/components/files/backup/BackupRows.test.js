@@ -2,13 +2,15 @@ import AsyncStorage, { storageDevice } from "@react-native-async-storage/async-s
 import { screen, waitFor } from "@testing-library/react-native";
 import { offerFile } from "expo-document-picker";
 import { sharedFiles } from "expo-sharing";
-// Users keep backups for years, so this file must open in every later release. A new format gets a new file.
+// Users keep backups for years, so these files must open in every later release. A new format gets a new file.
 import VERSION_1 from "../../../../test/fixtures/backup-version-1.json";
+import VERSION_2 from "../../../../test/fixtures/backup-version-2.json";
 import { launchApp, press } from "../../../../test/launchApp";
 import { PREMIUM_RECORDS } from "../../../../test/premiumRecords";
 import { SAMPLE_REGISTRY_KML } from "../../../../test/sampleFiles";
 import { measurementRecords, sampleMeasurement } from "../../../../test/sampleMeasurements";
 import { storeRecords } from "../../../../test/storeRecords";
+import { BACKUP_PARTS } from "../../../state/files/backupParts";
 import { useFavoritesStore } from "../../../state/saved/favoritesStore";
 import { useMeasurementsStore } from "../../../state/saved/measurementsStore";
 import { useGroupsStore } from "../../../state/saved/groupsStore";
@@ -56,6 +58,14 @@ test("a version 1 backup merges in, and a second time adds nothing", async () =>
   }
   expect(useFavoritesStore.getState().favorites).toEqual(VERSION_1.favorites);
   expect(useSettingsStore.getState()).toMatchObject(VERSION_1.settings);
+});
+
+test("a version 2 backup opens whole", async () => {
+  await openSettings(PREMIUM_RECORDS);
+  await pick(VERSION_2);
+  await restore(4);
+  await launchApp();
+  for (const name of Object.keys(VERSION_2.versions)) expect(BACKUP_PARTS[name].list()).toEqual(VERSION_2[name]);
 });
 
 test("a backup made here restores on an empty device, with or without its settings", async () => {

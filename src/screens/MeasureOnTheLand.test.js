@@ -47,11 +47,21 @@ test("far out, Measure offers a search, which asks about an ambiguous position a
   expect(screen.getByTestId("map-marker").props.coordinate).toEqual({ latitude: 40.5, longitude: -3.5 });
 });
 
-test("a place's sheet opens Measure at that place", async () => {
+test("a place's sheet leaves its pin in view however tall it is, and opens Measure there", async () => {
   await launchApp();
   await press("Search places or coordinates");
   fireEvent.changeText(screen.getByPlaceholderText(/./), "31U DQ 48251 11935");
   await press(/^48\.858225, 2\.294496/);
+  const { width, height } = Dimensions.get("window");
+  const layout = { width, height: 0.7 * height };
+  await act(async () => fireEvent(screen.getByTestId("place-sheet"), "layout", { nativeEvent: { layout } }));
+  function pinY() {
+    // Google aims at the middle of what its padding leaves.
+    const { top = 0, bottom = 0 } = screen.getByTestId("map").props.mapPadding;
+    const viewport = createViewport({ width, height: height + top - bottom, ...viewpointOfMap() });
+    return viewport.project({ lat: 48.858225, lng: 2.294496 }).y;
+  }
+  await waitFor(() => expect(Math.abs(pinY() - 0.2 * height)).toBeLessThan(0.1 * height));
   await press("Measure here");
   await screen.findByText("Tap the first corner, or hold to aim");
   expect(viewpointOfMap("measure-map")).toMatchObject(near({ lat: 48.8582, lng: 2.2945 }, 2));

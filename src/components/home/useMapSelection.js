@@ -9,12 +9,19 @@ import { createViewport, MAX_ZOOM, shiftViewpoint } from "../../utils/geo/viewpo
 import { zoomForPlace } from "../places/placeKinds";
 
 // Roughly what the search bar and the sheets cover.
-const COVERED = { top: scaled(130), side: scaled(32), placeSheet: scaled(260), measurementSheet: scaled(190) };
+const COVERED = {
+  top: scaled(130),
+  side: scaled(32),
+  credit: scaled(36),
+  placeSheet: scaled(300),
+  measurementSheet: scaled(190),
+};
 const CROWD_PADDING = { top: scaled(190), bottom: scaled(110), left: scaled(48), right: scaled(48) };
 
 const findMeasurement = (state, id) => (id ? state.measurements.find((each) => each.id === id) : undefined);
-const aboveSheet = ({ lat, lng }, zoom) =>
-  shiftViewpoint({ lat, lng, zoom }, 0, (COVERED.placeSheet - COVERED.top) / 2);
+const coveredByPlace = (sheetHeight) => Math.max(COVERED.placeSheet, sheetHeight + COVERED.credit);
+const aboveSheet = ({ lat, lng }, zoom, sheetHeight) =>
+  shiftViewpoint({ lat, lng, zoom }, 0, (coveredByPlace(sheetHeight) - COVERED.top) / 2);
 
 function flyToTarget(map, { place, measurementId }, topInset, sheetHeight) {
   const measurement = findMeasurement(useMeasurementsStore.getState(), measurementId);
@@ -26,7 +33,7 @@ function flyToTarget(map, { place, measurementId }, topInset, sheetHeight) {
     bottom: Math.max(measurementSheet, sheetHeight) + side,
   };
   if (measurement) map.fitPoints(outlineOf(measurement), padding);
-  else if (place) map.flyTo(aboveSheet(place, zoomForPlace(place)));
+  else if (place) map.flyTo(aboveSheet(place, zoomForPlace(place), sheetHeight));
 }
 
 /** What the Map screen's sheet shows: a `place`, a `measurement` or neither. `request` comes from other screens. */
@@ -45,16 +52,24 @@ export function useMapSelection(map, { request, viewpoint, size, topInset, sheet
     flyToTarget(map.current, request, topInset, sheetHeight);
   }, [isFocused, request, map, topInset, sheetHeight]);
 
+  function uncover(spot) {
+    const { y } = createViewport({ ...viewpoint, ...size }).project(spot);
+    if (y > size.height - coveredByPlace(sheetHeight)) map.current.flyTo(aboveSheet(spot, viewpoint.zoom, sheetHeight));
+  }
+
   // Notes and large text make the sheet taller, which is known only once it is laid out.
   const frameAgain = useEffectEvent(() => {
-    if (isFocused && measurementId) flyToTarget(map.current, { measurementId }, topInset, sheetHeight);
+    if (!isFocused) return;
+    if (measurementId) flyToTarget(map.current, { measurementId }, topInset, sheetHeight);
+    if (!place || coveredByPlace(sheetHeight) === COVERED.placeSheet) return;
+    if (selection.target === request) flyToTarget(map.current, request, topInset, sheetHeight);
+    else uncover(place);
   });
   useEffect(() => frameAgain(), [sheetHeight]);
 
   function openPlace(spot) {
     select({ place: spot });
-    const { y } = createViewport({ ...viewpoint, ...size }).project(spot);
-    if (y > size.height - COVERED.placeSheet) map.current.flyTo(aboveSheet(spot, viewpoint.zoom));
+    uncover(spot);
   }
 
   function openMeasurement(id) {

@@ -6,6 +6,7 @@ import { test } from "node:test";
 import { startCameraServer, writeCameraList } from "../../server/testing/cameraServer.js";
 import { startBackend } from "../../server/testing/commandLine.js";
 import { eventually } from "../../server/testing/eventually.js";
+import { judgeAddress } from "../../server/webcams/importing/streamAddress.js";
 
 // Under the 72 s for which a connection is kept open, and far over what any test here needs.
 const IN_TIME = { timeout: 65_000 };
@@ -19,13 +20,13 @@ async function camerasAndBackend(t, names, env) {
   return { cameras, backend };
 }
 
-const camerasOf = async ({ url }) => (await fetch(`${url}/v1/webcams`)).json();
-
 for (const signal of ["SIGTERM", "SIGINT"]) {
   test(`${signal} finishes an open request, and waits for no kept or silent connection`, IN_TIME, async (t) => {
     const { cameras, backend } = await camerasAndBackend(t, ["slow", "hanging"]);
     cameras.intercept("hanging", () => true);
-    const { streamUrl } = (await camerasOf(backend)).find(({ title }) => title === "slow");
+    // Reading the address from a list would start a second check.
+    const { id } = judgeAddress(cameras.stillUrl("slow"), undefined, true);
+    const streamUrl = `${backend.url}/v1/webcams/${id}/still.jpg`;
     const held = [];
     cameras.intercept("slow", (_request, response) => held.push(response));
 

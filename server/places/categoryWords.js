@@ -16,7 +16,7 @@ const WORDS = {
     charging station, charging stations, ev charging`,
   es: `restaurante, restaurantes | hotel, hoteles | gasolinera, gasolineras, gasolina | atracción, atracciones |
     parque, parques | farmacia, farmacias | supermercado, supermercados | cafetería, cafeterías | panadería, panaderías |
-    banco, bancos | cajero, cajeros, cajero automático | hospitales | aparcamiento, estacionamiento | aseos, baños, baño |
+    banco, bancos | cajero, cajeros, cajero automático | hospitales | aparcamiento, estacionamiento | aseos, aseo, baño |
     punto de carga, electrolinera`,
   fr: `restos | hôtels | carburant, essence, station-service, stations-service | sites touristiques | parc, parcs |
     pharmacie, pharmacies | supermarché, supermarchés | cafés | boulangerie, boulangeries | banque, banques |

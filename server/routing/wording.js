@@ -1,9 +1,9 @@
 // The engine's translations have gaps, where it falls back on English. Such a step gets a plain phrase of our own.
 import { PHRASES } from "./phrases.js";
 
-// Each of the engine's English phrases and labels has one of these, and none of its translations does.
+// Each of the engine's English phrases and labels has one of these, and its translations do not.
 const ENGLISH =
-  /(?<!\p{L})(the|onto|toward|at|Then|Take|Turn|Enter|Exit|Bear|Make|Merge|Pass|Change to|Park your|Continue(?= on| for)|straight|ways|a quarter)(?![\p{L}'’])/u;
+  /(?<!\p{L})(the|onto|toward|at|Then|Take|Turn|Enter|Exit|Bear|Make|Merge|Pass|Change to|Park your|Ferry|Continue (on|for|to)|straight|ways|a quarter)(?![\p{L}'’])/u;
 
 // The engine's maneuver types that their arrow does not describe.
 const PHRASE_OF_TYPE = {

@@ -65,6 +65,13 @@ test("a street's own English name is no gap in a translation", () => {
   assert.equal(wordingOf(step, undefined, "right", "de").instruction, step.instruction);
 });
 
+test("rare steps have a phrase too", () => {
+  const worded = (type, instruction, maneuver, lang) =>
+    wordingOf({ type, instruction }, undefined, maneuver, lang).spoken;
+  assert.equal(worded(44, "Continue to Level 2.", "straight", "de"), "Die Etage wechseln");
+  assert.equal(worded(28, "Ferry लें.", "ferry", "hi"), "फ़ेरी लें");
+});
+
 const andorra = realData("osm/andorra-2025.osm.pbf");
 test("Andorra's routes", { skip: andorra.skip || NO_ENGINE }, async (t) => {
   const backend = await openRegionBackend([andorra.file]);

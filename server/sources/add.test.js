@@ -43,6 +43,12 @@ test("a file is the same through a link, and a given name replaces whatever has 
   );
 });
 
+test("an offer never takes the place of a folder of its name", async () => {
+  const config = scratchConfig();
+  for (const input of [path.resolve("server"), "server"]) await importSource(config, importer, { input });
+  assert.equal(namesIn(config).length, 2);
+});
+
 test("an import that fills the disk says so, and leaves the earlier data", async () => {
   const config = scratchConfig();
   await importSource(config, importer, { input: "/list.csv" });

@@ -1,12 +1,13 @@
 // What a source is called when the operator gives it no name.
 import { createHash } from "node:crypto";
 import fs from "node:fs";
+import { isAbsolute } from "node:path";
 
 export const isUrl = (input) => /^https?:\/\//i.test(input);
 
 export const safeName = (text) => text.replace(/[^\p{L}\p{N}._-]+/gu, "-").slice(0, 100);
 
-const realPath = (origin) => (!isUrl(origin) && fs.existsSync(origin) ? fs.realpathSync(origin) : origin);
+const realPath = (origin) => (isAbsolute(origin) && fs.existsSync(origin) ? fs.realpathSync(origin) : origin);
 
 /** "cameras.csv", then "it-cameras.csv", and last one that only this origin has. */
 export function namesFor(origin) {

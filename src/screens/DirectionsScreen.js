@@ -26,8 +26,8 @@ export default function DirectionsScreen({ route, navigation }) {
 
   useEffect(() => {
     const padding = { top: top + GAP, bottom: bottom + GAP, left: GAP, right: GAP };
-    if (plan.routes.length > 0) map.current.fitPoints(plan.routes.flatMap(routePoints), padding);
-  }, [plan.routes, top, bottom]);
+    if (plan.routes.length > 0) map.current.fitPoints([...plan.routes.flatMap(routePoints), destination], padding);
+  }, [plan.routes, destination, top, bottom]);
 
   function handleStart() {
     startTrip(destination, plan.chosen);

@@ -17,6 +17,8 @@ const MARKS = {
   "three.js, which draws the globe and the panorama": "THREE.WebGLRenderer",
   "the KML reader and writer": "outerBoundaryIs",
   "the zip reader": "invalid zip data",
+  "proj4 and the EPSG table": "D_Deutsches_Hauptdreiecksnetz",
+  "the towns that say where a grid falls": "|DK|Hobro",
   "hls.js": "hlsManifestParsed",
   "the picture maker": "html2canvas-container",
   French: "Enregistrer",

@@ -10,7 +10,7 @@ async function chosenGrid(definition, xIs) {
     if (xIs) throw new UserError("--x-is needs --grid.");
     return undefined;
   }
-  const { findSystem } = await import("../../src/utils/files/grids/index.js");
+  const { findSystem } = await import("../../src/utils/files/grids/grids.js");
   const { name, system } = findSystem(definition);
   if (!system) throw new UserError(`--grid: "${name}" cannot be placed. Give a code such as EPSG:25832.`);
   return { definition, isSwapped: xIs && xIs === "north" };

@@ -1,16 +1,34 @@
 import { useState } from "react";
 import Page from "../components/common/Page";
+import GridQuestion from "../components/files/import/grid/GridQuestion";
 import ImportPreview from "../components/files/import/ImportPreview";
 import ImportRefusal from "../components/files/import/ImportRefusal";
 import ReadingProgress from "../components/files/import/ReadingProgress";
 import { useTranslation } from "../state/app/languageStore";
+import { refusalText } from "../state/files/refusalText";
 import { useMapFile } from "../state/files/useMapFile";
 
 function FilePage({ file }) {
-  const { t } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const [options, setOptions] = useState({ linesAsAreas: false });
   const { progress, found, error } = useMapFile(file, options);
   const isReading = progress !== undefined;
+  const [isChangingGrid, setIsChangingGrid] = useState(false);
+  const sample = isChangingGrid ? found?.chosenGrid?.sample : error?.details?.sample;
+
+  function chooseGrid(grid) {
+    setIsChangingGrid(false);
+    setOptions({ ...options, grid });
+  }
+
+  if (sample) {
+    return (
+      <Page title={t("files.import.title")} isScrolling>
+        <GridQuestion sample={sample} cause={error && refusalText(error, translator)} onChoose={chooseGrid} />
+      </Page>
+    );
+  }
   return (
     <Page title={t("files.import.title")} isScrolling={!found}>
       {isReading && !found && <ReadingProgress fileName={file.name} progress={progress} />}
@@ -22,6 +40,7 @@ function FilePage({ file }) {
           isReading={isReading}
           options={options}
           onOptionsChange={(changes) => setOptions({ ...options, ...changes })}
+          onChangeGrid={() => setIsChangingGrid(true)}
         />
       )}
     </Page>

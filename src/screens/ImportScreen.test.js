@@ -11,6 +11,7 @@ import {
   sampleTrack,
   squareAt,
 } from "../../test/sampleMeasurements";
+import { layerFiles, sampleLayer } from "../../test/sampleShapefiles";
 import { storeRecords } from "../../test/storeRecords";
 import { useMeasurementsStore } from "../state/saved/measurementsStore";
 
@@ -136,4 +137,15 @@ test("a track of 50,000 points is saved and loaded whole", async () => {
   await screen.findByText("Saved 1 measurement");
   await launchApp();
   expect(useMeasurementsStore.getState().measurements[0].points).toHaveLength(50_000);
+});
+
+test("a Shapefile's files are picked together, and the grid that it lacks is found by name", async () => {
+  const { "fields.shp": shp, ...siblings } = layerFiles({ ...sampleLayer(), prj: undefined });
+  for (const [name, bytes] of Object.entries(siblings)) offerFile(name, bytes);
+  await openPreview(null, "fields.shp", shp);
+  fireEvent.changeText(await screen.findByLabelText("Coordinate system"), "ED50 UTM 32N");
+  await press(/^Near Hobro, Denmark, ED50/);
+  await screen.findByRole("button", { name: /^Field 1, 1.00 ha/ });
+  await press("Coordinate system, ED50 / UTM zone 32N");
+  await screen.findByText(/Chosen before/);
 });

@@ -4,6 +4,7 @@ import { watchOtherTabs } from "../../services/storage/otherTabs";
 import { loadViewpoint } from "../map/viewpointStore";
 import { loadDraft } from "../measure/draftStore";
 import { loadEntitlement } from "../billing/entitlementStore";
+import { loadGridChoices } from "../files/gridChoicesStore";
 import { loadFavorites } from "../saved/favoritesStore";
 import { loadGroups } from "../saved/groupsStore";
 import { loadGpsStats } from "../gps/gpsStatsStore";
@@ -18,7 +19,7 @@ import { loadWebcamShelf } from "../webcams/webcamShelfStore";
 // written) until all have ended.
 const STAGES = [
   [loadSettings, loadViewpoint, loadFavorites, loadGroups, loadWebcamShelf, loadQuota, loadGpsStats, loadSavedChoices],
-  [loadEntitlement],
+  [loadEntitlement, loadGridChoices],
   [loadDraft],
 ];
 
@@ -33,6 +34,7 @@ const SHARED_BY_TABS = {
   quota: loadQuota,
   gpsStats: loadGpsStats,
   savedChoices: loadSavedChoices,
+  gridChoices: loadGridChoices,
 };
 
 async function loadStoredState() {

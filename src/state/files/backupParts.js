@@ -7,12 +7,21 @@ import { restoreFavorites, useFavoritesStore } from "../saved/favoritesStore";
 import { restoreGroups, useGroupsStore } from "../saved/groupsStore";
 import { restoreMeasurements, useMeasurementsStore } from "../saved/measurementsStore";
 import { restoreFavoriteWebcams, useWebcamShelfStore } from "../webcams/webcamShelfStore";
+import { GRID_CHOICE_FORMAT, listGridChoices, restoreGridChoices } from "./gridChoicesStore";
 
 /**
  * By the list's name in the file, in the order of restoring. `key` is where it is stored, `list()` gives its records,
  * and `restore(records, { keep })` resolves to those that it wrote. `countKey` words how many a backup has.
  */
 export const BACKUP_PARTS = {
+  gridChoices: {
+    key: "gridChoices",
+    format: GRID_CHOICE_FORMAT,
+    list: listGridChoices,
+    restore: restoreGridChoices,
+    icon: "grid-outline",
+    countKey: "files.backup.grids",
+  },
   groups: {
     key: "group",
     format: GROUP_FORMAT,

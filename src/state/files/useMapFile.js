@@ -1,14 +1,20 @@
 import { useEffect, useState } from "react";
 import { readFileBytes } from "../../services/files/fileBytes";
-import { MAX_FILE_MB } from "../../utils/files/refusal";
+import { MAX_FILE_MB, refuseAbove } from "../../utils/files/refusal";
+
+async function readAll(file) {
+  const files = [file, ...(file.siblings ?? [])];
+  refuseAbove(
+    MAX_FILE_MB,
+    files.reduce((sum, { size }) => sum + (size ?? 0), 0),
+  );
+  return Promise.all(files.map(async (one) => ({ name: one.name, bytes: await readFileBytes(one, MAX_FILE_MB) })));
+}
 
 async function inspect(file, options) {
-  const [bytes, { inspectMapFile }] = await Promise.all([
-    readFileBytes(file, MAX_FILE_MB),
-    import("../../utils/files/codecs"),
-  ]);
+  const [files, { inspectMapFile }] = await Promise.all([readAll(file), import("../../utils/files/codecs")]);
   // Real ids are given on saving.
-  return inspectMapFile(bytes, { ...options, fileName: file.name, createId: (place) => `preview-${place}` });
+  return inspectMapFile(files, { ...options, fileName: file.name, createId: (place) => `preview-${place}` });
 }
 
 /**

@@ -6,13 +6,13 @@ import { COLORS } from "../../../theme/tokens";
 import Button from "../../common/Button";
 import RoundButton from "../../common/RoundButton";
 
-/** Picks a map file and opens its preview. An icon for a header, or with `hasTitle` a full button. */
+/** Picks a map file, or the files of a Shapefile, and opens its preview. An icon for a header, or with `hasTitle` a full button. */
 export default function ImportButton({ hasTitle = false, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   async function handlePress() {
-    const file = await pickFile().catch(() => postNotice(t("files.refused.notOpened")));
+    const file = await pickFile({ withSiblings: true }).catch(() => postNotice(t("files.refused.notOpened")));
     if (file) navigation.navigate("Import", { file });
   }
 

@@ -1,18 +1,29 @@
 import { useTranslation } from "../../../state/app/languageStore";
+import { COLORS } from "../../../theme/tokens";
 import Card from "../../common/Card";
+import Icon from "../../common/Icon";
+import ListRow from "../../common/ListRow";
 import SwitchRow from "../../common/SwitchRow";
 import ColumnRow from "./ColumnRow";
 
 /** How a file is read. A choice shows only where the file gives something to choose. */
-export default function ImportOptions({ found, options, onChange }) {
+export default function ImportOptions({ found, options, onChange, onChangeGrid }) {
   const { t } = useTranslation();
-  const { columns, hasLoops, measurements } = found;
+  const { columns, hasLoops, measurements, chosenGrid } = found;
   const { linesAsAreas, nameColumn, areaColumn } = { ...found, ...options };
   const hasNames = columns.some(({ key }) => key !== "name");
   const amounts = measurements.some(({ areaM2 }) => areaM2 > 0) ? columns.filter(({ isNumeric }) => isNumeric) : [];
-  if (!hasLoops && !hasNames) return null;
+  if (!hasLoops && !hasNames && !chosenGrid) return null;
   return (
     <Card>
+      {chosenGrid && (
+        <ListRow
+          title={t("files.grid.system")}
+          detail={chosenGrid.name}
+          trailing={<Icon name="chevron-forward" size={18} color={COLORS.subtle} />}
+          onPress={onChangeGrid}
+        />
+      )}
       {hasLoops && (
         <SwitchRow
           title={t("files.import.closedLines")}

@@ -18,7 +18,7 @@ import { useImportChoice } from "./useImportChoice";
 const SEARCH_FROM = 10;
 
 /** What `useMapFile` found, with the choice of what to save. */
-export default function ImportPreview({ fileName, found, isReading, options, onOptionsChange }) {
+export default function ImportPreview({ fileName, found, isReading, options, onOptionsChange, onChangeGrid }) {
   const { t, format } = useTranslation();
   const { measurements } = found;
   const doubtfulCount = measurements.filter(({ problems }) => problems).length;
@@ -39,7 +39,7 @@ export default function ImportPreview({ fileName, found, isReading, options, onO
           text={t("files.import.savedBefore", { shapes: format.number(choice.savedIds.size) })}
         />
       )}
-      <ImportOptions found={found} options={options} onChange={onOptionsChange} />
+      <ImportOptions found={found} options={options} onChange={onOptionsChange} onChangeGrid={onChangeGrid} />
       {measurements.length >= SEARCH_FROM && (
         <SearchField
           label={t("files.import.search")}

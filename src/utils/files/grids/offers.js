@@ -15,7 +15,11 @@ const MAX_MATCHES = 400;
 const [BESIDE_MAP_KM, NEAR_MAP_KM] = [30, 300];
 const SAME_PLACE_KM = 0.005;
 
-const isModern = ({ datum }) => datum.shifts.some(isSlight);
+const isModern = ({ datum }) => datum.shifts.some(isSlight) || /(199|20\d)\d/.test(datum.name);
+// The satellite frames before WGS84 have a UTM zone everywhere, and were used for ships and oil wells.
+const isForLand = ({ name }) => !name.startsWith("WGS 72");
+const isUnusualOrder = ({ system, isSwapped }, sample) =>
+  isSwapped !== Boolean(sample.hasPlainAxes && system.isNorthFirst);
 // Among systems that agree, this is the one that people know: national, and without "(N-E)" or a year in brackets.
 const obscurity = ({ name, datum, code }) =>
   2 * name.includes("(") + (datum.code === "4326" && code !== 4326) + code / 1e6;
@@ -64,12 +68,24 @@ export async function suggestGrids(sample, { center, country, remembered = [], s
   const whereabouts = await loadWhereabouts();
   const isAround = ({ box }) =>
     (center && degreesOutside(center, box) < 2) || (country && overlapOf(box, country.box) > 0);
-  const around = systemsWhere(isAround).filter(({ method }) => (method ? !sample.isDegreeSized : sample.isInRange));
+  const around = systemsWhere((row) => isForLand(row) && isAround(row)).filter(({ method }) =>
+    method ? !sample.isDegreeSized : sample.isInRange,
+  );
   const isAtHome = ({ point }) =>
     country && degreesOutside(point, country.box) < 10 && whereabouts.townNear(point)?.country === country.code;
+  const ranksOf = (fit) => [
+    nearness(fit, center) > 0,
+    !fit.isAtHome,
+    !isModern(fit.system),
+    nearness(fit, center),
+    isUnusualOrder(fit, sample),
+    obscurity(fit.system),
+  ];
   const likely = (await fitsOf(around, sample, signal))
-    .filter((fit) => fit.isInside && whereabouts.isOnLand(fit.point) && (nearness(fit, center) < 2 || isAtHome(fit)))
-    .sort(byRanks((fit) => [nearness(fit, center), !isModern(fit.system), fit.isSwapped, obscurity(fit.system)]));
+    .filter((fit) => fit.isInside && whereabouts.isOnLand(fit.point))
+    .map((fit) => ({ ...fit, isAtHome: isAtHome(fit) }))
+    .filter((fit) => fit.isAtHome || nearness(fit, center) < 2)
+    .sort(byRanks(ranksOf));
   const earlier = remembered.flatMap(({ definition, isSwapped }) => {
     const { system } = findSystem(definition);
     const reading = system && readingsOf(system, sample)[Number(isSwapped)];
@@ -104,6 +120,7 @@ export async function searchGrids(query, sample, { center, signal }) {
     !fit.isPossible,
     nearness(fit, center),
     !isModern(fit.system),
+    !isForLand(fit.system),
     obscurity(fit.system),
   ];
   return fits

@@ -8,6 +8,8 @@ const INSIDE_DEGREES = 0.2;
 // Norway keeps the whole country in one UTM zone, 13° past its edge.
 const STRETCHED_DEGREES = 15;
 
+export const isInReach = ({ method, box = WORLD }, point) => !method || degreesOutside(point, box) <= STRETCHED_DEGREES;
+
 const ordered = ({ x, y }, isSwapped) => (isSwapped ? [y, x] : [x, y]);
 
 /** Where a sample falls with its axes in each order: `{ isSwapped, point, isInside, isPossible }`. */
@@ -17,15 +19,14 @@ export function readingsOf(system, sample, transform = createTransform(system)) 
     const [x, y] = ordered(sample, isSwapped);
     const isOfKind = method ? !sample.isDegreeSized : Math.abs(x * unit) <= 360 && Math.abs(y * unit) <= 90;
     const point = isOfKind ? transform.pointAt(x, y) : undefined;
-    const outside = point ? degreesOutside(point, box) : NaN;
-    const isPossible = outside <= (method ? STRETCHED_DEGREES : Infinity);
-    return { isSwapped, point, isInside: outside <= INSIDE_DEGREES, isPossible };
+    const isPossible = Boolean(point) && isInReach(system, point);
+    return { isSwapped, point, isInside: isPossible && degreesOutside(point, box) <= INSIDE_DEGREES, isPossible };
   });
 }
 
 /** Whether its degrees are WGS84's own. */
 const isWgs84 = ({ method, unit, datum }, { helmert }) =>
-  !method && unit === 1 && !datum.meridian && Math.abs(datum.radius - 6378137) < 1.5 && !helmert.some(Boolean);
+  !method && unit === 1 && !datum.meridian && Math.abs(datum.radius - 6378137) < 0.1 && !helmert.some(Boolean);
 
 function readingFor(system, sample, [given, swapped], isSwapped) {
   if (isSwapped !== undefined) return isSwapped ? swapped : given;
@@ -34,7 +35,7 @@ function readingFor(system, sample, [given, swapped], isSwapped) {
   return given.isInside && !system.isNorthFirst ? given : { problem: "axesUnclear" };
 }
 
-function featurePlacer(transform, isSwapped, box) {
+function featurePlacer(system, transform, isSwapped) {
   const [xAt, yAt] = isSwapped ? [1, 0] : [0, 1];
   let toPoint;
   return (positions) => {
@@ -47,7 +48,7 @@ function featurePlacer(transform, isSwapped, box) {
       if (!(point.lat >= -90 && point.lat <= 90 && point.lng === point.lng)) return { reason: "projected" };
       points.push(point);
     }
-    return degreesOutside(points[0], box) <= STRETCHED_DEGREES ? { points } : { reason: "projected" };
+    return isInReach(system, points[0]) ? { points } : { reason: "projected" };
   };
 }
 
@@ -60,5 +61,5 @@ export function placerOf(system, sample, isSwapped) {
   const reading = readingFor(system, sample, readingsOf(system, sample, transform), isSwapped);
   if (!reading.isPossible) return { problem: reading.problem ?? "outsideGrid" };
   if (!reading.isSwapped && isWgs84(system, transform.nearPoint(reading.point))) return { isWgs84: true };
-  return { createPlace: () => featurePlacer(transform, reading.isSwapped, (system.method && system.box) || WORLD) };
+  return { createPlace: () => featurePlacer(system, transform, reading.isSwapped) };
 }

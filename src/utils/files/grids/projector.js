@@ -1,5 +1,6 @@
 import { FileRefusal } from "../refusal.js";
 import { findSystem } from "./findSystem.js";
+import { isInReach } from "./placer.js";
 import { createTransform } from "./transform.js";
 import { writePrj } from "./writePrj.js";
 
@@ -9,9 +10,9 @@ export function projectorOf({ name, definition }) {
   if (!system) throw new FileRefusal("projectedSystem", { system: name });
   const transform = createTransform(system);
   function project(lines) {
-    const converter = transform.nearPoint(lines[0][0]);
+    const converter = isInReach(system, lines[0][0]) && transform.nearPoint(lines[0][0]);
     const projected = converter && lines.map((line) => line.map(converter.toPosition));
-    const isPlaced = projected?.every((line) => line.every(([x, y]) => Number.isFinite(x + y)));
+    const isPlaced = projected && projected.every((line) => line.every(([x, y]) => Number.isFinite(x + y)));
     if (!isPlaced) throw new FileRefusal("outsideGrid", { system: name });
     return projected;
   }

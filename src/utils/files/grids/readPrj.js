@@ -35,17 +35,20 @@ function knownDatum(geographic, earth) {
   return fitting.find((datum) => hasMeridian(datum, earth)) ?? fitting[0];
 }
 
-/** A datum with no known name is told by its grid, where only one datum has that grid on that ellipsoid. */
+const everywhere = (helmert, accuracy = 0) => [{ box: WORLD, accuracy, helmert }];
+
+/**
+ * A datum with no known name is told by its grid, where only one datum has that grid on that ellipsoid. On the
+ * satellites' ellipsoid it is WGS84, except where such a twin is shifted, as Greece's is.
+ */
 function shiftsByGrid(stated) {
   const twins = stated.method ? systemsWith(stated.method).filter((system) => isSameGrid(system, stated)) : [];
   const datums = [...new Set(twins.map(({ datum }) => datum))].filter((datum) => hasEllipsoid(datum, stated.datum));
-  if (datums.length === 1) return datums[0].shifts;
   const isModern = isNear(stated.datum.radius, SATELLITE_RADIUS, 1.5) && stated.datum.flattening > 298;
-  const isUnshifted = datums.length === 0 || datums.some(({ shifts }) => shifts.some(isSlight));
-  return isModern && isUnshifted ? everywhere([0, 0, 0]) : undefined;
+  if (!isModern) return datums.length === 1 ? datums[0].shifts : undefined;
+  const shifted = datums.filter(({ shifts }) => !shifts.some(isSlight));
+  return [...everywhere([0, 0, 0], Infinity), ...shifted.flatMap(({ shifts }) => shifts)];
 }
-
-const everywhere = (helmert) => [{ box: WORLD, accuracy: 0, helmert }];
 
 /** EPSG's entry for what a .prj states. Of several, the one with its code, the likest name, or the widest area. */
 function listedTwin(root, stated, datum) {

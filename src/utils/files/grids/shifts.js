@@ -8,6 +8,12 @@ const SLIGHT_M = 3;
 
 export const isSlight = ({ helmert }) => Math.hypot(...helmert.slice(0, 3)) < SLIGHT_M;
 
+/** Of two that are as accurate, the one for a part of the other's region is better: Sardinia's, within Italy's. */
+function isBetter({ accuracy, box, isOffshore }, best) {
+  const isWithin = box[0] > best.box[0] && box[1] > best.box[1] && box[2] < best.box[2] && box[3] < best.box[3];
+  return !isOffshore && (accuracy < best.accuracy || (accuracy === best.accuracy && isWithin));
+}
+
 /** The shift that PROJ would take at a point: the most accurate one that covers it. Undefined where there is none. */
 export function shiftAt(point, { datum: { shifts }, box = WORLD }) {
   if (!Number.isFinite(point.lat + point.lng)) return undefined;
@@ -15,7 +21,7 @@ export function shiftAt(point, { datum: { shifts }, box = WORLD }) {
     .filter((shift) => degreesOutside(point, shift.box) === 0)
     .sort((a, b) => overlapOf(b.box, box) - overlapOf(a.box, box) || a.accuracy - b.accuracy);
   if (covering.length > 0) {
-    return covering.reduce((best, shift) => (shift.accuracy < best.accuracy && !shift.isOffshore ? shift : best));
+    return covering.reduce((best, shift) => (isBetter(shift, best) ? shift : best));
   }
   const gapTo = (shift) => degreesOutside(point, shift.box);
   const nearest = shifts.reduce((best, shift) => (gapTo(shift) < gapTo(best) ? shift : best));

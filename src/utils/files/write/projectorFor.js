@@ -9,4 +9,4 @@ function inDegrees(lines) {
 
 /** Resolves to `{ prj, project(lines) }` for a measurement's `grid`, or for WGS84 where that is undefined. */
 export const projectorFor = async (grid) =>
-  grid ? (await import("../grids/index.js")).projectorOf(grid) : { prj: WGS84_PRJ, project: inDegrees };
+  grid ? (await import("../grids/grids.js")).projectorOf(grid) : { prj: WGS84_PRJ, project: inDegrees };

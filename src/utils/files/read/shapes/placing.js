@@ -28,7 +28,7 @@ const NOWHERE = { createPlace: () => () => ({ reason: "unreadable" }) };
 
 /** A placer, or `{ problem, name }`. */
 async function placerIn({ definition, isSwapped }, sample) {
-  const { findSystem, placerOf, textOfSystem } = await import("../../grids/index.js");
+  const { findSystem, placerOf, textOfSystem } = await import("../../grids/grids.js");
   const { name, system } = findSystem(definition);
   if (!system) return { problem: "projectedSystem", name };
   const placer = placerOf(system, sample, isSwapped);

@@ -1,6 +1,7 @@
 // Turns a table with a row for each corner into one feature a plot.
 import { plainName } from "../../../tables/columns.js";
 import { refuseTooMany } from "../../refusal.js";
+import { unguardCell } from "../../spreadsheetText.js";
 import { plainKey } from "../labels/labels.js";
 import { isRadiusKey } from "../shapes/circles.js";
 import { readCorners, systemOfCorners } from "./corners.js";
@@ -31,7 +32,8 @@ export function readPlots(table) {
   const { plots, owners, rings, labels } = sortColumns(corners, columns);
   for (const corner of corners) corner.label = corner.cells[labels?.at];
   const isTrack = columns.some(({ name }) => TIME_KEY.test(name)) && !labels && plots.length === 0;
-  // Our own table of corners says which are lines.
+  // Our own table of corners guards its names, and says which shapes are lines.
+  const isOwnTable = names.includes("to_next_m");
   const kindAt = names.indexOf("kind");
 
   function toFeature(outlines) {
@@ -41,7 +43,7 @@ export function readPlots(table) {
     const shared = columns.filter((column) => first[column.at] && (plots.includes(column) || holdsForAll(column.at)));
     return {
       name: heading,
-      attributes: shared.map(({ key, at }) => [key, first[at]]),
+      attributes: shared.map(({ key, at }) => [key, isOwnTable ? unguardCell(first[at]) : first[at]]),
       parts: [partOf(outlines, isTrack, first[kindAt] === "distance")],
       system: systemOfCorners(table, positionsOf(outlines[0])),
       hasPlainAxes: header.hasPlainAxes,

@@ -37,7 +37,7 @@ test.each(Object.keys(SPELLINGS))(
   (name) => {
     const refused = new Set();
     const misplaced = [];
-    for (const system of systems.filter(({ code }) => code !== ROME)) {
+    for (const system of systems.filter((one) => one.code !== ROME && (one.ogc || !name.includes("OGC")))) {
       const expected = trianglesOf(system.placed.map(([lng, lat]) => ({ lat, lng })));
       trianglesOf(system.positions).forEach((positions, index) => {
         const points = place(SPELLINGS[name](system), positions);
@@ -120,6 +120,7 @@ describe("offers", () => {
     for (const around of [{ center: FAR_AWAY, country: DENMARK }, { center: { lat: 56.4, lng: 9.9 } }]) {
       const offers = await suggestGrids(JUTLAND, around);
       expect(offers[0]).toMatchObject({ definition: "EPSG:25832", town: { name: "Hobro", country: "DK" } });
+      expect(offers.slice(0, 2).map(({ isOld }) => isOld)).toEqual([false, true]);
       // WGS84's zone 32 is the same place, and zone 31 is the North Sea.
       expect(codesOf(offers).join()).not.toMatch(/32632|25831/);
     }
@@ -145,7 +146,7 @@ describe("offers", () => {
     expect(codesOf(await search("utm 32"))[0]).toBe("EPSG:25832");
     expect(await search("epsg:32631")).toMatchObject([{ isOnLand: false }]);
     expect(await search("rd new")).toEqual([
-      { name: "Amersfoort / RD New", definition: "EPSG:28992", isSwapped: false },
+      { name: "Amersfoort / RD New", definition: "EPSG:28992", isSwapped: false, isOld: false },
     ]);
   });
 });

@@ -1,5 +1,5 @@
-// The systems to offer for a file that names none. An offer is `{ name, definition, isSwapped, point, town, isOnLand }`,
-// without a `point` where the file does not fit that system.
+// The systems to offer for a file that names none. An offer is `{ name, definition, isSwapped, isOld, point, town,
+// isOnLand }`, without a `point` where the file does not fit that system.
 import { createPacer } from "../../pacer.js";
 import { foldText } from "../../text/foldText.js";
 import { degreesOutside, overlapOf } from "./boxes.js";
@@ -50,9 +50,14 @@ async function fitsOf(systems, sample, signal) {
   return fits;
 }
 
-function toOffer({ system, isSwapped, point, isPossible }, { isOnLand, townNear }) {
+function toOffer({ system, isSwapped, point, isPossible }, fits, { isOnLand, townNear }) {
   const place = isPossible && { point, town: townNear(point), isOnLand: isOnLand(point) };
-  return { name: system.name, definition: textOfSystem(system), isSwapped, ...place };
+  // An old datum may still be the one in use, so it is called old only beside a modern one for the same place.
+  const isOld =
+    isPossible &&
+    !isModern(system) &&
+    fits.some((fit) => fit.point && isModern(fit.system) && roughKm(fit.point, point) < 1);
+  return { name: system.name, definition: textOfSystem(system), isSwapped, isOld, ...place };
 }
 
 const nearness = ({ point }, center) => {
@@ -99,7 +104,7 @@ export async function suggestGrids(sample, { center, country, remembered = [], s
     if (kept.length < MAX_OFFERS && kept.every(({ point }) => roughKm(point, fit.point) > SAME_PLACE_KM))
       kept.push(fit);
   }
-  return kept.map((fit) => ({ ...toOffer(fit, whereabouts), isRemembered: fit.isRemembered }));
+  return kept.map((fit) => ({ ...toOffer(fit, kept, whereabouts), isRemembered: fit.isRemembered }));
 }
 
 const spelling = (text) => foldText(text).replaceAll("ue", "u");
@@ -126,5 +131,5 @@ export async function searchGrids(query, sample, { center, signal }) {
   return fits
     .sort(byRanks(ranksOf))
     .slice(0, MAX_OFFERS)
-    .map((fit) => toOffer(fit, whereabouts));
+    .map((fit) => toOffer(fit, fits, whereabouts));
 }

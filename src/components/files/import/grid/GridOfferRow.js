@@ -13,7 +13,7 @@ export default function GridOfferRow({ offer, onPress }) {
   const { t, format, countryName } = useTranslation();
   const center = useViewpointStore((state) => state.viewpoint);
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
-  const { name, definition, point, town, isOnLand, isSwapped, isRemembered } = offer;
+  const { name, definition, point, town, isOnLand, isSwapped, isOld, isRemembered } = offer;
   const system = joined([name, definition]);
   if (!point) {
     const leading = <Icon name="close-circle-outline" color={COLORS.subtle} />;
@@ -24,6 +24,7 @@ export default function GridOfferRow({ offer, onPress }) {
   const distance = format.travel(metersBetween(center, point), lengthUnit);
   const remarks = joined([
     isRemembered && t("files.grid.remembered"),
+    isOld && t("files.grid.old"),
     t("files.grid.fromMap", { distance }),
     isSwapped && t("files.grid.swapped"),
   ]);

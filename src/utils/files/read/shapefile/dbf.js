@@ -33,10 +33,9 @@ function fieldsOf(bytes, headerBytes) {
 
 /** Reads cells as trimmed text. Most are plain ASCII, and need no decoder. */
 function cellReader(bytes, findEncoding) {
-  const raw = isomorphicDecode(bytes);
   let decode;
   return (start, end) => {
-    const cell = raw.slice(start, end);
+    const cell = isomorphicDecode(bytes.subarray(start, end));
     if (!/[^ -~]/.test(cell)) return cell.trim();
     const length = `${cell}\0`.indexOf("\0");
     if (!/[\x80-\xff]/.test(cell)) return cell.slice(0, length).trim();

@@ -32,8 +32,7 @@ export function readPlots(table) {
   const { plots, owners, rings, labels } = sortColumns(corners, columns);
   for (const corner of corners) corner.label = corner.cells[labels?.at];
   const isTrack = columns.some(({ name }) => TIME_KEY.test(name)) && !labels && plots.length === 0;
-  // Our own table of corners guards its names, and says which shapes are lines.
-  const isOwnTable = names.includes("to_next_m");
+  // Our own table of corners says which shapes are lines.
   const kindAt = names.indexOf("kind");
 
   function toFeature(outlines) {
@@ -43,7 +42,7 @@ export function readPlots(table) {
     const shared = columns.filter((column) => first[column.at] && (plots.includes(column) || holdsForAll(column.at)));
     return {
       name: heading,
-      attributes: shared.map(({ key, at }) => [key, isOwnTable ? unguardCell(first[at]) : first[at]]),
+      attributes: shared.map(({ key, at }) => [key, unguardCell(first[at])]),
       parts: [partOf(outlines, isTrack, first[kindAt] === "distance")],
       system: systemOfCorners(table, positionsOf(outlines[0])),
       hasPlainAxes: header.hasPlainAxes,

@@ -25,7 +25,7 @@ function fileOf(byteCount, type, box) {
   return view;
 }
 
-function writeRecord(view, at, type, { lines, positions, box }) {
+function writeShape(view, at, type, { lines, positions, box }) {
   view.setInt32(at, type, true);
   writeDoubles(view, at + 4, box);
   view.setInt32(at + 36, lines.length, true);
@@ -53,7 +53,7 @@ export function writeShp(type, shapes) {
     shx.setInt32(HEADER_BYTES + 8 * index + 4, record.length / 2);
     shp.setInt32(at, index + 1);
     shp.setInt32(at + 4, record.length / 2);
-    writeRecord(shp, at + 8, type, record);
+    writeShape(shp, at + 8, type, record);
     at += 8 + record.length;
   });
   return { shp: new Uint8Array(shp.buffer), shx: new Uint8Array(shx.buffer) };

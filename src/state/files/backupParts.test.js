@@ -16,8 +16,8 @@ const LEFT_OUT = {
 const SOURCE = path.join(__dirname, "../..");
 const STORING =
   /(?<!function )\b(?:createCollection|createRecordStore|createStoredValue|writeRecord|setItem)\(\s*("?\w+"?)/g;
-// These pass on the keys that they are given.
-const PLUMBING = /^services.storage|recordStore\.js|storedValue\.js/;
+// These pass on the keys that they are given, and src/utils cannot reach storage.
+const PLUMBING = /^utils|^services.storage|recordStore\.js|storedValue\.js/;
 
 function keysIn(file) {
   const code = fs.readFileSync(path.join(SOURCE, file), "utf8");

@@ -5,6 +5,7 @@ import { createGpxReader } from "./gpx.js";
 import { createKmlReader } from "./kml.js";
 import { refusalOfRoot } from "./otherFormats.js";
 
+const AMPERSAND = 0x26;
 const READERS = new Map([
   ["gpx", createGpxReader],
   ...["kml", "document", "folder", "placemark"].map((root) => [root, createKmlReader]),
@@ -52,7 +53,8 @@ export function* readXml(bytes) {
         textDepth = 0;
       },
     },
-    { xmlMode: true },
+    // With no entities to look for, the parser leaps over text instead of stepping through it.
+    { xmlMode: true, decodeEntities: bytes.includes(AMPERSAND) },
   );
 
   for (const chunk of textChunks(bytes)) {

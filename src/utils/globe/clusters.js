@@ -10,6 +10,7 @@ import { MAX_RADIUS } from "./projection.js";
 export const MARKER_SPACING = 44;
 const TOP_LEVEL = 8;
 const UNITS_PER_DEGREE = 1e4;
+// Only video is live. A still that works has the next bit instead.
 const LIVE_FLAG = 4;
 
 export const radiusOfLevel = (level) => MAX_RADIUS / 2 ** level;
@@ -19,7 +20,7 @@ function cameraAt(markers, index) {
   const [lat, lng] = [markers.lat[index] / UNITS_PER_DEGREE, markers.lng[index] / UNITS_PER_DEGREE];
   const { x, y, z } = vectorOf({ lat, lng });
   const flags = markers.flags[index];
-  return { x, y, z, lat, lng, category: flags % LIVE_FLAG, live: flags >= LIVE_FLAG ? 1 : 0, parent: null };
+  return { x, y, z, lat, lng, category: flags % LIVE_FLAG, live: flags & LIVE_FLAG ? 1 : 0, parent: null };
 }
 
 function clusterOf(members) {

@@ -112,3 +112,8 @@ test("a country's view fits its mainland, not the rest of the world", () => {
   expect(shown).toBe(20);
   expect(viewAround({ lat: 46, lng: 2 }, { cameras: [], homeRadius: HOME_RADIUS }).radius).toBeCloseTo(306);
 });
+
+test("a still that works is not counted as live", () => {
+  const { levels } = clusterMarkers({ lat: [0, 0, 0], lng: [0, 0, 0], flags: [2, 2 + 4, 2 + 8] });
+  expect(levels[0]).toMatchObject([{ count: 3, live: 1, tally: [0, 0, 3, 0] }]);
+});

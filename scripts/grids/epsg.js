@@ -61,7 +61,7 @@ async function datumRow(system) {
   const meridian = meridians.get(Number(datum.prime_meridian_code));
   const { semi_major_axis: major, semi_minor_axis: minor, inv_flattening: flattening } = ellipsoid;
   const radius = valueOf(major, ellipsoid.uom_code);
-  const shifts = await shiftsOf(system.code);
+  const shifts = await shiftsOf(system.code, meridian.longitude);
   // "Monte Mario (Rome)" is "Monte Mario" with another prime meridian, and its shifts serve where it has none.
   const twin = meridian.longitude !== 0 && geographics.find(({ name }) => `${name} (${meridian.name})` === system.name);
   if (twin) shifts.push(...(await shiftsOf(twin.code)).map((shift) => shift.with(4, shift[4] + 1000)));

@@ -19,11 +19,13 @@ function helmertOf(step) {
   return [...moves, ...angles, value("s")].map((number) => (step.includes("+inv") ? -number : number));
 }
 
-function shiftOf(text) {
+function shiftOf(text, meridian) {
   const steps = /PROJ string:\n(.*)/.exec(text)?.[1].split("+step");
   const operation = JSON.parse(/PROJJSON:\n(.*)/.exec(text)[1]);
   const { bbox, area = "" } = operation.usages?.[0] ?? operation;
   if (!bbox || /ballpark/i.test(operation.name) || !steps?.every((step) => PLAIN_STEP.test(step))) return [];
+  // From a datum on Greenwich, a step with another meridian turns the longitudes, which seven parameters do not hold.
+  if (meridian === 0 && steps.some((step) => step.includes("+pm="))) return [];
   // The rotations are tiny, so that steps in a row add up.
   const helmert = steps
     .filter((step) => /helmert|molobadekas/.test(step))
@@ -36,8 +38,11 @@ function shiftOf(text) {
 }
 
 /** The shifts to WGS84 that PROJ knows for a geographic system, less those that need a grid file. */
-export async function shiftsOf(code) {
+export async function shiftsOf(code, meridian = 0) {
   const options = "-t EPSG:4326 --spatial-test intersects --grid-check discard_missing -o PROJ,PROJJSON --single-line";
   const listing = await runProj("projinfo", ["-s", `EPSG:${code}`, ...options.split(" ")]);
-  return listing.split("Operation No.").slice(1).flatMap(shiftOf);
+  return listing
+    .split("Operation No.")
+    .slice(1)
+    .flatMap((text) => shiftOf(text, meridian));
 }

@@ -9,6 +9,7 @@ const CREDITS = {
   streets: "© OpenStreetMap contributors · ODbL · openstreetmap.org/copyright",
   world: "Natural Earth · naturalearthdata.com",
   cities: "GeoNames · CC BY 4.0 · geonames.org",
+  grids: "EPSG Dataset © IOGP · epsg.org",
   earth: "NASA Earth Observatory: Blue Marble, Earth at Night · three-globe",
   cameras: "WebcamMap (© OpenStreetMap contributors, ODbL) · OpenTrafficCamMap (MIT)",
   typeface: "Inter © The Inter Project Authors · SIL Open Font License 1.1",

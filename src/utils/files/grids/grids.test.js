@@ -74,10 +74,12 @@ test("corners go back into their grid to the millimetre", () => {
 
 test.each([
   ["an unknown old datum", reference(31467).esri.replace(/Deutsches_Hauptdreiecksnetz|DHDN/g, "Local")],
+  ["another datum on a known grid", reference(28992).esri.replaceAll("Amersfoort", "Utrecht")],
   ["an unknown projection", UTM_32_PRJ.replace("Transverse_Mercator", "Bonne")],
   ["an unknown parameter", UTM_32_PRJ.replace("Latitude_Of_Origin", "Rotation")],
   ["a site's own axes", 'LOCAL_CS["Site grid",UNIT["Meter",1.0]]'],
   ["a .prj cut short", UTM_32_PRJ.slice(0, -20)],
+  ["a datum whose longitudes need turning", "EPSG:5169"],
   ["an unknown code", "EPSG:99999"],
 ])("%s is not placed, and has a name to be refused by", (_title, text) => {
   expect(findSystem(text)).toEqual({ name: expect.stringMatching(/\w{4}/), system: undefined });

@@ -6,6 +6,7 @@ import { isSlight, WORLD } from "./shifts.js";
 import { childOf, codeOf, numberOf, parseWkt } from "./wkt.js";
 
 const WEB_MERCATOR = /pseudo.?mercator|web.?mercator|google|popular.visuali/i;
+const NAMELESS = /unknown|unnamed|not.specified|^(d_)?(bessel|kras+ov|international|clarke|everest|airy)/i;
 const PARIS = 2.33722917;
 const SATELLITE_RADIUS = 6378137;
 
@@ -38,14 +39,14 @@ function knownDatum(geographic, earth) {
 const everywhere = (helmert, accuracy = 0) => [{ box: WORLD, accuracy, helmert }];
 
 /**
- * A datum with no known name is told by its grid, where only one datum has that grid on that ellipsoid. On the
+ * A nameless datum is told by its grid, where only one datum has that grid on that ellipsoid. On the
  * satellites' ellipsoid it is WGS84, except where such a twin is shifted, as Greece's is.
  */
-function shiftsByGrid(stated) {
+function shiftsByGrid(stated, datumName) {
   const twins = stated.method ? systemsWith(stated.method).filter((system) => isSameGrid(system, stated)) : [];
   const datums = [...new Set(twins.map(({ datum }) => datum))].filter((datum) => hasEllipsoid(datum, stated.datum));
   const isModern = isNear(stated.datum.radius, SATELLITE_RADIUS, 1.5) && stated.datum.flattening > 298;
-  if (!isModern) return datums.length === 1 ? datums[0].shifts : undefined;
+  if (!isModern) return datums.length === 1 && NAMELESS.test(datumName) ? datums[0].shifts : undefined;
   const shifted = datums.filter(({ shifts }) => !shifts.some(isSlight));
   return [...everywhere([0, 0, 0], Infinity), ...shifted.flatMap(({ shifts }) => shifts)];
 }
@@ -84,7 +85,9 @@ function systemOf(root) {
   const hasOwnShift = [3, 7].includes(helmert.length) && helmert.every(Number.isFinite) && helmert.some(Boolean);
   // As in GDAL, an EPSG code overrules the one shift that older programs wrote for a whole datum.
   if (same && (!hasOwnShift || same.code === codeOf(root))) return same;
-  const shifts = hasOwnShift ? everywhere(helmert) : (datum?.shifts ?? shiftsByGrid(stated));
+  const shifts = hasOwnShift
+    ? everywhere(helmert)
+    : (datum?.shifts ?? shiftsByGrid(stated, childOf(geographic, "DATUM").values[0]));
   return shifts && { ...stated, box: same?.box, datum: { ...earth, shifts } };
 }
 

@@ -23,7 +23,10 @@ export function shiftAt(point, { datum: { shifts }, box = WORLD }) {
   if (covering.length > 0) {
     return covering.reduce((best, shift) => (isBetter(shift, best) ? shift : best));
   }
+  // A datum that is all but WGS84 is so everywhere, whatever regions its shifts are listed for.
+  const finest = shifts.reduce((best, shift) => (shift.accuracy < best.accuracy ? shift : best));
+  if (isSlight(finest)) return finest;
   const gapTo = (shift) => degreesOutside(point, shift.box);
   const nearest = shifts.reduce((best, shift) => (gapTo(shift) < gapTo(best) ? shift : best));
-  return gapTo(nearest) <= MAX_DEGREES_OUTSIDE || isSlight(nearest) ? nearest : undefined;
+  return gapTo(nearest) <= MAX_DEGREES_OUTSIDE ? nearest : undefined;
 }

@@ -3,8 +3,8 @@ import { onLattice } from "./lattice.js";
 import { METHODS } from "./methods.js";
 import { shiftAt } from "./shifts.js";
 
-const CELL_M = 4000;
-const CELL_DEGREES = 1 / 16;
+const CELL_M = 2000;
+const CELL_DEGREES = 1 / 32;
 
 /** Every figure is spelled out, since proj4 silently leaves out the shift of a datum that it does not know. */
 function definitionOf({ method, parameters, datum }, helmert) {

@@ -48,7 +48,9 @@ export async function writeShapefile(measurements, { title = "", grid } = {}) {
       cpg: strToU8("UTF-8"),
     };
     const stem = safeFileName(title, "").replace(/\.$/, layers.length > 1 ? `_${ending}.` : ".");
-    return Object.entries(files).map(([extension, bytes]) => [stem + extension, bytes]);
+    // Coordinates hardly compress, and trying takes a phone seconds.
+    const packed = (bytes) => [bytes, { level: bytes === files.shp ? 0 : 1 }];
+    return Object.entries(files).map(([extension, bytes]) => [stem + extension, packed(bytes)]);
   });
-  return zipSync(Object.fromEntries(entries), { level: 1 });
+  return zipSync(Object.fromEntries(entries));
 }

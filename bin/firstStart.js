@@ -51,6 +51,12 @@ const WHILE_MISSING = {
 
 /** Says how to get each kind of data that has not been added. */
 export function printMissingData({ dataDir }) {
-  const kinds = new Set(listSources(dataDir).map(({ kind }) => kind));
+  // A list of nothing but links leaves the samples in place.
+  const hasContent = ({ kind, kept }) => kind !== "webcams" || kept["video cameras"] + kept["still cameras"] > 0;
+  const kinds = new Set(
+    listSources(dataDir)
+      .filter(hasContent)
+      .map(({ kind }) => kind),
+  );
   for (const [kind, advice] of Object.entries(WHILE_MISSING)) if (!kinds.has(kind)) console.log(advice);
 }

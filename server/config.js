@@ -8,6 +8,17 @@ function wholeNumber(env, name, fallback, max) {
   throw new UserError(`${name} must be a whole number from 0 to ${max}, not "${env[name]}".`);
 }
 
+function hostNames(env, name) {
+  return (env[name] ?? "")
+    .split(/[\s,;]+/)
+    .filter(Boolean)
+    .map((text) => {
+      const host = URL.parse(text.includes("://") ? text : `http://${text.replace(/^\*?\./, "")}`)?.hostname;
+      if (!host) throw new UserError(`${name} must be host names with commas between them, and "${text}" is none.`);
+      return host.replace(/^www\./, "");
+    });
+}
+
 export function readConfig(env = process.env) {
   return {
     host: env.HOST || "127.0.0.1",
@@ -17,6 +28,7 @@ export function readConfig(env = process.env) {
     isLocalOnly: env.LOCAL_ONLY === "1",
     runsChecker: env.CHECKER !== "0",
     dailyBudgetBytes: wholeNumber(env, "DAILY_BUDGET_MB", 2000, 1e7) * 1e6,
+    linkOnlyHosts: hostNames(env, "LINK_ONLY_HOSTS"),
     proxyCount: wholeNumber(env, "PROXY_COUNT", 0, 10),
     requestsPerMinute: wholeNumber(env, "RATE_LIMIT", 3000, 1e9),
   };

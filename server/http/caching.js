@@ -1,7 +1,7 @@
 // What caches may keep. An answer is stored nowhere unless it is the same for everybody and says so.
 
 // These hold where a user is, or what they look for or keep.
-const PERSONAL = ["lat", "lng", "origin", "dest", "text", "near", "box", "ids"];
+const PERSONAL = ["lat", "lng", "origin", "dest", "text", "near", "box", "spots", "ids"];
 
 /** A shared cache may give the answer for so many seconds. A browser always asks again, so it is never staler. */
 export const sharedFor = (seconds) => `public, max-age=0, s-maxage=${seconds}`;

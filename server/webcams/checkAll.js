@@ -9,7 +9,9 @@ function summarize(cameras, startedAt, { isLocalOnly }) {
   const count = (group, reason) => (summary[group][reason] = (summary[group][reason] ?? 0) + 1);
   for (const camera of cameras) {
     const { host, check } = camera;
-    if (!host) count("unchecked", isLocalOnly ? "LOCAL_ONLY allows only loopback addresses" : "not a public address");
+    if (camera.isPage && !(host && check.failures > 0)) count("unchecked", "only a link, which is never called live");
+    else if (!host)
+      count("unchecked", isLocalOnly ? "LOCAL_ONLY allows only loopback addresses" : "not a public address");
     else if (check.checkedAt >= startedAt && check.isLive) summary.live += 1;
     else if (check.checkedAt >= startedAt) count("offline", check.reason);
     else if (check.holdUntil > startedAt) count("unchecked", "the host asked us to wait");

@@ -7,7 +7,7 @@ import { each } from "./slices.js";
 
 const TYPES = [
   [Float64Array, ["x", "y", "z", "lat", "lng", "liveUntil", "dueAt"]],
-  [Uint8Array, ["category", "isVideo", "isRoad"]],
+  [Uint8Array, ["category", "isVideo", "isRoad", "isPage", "isGone"]],
   [Uint16Array, ["country"]],
   [Int32Array, ["lot"]],
 ];
@@ -17,7 +17,7 @@ export function* columnsOf(cameras) {
     TYPES.flatMap(([Type, names]) => names.map((name) => [name, new Type(cameras.length)])),
   );
   const countryCodes = [];
-  yield* each(cameras, ({ record, id, isVideo, isRoad, isSample, host }, at) => {
+  yield* each(cameras, ({ record, id, isVideo, isRoad, isPage, isSample, host }, at) => {
     ({ x: columns.x[at], y: columns.y[at], z: columns.z[at] } = vectorOf(record));
     columns.lat[at] = record.lat;
     columns.lng[at] = record.lng;
@@ -26,6 +26,7 @@ export function* columnsOf(cameras) {
     columns.category[at] = WEBCAM_CATEGORIES.indexOf(record.category);
     columns.isVideo[at] = isVideo;
     columns.isRoad[at] = isRoad;
+    columns.isPage[at] = isPage;
     // A number of its own for shuffling, which stays the same when other cameras come and go.
     columns.lot[at] = crc32(id);
     columns.liveUntil[at] = isSample ? Infinity : -Infinity;

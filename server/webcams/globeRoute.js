@@ -5,11 +5,13 @@ import { promisify } from "node:util";
 import zlib from "node:zlib";
 import { LRUCache } from "lru-cache";
 import { sharedFor } from "../http/caching.js";
-import { withQuery } from "../http/parameters.js";
+import { httpError, withQuery } from "../http/parameters.js";
 import { listMarkers } from "./lists.js";
-import { FILTER_PARAMETERS } from "./parameters.js";
+import { FILTER_PARAMETERS, PAGE_PARAMETERS, parseBox } from "./parameters.js";
 
 const CACHED_ANSWERS = 8;
+const MAX_TOWNS = 150;
+const MAX_TOWN_BOX = { height: 4, width: 12 };
 // The default level takes over twice as long over digits, to save a twentieth.
 const GZIP = { level: 1 };
 
@@ -17,11 +19,11 @@ const gzip = promisify(zlib.gzip);
 const jsonOf = ({ lat, lng, flags }) => `{"lat":[${lat}],"lng":[${lng}],"flags":[${flags}]}`;
 const digestOf = ({ lat, lng, flags }) => createHash("sha1").update(lat).update(lng).update(flags).digest("base64url");
 
-export default async function globeRoute(app, { catalogue }) {
+export default async function globeRoute(app, { catalogue, towns }) {
   const packed = new LRUCache({ max: CACHED_ANSWERS });
 
   app.get("/v1/webcams/globe", { ...withQuery(FILTER_PARAMETERS), compress: false }, async (request, reply) => {
-    const markers = listMarkers(catalogue(), request.query, Date.now());
+    const markers = listMarkers(catalogue(), towns, request.query, Date.now());
     const etag = `W/"${digestOf(markers)}"`;
     reply.headers({ etag, "cache-control": sharedFor(15), vary: "accept-encoding" });
     if (request.headers["if-none-match"] === etag) return reply.code(304).send();
@@ -30,5 +32,17 @@ export default async function globeRoute(app, { catalogue }) {
     if (!packed.has(etag)) packed.set(etag, gzip(jsonOf(markers), GZIP));
     reply.header("content-encoding", "gzip");
     return packed.get(etag);
+  });
+
+  // The globe brings the names of cities with it, and asks for those of villages.
+  app.get("/v1/webcams/towns", withQuery({ box: PAGE_PARAMETERS.box }, ["box"]), async ({ query }) => {
+    const { south, north, west, width } = parseBox(query.box);
+    if (north - south > MAX_TOWN_BOX.height || width > MAX_TOWN_BOX.width)
+      throw httpError(400, 'Parameter "box" is too large');
+    return [-360, 0, 360]
+      .flatMap((turn) => towns.labelsIn({ south, north, west: west + turn, east: west + width + turn }))
+      .sort((a, b) => a.rank - b.rank)
+      .slice(0, MAX_TOWNS)
+      .map(({ name, lat, lng }) => ({ name, lat, lng }));
   });
 }

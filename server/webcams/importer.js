@@ -6,6 +6,7 @@ import { ADDRESS_FIELDS } from "./importing/fields.js";
 import { createPositionReader } from "./importing/position.js";
 import { readRows } from "./importing/readRows.js";
 import { toCamera } from "./importing/toCamera.js";
+import { isLinkOnly } from "./linkOnly.js";
 import { mergeCameras } from "./merge.js";
 import { runAtOnce } from "./slices.js";
 import { SOURCE_KIND, writeCameras } from "./sourceFile.js";
@@ -46,7 +47,7 @@ function refuseToEmpty(name, skipped, { dataDir }) {
 }
 
 async function build({ input, name = path.basename(input), directory, config, progress }) {
-  const rows = await readRows(input);
+  const rows = await readRows(input, name);
   if (rows.length > MAX_ROWS) throw new UserError(`A list may have ${MAX_ROWS} rows, and this has ${rows.length}.`);
   if (!rows.some((row) => Object.keys(ADDRESS_FIELDS).some((name) => row[name]))) {
     throw new UserError('The file lists no camera address. Each camera needs one, as "streamUrl" or "url".');
@@ -56,12 +57,16 @@ async function build({ input, name = path.basename(input), directory, config, pr
   if (cameras.length === 0) refuseToEmpty(name, skipped, config);
   if (found.length > cameras.length) skipped["duplicates, merged"] = found.length - cameras.length;
   writeCameras(directory, cameras);
-  const videos = cameras.filter((camera) => camera.media === "video").length;
+  const kept = { "video cameras": 0, "still cameras": 0 };
+  for (const { media, url } of cameras) {
+    const label = media === "page" || isLinkOnly(new URL(url).hostname, config) ? "links" : `${media} cameras`;
+    kept[label] = (kept[label] ?? 0) + 1;
+  }
   for (const [label, applies] of Object.entries(CAMERA_NOTES)) {
     const { length } = cameras.filter(applies);
     if (length > 0) notes[label] = length;
   }
-  return { kept: { "video cameras": videos, "still cameras": cameras.length - videos }, skipped, notes };
+  return { kept, skipped, notes };
 }
 
 export default { kind: SOURCE_KIND, build };

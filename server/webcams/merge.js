@@ -11,6 +11,7 @@ function mergePair(earlier, later) {
     ...best,
     url: other.url.startsWith("https:") && !best.url.startsWith("https:") ? other.url : best.url,
     ...(best.isMediaGuessed && { media: other.media, isMediaGuessed: other.isMediaGuessed }),
+    licence: best.licence ?? other.licence,
     pageUrl: best.pageUrl ?? other.pageUrl,
     posterUrl: best.posterUrl ?? other.posterUrl,
     tags: [...new Set([...best.tags, ...other.tags])],

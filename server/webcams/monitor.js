@@ -77,7 +77,7 @@ export function openMonitor(config, { pause, onDamaged, onProblem, ...clientOpti
     },
     /** Tells the checker, in whichever process it runs, that someone is looking at these cameras, the first most. */
     wishFor(cameras, priority) {
-      for (const { id, host } of cameras.toReversed()) if (host) link.addWish({ id, priority });
+      for (const { id, host, isPage } of cameras.toReversed()) if (host && !isPage) link.addWish({ id, priority });
     },
     step() {
       const now = Date.now();

@@ -1,4 +1,6 @@
-/** Openly licensed camera lists that `add` reads. The licences cover the lists, not the cameras' pictures. */
+import { PUBLISHERS } from "./importing/publishers.js";
+
+/** What `get webcams` downloads. The first two licences cover the lists, not the cameras' pictures. */
 export const OPEN_LISTS = [
   {
     name: "openstreetmap-webcams",
@@ -10,4 +12,5 @@ export const OPEN_LISTS = [
     url: "https://raw.githubusercontent.com/AidanWelch/OpenTrafficCamMap/master/cameras/USA.json",
     description: "Road cameras in the United States, from OpenTrafficCamMap (MIT licence)",
   },
+  ...PUBLISHERS.map(({ name, url, subject, credit }) => ({ name, url, description: `${subject}: ${credit}` })),
 ];

@@ -12,6 +12,7 @@ export const FILTER_PARAMETERS = {
   status: { type: "string", enum: ["live", "offline"] },
   daylight: SWITCH,
   roads: SWITCH,
+  pages: SWITCH,
 };
 
 export const PAGE_PARAMETERS = {
@@ -20,6 +21,7 @@ export const PAGE_PARAMETERS = {
   ids: listOf("[\\w-]+"),
   near: { type: "string" },
   box: { type: "string" },
+  spots: { type: "string", maxLength: 2000, pattern: "^-?\\d+,-?\\d+(;-?\\d+,-?\\d+)*$" },
   shuffle: { type: "string", maxLength: 40 },
 };
 

@@ -12,25 +12,32 @@ const isoOf = (time) => (time ? new Date(time).toISOString() : null);
 // A result that has grown too old says nothing about the camera now, so it reads as not checked.
 function checkedAtOf(camera, now) {
   if (camera.isSample) return now;
-  return camera.check && isCurrent(camera.check, now) ? camera.check.checkedAt : null;
+  return !camera.isPage && camera.check && isCurrent(camera.check, now) ? camera.check.checkedAt : null;
 }
 
-function streamUrlOf({ isSample, isVideo, record, check }, base) {
+function streamUrlOf(camera, base) {
+  const { isSample, isVideo, isPage, record, check } = camera;
+  if (isPage) return pageUrlOf(camera);
   if (isSample) return `${base}/hls/live.m3u8`;
   return isVideo ? record.url : `${base}/still.jpg?v=${check?.changedAt ?? 0}`;
 }
 
 // A camera with no page of its own is credited to the site that it comes from.
-function pageUrlOf({ isSample, record: { url, pageUrl } }) {
+function pageUrlOf({ isSample, isPage, record: { url, pageUrl, media } }) {
   if (isSample) return null;
-  return pageUrl ?? FOTO_WEBCAM_PAGE.exec(url)?.[0] ?? `${new URL(url).origin}/`;
+  if (media === "page") return url;
+  return pageUrl ?? FOTO_WEBCAM_PAGE.exec(url)?.[0] ?? (isPage && media === "still" ? url : `${new URL(url).origin}/`);
+}
+
+export function thumbnailUrlOf({ id, check, lateThumbnails }, origin) {
+  const period = Math.floor((check?.checkedAt ?? 0) / THUMBNAIL_PERIOD_MS);
+  return `${origin}/v1/webcams/${id}/thumbnail.jpg?v=${period}.${lateThumbnails}`;
 }
 
 /** A catalogue entry as the API's Webcam record. `origin` is the address that the client reached us by. */
 export function presentCamera(camera, origin, now) {
-  const { id, title, countryCode, category, lat, lng, tags, credit, place, timeZone } = camera.record;
+  const { id, title, countryCode, category, lat, lng, tags, credit, licence = null, place, timeZone } = camera.record;
   const base = `${origin}/v1/webcams/${id}`;
-  const period = Math.floor((camera.check?.checkedAt ?? 0) / THUMBNAIL_PERIOD_MS);
   return {
     id,
     title,
@@ -39,13 +46,14 @@ export function presentCamera(camera, origin, now) {
     lat,
     lng,
     streamUrl: streamUrlOf(camera, base),
-    thumbnailUrl: `${base}/thumbnail.jpg?v=${period}.${camera.lateThumbnails}`,
+    thumbnailUrl: thumbnailUrlOf(camera, origin),
     status: isLive(camera, now) ? "live" : "offline",
-    media: camera.isVideo ? "video" : "still",
+    media: camera.isPage ? "page" : camera.isVideo ? "video" : "still",
     checkedAt: isoOf(checkedAtOf(camera, now)),
     changedAt: isoOf(camera.check?.changedAt),
     tags,
     credit,
+    licence,
     pageUrl: pageUrlOf(camera),
     place,
     timeZone,

@@ -1,14 +1,16 @@
+import { metersBetween } from "../../src/utils/geo/geodesic.js";
 import { sharedFor } from "../http/caching.js";
 import { httpError, withQuery } from "../http/parameters.js";
 import { PRIORITY } from "../net/priority.js";
 import { watchSources } from "../sources/watch.js";
+import { openTowns } from "../world/towns.js";
 import globeRoute from "./globeRoute.js";
-import { listCountries, listPage } from "./lists.js";
+import { listCountries, listPage, searchedPlace } from "./lists.js";
 import { openMonitor, STEP_MS } from "./monitor.js";
 import { CAMERA_PARAMETERS, FILTER_PARAMETERS, PAGE_PARAMETERS } from "./parameters.js";
 import { createPictureCache } from "./pictures/pictureCache.js";
 import pictureRoutes from "./pictures/routes.js";
-import { presentCamera } from "./present.js";
+import { presentCamera, thumbnailUrlOf } from "./present.js";
 import { nextResult } from "./retry.js";
 import sampleRoutes from "./samples/routes.js";
 import { SOURCE_KIND } from "./sourceFile.js";
@@ -31,6 +33,8 @@ function startMonitor(app) {
 
 export default async function webcams(app) {
   const { catalogue, client, wishFor } = startMonitor(app);
+  const towns = openTowns(app.config.dataDir);
+  app.addHook("onClose", async () => towns.close());
 
   function cameraOf(request) {
     const camera = catalogue().byId.get(request.params.id);
@@ -40,13 +44,25 @@ export default async function webcams(app) {
 
   app.get("/v1/webcams", withQuery({ ...FILTER_PARAMETERS, ...PAGE_PARAMETERS }), async (request) => {
     const [origin, now] = [originOf(request), Date.now()];
-    const page = listPage(catalogue(), request.query, now);
-    wishFor(page.slice(0, LOOKED_AT_PER_PAGE), PRIORITY.listed);
-    return page.map((camera) => presentCamera(camera, origin, now));
+    const page = listPage(catalogue(), towns, request.query, now);
+    wishFor(
+      page.slice(0, LOOKED_AT_PER_PAGE).map(({ camera }) => camera),
+      PRIORITY.listed,
+    );
+    return page.map(({ camera, origin: place }) => ({
+      ...presentCamera(camera, origin, now),
+      ...(place && { distanceM: Math.round(metersBetween(place, camera.record)) }),
+    }));
   });
-  app.get("/v1/webcams/countries", withQuery(FILTER_PARAMETERS), async ({ query }) =>
-    listCountries(catalogue(), query, Date.now()),
+  app.get("/v1/webcams/countries", withQuery(FILTER_PARAMETERS), async (request) =>
+    listCountries(catalogue(), towns, request.query, Date.now()).map(({ cover, ...country }) => ({
+      ...country,
+      thumbnailUrl: cover && thumbnailUrlOf(cover, originOf(request)),
+    })),
   );
+  app.get("/v1/webcams/place", withQuery(FILTER_PARAMETERS, ["text"]), async ({ query }) => ({
+    place: searchedPlace(catalogue(), towns, query, Date.now()),
+  }));
   app.get("/v1/webcams/:id", withQuery(CAMERA_PARAMETERS), async (request, reply) => {
     const isRetry = request.query.retry === "1";
     wishFor([cameraOf(request)], isRetry ? PRIORITY.retried : PRIORITY.opened);
@@ -54,7 +70,7 @@ export default async function webcams(app) {
     reply.header("cache-control", isRetry ? "no-store" : sharedFor(1));
     return presentCamera(cameraOf(request), originOf(request), Date.now());
   });
-  await app.register(globeRoute, { catalogue });
+  await app.register(globeRoute, { catalogue, towns });
   await app.register(pictureRoutes, { pictures: createPictureCache(client), cameraOf, wishFor });
   await app.register(sampleRoutes);
 }

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { scratchDir } from "../testing/scratch.js";
 import { countryAt } from "./countries.js";
-import { findPlace } from "./findPlace.js";
+import { findPlaces } from "./findPlace.js";
 import { openTowns } from "./towns.js";
 
 const towns = openTowns(scratchDir());
@@ -28,7 +28,7 @@ const MEANT = {
 test("a typed place is found by any of its names, with or without where it lies", () => {
   for (const [expected, texts] of Object.entries(MEANT)) {
     for (const text of texts) {
-      const { kind, name, countryCode, ...point } = findPlace(text, towns) ?? {};
+      const { kind, name, countryCode, ...point } = findPlaces(text, towns)[0] ?? {};
       assert.equal(`${kind} ${name} ${countryCode}`, expected, text);
       assert.equal(countryAt(point), countryCode, text);
     }
@@ -37,5 +37,5 @@ test("a typed place is found by any of its names, with or without where it lies"
 
 test("half a name, a code or a town in another country is no place", () => {
   for (const text of ["", ",", "Innsbr", "harbour view", "ch", "Innsbruck, Japan"])
-    assert.equal(findPlace(text, towns), undefined, text);
+    assert.deepEqual(findPlaces(text, towns), [], text);
 });

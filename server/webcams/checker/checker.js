@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { isRoutine, PRIORITY } from "../../net/priority.js";
 import { createConnectionJudge } from "./connection.js";
 import { probeMedia } from "./probeMedia.js";
+import { probePage } from "./probePage.js";
 import { probeStill } from "./probeStill.js";
 import { probeVideo } from "./probeVideo.js";
 import { NEVER_CHECKED, nextCheck } from "./verdicts.js";
@@ -12,6 +13,7 @@ const MAX_RUNNING = 1000;
 const MAX_RUNNING_PER_HOST = 64;
 // Starting in small batches keeps the API answering.
 const MAX_STARTS = 50;
+const PROBES = { video: probeVideo, still: probeStill, page: probePage };
 
 /** Runs checks. `onResult(camera, check, outcome)` gets each result, and `pause(ms, value, { signal })` does the waiting. */
 export function createChecker({ client, getCameras, onResult, pause = sleep }) {
@@ -37,7 +39,7 @@ export function createChecker({ client, getCameras, onResult, pause = sleep }) {
     let media = previous?.media ?? null;
     try {
       if (record.isMediaGuessed && !(media && previous.isLive)) media = await probeMedia(asking);
-      return { ...(await ((media ?? record.media) === "video" ? probeVideo : probeStill)(asking)), media };
+      return { ...(await PROBES[media ?? record.media](asking)), media };
     } catch (error) {
       return { ...(await outcomeOf(error, camera)), media };
     }

@@ -12,8 +12,9 @@ function roomIn(budget) {
   return { doubted: first, first, repeats: budget.isOnPace(SHARE.routine), roads: budget.isOnPace(SHARE.roads) };
 }
 
-function kindOf({ isRoad, check }) {
-  if (isRoad) return "roads";
+function kindOf({ isRoad, isPage, check }) {
+  // Links are checked as sparingly as road cameras.
+  if (isRoad || isPage) return "roads";
   if (!check?.triedAt) return "first";
   return check.doubtedAt === null ? "repeats" : "doubted";
 }

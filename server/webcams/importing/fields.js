@@ -1,5 +1,5 @@
 // A row is what every format is read into: text under the keys of FIELDS, and perhaps `listCredit`,
-// `isOpenList` and `isOrderAssumed`.
+// `isOpenList` and `isOrderAssumed`; or else only why it is `skipped`.
 import { signedCell } from "../../../src/utils/tables/cells.js";
 import { plainName } from "../../../src/utils/tables/columns.js";
 
@@ -42,6 +42,7 @@ export const FIELDS = {
   media: ["media", "format", "urlType"],
   poster: ["thumbnailUrl", "thumbnail", "poster"],
   credit: ["credit", "attribution"],
+  licence: ["licence", "license"],
   elevation: ["elevation", "ele", "altitude"],
   elevationFeet: ["elevationFt", "elevationFeet", "altitudeFt", "altitudeFeet"],
 };

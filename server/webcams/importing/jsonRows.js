@@ -1,5 +1,6 @@
 import { UserError } from "../../UserError.js";
 import { isObject, rowOf, textOf } from "./fields.js";
+import { publisherRows } from "./publisherRows.js";
 
 const OSM_CREDIT = "© OpenStreetMap contributors";
 const TRAFFIC_CREDIT = "OpenTrafficCamMap";
@@ -57,8 +58,10 @@ function parseJson(text) {
   }
 }
 
-export function jsonRows(text) {
+export function jsonRows(text, sourceName) {
   const data = parseJson(text);
+  const published = publisherRows(data, sourceName);
+  if (published) return published;
   if (isObject(data?.geometry)) return [featureRows(data)].flat();
   const records = [data, data?.features, data?.elements, data?.webcams, data?.cameras].find(Array.isArray);
   const listCredit = textOf(data?.attribution);

@@ -17,7 +17,7 @@ const OTHER_FILES = [
 ];
 
 /** The rows of a camera list in any of its formats, which are told apart by their content. */
-export async function readRows(file) {
+export async function readRows(file, sourceName) {
   const name = path.basename(file);
   const [, advice] = OTHER_FILES.find(([ending]) => ending.test(name)) ?? [];
   if (advice) throw new UserError(`${name} ${advice}`);
@@ -26,6 +26,6 @@ export async function readRows(file) {
   if (!start) throw new UserError(`${name} is empty.`);
   if (start.startsWith("<")) throw new UserError(`${name} is a web page or XML. ${ACCEPTED}`);
   if (/^#EXT(M3U|INF)/m.test(start)) return (await import("./playlistRows.js")).playlistRows(text);
-  if (/json$/i.test(name) || (/^[[{]/.test(start) && !/\.[ct]sv$/i.test(name))) return jsonRows(text);
+  if (/json$/i.test(name) || (/^[[{]/.test(start) && !/\.[ct]sv$/i.test(name))) return jsonRows(text, sourceName);
   return readTable(text, { ...FIELDS, anyAddress: Object.keys(ADDRESS_FIELDS) }, ["anyAddress"]);
 }

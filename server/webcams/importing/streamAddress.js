@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import { isLoopbackHost, literalAddress } from "../../net/addresses.js";
 
 const YOUTUBE = /(^|\.)(youtube(-nocookie)?\.com|youtu\.be|googlevideo\.com|ytimg\.com)$/;
+const WINDY = /(^|\.)(windy\.com|webcams\.travel|lookr\.com)$/;
 const SECRET_PARAMETER =
   /token|auth(?!or\b)|passw|secret|signature|credential|expir|session|api_?-?key|^(sig|key|pwd?|pass|user(name)?|usr|login|exp|md5|jwt|policy|hmac|hdnts|hdnea|hdntl)$/i;
 const SECRET_IN_PATH = /eyJ[\w-]{8,}\.[\w-]{8,}|\b(\w*token|exp|expires?|hmac|password|pwd|jsessionid)=/i;
@@ -55,9 +56,16 @@ function reasonToSkip(url, media, isLocalOnly) {
   if (/^rt[sm]ps?:$/.test(url.protocol)) return "bare devices";
   if (!/^https?:$/.test(url.protocol)) return "unreadable addresses";
   if (CAMERA_FIRMWARE.test(url.pathname) || (!isOurs && isBareDevice(url, media))) return "bare devices";
+  if (!media && WINDY.test(url.hostname)) return "Windy links";
   if (!media) return OTHER_VIDEO.test(url.pathname) ? "videos that are not HLS" : "web pages";
   return media === "video" && url.protocol === "http:" && !isOurs ? "plain-http videos" : null;
 }
+
+const idOf = (identity) => createHash("sha256").update(identity).digest("hex").slice(0, 16);
+
+/** One page may show cameras that stand far apart, so the position, to about a kilometre, is part of a link's id. */
+export const linkId = (url, { lat, lng }) =>
+  idOf(`${url.replace(/^https?:\/\/(www\.)?|\/$/g, "")} ${lat.toFixed(2)} ${lng.toFixed(2)}`);
 
 /** An address that a browser may be sent to, or undefined. */
 export function pageAddress(text) {
@@ -84,6 +92,5 @@ export function judgeAddress(text, declared, isLocalOnly, guess) {
   url.hash = "";
   // People's favorites hold these ids, so what goes into one must never change.
   const identity = `${url.host.replace(/^www\./, "")}${url.pathname}?${lasting.sort().join("&")}`;
-  const id = createHash("sha256").update(identity).digest("hex").slice(0, 16);
-  return { url: url.href, media, isMediaGuessed: known ? undefined : true, id };
+  return { url: url.href, media, isMediaGuessed: known ? undefined : true, id: idOf(identity) };
 }

@@ -8,14 +8,14 @@ const INVENTORY_CODE = /^\w+ -- |^[A-Z]{3,}-[\w-]*\d{3,}: |\((C ?)?\d+\) |\b\d+(
 const SHOUTED_WORD = /\b([A-Z]{4,}|AT|OF|ST|RD|DR|AVE|OFF|ON|THE|AND)\b(?!-\d)/g;
 
 /** Text on one line, without control characters, and short enough to show. */
-export const tidyText = (text = "") =>
+export const tidyText = (text = "", maxLength = MAX_LENGTH) =>
   [
     ...text
-      .slice(0, MAX_LENGTH * 4)
+      .slice(0, maxLength * 4)
       .replace(/[\p{Cc}\s]+/gu, " ")
       .trim(),
   ]
-    .slice(0, MAX_LENGTH)
+    .slice(0, maxLength)
     .join("");
 
 const tidyRoadName = (name) =>

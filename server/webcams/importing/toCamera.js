@@ -4,14 +4,15 @@ import { joinCredits } from "../merge.js";
 import { bestAddress } from "./bestAddress.js";
 import { classify } from "./classify.js";
 import { statedCountry } from "./statedCountry.js";
-import { judgeAddress } from "./streamAddress.js";
+import { judgeAddress, linkId } from "./streamAddress.js";
 import { readableTitle, tidyText, titleFromPosition } from "./titles.js";
 
 const NEARBY_TOWN_M = 100_000;
+const MAX_CREDIT_LENGTH = 300;
 
 /** `{ camera }` as it is stored, perhaps with a `note` on how it was read, or `{ skipped: reason }`. */
 export function toCamera(row, { towns, positionOf, isLocalOnly }) {
-  const address = bestAddress(row, isLocalOnly);
+  const address = row.skipped ? { skipped: row.skipped } : bestAddress(row, isLocalOnly);
   if (address.skipped) return address;
   const { point, note, skipped } = positionOf(row);
   if (skipped) return { skipped };
@@ -27,7 +28,7 @@ export function toCamera(row, { towns, positionOf, isLocalOnly }) {
   // The app writes the place beside the country, so a town across the border would read as a mistake.
   const isNearTown = town?.countryCode === countryCode;
   const camera = {
-    id,
+    id: id ?? linkId(url, point),
     url,
     media,
     isMediaGuessed,
@@ -41,9 +42,10 @@ export function toCamera(row, { towns, positionOf, isLocalOnly }) {
     tags: isRoad ? ["road"] : [],
     posterUrl: poster.media === "still" ? poster.url : pictureUrl,
     credit: joinCredits([
-      tidyText(row.credit) || new URL(url).hostname.replace(/^www\./, ""),
+      tidyText(row.credit, MAX_CREDIT_LENGTH) || new URL(url).hostname.replace(/^www\./, ""),
       tidyText(row.listCredit),
     ]),
+    licence: tidyText(row.licence) || undefined,
     detail: (title ? 4 : 0) + (row.category ? 2 : 0) + (row.country ? 1 : 0),
   };
   return { camera, note };

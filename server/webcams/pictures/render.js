@@ -2,8 +2,9 @@ import { decodePicture, MAX_PICTURE_BYTES } from "./decode.js";
 import { loadVideoFrame } from "./videoFrame.js";
 
 // Showing a dead camera in a list must not undo the checker's back-off. A frozen still has a last picture to show.
-const isWorthAsking = ({ host, check }) =>
+const isWorthAsking = ({ host, isPage, check }) =>
   host &&
+  !isPage &&
   (!check || (check.holdUntil <= Date.now() && (!check.checkedAt || check.isLive || check.seenAt === check.triedAt)));
 
 /** Resolves to a camera's present picture in the given size, or to null. */

@@ -1,0 +1,49 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { configWithCameras, openApi } from "../testing/cameraCatalogue.js";
+
+const RECORDS = [
+  ["Nordkette", 47.31, 11.38],
+  ["Old town", 47.268, 11.393],
+  ["Isar", 48.13, 11.59],
+  ["Seine", 48.85, 2.3],
+  ["Courthouse", 33.66, -95.55],
+  ["Paris Road", 38.2, -85.7],
+  ["Ukiah", 39.15, -123.2],
+  ["Thames", 51.5, -0.12],
+  ["", 46.02, 7.75],
+  ["", 46.02, 7.75],
+].map(([title, lat, lng], index) => ({ title, lat, lng, url: `https://cams.example/${index}.jpg` }));
+
+test("a place gives the cameras around it, then its namesakes' and those named so", async (t) => {
+  const { get } = await openApi(t, await configWithCameras(RECORDS, { CHECKER: "0" }));
+  const search = (text, more = "") => get(`?text=${encodeURIComponent(text)}${more}`);
+  const titles = async (...query) => (await search(...query)).map(({ title }) => title).join("|");
+  const expected = {
+    "Innsbruck, Austria": "Old town|Nordkette",
+    München: "Isar",
+    Paris: "Seine|Courthouse|Paris Road",
+    "Paris, Texas": "Courthouse",
+    "Tour Eiffel": "Seine",
+    UK: "Thames",
+    USA: "Courthouse|Paris Road|Ukiah",
+    Österreich: "Nordkette|Old town",
+    Dublin: "Thames",
+    Zermatt: "Zermatt (1)|Zermatt (2)",
+    nordk: "Nordkette",
+  };
+  for (const [text, list] of Object.entries(expected)) assert.equal(await titles(text), list, text);
+  assert.equal(await titles("Paris", "&offset=1&limit=1"), "Courthouse");
+  assert.equal(await titles("Dublin", "&country=AT"), "");
+
+  assert.deepEqual(
+    (await search("Innsbruck")).map(({ distanceM }) => Math.round(distanceM / 1000)),
+    [1, 5],
+  );
+  const { place } = await get("/place?text=Londres");
+  assert.deepEqual([place.kind, place.name, place.countryCode], ["town", "London", "GB"]);
+  assert.deepEqual(await get("/place?text=nordk"), { place: null });
+
+  assert.equal((await get("?spots=460200,77500;515000,-1200;1,1")).length, 2);
+  assert.equal((await get("/towns?box=45.9,7.6,46.1,7.9"))[0].name, "Zermatt");
+});

@@ -69,7 +69,10 @@ async function datumRow(system) {
   if (shifts.length === 0 && Math.abs(radius - 6378137) < 1.5) shifts.push([-180, -90, 180, 90, 2, 0, 0, 0, 0]);
   if (shifts.length === 0 || major === minor) return [];
   const others = [...aliasesOf("geodetic_datum", datum), ...aliasesOf("geodetic_crs", system)];
-  const esriName = others.find((alias) => alias.source === "ESRI" && alias.table_name === "geodetic_datum")?.alt_name;
+  // ESRI has one datum for all meridians, and a GIS finds the shift by that name.
+  const esriName = aliasesOf("geodetic_datum", { code: twin?.datum_code ?? datum.code }).find(
+    ({ source }) => source === "ESRI",
+  )?.alt_name;
   const keys = new Set([datum.name, system.name, ...others.map((alias) => alias.alt_name)].map(nameKey));
   const row = [
     system.code,

@@ -60,6 +60,14 @@ test("longitudes from Rome land where the same datum's from Greenwich do", () =>
   expect(metersBetween(fromRome, fromGreenwich)).toBeLessThan(0.01);
 });
 
+test.each([27572, 20790, 2065])(
+  "our .prj for EPSG:%d names its datum as ESRI's does, so that a GIS shifts it",
+  (code) => {
+    const namesIn = (text) => /GEOGCS\["[^"]*",DATUM\["[^"]*"/.exec(text)[0];
+    expect(namesIn(projectorOf({ definition: `${code}` }).prj)).toBe(namesIn(reference(code).esri));
+  },
+);
+
 test("corners go back into their grid to the millimetre", () => {
   const moved = systems.filter(({ code, positions }) => {
     const corners = positions.slice(0, 3);

@@ -12,7 +12,7 @@ const node = (kind, name, ...values) =>
 function geographicOf({ name, ellipsoid, radius, flattening, meridian, meridianName }, degrees) {
   return node(
     "GEOGCS",
-    `GCS_${name.replace(/^D_/, "")}`,
+    `GCS_${name.replace(/^D_/, "")} ${meridian ? meridianName : ""}`,
     node("DATUM", name, node("SPHEROID", ellipsoid, radius, flattening)),
     node("PRIMEM", meridianName, meridian),
     node("UNIT", degrees === 1 ? "Degree" : "Grad", (degrees * Math.PI) / 180),

@@ -17,12 +17,12 @@ export function rankByDistance({ x, y, z }, point) {
 
 function mix(hash, value) {
   const product = Math.imul(hash ^ value, 0x9e3779b1);
-  return product ^ (product >>> 25);
+  return product ^ (product >>> 15);
 }
 
 export function rankByChance({ lot }, seed) {
   const start = [...seed].reduce((hash, letter) => mix(hash, letter.codePointAt(0)), 1);
-  return (at) => mix(mix(mix(start, lot[at]), start), 1) >>> 1;
+  return (at) => mix(mix(mix(start, lot[at]), start), 1) >>> 2;
 }
 
 /** One page of the indexes in `matches`: live ones first and links last, then by `rankOf(index)`, then in browsing order. */

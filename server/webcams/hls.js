@@ -6,6 +6,7 @@ import { OutgoingError } from "../net/OutgoingError.js";
 const MAX_PLAYLIST_BYTES = 2e6;
 const MAX_SEGMENT_BYTES = 32e6;
 const MAX_VARIANTS = 5;
+const RANGE_REFUSALS = new Set([400, 416, 501]);
 const unusable = (message) => new OutgoingError("content", message);
 
 function requireSecure(url) {
@@ -75,14 +76,19 @@ export async function withPlaylist(client, url, priority, work) {
   throw failure;
 }
 
+function videoIn({ url, bytes }) {
+  requireSecure(url);
+  const isText = /^\s*(<[!?a-z]{4}|<h1|\{\s*"|#EXTM3U)/i.test(bytes.toString("utf8", 0, 64));
+  if (isText || bytes.length === 0) throw unusable("the segment is not video");
+  return bytes;
+}
+
 /** At least the first `keepBytes` of a segment. */
 export function loadSegment(client, { url, byterange = {} }, keepBytes, priority) {
   const { offset = 0, length = keepBytes } = byterange;
-  const headers = { range: `bytes=${offset}-${offset + Math.min(length, keepBytes) - 1}` };
-  return client.get(url, { headers, priority, keepBytes, maxBytes: MAX_SEGMENT_BYTES }, (answer) => {
-    requireSecure(answer.url);
-    const isText = /^\s*(<[!?a-z]{4}|<h1|\{\s*"|#EXTM3U)/i.test(answer.bytes.toString("utf8", 0, 64));
-    if (isText || answer.bytes.length === 0) throw unusable("the segment is not video");
-    return answer.bytes;
-  });
+  const get = (headers) => client.get(url, { headers, priority, keepBytes, maxBytes: MAX_SEGMENT_BYTES }, videoIn);
+  // Players ask for a whole segment, so a server that refuses ranges still works for them.
+  return get({ range: `bytes=${offset}-${offset + Math.min(length, keepBytes) - 1}` }).catch((error) =>
+    offset === 0 && RANGE_REFUSALS.has(error.statusCode) ? get() : Promise.reject(error),
+  );
 }

@@ -44,11 +44,12 @@ async function judgeByHeaders(camera, priority, earlier) {
   return verdict(changedAt, known, { ...seen, lookedAt: held.lookedAt, isGlance: true });
 }
 
-// The step from a view to a card, or to a picture from long ago, is a change, but not the camera's.
+// The step from a view to a card, to a picture from long ago or to a redirect, is a change, but not the camera's.
 function isStandIn(look, earlier) {
   const statedAt = statedTime(look.edition);
   const hasGoneBack = statedAt !== null && !isRecent(statedAt) && statedAt < (statedTime(earlier.edition) ?? Infinity);
-  return hasGoneBack || (isCard(look.fingerprint) && !isCard(earlier.fingerprint));
+  const isDiverted = look.edition.movedTo && !earlier.edition.movedTo;
+  return hasGoneBack || isDiverted || (isCard(look.fingerprint) && !isCard(earlier.fingerprint));
 }
 
 // The judges below give `{ looks, changedAt, isNews, newSince }`. `newSince` is when a picture of unknown age was first

@@ -67,11 +67,13 @@ test("a running clock does not make a card or a frozen view live, and nor does a
   assert.equal((await checkAfter(null, newCard, newCard)).isLive, false);
 });
 
-test("a camera that gives way to a card, or to an old picture, goes offline", async () => {
+test("a camera that gives way to a card, an old picture or a redirect to a fixed one, goes offline", async () => {
   const live = await checkAfter(null, DAWN, NOON);
   assert.equal(live.isLive, true);
-  for (const standIn of [await card("red"), dated(await view(200).toBuffer(), 900 * HOUR)])
+  const [bytes, url] = [await view(200).toBuffer(), "http://127.0.0.1/elsewhere.jpg"];
+  for (const standIn of [await card("red"), dated(bytes, 900 * HOUR), { bytes, url }])
     assert.equal((await checkAfter(await checkAfter(live, standIn, standIn), standIn)).isLive, false);
+  assert.equal((await checkAfter(live, { bytes, url }, { ...DAWN, url })).failures, 0);
 });
 
 test("a JPEG may lack its end marker, but no more", async () => {

@@ -13,11 +13,18 @@ export const probeVideo = ({ client, url, priority, wait }) =>
     const targetMs = 1000 * Math.min(Math.max(first.targetDuration || 0, 1), MAX_TARGET_S);
     // Some servers move a viewer's playlist on only as its segments are fetched, so those come first, as in a player.
     if (first.init) await pull(first.init);
-    await pull(first.segment);
+    // Others list a segment a moment before it can be had, which players never notice, since they start further back.
+    const isEarly = await pull(first.segment).then(
+      () => false,
+      (error) => error.statusCode === 404 || Promise.reject(error),
+    );
     for (const [round, share] of WAITS.entries()) {
       await wait(share * targetMs);
       const { position, oldestSegment } = await loadVariant(client, first.url, priority + 1);
-      if (position > first.position) return { isLive: true };
+      if (position > first.position) {
+        if (isEarly) await pull(first.segment);
+        return { isLive: true };
+      }
       if (round === WAITS.length - 2) await pull(oldestSegment).catch(() => {});
     }
     throw new OutgoingError("content", "the stream is frozen");

@@ -21,14 +21,18 @@ const pulledBy = (ahead) => (file, state) => {
   return file.endsWith(".ts") ? SEGMENT : playlist(state.step);
 };
 
-// Each gives the body for a file: nothing stands for a segment, and null for a 404.
+// Each gives the body for a file: nothing stands for a segment, and a number for that status.
 const STREAMS = {
   "gzipped unasked": packed("gzip", zlib.gzipSync),
   "packed with Brotli": packed("br", zlib.brotliCompressSync),
-  "whose lightest variant is gone": withLightest(null),
+  "whose lightest variant is gone": withLightest(404),
   "whose lightest variant is frozen": withLightest(playlist(0)),
   "that moves on when its newest segment is fetched": pulledBy(1),
   "that moves on when its oldest segment is fetched": pulledBy(0),
+  "that lists a segment before it can be had": (file, state) =>
+    file.endsWith(".ts") ? (parseInt(file) < state.step ? SEGMENT : 404) : playlist(state.step++),
+  "whose server refuses ranges": (file, state, { req }) =>
+    req.headers.range ? 416 : file.endsWith(".ts") ? SEGMENT : playlist(state.step++),
 };
 
 describe("live streams", { concurrency: true }, () => {
@@ -37,7 +41,7 @@ describe("live streams", { concurrency: true }, () => {
       const [server, state] = [await camerasFor(t), { step: 0 }];
       server.intercept("a", (_request, response, file) => {
         const body = bodyOf(file, state, response);
-        return body === null ? response.writeHead(404).end() : response.end(body ?? SEGMENT);
+        return Number.isInteger(body) ? response.writeHead(body).end() : response.end(body ?? SEGMENT);
       });
       const client = createPoliteClient({ isLocalOnly: true }, { isByHand: true });
       t.after(client.close);

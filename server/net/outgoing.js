@@ -1,7 +1,9 @@
 // Every request that leaves the backend goes through here, so the address rules hold after redirects and DNS too.
 import dns from "node:dns";
+import { once } from "node:events";
+import net from "node:net";
 import { Agent, request } from "undici";
-import { isAllowedAddress, isAllowedHost } from "./addresses.js";
+import { isAllowedAddress, isAllowedHost, literalAddress } from "./addresses.js";
 import { OutgoingError } from "./OutgoingError.js";
 
 const MAX_REDIRECTS = 5;
@@ -79,5 +81,17 @@ export function createOutgoing({ isLocalOnly }) {
     throw new OutgoingError("content", "too many redirects");
   }
 
-  return { open, close: () => dispatcher.destroy() };
+  /** Resolves once the host of `address` has taken a connection, on which nothing is sent. */
+  async function knock(address, waitMs) {
+    const { hostname, port, protocol } = allowedUrl(address, undefined, isLocalOnly);
+    const socket = net.connect({
+      host: literalAddress(hostname) ?? hostname,
+      port: port || (protocol === "https:" ? 443 : 80),
+      lookup: guardedLookup(isLocalOnly),
+      signal: AbortSignal.timeout(waitMs),
+    });
+    await once(socket.unref(), "connect").finally(() => socket.destroy());
+  }
+
+  return { open, knock, close: () => dispatcher.destroy() };
 }

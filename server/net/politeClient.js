@@ -16,6 +16,7 @@ const DEFAULT_HOLD_MS = 60_000;
 const REFUSALS_TO_PAUSE = 3;
 // What a request costs besides its body: headers, and for https a handshake with its certificates.
 const OVERHEAD_BYTES = { "http:": 1000, "https:": 6000 };
+const KNOCK_BYTES = 500;
 
 /** With `isByHand`, the operator asked for every request, so neither the budget nor robots.txt holds one back. */
 export function createPoliteClient(config, { silenceMs = SILENCE_MS, isByHand = false } = {}) {
@@ -24,9 +25,8 @@ export function createPoliteClient(config, { silenceMs = SILENCE_MS, isByHand = 
   const turns = createTurns(line);
   const budget = createBudget(config.dailyBudgetBytes);
   const transfer = createTransfer({ outgoing, line, silenceMs });
-  const requireLeave = createRobots((url, limits) =>
-    transfer(url, { ...limits, ...meterFor(PRIORITY.listed) }, (answer) => answer),
-  );
+  const fetchFile = (url, limits) => transfer(url, { ...limits, ...meterFor(PRIORITY.listed) }, (answer) => answer);
+  const requireLeave = createRobots(fetchFile, isListening);
   const hosts = new Map();
   let answeredAt = -Infinity;
 
@@ -39,6 +39,14 @@ export function createPoliteClient(config, { silenceMs = SILENCE_MS, isByHand = 
       budget.spend(OVERHEAD_BYTES[url.protocol]);
     }
     return { beforeRequest, onBytes: budget.spend };
+  }
+
+  function isListening(url) {
+    budget.spend(KNOCK_BYTES);
+    return outgoing.knock(url, silenceMs).then(
+      () => true,
+      () => false,
+    );
   }
 
   function hostOf(url) {
@@ -88,6 +96,8 @@ export function createPoliteClient(config, { silenceMs = SILENCE_MS, isByHand = 
         }
       }
     },
+    /** Resolves to whether the host of a URL takes connections, which costs it no request. */
+    isListening,
     /** When any host last answered, by `performance.now()`. */
     answeredAt: () => answeredAt,
     budget,

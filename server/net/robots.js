@@ -8,16 +8,20 @@ const DAY_MS = 24 * 3_600_000;
 const UNREADABLE_MS = 10 * 60_000;
 const LIMITS = { maxBytes: 512_000, keepBytes: 512_000 };
 
-/** Returns `requireLeave(url)`, which throws unless a robot may fetch it. `fetchFile(url, limits)` gives `{ bytes }`. */
-export function createRobots(fetchFile) {
+/**
+ * Returns `requireLeave(url)`, which throws unless a robot may fetch it. `fetchFile(url, limits)` gives `{ bytes }`, and
+ * `isListening(url)` whether a host takes connections.
+ */
+export function createRobots(fetchFile, isListening) {
   async function fetchMethod(origin, _stale, { options }) {
     const address = `${origin}/robots.txt`;
     try {
       return robotsParser(address, String((await fetchFile(address, LIMITS)).bytes));
     } catch (error) {
-      // A host that does not answer for this file would not answer for its cameras.
-      if (error.kind === "connection" || error.kind === "withheld") throw error;
-      const isBroken = error.statusCode >= 500 || error.statusCode === 429;
+      // Some hosts drop or ignore a request for any path but their cameras', which says nothing about those.
+      const isUnanswered = error.kind === "connection";
+      if (error.kind === "withheld" || (isUnanswered && !(await isListening(address)))) throw error;
+      const isBroken = isUnanswered || error.statusCode >= 500 || error.statusCode === 429;
       if (isBroken) options.ttl = UNREADABLE_MS;
       return { isDisallowed: () => isBroken, isBroken };
     }

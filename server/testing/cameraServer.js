@@ -74,6 +74,7 @@ export async function startCameraServer({ host = "127.0.0.1", delayMs = 0, tls }
     setDelay(ms) {
       delayMs = ms;
     },
+    reopen: () => once(server.listen(new URL(url).port, host), "listening"),
     close() {
       const closed = new Promise((resolve) => server.close(resolve));
       server.closeAllConnections();

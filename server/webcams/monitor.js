@@ -1,7 +1,9 @@
 // The catalogue together with its check results, kept in step with the status database.
 import { createPoliteClient } from "../net/politeClient.js";
+import { PRIORITY } from "../net/priority.js";
 import { buildCatalogue } from "./catalogue.js";
 import { createChecker } from "./checker/checker.js";
+import { createHostWatch } from "./checker/hostWatch.js";
 import { createRoutine } from "./checker/routine.js";
 import { doubted, isFromTheFuture, NEVER_CHECKED } from "./checker/verdicts.js";
 import { createWishQueues } from "./checker/wishes.js";
@@ -35,22 +37,24 @@ export function openMonitor(config, { pause, onDamaged, onProblem, ...clientOpti
     link.addCheck(id, check);
   }
 
-  // When a live camera turns out to be unreachable, the others on its host may be too.
-  function doubtHost(host, now) {
-    if (Math.abs(now - (hostAlarms.get(host) ?? -Infinity)) < HOST_ALARM_MS) return;
-    hostAlarms.set(host, now);
-    for (const { id, host: other, check } of catalogue.cameras)
-      if (other === host && check?.isLive && check.doubtedAt === null) record(id, doubted(check, now));
+  function doubtHosts(hosts) {
+    for (const { id, host, check } of catalogue.cameras)
+      if (check?.isLive && check.doubtedAt === null && hosts.has(host)) record(id, doubted(check, Date.now()));
   }
 
   function onResult({ id, host, check: previous }, check, { isHostDown }) {
     record(id, check);
-    if (isHostDown && previous?.isLive && !check.isLive) doubtHost(host, check.triedAt);
+    if (!isHostDown || !previous?.isLive || check.isLive) return;
+    // When a live camera turns out to be unreachable, the others on its host may be too.
+    if (Math.abs(check.triedAt - (hostAlarms.get(host) ?? -Infinity)) < HOST_ALARM_MS) return;
+    hostAlarms.set(host, check.triedAt);
+    doubtHosts(new Set([host]));
   }
 
   const checker = createChecker({ client, pause, onResult, getCameras: () => catalogue.cameras });
   const stepWishes = createWishQueues(checker);
   const stepRoutine = createRoutine(checker, client.budget);
+  const hostWatch = createHostWatch(client, doubtHosts);
 
   function* build(sources, job) {
     job.catalogue = yield* buildCatalogue(sources, config, onDamaged);
@@ -61,6 +65,7 @@ export function openMonitor(config, { pause, onDamaged, onProblem, ...clientOpti
   return {
     client,
     checker,
+    isBusy: () => checker.runningCount() > 0 || hostWatch.isBusy(),
     catalogue: () => catalogue,
     /** The first sources load at once. Later ones load between requests, which the earlier catalogue answers. */
     load(sources) {
@@ -79,18 +84,23 @@ export function openMonitor(config, { pause, onDamaged, onProblem, ...clientOpti
     wishFor(cameras, priority) {
       for (const { id, host, isPage } of cameras.toReversed()) if (host && !isPage) link.addWish({ id, priority });
     },
+    /** Tells the checker that someone is looking at no camera in particular, as on the globe. */
+    noteVisitor: () => link.addWish({ id: "", priority: PRIORITY.routine }),
     step() {
       const now = Date.now();
       if (now < steppedAt) for (const [id, check] of checks) setCheck(id, check);
       steppedAt = now;
       link.sync();
       if (!takesWishes) return;
-      stepWishes(catalogue.byId, link.takeWishes(), now);
+      const wishes = link.takeWishes();
+      stepWishes(catalogue.byId, wishes, now);
+      hostWatch.step(catalogue, wishes.length > 0, now);
       stepRoutine(catalogue, now);
     },
     async close() {
       loading?.abort.abort();
       checker.stop();
+      hostWatch.stop();
       await client.close();
       link.sync();
       link.close();

@@ -106,6 +106,47 @@ test("when a host refuses connections, one look takes all its cameras off the ai
   assert.deepEqual(verdicts, Array(5).fill("false ECONNREFUSED"));
 });
 
+test("streams whose hosts refuse connections leave the air with nobody looking, the second time too", async (t) => {
+  const servers = await Promise.all([camerasFor(t), camerasFor(t)]);
+  let sequence = 0;
+  for (const server of servers)
+    server.intercept("a", (_request, response, file) =>
+      response.end(file === "s.ts" ? "G" : `#EXTM3U\n#EXT-X-MEDIA-SEQUENCE:${sequence++}\n#EXTINF:1,\ns.ts\n`),
+    );
+  const records = servers.map((server, at) => ({ url: server.streamUrl("a"), category: at ? "traffic" : "city" }));
+  const monitor = await started(t, await configWithCameras(records));
+  for (let round = 0; round < 2; round++) {
+    monitor.wishFor(monitor.catalogue().cameras, PRIORITY.opened);
+    await monitor.pass(2 * MINUTE, 5 * SECOND);
+    assert.equal(monitor.liveCount(), 2);
+    await Promise.all(servers.map((server) => server.close()));
+    await monitor.pass(100 * SECOND, 5 * SECOND);
+    assert.equal(monitor.liveCount(), 0);
+    await Promise.all(servers.map((server) => server.reopen()));
+    await monitor.jump(5 * SECOND);
+  }
+});
+
+test("the hosts of stills are watched while someone is on the globe", async (t) => {
+  const { servers, config } = await stills(t, { count: 2 });
+  const monitor = await started(t, config);
+  await servers[0].close();
+  await monitor.pass(3 * MINUTE);
+  assert.equal(monitor.liveCount(), 2);
+  monitor.noteVisitor();
+  await monitor.pass(30 * SECOND, 5 * SECOND);
+  assert.equal(monitor.liveCount(), 0);
+});
+
+test("a host that drops the request for robots.txt does not make its camera offline", async (t) => {
+  const { servers, config } = await stills(t);
+  servers[0].intercept("robots.txt", (request) => request.socket.destroy());
+  const monitor = await started(t, config);
+  assert.equal(monitor.catalogue().cameras[0].check.checkedAt, null);
+  await lookAtFirst(monitor, PRIORITY.listed);
+  assert.equal(monitor.liveCount(), 1);
+});
+
 test("when no host answers at all, live labels lapse and nothing is called offline", async (t) => {
   const { servers, config } = await stills(t, { hosts: 2 });
   const monitor = await started(t, config, { silenceMs: 1500 });

@@ -32,7 +32,8 @@ function startMonitor(app) {
 }
 
 export default async function webcams(app) {
-  const { catalogue, client, wishFor } = startMonitor(app);
+  const { catalogue, client, wishFor, noteVisitor } = startMonitor(app);
+  app.addHook("onRequest", async () => noteVisitor());
   const towns = openTowns(app.config.dataDir);
   app.addHook("onClose", async () => towns.close());
 

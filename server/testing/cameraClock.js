@@ -16,8 +16,7 @@ export function monitorOnClock(config, options) {
   /** Moves the clock, and resolves when the checks that this starts are done. */
   async function jump(ms) {
     now += ms;
-    for (monitor.step(); monitor.isBusy(); monitor.step())
-      while (monitor.isBusy()) await sleep(1);
+    for (monitor.step(); monitor.isBusy(); monitor.step()) while (monitor.isBusy()) await sleep(1);
   }
 
   return {

@@ -61,10 +61,10 @@ test("longitudes from Rome land where the same datum's from Greenwich do", () =>
 });
 
 test.each([27572, 20790, 2065])(
-  "our .prj for EPSG:%d names its datum as ESRI's does, so that a GIS shifts it",
+  "our .prj for EPSG:%d names its datum and units as ESRI's does, so that a GIS shifts it",
   (code) => {
-    const namesIn = (text) => /GEOGCS\["[^"]*",DATUM\["[^"]*"/.exec(text)[0];
-    expect(namesIn(projectorOf({ definition: `${code}` }).prj)).toBe(namesIn(reference(code).esri));
+    const namesIn = (text) => text.match(/(GEOGCS|DATUM|UNIT)\["[^"]*"/g);
+    expect(namesIn(projectorOf({ definition: `${code}` }).prj)).toEqual(namesIn(reference(code).esri));
   },
 );
 

@@ -1,5 +1,8 @@
+import { systemByCode } from "./catalogue.js";
 import { METHODS } from "./methods.js";
 
+const DEGREE = ["Degree", 0.0174532925199433];
+const GRAD = ["Grad", 0.0157079632679489];
 const UNITS = [
   [1, "Meter"],
   [0.3048, "Foot"],
@@ -15,7 +18,7 @@ function geographicOf({ name, ellipsoid, radius, flattening, meridian, meridianN
     `GCS_${name.replace(/^D_/, "")} ${meridian ? meridianName : ""}`,
     node("DATUM", name, node("SPHEROID", ellipsoid, radius, flattening)),
     node("PRIMEM", meridianName, meridian),
-    node("UNIT", degrees === 1 ? "Degree" : "Grad", (degrees * Math.PI) / 180),
+    node("UNIT", ...(degrees === 1 ? DEGREE : GRAD)),
   );
 }
 
@@ -33,15 +36,19 @@ export function writePrj(system) {
   if (prj) return prj;
   if (!method) return geographicOf(datum, unit);
   const { names, writes, fixed = {} } = METHODS[method];
+  // France's old grids are stated in grads, and PROJ knows them in no other unit.
+  const { unit: degrees } = systemByCode(datum.code);
+  const inOwnUnit = (key, value) =>
+    /^[xyh]_/.test(key) ? +(value / unit).toFixed(5) : +(key === "k_0" ? value : value / degrees).toPrecision(12);
   const stated = statedOf(system);
   const figures = Object.entries(stated)
     .filter(([, value]) => value !== null)
-    .map(([key, value]) => [writes[key], /^[xyh]_/.test(key) ? +(value / unit).toFixed(5) : value]);
+    .map(([key, value]) => [writes[key], inOwnUnit(key, value)]);
   const [size, unitName] = UNITS.find(([metres]) => Math.abs(metres - unit) < 1e-10) ?? [unit, "Unit"];
   return node(
     "PROJCS",
     name,
-    geographicOf(datum, 1),
+    geographicOf(datum, degrees),
     node("PROJECTION", method === "merc" && stated.k_0 ? names[1] : names[0]),
     ...[...figures, ...Object.entries(fixed)].map((pair) => node("PARAMETER", ...pair)),
     node("UNIT", unitName, size),

@@ -30,7 +30,11 @@ program
   .addOption(new Option("--inset <METRES>", "give what lies at least that far from every edge").conflicts("split"))
   .option("--grid <EPSG:N>", "the coordinate system of a file that names none")
   .addOption(new Option("--x-is <AXIS>", "what X is in that grid, where both would fit").choices(["east", "north"]))
-  .option("--to <FILE>", "also write the result: .geojson, .kml, .gpx, .csv, .corners.csv or .zip (Shapefile)")
+  .option(
+    "--to <FILE>",
+    "also write the result: .geojson, .kml, .gpx, .csv, .corners.csv, .zip (Shapefile) or .pdf (plan)",
+  )
+  .addOption(new Option("--paper <SIZE>", "the plan's paper; a4 unless given").choices(["a4", "letter"]))
   .option("--keep-grid", "write a Shapefile in the grid that the file came in, and not in WGS84")
   .option("--json", "print JSON")
   .action(run("measure"));

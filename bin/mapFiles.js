@@ -44,12 +44,13 @@ const isSameFile = (a, b) => {
 };
 
 /** Checks `target` before any work is done, and resolves to `save(measurements, originals)`. */
-export async function prepareOutput(target, { input, keepGrid }) {
+export async function prepareOutput(target, { input, keepGrid, paper }) {
   const { FORMATS } = await import("../src/utils/files/write/formats.js");
   const endings = Object.keys(FORMATS).map((key) => `.${key}`);
   const [ending] = endings.filter((one) => target.toLowerCase().endsWith(one)).sort((a, b) => b.length - a.length);
   if (!ending) throw new UserError(`--to needs a name that ends in one of ${endings.join(", ")}.`);
   if (keepGrid && ending !== ".zip") throw new UserError("--keep-grid is for a Shapefile: give --to FILE.zip.");
+  if (paper && ending !== ".pdf") throw new UserError("--paper is for a plan: give --to FILE.pdf.");
   if (isSameFile(target, input)) throw new UserError(`--to would overwrite ${input}. Give another name.`);
 
   return async (measurements, originals) => {
@@ -59,6 +60,8 @@ export async function prepareOutput(target, { input, keepGrid }) {
       throw new UserError(`${input} has layers in several grids, so --keep-grid cannot choose one.`);
     }
     const options = { title: path.basename(target).slice(0, -ending.length), grid: keepGrid ? grid : undefined };
+    if (ending === ".pdf")
+      Object.assign(options, await (await import("./planOptions.js")).planOptions(measurements, paper));
     const { write } = FORMATS[ending.slice(1)];
     const shapes = grid ? measurements.map((measurement) => ({ ...measurement, grid })) : measurements;
     fs.writeFileSync(target, await about(target, () => write(shapes, options)));

@@ -21,8 +21,9 @@ const read = (file, options) =>
     inspectMapFile(await readInput(file), { fileName: path.basename(file), createId: () => randomUUID(), ...options }),
   );
 
-export default async function measure(file, { json, areas, split, inset, grid, xIs, to, keepGrid }) {
-  const save = (to !== undefined || keepGrid) && (await prepareOutput(to ?? "", { input: file, keepGrid }));
+export default async function measure(file, { json, areas, split, inset, grid, xIs, to, keepGrid, paper }) {
+  const save =
+    (to !== undefined || keepGrid || paper) && (await prepareOutput(to ?? "", { input: file, keepGrid, paper }));
   const options = { linesAsAreas: areas, grid: await chosenGrid(grid, xIs) };
   const { measurements, skipped: skips, trimmed } = await read(file, options);
   const skipped = skips.map(({ name, reason }) => ({ name, reason: SKIPS[reason] }));

@@ -4,6 +4,7 @@ import cors from "@fastify/cors";
 import rateLimit from "@fastify/rate-limit";
 import serveStatic from "@fastify/static";
 import Fastify, { LogController } from "fastify";
+import fonts from "../fonts/routes.js";
 import panoramas from "../panoramas/routes.js";
 import regions from "../regions/routes.js";
 import { keepSetAside } from "../sources/setAside.js";
@@ -63,6 +64,7 @@ export async function createApp(config) {
   await app.register(regions);
   await app.register(webcams);
   await app.register(panoramas);
+  await app.register(fonts);
 
   if (fs.existsSync(config.webDir)) {
     await app.register(serveStatic, {

@@ -24,3 +24,7 @@ export function listEdges(shape, start, count) {
   });
   return edges;
 }
+
+// Rounding first keeps 359.999° from reading as 360.00°.
+export const bearingText = (bearing, format) =>
+  bearing === null ? "—" : `${format.number((Math.round(bearing * 100) % 36_000) / 100, 2)}°`;

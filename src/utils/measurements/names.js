@@ -25,6 +25,13 @@ function cutTo(text, length) {
 export const tidyName = (name) => name.replace(/[\t\n\r]+/g, " ").trim();
 
 export const fitName = (name, length = MAX_NAME_LENGTH) => cutTo(tidyName(name), length).trimEnd();
+
+const LABEL_LENGTH = 24;
+
+/** A name as short as a label on a map must be. */
+export const shortName = (name) =>
+  countCharacters(name) > LABEL_LENGTH ? `${fitName(name, LABEL_LENGTH - 1)}…` : name;
+
 export const fitNotes = (notes) => cutTo(notes, MAX_NOTES_LENGTH);
 
 /** What is wrong with a typed name and notes: { name: "empty" | "long" | null, notes: "long" | null }. */

@@ -5,7 +5,12 @@ import { writeGpx } from "./gpx.js";
 import { writeKml } from "./kml.js";
 import { writeShapefile } from "./shapefile/writeShapefile.js";
 
-/** By the ending of a file's name. `write(measurements, { title, grid })` gives its text or bytes, or a promise of them. */
+const writePlan = async (...given) => (await import("../../plan/writePlan.js")).writePlan(...given);
+
+/**
+ * By the ending of a file's name. `write(measurements, { title, grid, points })` gives its text or bytes, or a promise
+ * of them. A plan takes further options.
+ */
 export const FORMATS = {
   kml: { mimeType: "application/vnd.google-earth.kml+xml", write: writeKml },
   geojson: { mimeType: "application/geo+json", write: writeGeoJson },
@@ -13,4 +18,5 @@ export const FORMATS = {
   csv: { mimeType: "text/csv", write: writeCsv },
   zip: { mimeType: "application/zip", write: writeShapefile },
   "corners.csv": { mimeType: "text/csv", write: writeCorners },
+  pdf: { mimeType: "application/pdf", write: writePlan },
 };

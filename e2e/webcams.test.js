@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
 import { startCameraServer, writeCameraList } from "../server/testing/cameraServer.js";
 import { restingGlobe, tapGlobeAt } from "./support/globe.js";
 import { control, eventually, openTab, seeText, setUpSuite, tapControl } from "./support/suite.js";
@@ -10,7 +11,10 @@ after(() => cameras.close());
 
 const RECORDS = [
   ["Steady bay", cameras.masterUrl("steady")],
-  ["Dying bay", cameras.streamUrl("dying")],
+  [
+    "Dying bay, seen from the roof of the old surf club at the northern end of the long promenade",
+    cameras.streamUrl("dying"),
+  ],
   ["Freezing bay", cameras.streamUrl("freezing")],
   ["Stale bay", cameras.streamUrl("stale")],
   ["Still bay", cameras.stillUrl("still")],
@@ -148,4 +152,29 @@ test("without WebGL the list opens instead of the globe", async () => {
   await openTab(page, "Webcams");
   await seeText(page, "This device cannot draw the globe.");
   await control(page, /^Australia,/).waitFor();
+});
+
+test("a healthy stream that answers each request 3.5 s late is a slow connection, and plays", async () => {
+  const delay = async (route) => {
+    await sleep(3500);
+    await route.continue().catch(() => {});
+  };
+  const page = await watch("Steady bay", { prepare: (tab) => tab.route(`${cameras.url}/steady/*`, delay) });
+  await onStage(page, "Slow connection…").waitFor();
+  await onStage(page, /^(LIVE|Checking…|Camera is offline)$/).waitFor({ timeout: 60_000 });
+  assert.equal(await onStage(page, "Camera is offline").count(), 0);
+});
+
+test("in landscape, the details leave the nearest camera's row free", async (t) => {
+  t.after(() => cameras.revive("dying"));
+  const page = await watch("Dying bay");
+  await page.setViewportSize({ width: 568, height: 320 });
+  cameras.kill("dying");
+  await tapControl(page, "Details and controls");
+  const row = await control(page, /Nearest live camera/).boundingBox();
+  const title = await page
+    .getByText(/^Dying bay/)
+    .last()
+    .boundingBox();
+  assert.ok(row.y + row.height <= title.y, `The row ends at ${row.y + row.height}, and the title is at ${title.y}`);
 });

@@ -2,7 +2,7 @@ import { setConnected } from "@react-native-community/netinfo";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { getOrientationLockAsync, OrientationLock } from "expo-screen-orientation";
 import { livePlayers } from "expo-video";
-import { AppState } from "react-native";
+import { AppState, Linking } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { press } from "../../test/launchApp";
 import { openCamera, openCountries, pass, serveCameras } from "../../test/webcamScreens";
@@ -64,6 +64,33 @@ test("acceptance check 11: an error says that the camera is offline, and offers 
   await press("Test harbour, Nearest live camera · 6.5 km");
   await flow("w2");
   expectOnStage("LIVE");
+});
+
+test("the nearest live camera is video that has not just failed, and Pause leaves the message alone", async () => {
+  Object.assign(cameras[4], { lat: -33.86, lng: 151.21 });
+  await openCamera("Australia", "Test beach");
+  await act(async () => playerOf("w1").stream.fail());
+  expect(screen.getByRole("button", { name: "Pause" })).toBeDisabled();
+  await press(/^Test harbour, Nearest live camera/);
+  await act(async () => playerOf("w2").stream.fail());
+  await stage().findByRole("button", { name: /^Test sample, Nearest live camera/ });
+});
+
+test("Retry has a still checked at once", async () => {
+  const summit = Object.assign(cameras[4], { status: "offline" });
+  await openCamera("Switzerland", "Test summit");
+  fireEvent(stage().getByTestId("webcam-still"), "error", { nativeEvent: {} });
+  fetch.backend.answer("/v1/webcams/w5", ({ retry }) => Object.assign(summit, retry && { status: "live" }));
+  await press("Retry");
+  await pass(100);
+  fireEvent(stage().getByTestId("webcam-still"), "load", { nativeEvent: { source: { width: 4, height: 3 } } });
+  expectOnStage("Still · 7 min ago");
+});
+
+test("the credit opens the camera's own page", async () => {
+  await openCamera("Australia", "Test beach");
+  await press("Source: Local test list", "link");
+  expect(Linking.openURL).toHaveBeenLastCalledWith("http://127.0.0.1/cameras/w1/");
 });
 
 test("a frozen stream goes offline, its replay is not LIVE, and it returns by itself", async () => {

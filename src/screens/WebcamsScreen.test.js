@@ -5,6 +5,7 @@ import { sendFromPage } from "react-native-webview";
 import { launchApp, openTab, press, pressBack, testOnAndroid } from "../../test/launchApp";
 import { openCamera, openCountries, pass, serveCameras } from "../../test/webcamScreens";
 import { localWebcam } from "../services/backend/local/webcams";
+import { restoreFavoriteWebcams } from "../state/webcams/webcamShelfStore";
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse("2026-01-01T12:07:10Z") }));
 afterEach(() => jest.useRealTimers());
@@ -27,7 +28,7 @@ const pickAt = (lat, lng, count) =>
 test("countries show their counts, and each camera says only what is known of it", async () => {
   await openCountries();
   await screen.findByRole("button", { name: "Australia, 2 cameras, 2 live" });
-  await press("Switzerland, 4 cameras, 2 live");
+  await press("Switzerland, 4 cameras, 1 live, 1 still");
   expect(await cardLabels()).toEqual([
     "Test sample, LIVE, Sample, 🇨🇭 Zürich",
     "Test summit, Still · 7 min ago, 🇨🇭 Zürich",
@@ -99,6 +100,47 @@ test("Surprise me plays a live camera, or says that there is none", async () => 
   cameras[0].status = "live";
   await press("Surprise me");
   expect(await screen.findByTestId("video-view")).toBeOnTheScreen();
+});
+
+test("a filter finds favorites far down the list, and one that has left the catalogue is named as that", async () => {
+  const cameras = Array.from({ length: 60 }, (_, n) => localWebcam(`c${n}`, `Test ${n}`));
+  serveCameras(cameras).at(-1).category = "beach";
+  await openCountries();
+  await act(() => restoreFavoriteWebcams(["gone"]));
+  await press("Favorite cameras");
+  await screen.findByText("No longer listed: 1");
+  expect(screen.queryByText(/Try other words/)).toBeNull();
+  await press("Remove from this list");
+  await screen.findByText(/Tap the heart/);
+
+  await press("Beach", "checkbox");
+  await act(() => restoreFavoriteWebcams(cameras.map(({ id }) => id)));
+  expect(await cardTitles()).toEqual(["Test 59"]);
+});
+
+test("the globe and Surprise me keep to the chosen country and its search", async () => {
+  await openCountries();
+  await press(/^Switzerland/);
+  fireEvent.changeText(screen.getByLabelText("Search this list"), "summit");
+  await press("Show on globe");
+  await pass(500);
+  expect(lastRequest("/v1/webcams/globe")).toMatchObject({ country: "CH", text: "summit" });
+  await press("summit", "checkbox");
+  await pass(500);
+  await press("Surprise me");
+  await screen.findByTestId("current-camera");
+  const surprise = fetch.backend.requests.find(({ params }) => params.shuffle).params;
+  expect([surprise.country, surprise.text]).toEqual(["CH", undefined]);
+});
+
+test("a thumbnail that arrives late shows within seconds", async () => {
+  const [camera] = serveCameras([localWebcam("a", "Test pier")]);
+  await openCountries();
+  await press(/^Australia/);
+  await cardTitles();
+  camera.thumbnailUrl += "?v=0.1";
+  await pass(7000);
+  expect(screen.UNSAFE_queryAllByProps({ source: camera.thumbnailUrl })).not.toHaveLength(0);
 });
 
 test("a camera picked on the globe shows its place and local time, and plays", async () => {

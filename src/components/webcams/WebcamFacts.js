@@ -5,15 +5,15 @@ import LocalTime from "./LocalTime";
 import { useWebcamLabels } from "./useWebcamLabels";
 
 /** A camera's title, place and local time. */
-export default function WebcamFacts({ camera, titleVariant = "strong", children }) {
+export default function WebcamFacts({ camera, titleVariant = "strong", lines = 2, children }) {
   const { t } = useTranslation();
   const { place, time, timeIcon } = useWebcamLabels(camera);
   return (
     <View className="flex-1 gap-0.5">
-      <AppText variant={titleVariant} numberOfLines={2}>
+      <AppText variant={titleVariant} numberOfLines={lines}>
         {camera.title}
       </AppText>
-      <AppText variant="caption" numberOfLines={2}>
+      <AppText variant="caption" numberOfLines={lines}>
         {place}
       </AppText>
       {time && <LocalTime text={t("webcams.localTime", { time })} icon={timeIcon} />}

@@ -5,6 +5,7 @@ import { getJson } from "./client";
 import { COUNT, COUNTRY_CODE } from "./fields";
 
 const PAGE_SIZE = 48;
+const IDS_PER_REQUEST = 200;
 
 const Address = v.pipe(v.string(), v.regex(/^https?:\/\//i));
 const Time = v.nullable(v.pipe(v.string(), v.isoTimestamp()));
@@ -23,6 +24,7 @@ const Webcam = v.object({
   changedAt: Time,
   tags: v.array(v.string()),
   credit: v.nullable(v.string()),
+  pageUrl: v.nullish(Address),
   place: v.nullable(v.string()),
   timeZone: v.string(),
 });
@@ -31,6 +33,7 @@ const Country = v.object({
   countryCode: COUNTRY_CODE,
   total: COUNT,
   live: COUNT,
+  stills: v.optional(COUNT, 0),
   ...POINT,
 });
 
@@ -44,23 +47,28 @@ const Markers = v.pipe(
 
 const getWebcams = (params, signal) => getJson("/v1/webcams", { params, schema: v.array(Webcam), signal });
 
+// All at once, since a filter may leave nothing of the first page.
+async function getByIds(ids, params, signal) {
+  const requests = [];
+  for (let from = 0; from < ids.length; from += IDS_PER_REQUEST) {
+    const wanted = ids.slice(from, from + IDS_PER_REQUEST).join();
+    requests.push(getWebcams({ ...params, ids: wanted, limit: IDS_PER_REQUEST }, signal));
+  }
+  const found = new Map((await Promise.all(requests)).flat().map((camera) => [camera.id, camera]));
+  return ids.flatMap((id) => found.get(id) ?? []);
+}
+
 /** Resolves to `{ cameras, next }`, where `next` is the query for the page after, or null. `ids` keep their order. */
 export async function listWebcams(query, signal) {
   const { ids, offset = 0, ...params } = query;
-  const next = { ...query, offset: offset + PAGE_SIZE };
-  if (!ids) {
-    const cameras = await getWebcams({ ...params, offset, limit: PAGE_SIZE }, signal);
-    return { cameras, next: cameras.length === PAGE_SIZE ? next : null };
-  }
-  const wanted = ids.slice(offset, next.offset);
-  const cameras =
-    wanted.length > 0 ? await getWebcams({ ...params, ids: wanted.join(), limit: PAGE_SIZE }, signal) : [];
-  cameras.sort((a, b) => wanted.indexOf(a.id) - wanted.indexOf(b.id));
-  return { cameras, next: next.offset < ids.length ? next : null };
+  if (ids) return { cameras: await getByIds(ids, params, signal), next: null };
+  const cameras = await getWebcams({ ...params, offset, limit: PAGE_SIZE }, signal);
+  return { cameras, next: cameras.length === PAGE_SIZE ? { ...query, offset: offset + PAGE_SIZE } : null };
 }
 
-/** Asking for one camera also makes the backend check it first. */
-export const getWebcam = (id, signal) => getJson(`/v1/webcams/${encodeURIComponent(id)}`, { schema: Webcam, signal });
+/** Asking for one camera also makes the backend check it first. With `params` of `{ retry: 1 }`, it answers after that. */
+export const getWebcam = (id, signal, params) =>
+  getJson(`/v1/webcams/${encodeURIComponent(id)}`, { params, schema: Webcam, signal });
 
 export const listWebcamCountries = (params, signal) =>
   getJson("/v1/webcams/countries", { params, schema: v.array(Country), signal });

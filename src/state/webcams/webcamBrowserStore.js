@@ -19,10 +19,14 @@ const set = useWebcamBrowserStore.setState;
 
 export const useFilterQuery = () => filterQuery(useWebcamBrowserStore((state) => state.filters));
 
-export const useChosenCountry = () => useWebcamBrowserStore((state) => state.section?.countryCode);
+const useChosenCountry = () => useWebcamBrowserStore((state) => state.section?.countryCode);
 
 /** The globe shows the cameras that the open country's list does. */
-export const useGlobeQuery = () => ({ ...useFilterQuery(), country: useChosenCountry() });
+export function useGlobeQuery() {
+  const country = useChosenCountry();
+  const text = useWebcamBrowserStore((state) => (country ? state.text.trim() : ""));
+  return { ...useFilterQuery(), country, text };
+}
 
 export const showView = (view) => set({ view });
 export const giveUpGlobe = () => set({ hasGlobe: false, view: "list" });

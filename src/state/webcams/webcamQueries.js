@@ -1,11 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 import { getWebcam, getWebcamMarkers, listWebcamCountries, listWebcams } from "../../services/backend/webcams";
 import { nearQuery, withoutRepeats } from "../../utils/webcams/queries";
 import { useNetworkStore } from "../app/networkStore";
 import { useIsInForeground } from "../app/useIsInForeground";
+import { hasJustFailed } from "./failedWebcamsStore";
 
 const LIST_REFRESH_MS = 20_000;
+const LONGEST_REFRESH_MS = 60_000;
+// Opening a list has its cameras checked and their thumbnails made, and a late thumbnail comes under a new address.
+const FIRST_LOOK = { refreshMs: 6000, answers: 3 };
 const MARKER_REFRESH_MS = 60_000;
 const WATCH_REFRESH_MS = 4000;
 // A stream that has just opened is not called live until the backend has checked it again.
@@ -40,7 +44,10 @@ export const useWebcamList = (query) =>
       getNextPageParam: (page) => page.next,
       select: joinPages,
       // A refresh fetches every loaded page again.
-      refetchInterval: ({ state }) => LIST_REFRESH_MS * (state.data?.pages.length ?? 1),
+      refetchInterval: ({ state }) =>
+        state.dataUpdateCount < FIRST_LOOK.answers && !state.error
+          ? FIRST_LOOK.refreshMs
+          : Math.min(LIST_REFRESH_MS * (state.data?.pages.length ?? 1), LONGEST_REFRESH_MS),
     }),
   );
 
@@ -67,12 +74,14 @@ export const useWebcamMarkers = (query, isEnabled) =>
 
 /**
  * Follows a camera closely. Gives it with its latest status and picture; the same as `verdict`, but only while the
- * backend answers; and otherwise the `failure`'s reason.
+ * backend answers; and otherwise the `failure`'s reason. `recheck()` has the backend check it at once.
  */
 export function useFreshWebcam(camera) {
+  const client = useQueryClient();
+  const queryKey = ["webcams", "one", camera.id];
   const { data, error, isFetchedAfterMount, isPaused } = useQuery({
     ...useFreshWhileSeen(),
-    queryKey: ["webcams", "one", camera.id],
+    queryKey,
     queryFn: ({ signal }) => getWebcam(camera.id, signal),
     refetchInterval: ({ state }) =>
       camera.media === "video" && !state.error && state.dataUpdateCount < OPENING.answers
@@ -81,11 +90,28 @@ export function useFreshWebcam(camera) {
     gcTime: 0,
   });
   const isPresent = isFetchedAfterMount && !error && !isPaused;
-  return { camera: data ?? camera, verdict: isPresent ? data : undefined, failure: error?.reason };
+
+  async function recheck() {
+    // If the backend is the one that fails, the next refresh says so.
+    const checked = await getWebcam(camera.id, undefined, { retry: 1 }).catch(() => null);
+    if (checked && client.getQueryState(queryKey)) client.setQueryData(queryKey, checked);
+  }
+  return { camera: data ?? camera, verdict: isPresent ? data : undefined, failure: error?.reason, recheck };
 }
 
-/** The live camera nearest to `camera`, or undefined. A road camera is offered only in place of another. */
-export function useNearestLiveWebcam(camera) {
-  const query = { ...nearQuery(camera), status: "live", roads: camera.tags.includes("road") ? null : 0 };
-  return useWebcamList(query).data?.cameras.find(({ id }) => id !== camera.id);
+/** The working cameras around `camera`, nearest first. Road cameras are offered only beside another. */
+export function useWebcamsAround(camera, media = null) {
+  const query = { ...nearQuery(camera), status: "live", media, roads: camera.tags.includes("road") ? null : 0 };
+  return useWebcamList(query).data?.cameras.filter(({ id }) => id !== camera.id && !hasJustFailed(id)) ?? [];
+}
+
+/** Those of `ids` that the catalogue no longer has, or undefined until that is known. */
+export function useGoneWebcams(ids) {
+  const { data } = useQuery({
+    ...useFreshWhileSeen(),
+    queryKey: ["webcams", "gone", ids],
+    queryFn: ({ signal }) => listWebcams({ ids }, signal),
+  });
+  const listed = new Set(data?.cameras.map(({ id }) => id));
+  return data && ids.filter((id) => !listed.has(id));
 }

@@ -32,3 +32,9 @@ export async function restoreFavoriteWebcams(ids) {
   if (!isWritten) throw new Error("The favorite cameras were not written");
   return added;
 }
+
+/** Takes `ids` off the list of "favorites" or "recent" cameras. */
+export function forgetWebcams(kind, ids) {
+  const field = kind === "favorites" ? "favoriteIds" : "recentIds";
+  return shelf.update({ [field]: useWebcamShelfStore.getState()[field].filter((id) => !ids.includes(id)) });
+}

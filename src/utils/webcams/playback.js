@@ -1,27 +1,37 @@
 export const STALL_MS = 1500;
 export const GIVE_UP_MS = 10_000;
-// A frozen playlist replays its last three segments to each new player. Unbroken play beyond this outlasts them.
-export const PROOF_S = 45;
+// A frozen playlist replays its last three segments to each new player, and they may be half a minute long each.
+export const PROOF_S = 120;
+// A line is slow when one answer takes this long. A first picture takes several answers in a row.
+const SLOW_ANSWER_MS = 1000;
+const ANSWERS_PER_PICTURE = 6;
 // A larger step between two reports is a jump to the live edge.
 const LONGEST_STEP_S = 2;
 
 /**
- * `phase` is "connecting", "live", "checking" (moving, but perhaps a replay), "recording", "buffering", "paused" or
- * "offline". `attempt` numbers the player that should exist, and is null when none should.
+ * `phase` is "connecting", "live", "checking" (moving, but perhaps a replay), "recording", "buffering", "slow" (no
+ * picture, but data arrives), "paused" or "offline". `attempt` numbers the player that should exist, and is null when none should.
  */
 export const BEFORE_PLAYBACK = { phase: "connecting", attempt: null, hasFrame: false };
+
+/** Whether a player exists, and waits for its picture. */
+export const isWaiting = ({ phase, attempt }) =>
+  attempt !== null && ["connecting", "buffering", "slow", "offline"].includes(phase);
 
 /** Decides what a stream's viewer may be told, from its player's reports and the backend's verdicts. */
 export function createPlayback(onChange) {
   let state = BEFORE_PLAYBACK;
   let attempts = 0;
   let lastTime;
+  let lastBuffered;
   let playedS = 0;
   // Undefined until the backend has answered.
   let lastCheck;
   let isConfirmed = false;
+  let isRefuted = false;
   let stallTimer;
   let giveUpTimer;
+  let giveUpAt = 0;
 
   function set(changes) {
     if (Object.keys(changes).every((name) => changes[name] === state[name])) return;
@@ -41,11 +51,22 @@ export function createPlayback(onChange) {
     set({ phase: "offline", attempt: null, hasFrame: false });
   }
 
+  function giveUpIn(ms) {
+    clearTimeout(giveUpTimer);
+    giveUpTimer = setTimeout(fail, ms);
+    giveUpAt = Date.now() + ms;
+  }
+
+  function waitLonger(ms) {
+    if (state.attempt === null || state.phase === "paused") return;
+    giveUpIn(Math.max(ms, giveUpAt - Date.now()));
+  }
+
   function connect(phase) {
     stop();
-    lastTime = undefined;
+    [lastTime, lastBuffered] = [undefined, 0];
     playedS = 0;
-    giveUpTimer = setTimeout(fail, GIVE_UP_MS);
+    giveUpIn(GIVE_UP_MS);
     set({ phase, attempt: ++attempts, hasFrame: false });
   }
 
@@ -57,15 +78,30 @@ export function createPlayback(onChange) {
     playedS += step;
     stop();
     stallTimer = setTimeout(() => set({ phase: "buffering" }), STALL_MS);
-    giveUpTimer = setTimeout(fail, GIVE_UP_MS);
-    const phase = isConfirmed || playedS >= PROOF_S ? "live" : "checking";
+    giveUpIn(GIVE_UP_MS);
+    const phase = isConfirmed || (playedS >= PROOF_S && !isRefuted) ? "live" : "checking";
     set({ phase: isLive ? phase : "recording", hasFrame: true });
+  }
+
+  function reportBuffered(position) {
+    const hasGrown = position > lastBuffered;
+    lastBuffered = position;
+    if (!hasGrown) return;
+    waitLonger(GIVE_UP_MS);
+    if (state.phase === "buffering") set({ phase: "slow" });
+  }
+
+  function reportAnswer(delayMs) {
+    if (delayMs < SLOW_ANSWER_MS || !isWaiting(state)) return;
+    waitLonger(GIVE_UP_MS + ANSWERS_PER_PICTURE * delayMs);
+    if (state.phase !== "offline") set({ phase: "slow" });
   }
 
   // The first answer tells of a check from before, since which the camera may have frozen. Only a later check counts.
   function reportVerdict({ status, checkedAt }) {
     const isNew = lastCheck !== undefined && checkedAt !== undefined && checkedAt !== lastCheck;
     lastCheck = checkedAt;
+    if (status) isRefuted = status === "offline" && checkedAt !== null;
     if (!isNew) return;
     isConfirmed = status === "live";
     // The offline message stays until the picture moves, so that a failed try does not make it flicker.
@@ -73,6 +109,7 @@ export function createPlayback(onChange) {
   }
 
   function pause() {
+    if (state.phase === "offline") return fail();
     stop();
     set({ phase: "paused" });
   }
@@ -86,6 +123,10 @@ export function createPlayback(onChange) {
     reportFrame: () => set({ hasFrame: state.attempt !== null }),
     reportError: () => state.phase !== "paused" && fail(),
     reportTime,
+    /** Takes the time up to which the player holds data. */
+    reportBuffered,
+    /** Takes how long the camera took to answer one request. */
+    reportAnswer,
     /** Takes the backend's answers about this camera, and an empty one while it gives none. */
     reportVerdict,
     pause,

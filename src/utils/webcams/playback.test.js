@@ -107,3 +107,46 @@ test("a pause runs no timer and ignores its player", () => {
   expect(state.phase).toBe("paused");
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test("a frozen stream of 20 s segments is never live, with the backend's verdict or without it", () => {
+  playback.open();
+  play(60);
+  expect(state.phase).toBe("checking");
+  playback.reportVerdict({ status: "offline", checkedAt: "second" });
+  playback.reportVerdict({});
+  play(PROOF_S);
+  expect(state.phase).toBe("checking");
+});
+
+test("a camera that answers slowly is waited for, and one that answers at once with no picture is not", () => {
+  jest.advanceTimersByTime(5000);
+  playback.reportAnswer(3500);
+  jest.advanceTimersByTime(20_000);
+  expect(state.phase).toBe("slow");
+  play(1);
+  expect(state.phase).toBe("live");
+
+  playback.open();
+  playback.reportAnswer(40);
+  jest.advanceTimersByTime(GIVE_UP_MS);
+  expect(state.phase).toBe("offline");
+});
+
+test("a stall is a slow connection for as long as data arrives", () => {
+  play(1);
+  for (let buffered = 2; buffered < 7; buffered++) {
+    jest.advanceTimersByTime(7000);
+    playback.reportBuffered(buffered);
+    expect(state.phase).toBe("slow");
+  }
+  jest.advanceTimersByTime(7000);
+  playback.reportBuffered(6);
+  jest.advanceTimersByTime(3000);
+  expect(state.phase).toBe("offline");
+});
+
+test("an offline stream stays offline through a pause", () => {
+  playback.reportError();
+  playback.pause();
+  expect(state.phase).toBe("offline");
+});

@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslation } from "../../../state/app/languageStore";
 import {
   closeSection,
+  searchWebcams,
   showView,
   toggleCategory,
-  useChosenCountry,
+  useGlobeQuery,
   useWebcamBrowserStore,
 } from "../../../state/webcams/webcamBrowserStore";
 import { scaled } from "../../../theme/scale";
@@ -30,7 +31,7 @@ export default function BrowserHeader({ onLayout }) {
   const view = useWebcamBrowserStore((state) => state.view);
   const hasGlobe = useWebcamBrowserStore((state) => state.hasGlobe);
   const filters = useWebcamBrowserStore((state) => state.filters);
-  const country = useChosenCountry();
+  const { country, text } = useGlobeQuery();
   const [showFilters, setShowFilters] = useState(false);
   const switchedOn = FILTER_SWITCHES.filter(({ name }) => filters[name]).length;
   const views = [
@@ -67,6 +68,9 @@ export default function BrowserHeader({ onLayout }) {
       <ChipRow>
         {country && view === "globe" && (
           <Chip title={countryName(country)} icon="close" isChosen onPress={closeSection} />
+        )}
+        {Boolean(text) && view === "globe" && (
+          <Chip title={text} icon="close" isChosen onPress={() => searchWebcams("")} />
         )}
         {WEBCAM_CATEGORIES.map((category) => (
           <Chip

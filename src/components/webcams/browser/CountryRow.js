@@ -11,9 +11,10 @@ export default memo(function CountryRow({ country, isFirst, isLast }) {
   const { t } = useTranslation();
   const total = t("webcams.cameras", { count: country.total });
   const live = t("webcams.liveCount", { count: country.live });
+  const stills = country.stills > 0 && t("webcams.stillCount", { count: country.stills });
   return (
     <ListRow
-      label={`${country.name}, ${total}, ${live}`}
+      label={[country.name, total, live, stills].filter(Boolean).join(", ")}
       title={country.name}
       detail={
         <>
@@ -24,6 +25,7 @@ export default memo(function CountryRow({ country, isFirst, isLast }) {
               {live}
             </AppText>
           )}
+          {stills && ` · ${stills}`}
         </>
       }
       leading={

@@ -2,7 +2,7 @@ import LongList from "../../common/LongList";
 import QueryStatus from "../../common/QueryStatus";
 
 /** The cameras of a `useWebcamList`, fetching on as its end comes near, with its loading and failed states. */
-export default function PagedList({ list, empty, ...props }) {
+export default function PagedList({ list, empty, footer, ...props }) {
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = list;
   return (
     <LongList
@@ -12,7 +12,9 @@ export default function PagedList({ list, empty, ...props }) {
       onEndReachedThreshold={2}
       onEndReached={() => hasNextPage && !isFetching && !isFetchNextPageError && fetchNextPage()}
       ListEmptyComponent={data ? empty : <QueryStatus query={list} />}
-      ListFooterComponent={data && hasNextPage ? <QueryStatus query={{ ...list, refetch: fetchNextPage }} /> : null}
+      ListFooterComponent={
+        data && hasNextPage ? <QueryStatus query={{ ...list, refetch: fetchNextPage }} /> : footer || null
+      }
       {...props}
     />
   );

@@ -9,6 +9,7 @@ import AppText from "../../common/AppText";
 import LocationNeeded from "../../common/LocationNeeded";
 import RoundButton from "../../common/RoundButton";
 import StatusMessage from "../../common/StatusMessage";
+import ShelfGrid from "./ShelfGrid";
 import WebcamGrid from "./WebcamGrid";
 
 const SHELF_ICONS = { favorites: "heart-outline", recent: "time-outline" };
@@ -45,5 +46,6 @@ export default function SectionGrid({ section }) {
       </ScrollView>
     );
   }
+  if (query?.ids) return <ShelfGrid kind={kind} query={query} header={header} />;
   return <WebcamGrid query={query} origin={origin} header={header} />;
 }

@@ -8,7 +8,7 @@ import NoCameras from "./NoCameras";
 import PagedList from "./PagedList";
 import WebcamCard from "./WebcamCard";
 
-export default function WebcamGrid({ query, origin, header, empty = <NoCameras /> }) {
+export default function WebcamGrid({ query, origin, header, footer, empty = <NoCameras /> }) {
   const list = useWebcamList(query);
   const watch = useWatchWebcam();
   const open = useSteadyCallback((camera) => watch(camera, list.data));
@@ -19,6 +19,7 @@ export default function WebcamGrid({ query, origin, header, empty = <NoCameras /
       testID="webcam-grid"
       list={list}
       empty={empty}
+      footer={footer}
       numColumns={columns}
       columnWrapperStyle={{ paddingHorizontal: scaled(10) }}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: scaled(10) }}

@@ -1,8 +1,8 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useNetworkStore } from "../../../state/app/networkStore";
 import { useSettingsStore } from "../../../state/app/settingsStore";
-import { useNearestLiveWebcam } from "../../../state/webcams/webcamQueries";
+import { useWebcamsAround } from "../../../state/webcams/webcamQueries";
 import { scaled } from "../../../theme/scale";
 import { COLORS } from "../../../theme/tokens";
 import { metersBetween } from "../../../utils/geo/geodesic";
@@ -18,13 +18,17 @@ export default function OfflineMessage({ camera, backendFailure, onRetry, onWatc
   const { t, format } = useTranslation();
   const isOnline = useNetworkStore((state) => state.isOnline);
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
-  const nearest = useNearestLiveWebcam(camera);
+  const [nearest] = useWebcamsAround(camera, "video");
+  const { width, height } = useWindowDimensions();
+  const isWide = width > height;
   const ownTrouble = isOnline ? backendFailure : "offline";
+  const detail =
+    nearest && `${t("webcams.nearestLive")} · ${format.travel(metersBetween(camera, nearest), lengthUnit)}`;
   return (
-    <GlassPanel style={{ width: "100%", maxWidth: scaled(340), flexShrink: 1 }}>
+    <GlassPanel style={{ width: "100%", maxWidth: scaled(isWide ? 520 : 340), flexShrink: 1 }}>
       <ScrollView style={{ flexGrow: 0 }}>
-        <View className="gap-3 p-4">
-          <View role="alert" className="flex-row items-center justify-center gap-2">
+        <View className={isWide ? "flex-row items-center justify-between gap-3 px-4 py-2" : "gap-3 p-4"}>
+          <View role="alert" className="shrink flex-row items-center justify-center gap-2">
             <Icon name={ownTrouble ? "cloud-offline" : "videocam-off"} color={COLORS.subtle} />
             <AppText variant="section" className="shrink">
               {t(ownTrouble ? `common.${ownTrouble}` : "webcams.offline")}
@@ -35,11 +39,11 @@ export default function OfflineMessage({ camera, backendFailure, onRetry, onWatc
         {isOnline && nearest && (
           <ListRow
             title={nearest.title}
-            detail={`${t("webcams.nearestLive")} · ${format.travel(metersBetween(camera, nearest), lengthUnit)}`}
+            detail={detail}
             leading={<Thumbnail camera={nearest} className="h-12 w-16 rounded-segment" />}
             trailing={<Icon name="play" size={16} color={COLORS.action} />}
             onPress={() => onWatch(nearest)}
-            className="border-t border-divider py-3"
+            className="border-t border-divider py-2"
           />
         )}
       </ScrollView>

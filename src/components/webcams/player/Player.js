@@ -12,6 +12,7 @@ import Pager from "./Pager";
 import PlayerPanel from "./PlayerPanel";
 import { layOutStage, StageLayout } from "./stageLayout";
 import { useFullScreen } from "./useFullScreen";
+import { useOutcomes } from "./useOutcomes";
 import { usePreload } from "./usePreload";
 
 /** Plays a `useWebcamQueue`. In landscape or full screen the picture fills the window, and a tap shows the panel. */
@@ -23,7 +24,8 @@ export default function Player({ queue }) {
   const isFocused = useIsFocused();
   const isSeen = useIsInForeground() && isFocused;
   const { id } = queue.cameras[queue.index];
-  const { preloadStep, preloadAhead, preloadToward } = usePreload(id, queue.direction);
+  const [outcomes, onOutcome] = useOutcomes();
+  const { preloadStep, preloadToward } = usePreload(id, queue.direction, id in outcomes);
   const [isFullScreen, toggleFullScreen] = useFullScreen();
   const [isMuted, setIsMuted] = useState(true);
   const [pausedId, setPausedId] = useState(null);
@@ -31,6 +33,7 @@ export default function Player({ queue }) {
   const [panelHeight, setPanelHeight] = useState(0);
   const isWide = width > height;
   const isFilling = isWide || isFullScreen;
+  const hasPanel = !isFilling || isPanelCalled;
   const isPaused = pausedId === id;
   if (pausedId !== null && !isPaused) setPausedId(null);
   const sides = { paddingLeft: insets.left + scaled(16), paddingRight: insets.right + scaled(16) };
@@ -43,7 +46,7 @@ export default function Player({ queue }) {
       isMuted={isMuted || step !== 0}
       isPaused={camera.id === pausedId}
       onBlocked={() => step === 0 && setPausedId(id)}
-      onSettled={preloadAhead}
+      onOutcome={onOutcome}
       onWatch={queue.detour}
     />
   );
@@ -51,7 +54,7 @@ export default function Player({ queue }) {
   return (
     <View className="flex-1 justify-between bg-space">
       {isFocused && <StatusBar style="light" hidden={isFilling} />}
-      <StageLayout value={layOutStage({ width, height, insets, panelHeight, isFilling })}>
+      <StageLayout value={layOutStage({ width, height, insets, panelHeight: hasPanel ? panelHeight : 0, isFilling })}>
         <Pager
           items={queue.cameras}
           index={queue.index}
@@ -85,7 +88,7 @@ export default function Player({ queue }) {
           onPress={toggleFullScreen}
         />
       </View>
-      {(!isFilling || isPanelCalled) && (
+      {hasPanel && (
         <View
           pointerEvents="box-none"
           onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
@@ -97,6 +100,7 @@ export default function Player({ queue }) {
             isWide={isWide}
             isMuted={isMuted}
             isPaused={isPaused}
+            hasFailed={outcomes[id] === "failed"}
             onToggleMuted={() => setIsMuted(!isMuted)}
             onTogglePaused={() => setPausedId(isPaused ? null : id)}
           />

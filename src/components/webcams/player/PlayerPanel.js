@@ -4,13 +4,13 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { toggleFavoriteWebcam, useWebcamShelfStore } from "../../../state/webcams/webcamShelfStore";
 import { classes } from "../../../theme/classes";
 import { COLORS } from "../../../theme/tokens";
-import AppText from "../../common/AppText";
 import GlassPanel from "../../common/GlassPanel";
 import RoundButton from "../../common/RoundButton";
 import WebcamFacts from "../WebcamFacts";
+import Credit from "./Credit";
 
 /** What is playing, and its controls: in two rows, or side by side when `isWide`. */
-export default function PlayerPanel({ queue, isWide, isMuted, isPaused, onToggleMuted, onTogglePaused }) {
+export default function PlayerPanel({ queue, isWide, isMuted, isPaused, hasFailed, onToggleMuted, onTogglePaused }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { cameras, index, move } = queue;
@@ -19,19 +19,19 @@ export default function PlayerPanel({ queue, isWide, isMuted, isPaused, onToggle
   const isVideo = camera.media === "video";
   const place = { name: camera.title, lat: camera.lat, lng: camera.lng };
 
+  const credit = Boolean(camera.credit) && (
+    <Credit camera={camera} className={isWide ? "max-w-40 pl-2" : "-mb-3 -mt-1"} />
+  );
   const stepButton = (step, icon, label) => (
     <RoundButton icon={icon} label={t(label)} isDisabled={!cameras[index + step]} onPress={() => move(step)} />
   );
   return (
     <GlassPanel className={isWide ? "flex-row items-center gap-2 pr-2" : undefined}>
       <View className={classes("flex-row items-start py-3 pl-4 pr-1", isWide && "flex-1 items-center py-2")}>
-        <WebcamFacts camera={camera} titleVariant={isWide ? "strong" : "section"}>
-          {Boolean(camera.credit) && (
-            <AppText variant="tiny" className="font-regular">
-              {t("webcams.credit", { credit: camera.credit })}
-            </AppText>
-          )}
+        <WebcamFacts camera={camera} titleVariant={isWide ? "strong" : "section"} lines={isWide ? 1 : 2}>
+          {!isWide && credit}
         </WebcamFacts>
+        {isWide && credit}
         <RoundButton
           icon={isFavorite ? "heart" : "heart-outline"}
           color={isFavorite ? COLORS.dangerBright : COLORS.ink}
@@ -56,7 +56,7 @@ export default function PlayerPanel({ queue, isWide, isMuted, isPaused, onToggle
           icon={isPaused ? "play" : "pause"}
           look="filled"
           label={t(isPaused ? "webcams.play" : "webcams.pause")}
-          isDisabled={!isVideo}
+          isDisabled={!isVideo || hasFailed}
           onPress={onTogglePaused}
         />
         {stepButton(1, "play-skip-forward", "webcams.next")}

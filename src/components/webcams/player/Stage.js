@@ -3,18 +3,18 @@ import { useContext } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { COLORS, MOTION } from "../../../theme/tokens";
 import BadgeRow from "../BadgeRow";
-import Thumbnail from "../Thumbnail";
 import { useWebcamLabels } from "../useWebcamLabels";
 import { StageLayout } from "./stageLayout";
 
 /**
  * One page of the player: the picture (`children`) with its badges, over a soft copy of the thumbnail.
- * The thumbnail covers the picture until `hasPicture`. `standing` is what the badge says; null says nothing.
+ * A thumbnail is cropped, so it stands in only as a blur, until `hasPicture`.
+ * `standing` is what the badge says; null says nothing.
  */
 export default function Stage({ camera, standing, hasPicture = false, message, children }) {
   const { frame, room, badgeInset } = useContext(StageLayout);
   const { badges } = useWebcamLabels(camera, standing ?? "connecting");
-  const isWaiting = standing === "connecting" || standing === "buffering";
+  const isWaiting = ["connecting", "buffering", "slow"].includes(standing);
   return (
     <View className="flex-1 overflow-hidden bg-space">
       <Image
@@ -27,7 +27,15 @@ export default function Stage({ camera, standing, hasPicture = false, message, c
       />
       <View pointerEvents="none" className="absolute items-center justify-center bg-black" style={frame}>
         {children}
-        {!hasPicture && <Thumbnail camera={camera} className="absolute inset-0" />}
+        {!hasPicture && (
+          <Image
+            source={camera.thumbnailUrl}
+            blurRadius={6}
+            cachePolicy="memory"
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {message && <View className="absolute inset-0 bg-backdrop" />}
         {isWaiting && (
           <View className="rounded-full bg-smoke p-4">

@@ -6,37 +6,43 @@ import { standingOf } from "../../../utils/webcams/labels";
 import { GIVE_UP_MS } from "../../../utils/webcams/playback";
 import OfflineMessage from "./OfflineMessage";
 import Stage from "./Stage";
+import { useReportOutcome } from "./useOutcomes";
+
+/** `load` is "loading", "late", "loaded" or "failed". */
+function standingFrom(load, camera, verdict) {
+  if (load === "loading") return "connecting";
+  // The backend has the picture, so it is on its way.
+  if (load === "late") return verdict?.status === "live" ? "slow" : "offline";
+  return load === "failed" || standingOf(camera) === "offline" ? "offline" : "still";
+}
 
 /** The picture's address changes when the picture does, so following the camera is what refreshes it. */
-export default function StillPage({ camera, isCurrent, onSettled, ...offline }) {
+export default function StillPage({ camera, verdict, recheck, isCurrent, onOutcome, ...offline }) {
   const [attempt, setAttempt] = useState(0);
-  const [outcome, setOutcome] = useState(null);
-  const standing = standingOf(camera);
-  const isOffline = outcome === "failed" || (outcome === "loaded" && standing === "offline");
+  const [load, setLoad] = useState("loading");
+  const [isRechecking, setIsRechecking] = useState(false);
+  const standing = isRechecking ? "connecting" : standingFrom(load, camera, verdict);
+  useReportOutcome(camera.id, { offline: "failed", still: "showing" }[standing], onOutcome);
 
   useEffect(() => {
-    if (outcome) return undefined;
-    const timer = setTimeout(setOutcome, GIVE_UP_MS, "failed");
+    if (load !== "loading") return undefined;
+    const timer = setTimeout(setLoad, GIVE_UP_MS, "late");
     return () => clearTimeout(timer);
-  }, [outcome]);
+  }, [load]);
 
-  useEffect(() => {
-    if (isCurrent && outcome) onSettled();
-  }, [isCurrent, outcome, onSettled]);
-
-  function handleRetry() {
-    setOutcome(null);
+  async function handleRetry() {
+    setIsRechecking(true);
+    await recheck();
+    setIsRechecking(false);
+    setLoad("loading");
     setAttempt(attempt + 1);
   }
 
-  const message = isCurrent && isOffline && <OfflineMessage camera={camera} onRetry={handleRetry} {...offline} />;
+  const message = isCurrent && standing === "offline" && (
+    <OfflineMessage camera={camera} onRetry={handleRetry} {...offline} />
+  );
   return (
-    <Stage
-      camera={camera}
-      standing={isOffline ? "offline" : outcome ? "still" : "connecting"}
-      hasPicture={outcome === "loaded"}
-      message={message}
-    >
+    <Stage camera={camera} standing={standing} hasPicture={load === "loaded"} message={message}>
       <Image
         key={attempt}
         testID="webcam-still"
@@ -46,8 +52,8 @@ export default function StillPage({ camera, isCurrent, onSettled, ...offline }) 
         loading="eager"
         transition={MOTION.fadeMs}
         accessibilityLabel={camera.title}
-        onLoad={() => setOutcome("loaded")}
-        onError={() => setOutcome("failed")}
+        onLoad={() => setLoad("loaded")}
+        onError={() => setLoad("failed")}
         style={StyleSheet.absoluteFill}
       />
     </Stage>

@@ -19,7 +19,10 @@ export default function StreamView({ uri, playback, isMuted, isPaused, onBlocked
   const view = useRef(null);
   const handleBlocked = useEffectEvent(() => onBlocked());
 
-  useEventListener(player, "timeUpdate", ({ currentTime }) => playback.reportTime(currentTime, player.isLive));
+  useEventListener(player, "timeUpdate", ({ currentTime, bufferedPosition }) => {
+    playback.reportTime(currentTime, player.isLive);
+    playback.reportBuffered(bufferedPosition);
+  });
   useEventListener(player, "statusChange", ({ status }) => status === "error" && playback.reportError());
   useEventListener(player, "playToEnd", playback.reportError);
 

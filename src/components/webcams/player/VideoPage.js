@@ -1,19 +1,30 @@
-import { useEffect } from "react";
 import { usePlayback } from "../../../state/webcams/usePlayback";
 import OfflineMessage from "./OfflineMessage";
 import Stage from "./Stage";
 import StreamView from "./StreamView";
+import { useReportOutcome } from "./useOutcomes";
 
-export default function VideoPage({ camera, verdict, isCurrent, isMuted, isPaused, onBlocked, onSettled, ...offline }) {
-  const [{ phase, attempt, hasFrame }, playback] = usePlayback(verdict, isPaused);
-  const isSettled = isCurrent && (hasFrame || phase === "offline");
+export default function VideoPage({
+  camera,
+  verdict,
+  recheck,
+  isCurrent,
+  isMuted,
+  isPaused,
+  onBlocked,
+  onOutcome,
+  ...offline
+}) {
+  const [{ phase, attempt, hasFrame }, playback] = usePlayback(camera.streamUrl, verdict, isPaused);
+  useReportOutcome(camera.id, phase === "offline" ? "failed" : hasFrame && "showing", onOutcome);
 
-  useEffect(() => {
-    if (isSettled) onSettled();
-  }, [isSettled, onSettled]);
+  function handleRetry() {
+    playback.open();
+    recheck();
+  }
 
   const message = isCurrent && phase === "offline" && (
-    <OfflineMessage camera={camera} onRetry={playback.open} {...offline} />
+    <OfflineMessage camera={camera} onRetry={handleRetry} {...offline} />
   );
   return (
     <Stage camera={camera} standing={phase} hasPicture={hasFrame} message={message}>

@@ -19,6 +19,7 @@ export const localWebcam = (id, title, fields) => ({
   changedAt: null,
   tags: [],
   credit: "Local test list",
+  pageUrl: `http://127.0.0.1/cameras/${id}/`,
   ...SYDNEY,
   ...fields,
 });
@@ -41,6 +42,8 @@ export const LOCAL_WEBCAMS = [
 
 const numbersIn = (text) => text.split(",").map(Number);
 const isLive = ({ status }) => status === "live";
+const liveAmong = (cameras, media) => cameras.filter((camera) => isLive(camera) && camera.media === media).length;
+const FLAGS = { video: 4, still: 8 };
 
 // Fixed answers have no time of day and no chance: `daylight` and `shuffle` change nothing.
 const FILTERS = {
@@ -74,7 +77,14 @@ export function webcamAnswers(cameras) {
       const found = matching(params);
       return [...new Set(found.map((camera) => camera.countryCode))].map((countryCode) => {
         const own = found.filter((camera) => camera.countryCode === countryCode);
-        return { countryCode, total: own.length, live: own.filter(isLive).length, lat: own[0].lat, lng: own[0].lng };
+        return {
+          countryCode,
+          total: own.length,
+          live: liveAmong(own, "video"),
+          stills: liveAmong(own, "still"),
+          lat: own[0].lat,
+          lng: own[0].lng,
+        };
       });
     },
     "/v1/webcams/globe"(params) {
@@ -82,7 +92,9 @@ export function webcamAnswers(cameras) {
       return {
         lat: found.map(({ lat }) => Math.round(lat * 1e4)),
         lng: found.map(({ lng }) => Math.round(lng * 1e4)),
-        flags: found.map((camera) => WEBCAM_CATEGORIES.indexOf(camera.category) + (isLive(camera) ? 4 : 0)),
+        flags: found.map(
+          (camera) => WEBCAM_CATEGORIES.indexOf(camera.category) + (isLive(camera) ? FLAGS[camera.media] : 0),
+        ),
       };
     },
     "/v1/webcams/": (_params, path) => cameras.find(({ id }) => path.endsWith(`/${id}`)),

@@ -13,13 +13,6 @@ export default async function regions(app) {
   keepSourcesOpen(app, "region", openRegion, (opened) => {
     atlas.regions = opened.sort((a, b) => b.addedAt.localeCompare(a.addedAt));
   });
-  // Opening the towns checks their file, and makes it again if it was damaged under us.
-  app.addHook("onError", async (_request, _reply, error) => {
-    if (!/^SQLITE_(CORRUPT|NOTADB|IOERR)/.test(error.code)) return;
-    const spoilt = atlas.towns;
-    atlas.towns = openTowns(app.config.dataDir);
-    spoilt.close();
-  });
   app.addHook("onClose", async () => atlas.towns.close());
 
   app.get("/v1/coverage", withQuery({ lat: LAT, lng: LNG }, ["lat", "lng"]), async ({ query }) => ({

@@ -17,9 +17,7 @@ function readIndex(db) {
   return { positions: Flatbush.from(positions.buffer, positions.byteOffset), labelZooms };
 }
 
-/** The world's towns of 1,000 people or more, from GeoNames. The first call on a machine builds their index. */
-export function openTowns(dataDir) {
-  const db = openCachedDatabase(dataDir, TOWNS);
+function queriesOn(db) {
   let index;
 
   /** Gives `rowsIn(box, parameters)`, for the towns in a box that are labelled by `parameters.zoom`, if it is given. */
@@ -76,4 +74,25 @@ export function openTowns(dataDir) {
 
     close: () => db.close(),
   };
+}
+
+/** The world's towns of 1,000 people or more, from GeoNames. The first call on a machine builds their index. */
+export function openTowns(dataDir) {
+  const open = () => queriesOn(openCachedDatabase(dataDir, TOWNS));
+  let queries = open();
+
+  function ask(name, ...args) {
+    try {
+      return queries[name](...args);
+    } catch (error) {
+      if (!/^SQLITE_(CORRUPT|NOTADB|IOERR)/.test(error.code)) throw error;
+      // Opening checks the file, and makes it again if it was damaged under us.
+      const spoilt = queries;
+      queries = open();
+      spoilt.close();
+      return queries[name](...args);
+    }
+  }
+
+  return Object.fromEntries(Object.keys(queries).map((name) => [name, (...args) => ask(name, ...args)]));
 }

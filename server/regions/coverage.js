@@ -14,8 +14,10 @@ export function createCoverageWriter(db) {
   };
 }
 
-/** Gives `covers(point)`: whether there is data in the point's cell, of about 2 km, or in one beside it. */
+/** Gives `covers(point, margin = 1)`: whether there is data in the point's cell, of about 2 km, or, unless `margin` is 0, one beside it. */
 export function openCoverage(db) {
-  const near = db.prepare("SELECT 1 FROM coverage WHERE x IN (@x - 1, @x, @x + 1) AND y BETWEEN @y - 1 AND @y + 1");
-  return ({ lat, lng }) => near.get({ x: cellOf(lng), y: cellOf(lat) }) !== undefined;
+  const near = db.prepare(
+    "SELECT 1 FROM coverage WHERE x IN (@x - @margin, @x, @x + @margin) AND y BETWEEN @y - @margin AND @y + @margin",
+  );
+  return ({ lat, lng }, margin = 1) => near.get({ x: cellOf(lng), y: cellOf(lat), margin }) !== undefined;
 }

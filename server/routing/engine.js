@@ -6,23 +6,27 @@ const require = createRequire(import.meta.url);
 const PACKAGE = "@valhallajs/valhallajs";
 const MEGABYTE = 1024 * 1024;
 // By default the engine starts from a road up to 35 km away, which makes up routes for places outside the extract.
-const ROAD_REACH_M = 1000;
+// A destination that the extract maps, such as a peak, may lie further off: the app says how far short the road ends.
+const REACH_M = { usual: 1000, mapped: 5000 };
 
 export const GRAPH_FOLDER = "graph";
 export const COSTINGS = { drive: "auto", walk: "pedestrian" };
 
 export const UNITS = { metric: "kilometers", imperial: "miles" };
 
-const locationAt = ({ lat, lng }, heading) => ({
+const locationAt = ({ lat, lng }, reachM, heading) => ({
   lat,
   lon: lng,
-  search_cutoff: ROAD_REACH_M,
+  search_cutoff: reachM,
   ...(heading !== undefined && { heading: Math.round(heading) % 360 }),
 });
 
-export const engineQuery = ({ origin, dest, mode, lang, heading, units }) => ({
+export const engineQuery = ({ origin, dest, isDestMapped, mode, lang, heading, units }) => ({
   // A walker can turn on the spot.
-  locations: [locationAt(origin, mode === "drive" ? heading : undefined), locationAt(dest)],
+  locations: [
+    locationAt(origin, REACH_M.usual, mode === "drive" ? heading : undefined),
+    locationAt(dest, isDestMapped ? REACH_M.mapped : REACH_M.usual),
+  ],
   units: UNITS[units],
   costing: COSTINGS[mode],
   alternates: 2,

@@ -100,9 +100,10 @@ export function createRouter(regions, { onDamaged }) {
     async find(trip, request) {
       const covering = withGraph.filter(({ covers }) => covers(trip.origin) && covers(trip.dest));
       const directories = covering.filter((region) => !damaged.has(region)).map((region) => region.directory);
+      const isDestMapped = covering.some(({ covers }) => covers(trip.dest, 0));
       let json = NO_ROUTES;
       try {
-        if (directories.length > 0) json = await ask({ directories, trip }, request);
+        if (directories.length > 0) json = await ask({ directories, trip: { ...trip, isDestMapped } }, request);
       } finally {
         if (json === NO_ROUTES && directories.length > 0) checkGraphs();
       }

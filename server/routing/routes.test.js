@@ -3,8 +3,9 @@ import { after, test } from "node:test";
 import polylines from "@googlemaps/polyline-codec";
 import { measureOutline, metersBetween } from "../../src/utils/geo/geodesic.js";
 import { LANGUAGES } from "../../src/utils/languages.js";
-import { NO_ENGINE, openRegionBackend } from "../testing/regionBackend.js";
-import { samplePoint, writeSampleRegion } from "../testing/sampleRegion.js";
+import { encodeOsm } from "../testing/osmFile.js";
+import { NO_ENGINE, openRegionBackend, writeExtract } from "../testing/regionBackend.js";
+import { samplePoint, sketchRegion, writeSampleRegion } from "../testing/sampleRegion.js";
 import { scratchDir } from "../testing/scratch.js";
 
 const { file, center } = writeSampleRegion(scratchDir());
@@ -68,6 +69,23 @@ test("there is no route to a place away from the region's roads", async () => {
     assert.deepEqual(await backend.routes(center, dest), []);
     assert.deepEqual(await backend.routes(dest, center, { mode: "walk" }), []);
   }
+});
+
+test("a drive to a mapped place far from the road goes as near as it can", withEngine, async (t) => {
+  const { elements, node, way } = sketchRegion();
+  way(
+    [
+      [0, 0],
+      [600, 0],
+      [1200, 0],
+    ],
+    { highway: "residential" },
+  );
+  node([4000, 0], { natural: "peak", name: "Far Peak" });
+  const hills = await openRegionBackend([writeExtract(encodeOsm(elements))]);
+  t.after(hills.close);
+  const [{ steps }] = await hills.routes(center, samplePoint(4000, 0));
+  assert.ok(metersBetween(steps.at(-1), samplePoint(1200, 0)) < 5);
 });
 
 test("a bad request names its parameter", async () => {

@@ -12,8 +12,8 @@ function identify({ tags, position, polygons, lines }) {
   if (roadKind(tags) && lines.length > 0) return { kind: "street", name: tags.name ?? firstOf(tags.ref) };
   if (townKind(tags) && position) return { kind: "town", name: tags.name };
   const kind = placeKind(tags);
-  if (kind in CATEGORY_TAGS) return { kind, name: tags.name ?? tags.brand ?? tags.operator };
   const use = everydayKind(tags);
+  if (kind in CATEGORY_TAGS) return { kind, name: tags.name ?? tags.brand ?? tags.operator, uses: use && [use] };
   if (use && !CLOSED_TO_PUBLIC.includes(tags.access))
     return {
       kind: "place",

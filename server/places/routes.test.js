@@ -98,6 +98,9 @@ test("everyday kinds are found by their word, and a name however it is spaced", 
   node([10, 10], { amenity: "pharmacy", name: "Green Cross" });
   node([20, 10], { shop: "supermarket", brand: "Sample Foods" });
   node([30, 10], { amenity: "parking" });
+  node([40, 10], { amenity: "police", name: "Blue House" });
+  node([50, 10], { tourism: "museum", name: "Old Mill" });
+  node([60, 10], { tourism: "camp_site", name: "Meadow" });
   node([200, 10], { amenity: "parking", access: "private" });
   for (const [index, name] of ["McDonald's", "McDonalds Drive", "Burger King", "H&M", "L'Olivier"].entries())
     node([100 * index, 50], { shop: "yes", name });
@@ -108,6 +111,10 @@ test("everyday kinds are found by their word, and a name however it is spaced", 
     ["Apotheke", "Green Cross", "de"],
     ["супермаркеты", "Sample Foods", "ru"],
     ["parking", "Main Street"],
+    ["police", "Blue House"],
+    ["Museen", "Old Mill", "de"],
+    ["campsites near me", "Meadow"],
+    ["近くの薬局", "Green Cross", "ja"],
     ["McDonalds", "McDonald's,McDonalds Drive"],
     ["McDonald’s", "McDonald's,McDonalds Drive"],
     ["mc donalds", "McDonald's,McDonalds Drive"],
@@ -133,6 +140,8 @@ test("the place most likely meant is marked, by any of its names", async () => {
     Москва: "Moscow RU",
     Моск: "Moscow RU",
     "Eiffel Tower": "Eiffel Tower FR",
+    eiffel: "Eiffel Tower FR",
+    Washington: "Washington, D.C. US",
     "sample town": "Sample Town FR",
     cedar: "Cedar Street FR",
   };

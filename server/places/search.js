@@ -1,6 +1,6 @@
 import { metersBetween } from "../../src/utils/geo/geodesic.js";
 import { englishCountryName } from "../world/countries.js";
-import { landmarksNamed } from "../world/landmarks.js";
+import { landmarksBegunBy, landmarksNamed } from "../world/landmarks.js";
 import { byDistance, withDistance } from "../world/nearest.js";
 import { plainWords } from "../world/words.js";
 import { bestMatch } from "./bestMatch.js";
@@ -62,7 +62,8 @@ const asLandmark = ofTheWorld("attraction", ({ id }) => `landmark:${id}`);
 
 function worldPlaces(origin, text, towns) {
   const found = withDistance(origin, towns.search(text));
-  const landmarks = towns.inArea(text, landmarksNamed).map((landmark) => ({ ...landmark, isNamed: true }));
+  const named = towns.inArea(text, landmarksNamed).map((landmark) => ({ ...landmark, isNamed: true }));
+  const landmarks = named.length > 0 ? named : landmarksBegunBy(text).slice(0, TOWNS.nearest);
   return [
     ...withDistance(origin, landmarks).map(asLandmark),
     ...[...found.slice(0, TOWNS.bestKnown), ...found.toSorted(byDistance).slice(0, TOWNS.nearest)].map(asTown),

@@ -66,6 +66,15 @@ export const everydayKind = tagTable({
   parking: "amenity=parking",
   toilets: "amenity=toilets",
   charging: "amenity=charging_station",
+  bar: "amenity=bar,pub,biergarten",
+  doctor: "amenity=doctors,clinic healthcare=doctor,clinic",
+  dentist: "amenity=dentist healthcare=dentist",
+  police: "amenity=police",
+  post: "amenity=post_office",
+  school: "amenity=school",
+  museum: "tourism=museum",
+  church: "building=church,chapel,cathedral",
+  campsite: "tourism=camp_site,caravan_site",
 });
 
 export const placeKind = tagTable({

@@ -4,6 +4,7 @@ import { plainWords } from "./words.js";
 
 // As well known as a town of so many people.
 const WEIGHT = 500_000;
+const MIN_START_LENGTH = 4;
 
 // Name, position and other names. Model-compiled from general knowledge; positions are good to about 100 m.
 const PLACES = {
@@ -137,3 +138,11 @@ for (const photo of OPEN_PHOTOS) listUnder([photo.name, photo.name.split(",")[0]
 
 /** The landmark that has `text` as one of its names, as a list of one or none. */
 export const landmarksNamed = (text) => (byKey.has(keyOf(text)) ? [byKey.get(keyOf(text))] : []);
+
+/** The landmarks that have a name which starts with `text`, as "Eiffel" is typed. */
+export function landmarksBegunBy(text) {
+  const start = keyOf(text);
+  return start.length < MIN_START_LENGTH
+    ? []
+    : [...byKey].filter(([key]) => key.startsWith(start)).map(([, one]) => one);
+}

@@ -1,6 +1,6 @@
 // Finding towns and countries by a whole name, in any language.
 import { englishCountryName } from "./countries.js";
-import { queryWords } from "./words.js";
+import { plainWords, queryWords } from "./words.js";
 
 /** So many towns are also found by the start of another name, as "Моск" is typed. */
 export const BEST_KNOWN_TOWNS = 1000;
@@ -12,9 +12,13 @@ const CAPITAL_WEIGHT = 4;
 /** How well known a town is. */
 export const weightOf = ({ population, isCapital }) => population * (isCapital ? CAPITAL_WEIGHT : 1);
 
+// "Washington" and "Saint Louis" are those cities' own names as much as "Washington, D.C." and "St. Louis".
+const spelledOut = (words) => `${words} `.replace(/^st /, "saint ");
+const isFormOf = (name, key) => spelledOut(plainWords(name)).startsWith(spelledOut(key));
+
 export function openTownNames(db, columns) {
   const towns = (names, where) =>
-    db.prepare(`SELECT ${columns}, isOwn FROM ${names} CROSS JOIN towns USING (id) ${where}`);
+    db.prepare(`SELECT ${columns}, isOwn, key FROM ${names} CROSS JOIN towns USING (id) ${where}`);
   const called = towns("town_names", "WHERE key = ?");
   const starting = towns(
     "town_names INDEXED BY best_known_names",
@@ -27,7 +31,10 @@ export function openTownNames(db, columns) {
 
   const weighed = (rows) =>
     rows
-      .map(({ isOwn, ...town }) => ({ ...town, weight: weightOf(town) * (isOwn ? 1 : OTHER_NAME_SHARE) }))
+      .map(({ isOwn, key, ...town }) => ({
+        ...town,
+        weight: weightOf(town) * (isOwn || isFormOf(town.name, key) ? 1 : OTHER_NAME_SHARE),
+      }))
       .sort((a, b) => b.weight - a.weight);
 
   /** Whether `words` name the place's country or state, or one after the other. */

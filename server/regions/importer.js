@@ -46,7 +46,7 @@ const describe = (counts, words) =>
 
 const percent = (share) => `${Math.floor(share * 100)}%`;
 // Borders, coasts and ferry lines run on far past an extract's edge, so they do not show where its data is.
-const isLocal = (tags) => tags.highway || tags.building || tags.landuse || tags.amenity;
+const isLocal = (tags) => tags.highway || tags.building || tags.landuse || tags.amenity || tags.natural === "peak";
 
 async function writeShapes({ db, elements, towns, progress }) {
   // Each report also leaves a turn for tending the tools that build the road network meanwhile.

@@ -7,7 +7,7 @@ import { scratchDir } from "../server/testing/scratch.js";
 import { FAILED, OFFLINE, setUpFaultySuite, SLOW, storedRows } from "./support/faults.js";
 import { restingGlobe } from "./support/globe.js";
 import { openedAt, waitForGl } from "./support/map.js";
-import { drawShape, saveAs } from "./support/measure.js";
+import { drawShape, fillSaveForm } from "./support/measure.js";
 import { control, eventually, openTab, seeText, tapControl } from "./support/suite.js";
 import { fingersOn } from "./support/touch.js";
 import { currentCamera } from "./support/webcams.js";
@@ -118,7 +118,7 @@ test("with the backend gone, a user still buys Premium, measures, saves and chan
   await drawShape(page);
   await tapControl(page, "Save");
   await tapControl(page, "Continue");
-  await saveAs(page, "Field A");
+  await fillSaveForm(page, "Field A");
   await openTab(page, "Map");
   await tapControl(page, "Settings");
   await control(page, /^Area/).tap();

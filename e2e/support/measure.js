@@ -62,8 +62,12 @@ export const storedUnder = async (page, prefix) =>
   Object.values(await readRows(page, prefix)).map((text) => JSON.parse(text).data);
 
 /** Saves the drawing as a premium user, and gives the stored measurement. */
-export async function saveAs(page, name, notes = "") {
+export async function saveAs(page, name, notes) {
   await tapControl(page, "Save");
+  return fillSaveForm(page, name, notes);
+}
+
+export async function fillSaveForm(page, name, notes = "") {
   await page.getByLabel("Name", { exact: true }).fill(name);
   await page.getByLabel("Notes", { exact: true }).fill(notes);
   await control(page.getByRole("dialog"), "Save").tap();

@@ -1,8 +1,8 @@
 import { ScrollView, View } from "react-native";
 
-export default function ChipRow({ children }) {
+export default function ChipRow({ className, children }) {
   return (
-    <View>
+    <View className={className}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
         <View className="flex-row gap-2 px-4">{children}</View>
       </ScrollView>

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
 import { shapeColor } from "../../theme/shapeColor";
 import { kindOf } from "../../utils/geo/shape";
 import AppText from "../common/AppText";
 import Chip from "../common/Chip";
+import ChipRow from "../common/ChipRow";
 import ShareModal from "../files/share/ShareModal";
 import DetailsModal from "../measurements/DetailsModal";
 import ProblemNote from "../measurements/ProblemNote";
@@ -41,7 +41,7 @@ export default function MeasurementSheet({ measurement, onClose }) {
           </>
         }
       >
-        <View className="flex-row flex-wrap gap-x-1.5">
+        <ChipRow className="-mx-4">
           {kindOf(measurement).hasArea && (
             <Chip
               title={t("measure.tools.split")}
@@ -52,10 +52,9 @@ export default function MeasurementSheet({ measurement, onClose }) {
           <Chip
             title={t("measure.tools.peg")}
             icon="flag-outline"
-            className="max-w-full"
             onPress={() => navigation.navigate("Measure", { pegsOf: measurement.id })}
           />
-        </View>
+        </ChipRow>
         <ProblemNote measurements={[measurement]} />
         {Boolean(measurement.notes) && (
           <AppText numberOfLines={2} className="pt-2">

@@ -4,11 +4,13 @@ import { usePreviewStore } from "../../state/measure/previewStore";
 /** The web's map stops panning the moment it is told to. */
 export const NEEDS_SHIELDS = false;
 
-/** The credit lets touches through to the map, so it is found by where it lies. */
+/** The credit and the note above it let touches through to the map, so they are found by where they lie. */
 export function isOnCredit({ x, y }) {
-  const credit = document.querySelector("[data-testid=measure-map] [data-testid=map-credit]");
-  const { left, right, top, bottom } = credit?.getBoundingClientRect() ?? {};
-  return x >= left && x <= right && y >= top && y <= bottom;
+  const captions = "[data-testid=measure-map] :is([data-testid=map-credit], [data-testid=map-note])";
+  return [...document.querySelectorAll(captions)].some((caption) => {
+    const { left, right, top, bottom } = caption.getBoundingClientRect();
+    return x >= left && x <= right && y >= top && y <= bottom;
+  });
 }
 
 const spotOf = ({ clientX, clientY, pointerType }) => ({ x: clientX, y: clientY, isMouse: pointerType !== "touch" });

@@ -1,11 +1,10 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import isEqual from "fast-deep-equal";
 import { useEffect } from "react";
 import { editDrawing, useDrawingStore } from "../../state/measure/drawingStore";
 import { useMeasurementsStore } from "../../state/saved/measurementsStore";
 import { settleViewpoint } from "../../state/measure/measureViewStore";
 import { stopTool, useToolStore } from "../../state/measure/toolStore";
-import { drawingOf, shapeOf } from "../../utils/measure/drawing";
+import { drawingOf, isUnsaved } from "../../utils/measure/drawing";
 import { hasTooManyCorners } from "../../utils/measure/thinning";
 import { viewpointFor } from "./canvas/framing";
 import { startSplit } from "./divide/divideTools";
@@ -22,9 +21,6 @@ function open(map, drawing, isSplitting) {
   map.jumpTo(viewpoint);
   if (isSplitting) startSplit();
 }
-
-const isUnsaved = (drawing, saved) =>
-  drawing.points.length > 0 && !(saved && isEqual(shapeOf(drawing), shapeOf(drawingOf(saved))));
 
 /**
  * Opens the measurement that the route names, perhaps to split it. Where it has too many corners or would replace unsaved work, this

@@ -5,10 +5,12 @@ import { coordinateText } from "../../utils/geo/coordinateText";
 import { kindOf, measureShape } from "../../utils/geo/shape";
 import { listSizes, sizeTitleKey } from "../../utils/measurements/sizes";
 import { AREA_UNITS, LENGTH_UNITS } from "../../utils/units/units";
+import { angleText } from "../../utils/units/angleText";
 import AppText from "../common/AppText";
 import CardModal from "../common/CardModal";
 import HintStrip from "../common/HintStrip";
 import AttributeTable from "./AttributeTable";
+import CornerList from "./CornerList";
 import EdgeList from "./EdgeList";
 import { useCopy } from "./useCopy";
 import { useParcelLines } from "./useParcelLines";
@@ -55,7 +57,10 @@ function OpenDetails({ measurement, onDismiss }) {
       ))}
       {measurement.attributes && <AttributeTable attributes={measurement.attributes} onCopy={copy} />}
       {kindOf(measurement).hasCorners ? (
-        <EdgeList shape={measurement} onCopy={copy} />
+        <>
+          <EdgeList shape={measurement} onCopy={copy} />
+          <CornerList shape={measurement} onCopy={copy} />
+        </>
       ) : (
         <ValueTiles
           title={t("saved.details.center")}
@@ -63,11 +68,18 @@ function OpenDetails({ measurement, onDismiss }) {
           onCopy={copy}
         />
       )}
+      {measurement.bearings && (
+        <ValueTiles
+          title={t("measure.tools.partCircle")}
+          texts={[measurement.bearings.map((bearing) => angleText(format, bearing, 1)).join(" – ")]}
+          onCopy={copy}
+        />
+      )}
     </CardModal>
   );
 }
 
-/** Every size of `measurement` (any complete shape) in every unit, and its edges. */
+/** Every size of `measurement` (any complete shape) in every unit, with its edges and corners. */
 export default function DetailsModal({ isVisible, ...details }) {
   return isVisible ? <OpenDetails {...details} /> : null;
 }

@@ -15,12 +15,12 @@ const mapShapes = new WeakMap();
 
 // The same object comes back for as long as it looks the same, which spares the map from drawing it again.
 function mapShapeOf(measurement, zoom, isGlowing) {
-  const { id, kind, points, holes, radiusM } = measurement;
+  const { id, kind, points, holes, radiusM, bearings } = measurement;
   const level = isFewPoints(points) ? 0 : Math.ceil(zoom);
   const known = mapShapes.get(measurement);
   if (known?.level === level && known.isGlowing === isGlowing) return known;
   const color = shapeColor(measurement);
-  const mapShape = { id, kind, points: thinForZoom(points, level), holes, radiusM, color, isGlowing, level };
+  const mapShape = { id, kind, points: thinForZoom(points, level), holes, radiusM, bearings, color, isGlowing, level };
   mapShapes.set(measurement, mapShape);
   return mapShape;
 }

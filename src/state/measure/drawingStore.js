@@ -1,6 +1,6 @@
 // The drawing on the Measure screen, with its history. Nothing here is stored; see draftStore.js.
 import { create } from "zustand";
-import { emptyDrawing } from "../../utils/measure/drawing";
+import { drawingAfter, emptyDrawing } from "../../utils/measure/drawing";
 import { amend, record, startHistory, stepBack, stepForward } from "../../utils/measure/history";
 import { asKind } from "../../utils/measure/thinning";
 
@@ -23,7 +23,7 @@ export const undo = () => useDrawingStore.setState(stepBack);
 
 export const redo = () => useDrawingStore.setState(stepForward);
 
-export const clearDrawing = () => editDrawing(({ kind }) => emptyDrawing(kind));
+export const clearDrawing = () => editDrawing(drawingAfter);
 
 export const chooseKind = (kind) => editDrawing((drawing) => asKind(drawing, kind));
 

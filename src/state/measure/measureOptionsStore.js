@@ -4,6 +4,7 @@ import { create } from "zustand";
 export const useMeasureOptionsStore = create(() => ({
   showLabels: true,
   isSnapping: true,
+  isAligning: true,
   isFolded: false,
   areaMapType: null,
 }));

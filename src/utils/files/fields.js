@@ -1,7 +1,9 @@
 import { kindOf } from "../geo/shape.js";
 
+export const PART_CIRCLE_FIELDS = ["start_deg", "end_deg"];
+
 /** What every export says about a measurement, beside its name and notes. Sizes are in m and m². */
-export const FIELDS = ["kind", "area_m2", "length_m", "radius_m", "center_lat", "center_lng"];
+export const FIELDS = ["kind", "area_m2", "length_m", "radius_m", "center_lat", "center_lng", ...PART_CIRCLE_FIELDS];
 
 const toMillimeters = (size) => Math.round(size * 1000) / 1000;
 

@@ -9,7 +9,7 @@ const SQUASH = 1 - ECCENTRICITY_SQUARED;
 
 const normalRadius = (sinLat) => EQUATOR_RADIUS_M / Math.sqrt(1 - ECCENTRICITY_SQUARED * sinLat * sinLat);
 
-function middleOf(points) {
+export function middleOf(points) {
   const sum = { x: 0, y: 0, z: 0 };
   const stride = Math.ceil(points.length / 64);
   for (let index = 0; index < points.length; index += stride) {

@@ -1,9 +1,9 @@
-// A shape is the geometry of a Measurement: { kind, points, holes, radiusM }. All that differs by kind is in one
-// module of ./kinds, which gives:
+// A shape is the geometry of a Measurement: { kind, points, holes, radiusM, bearings }. All that differs by kind
+// is in one module of ./kinds, which gives:
 //
 //   minPoints, maxPoints      in a ring that is drawn
 //   hasArea, hasCorners       it encloses ground; its points are corners, joined by edges
-//   lengthName                what its length is called
+//   lengthName(shape)         what its length is called
 //   geometry(shape)           the fields that this kind keeps
 //   isWhole(shape)            whether it can be measured
 //   sizes(shape)              { areaM2, lengthM }

@@ -1,6 +1,8 @@
 // A drawing is a shape that may be unfinished, with `activeRing` (where taps add: 0 is the outline, 1 the first
-// cut-out) and the `measurementId` that it was reopened from. A corner is named by { ring, index }.
+// cut-out) and the `measurementId` that it was reopened from. A copy holds its unsaved `originals`.
+// A corner is named by { ring, index }.
 // Every edit returns a new drawing, or the same one where it changes nothing.
+import isEqual from "fast-deep-equal";
 import { area } from "../geo/kinds/area.js";
 import { changeRing, ringsOf } from "../geo/rings.js";
 import { kindOf } from "../geo/shape.js";
@@ -28,6 +30,18 @@ const finishedHoles = ({ holes }) => holes.filter((hole) => hole.length >= area.
 /** What a drawing is once saved or shared: its shape, without cut-outs that were only begun. */
 export const shapeOf = (drawing) => ({ ...pickShape(drawing), holes: finishedHoles(drawing) });
 
+/** Whether it holds work that the measurement `saved`, if there is one, does not. */
+export const isUnsaved = (drawing, saved) =>
+  drawing.points.length > 0 && !(saved && isEqual(shapeOf(drawing), shapeOf(drawingOf(saved))));
+
+/** What is left once a drawing is saved or cleared: nothing, or the unsaved shape that it was a copy of. */
+export function drawingAfter({ kind, originals = [] }) {
+  const original = originals.at(-1);
+  return original
+    ? { ...emptyDrawing(original.kind), ...original, originals: originals.slice(0, -1) }
+    : emptyDrawing(kind);
+}
+
 export const isComplete = (drawing) => kindOf(drawing).isWhole(drawing);
 
 /** Whether it is an outline of corners that encloses ground, the one sort that can have cut-outs. */
@@ -49,6 +63,8 @@ export function addPoints(drawing, added) {
   return changeRing(drawing, drawing.activeRing, (points) => points.concat(added));
 }
 
+export const withActivePoints = (drawing, points) => changeRing(drawing, drawing.activeRing, () => points);
+
 /** The new point becomes corner `index`. */
 export function insertCorner(drawing, { ring, index }, point) {
   if (roomIn(drawing, ring) === 0) return drawing;
@@ -60,7 +76,7 @@ export const moveHandle = (drawing, handle, point) => kindOf(drawing).moveHandle
 /** A finished cut-out goes with its third corner, and the whole drawing with the outline's last. */
 export function removeCorner(drawing, { ring, index }) {
   const next = changeRing(drawing, ring, (points) => points.filter((_point, number) => number !== index));
-  if (next.points.length === 0) return emptyDrawing(drawing.kind);
+  if (next.points.length === 0) return drawingAfter(drawing);
   if (ring === 0 || ring === drawing.activeRing || next.holes[ring - 1].length >= area.minPoints) return next;
   const holes = next.holes.filter((_hole, number) => number !== ring - 1);
   return { ...next, holes, activeRing: drawing.activeRing && holes.length };

@@ -5,6 +5,7 @@ import { KIND_NAMES, kindOf, measureShape } from "../geo/shape.js";
 import { COLOR, defineFormat, MOMENT, TEXT } from "../saved/format.js";
 
 const SIZE = v.pipe(v.number(), v.finite(), v.minValue(0));
+const BEARING = v.pipe(SIZE, v.ltValue(360));
 const MIN_HOLE_POINTS = 3;
 
 /** What is drawn. These go into the drawing and its draft, and a new shape replaces them all. */
@@ -13,6 +14,8 @@ export const SHAPE_FIELDS = {
   points: pointList(1),
   holes: v.optional(v.array(pointList(MIN_HOLE_POINTS))),
   radiusM: v.nullish(SIZE, null),
+  // A part circle runs clockwise from the first to the second.
+  bearings: v.optional(v.tuple([BEARING, BEARING])),
   // The [from, to] of each stretch that a walk did not record.
   unrecorded: v.optional(v.array(pointList(2))),
 };

@@ -6,7 +6,7 @@ export function listSizes(shape) {
   const { areaM2, lengthM } = shape.updatedAt ? shape : measureShape(shape);
   const grossM2 = shape.holes?.length > 0 ? measureShape({ ...shape, holes: [] }).areaM2 : null;
   const areas = grossM2 === null ? { area: areaM2 } : { net: areaM2, gross: grossM2, holes: grossM2 - areaM2 };
-  const lengths = { ...kindOf(shape).dimensions(shape), [kindOf(shape).lengthName]: lengthM };
+  const lengths = { ...kindOf(shape).dimensions(shape), [kindOf(shape).lengthName(shape)]: lengthM };
   return Object.entries({ ...areas, ...lengths })
     .filter(([, value]) => value !== null)
     .map(([name, value]) => ({ name, value, isArea: name in areas }));

@@ -6,7 +6,12 @@ export default function MapCaption({ credit, note, inset }) {
   return (
     <View pointerEvents="none" className="absolute inset-x-0.5 items-start gap-0.5" style={{ bottom: inset + 2 }}>
       {Boolean(note) && (
-        <AppText variant="tiny" allowFontScaling={false} className="rounded-pill bg-smoke px-1.5 py-0.5 text-white">
+        <AppText
+          testID="map-note"
+          variant="tiny"
+          allowFontScaling={false}
+          className="rounded-pill bg-smoke px-1.5 py-0.5 text-white"
+        >
           {note}
         </AppText>
       )}

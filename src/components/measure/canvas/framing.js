@@ -33,3 +33,17 @@ export function keepInSight(map, point) {
   const isInSight = x > MARGIN && x < size.width - MARGIN && y > top && y < size.height - bottom;
   if (!isInSight || viewpoint.zoom < FIELD_ZOOM - 4) map.flyTo(viewpointAt(point));
 }
+
+/** The point amid what the header and the panel leave of the map. */
+export function middleOfView() {
+  const { size, top, bottom } = useMeasureViewStore.getState();
+  return currentViewport().unproject({ x: size.width / 2, y: (top + size.height - bottom) / 2 });
+}
+
+/** Follows an edit that takes a shape out of view. Someone who had zoomed in on a part of it is left there. */
+export function keepWhole(map, before, after) {
+  const { size, top, bottom } = useMeasureViewStore.getState();
+  const isClear = ({ x, y }) => x > 0 && x < size.width && y > top && y < size.height - bottom;
+  const isInView = (shape) => outlineOf(shape).map(currentViewport().project).every(isClear);
+  if (isInView(before) && !isInView(after)) map.flyTo(viewpointFor(after));
+}

@@ -44,7 +44,7 @@ export default function MeasureHeader() {
     <GlassPanel className="px-3.5 py-1">
       <View className="flex-row gap-2" style={OWN_LAYER}>
         {hasArea && <Figure name={holes.length > 0 ? "net" : "area"} field="areaM2" room={room} />}
-        <Figure name={lengthName} field="lengthM" room={room} />
+        <Figure name={lengthName(drawing)} field="lengthM" room={room} />
       </View>
       <View className="-mt-0.5 min-h-4 flex-row flex-wrap gap-x-2" style={OWN_LAYER}>
         <FinerFigure field="areaM2" setting="areaUnit" />

@@ -4,7 +4,7 @@ import { COLORS, FONTS, RADII } from "../../../theme/tokens";
 import { LABEL } from "../../../utils/measure/overlay/labelLayout";
 
 // Half the height of Inter's digits, in ems; the platforms disagree on `alignmentBaseline`.
-const BASELINE_DROP = 0.36;
+export const BASELINE_DROP = 0.36;
 
 const EdgeLabel = memo(function EdgeLabel({ text, x, y, width, height }) {
   const fontSize = (LABEL.fontSize * height) / LABEL.height;
@@ -27,5 +27,5 @@ const EdgeLabel = memo(function EdgeLabel({ text, x, y, width, height }) {
 
 /** Draws what `layOutLabels` gave, inside an <Svg>. */
 export default function EdgeLabels({ labels }) {
-  return labels.map(({ key, ...label }) => <EdgeLabel key={key} {...label} />);
+  return labels.map(({ key, edge: _edge, ...label }) => <EdgeLabel key={key} {...label} />);
 }

@@ -12,6 +12,7 @@ import { layOutDrawing } from "../../../utils/measure/touch/handles";
 import { NEEDS_SHIELDS } from "../../map/touchProps";
 import UnrecordedEdges from "../gps/UnrecordedEdges";
 import TouchShields from "../touch/TouchShields";
+import CornerNumbers from "./CornerNumbers";
 import EdgeLabels from "./EdgeLabels";
 import FollowMap from "./FollowMap";
 import Handles from "./Handles";
@@ -49,7 +50,7 @@ export default function RestingLayer({ drawing, tool, color, labelOptions }) {
   const viewport = viewportOf(viewpoint, size);
   const layOut = tool.layOut ?? layOutDrawing;
   const hasHandles = Boolean(tool.layOut) || !tool.isExclusive;
-  const { handles, labels, guides } = useMemo(
+  const { handles, labels, numbers, guides } = useMemo(
     () => layOut(drawing, viewport, labelOptions),
     [layOut, drawing, viewport, labelOptions],
   );
@@ -65,6 +66,7 @@ export default function RestingLayer({ drawing, tool, color, labelOptions }) {
             <UnrecordedEdges drawing={drawing} viewport={viewport} />
             <Faults drawing={drawing} viewport={viewport} />
             {hasHandles && <Handles handles={handles} color={color} />}
+            {showLabels && hasHandles && numbers && <CornerNumbers numbers={numbers} color={color} />}
             {showLabels && <RestingLabels labels={labels} />}
             {tool.Overlay && <tool.Overlay viewport={viewport} color={color} />}
           </Svg>

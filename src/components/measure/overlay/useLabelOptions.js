@@ -3,6 +3,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { useMeasureViewStore } from "../../../state/measure/measureViewStore";
 import { useSettingsStore } from "../../../state/app/settingsStore";
 import { scaled } from "../../../theme/scale";
+import { angleText } from "../../../utils/units/angleText";
 
 /** How much larger than on a phone the handles and labels are. */
 export const OVERLAY_SCALE = scaled(100) / 100;
@@ -22,6 +23,7 @@ export function useLabelOptions() {
     () => ({
       textOf: (meters) => format.quantity(meters, unit),
       areaTextOf: (areaM2) => format.quantity(areaM2, areaUnit),
+      angleTextOf: (degrees) => angleText(format, degrees, 1),
       scale: OVERLAY_SCALE,
       avoid: [
         { x: width / 2, y: top / 2, width, height: top },

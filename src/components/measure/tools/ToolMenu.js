@@ -1,7 +1,9 @@
 import { ScrollView, View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
+import { useDrawingStore } from "../../../state/measure/drawingStore";
 import { setMeasureOptions, useMeasureOptionsStore } from "../../../state/measure/measureOptionsStore";
 import { COLORS } from "../../../theme/tokens";
+import { kindOf } from "../../../utils/geo/shape";
 import AppText from "../../common/AppText";
 import Icon from "../../common/Icon";
 import Tappable from "../../common/Tappable";
@@ -26,6 +28,8 @@ function ToolTile({ icon, title, ...press }) {
 export default function ToolMenu({ onPick }) {
   const { t } = useTranslation();
   const isSnapping = useMeasureOptionsStore((state) => state.isSnapping);
+  const isAligning = useMeasureOptionsStore((state) => state.isAligning);
+  const hasCorners = useDrawingStore(({ present }) => kindOf(present).hasCorners);
   const [active, isUnfound] = [useActiveTool(), useIsLandUnfound()];
   const isOnPanel = (tool) => tool.isQuick && !active.name && !isUnfound;
   const tools = useUsableTools().filter((tool) => !isOnPanel(tool));
@@ -45,6 +49,15 @@ export default function ToolMenu({ onPick }) {
           isOn={isSnapping}
           onChange={(isOn) => setMeasureOptions({ isSnapping: isOn })}
         />
+        {hasCorners && (
+          <SwitchRow
+            icon="tablet-landscape-outline"
+            title={t("measure.tools.align")}
+            className="gap-2 border-t border-divider px-3"
+            isOn={isAligning}
+            onChange={(isOn) => setMeasureOptions({ isAligning: isOn })}
+          />
+        )}
       </ScrollView>
     </GlassPanel>
   );

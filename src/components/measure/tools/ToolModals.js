@@ -2,6 +2,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { useLocationStore } from "../../../state/gps/locationStore";
 import CardModal from "../../common/CardModal";
 import LocationNeeded from "../../common/LocationNeeded";
+import EdgeLengthModal from "./edge/EdgeLengthModal";
 import { TOOLS } from "./tools";
 
 /** The dialog that is `open`; see useToolMenu. The table's stay mounted, and so keep what was typed in them. */
@@ -15,6 +16,7 @@ export default function ToolModals({ open, mapRef, onDismiss }) {
       {withDialogs.map(({ name, Dialog }) => (
         <Dialog key={name} isVisible={name === open?.name} mapRef={mapRef} onDismiss={onDismiss} />
       ))}
+      <EdgeLengthModal mapRef={mapRef} />
       <CardModal isVisible={open === "location" && !isGranted} title={t("map.myLocation")} onDismiss={onDismiss}>
         <LocationNeeded />
       </CardModal>

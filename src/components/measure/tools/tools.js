@@ -6,13 +6,14 @@
 //   needsLocation        the permission is asked for first
 //   load()               imports the rest of a heavy tool's row, as a default export
 //   Dialog               opens over the screen, with { isVisible, mapRef, onDismiss }; the active tool stays
+//   run()                does all its work at once; the active tool stays
 //   start(), stop()      run as it becomes the active tool, and however it ends
 //   isImplied(drawing)   it is active while this holds and no other is, and `leave()` edits the drawing to end it
 //   hintKey, Panel       a line with a way out, or its own rows ({ mapRef }), in place of the kind picker
 //   isExclusive          its Panel is the whole panel, and the drawing has no handles and takes no touches
 //   touch(scene, spot)   gives a touch's callbacks in place of the drawing's (see touch/beginTouch.js)
 //   showsPoints          the favorites in view have their pins
-//   layOut(drawing, viewport, labelOptions)   its own { handles, labels, guides }, in place of the drawing's
+//   layOut(drawing, viewport, labelOptions)   its own { handles, labels, guides, numbers? }, in place of the drawing's
 //   holdsMap             one finger never pans the map
 //   Overlay              draws in the sheet that follows the map, with { viewport, color }
 import { editDrawing } from "../../../state/measure/drawingStore";
@@ -32,6 +33,7 @@ import PositionRows from "../gps/PositionRows";
 import WalkRows from "../gps/WalkRows";
 import { pegTool } from "../peg/pegTool";
 import { DrawingDetailsModal, DrawingShareModal } from "./DrawingModals";
+import { EXACT_TOOLS } from "./exactTools";
 import { pointTool } from "./point/pointTool";
 import { touchToTrace } from "./trace/touchToTrace";
 import TypedPointModal from "./typed/TypedPointModal";
@@ -52,6 +54,7 @@ export const TOOLS = [
     isQuick: true,
   },
   splitTool,
+  ...EXACT_TOOLS,
   ...COMBINE_TOOLS,
   {
     name: "trace",

@@ -21,6 +21,7 @@ export function useToolMenu() {
       return postNotice(translate("common.offlineHelp"));
     }
     if (tool.Dialog) setOpen(tool);
+    else if (tool.run) tool.run();
     else startTool(tool);
   }
 

@@ -9,9 +9,12 @@ import {
   stopSteering,
   useMeasureViewStore,
 } from "../../../state/measure/measureViewStore";
+import { noteTap } from "../../../state/app/lastTapStore";
 import { postNotice } from "../../../state/app/noticeStore";
+import { setTappedEdge } from "../../../state/measure/tappedEdgeStore";
+import { labelAt } from "../../../utils/measure/overlay/labelLayout";
 import { addAt, removeCorner } from "../../../utils/measure/drawing";
-import { handleAt, handlesOf, targetOf } from "../../../utils/measure/touch/handles";
+import { handleAt, handlesOf, layOutDrawing, targetOf } from "../../../utils/measure/touch/handles";
 import { placingDrag, splitEdge, dragForHandle } from "../../../utils/measure/touch/drags";
 import { createSnapper } from "../../../utils/measure/touch/snapping";
 import { isOnCredit } from "../../map/touchProps";
@@ -27,13 +30,30 @@ function addPoint(edit) {
   else refuse();
 }
 
+/** Where a tap at `spot` lands: there, or on a saved shape within reach. */
+export function tappedPoint({ neighbors }, spot) {
+  const viewport = currentViewport();
+  const snapped = useMeasureOptionsStore.getState().isSnapping && createSnapper(neighbors, viewport)(spot);
+  return snapped || viewport.unproject(spot);
+}
+
+/** A cut-out's corners go anywhere inside the outline, so labels take no taps while one is drawn. */
+function labelUnder({ labelOptions }, spot) {
+  const drawing = currentDrawing();
+  if (drawing.activeRing > 0 || !useMeasureOptionsStore.getState().showLabels) return null;
+  return labelAt(layOutDrawing(drawing, currentViewport(), labelOptions).labels, spot);
+}
+
 /** `onTap` and `onHold` for bare ground. A drag there is the map's, unless the finger held still first. */
 function onGround(scene, spot, start) {
   const viewport = currentViewport();
   return {
     onTap() {
-      const snapped = useMeasureOptionsStore.getState().isSnapping && createSnapper(scene.neighbors, viewport)(spot);
-      addPoint((drawing) => addAt(drawing, snapped || viewport.unproject(spot), viewport));
+      const [point, label] = [tappedPoint(scene, spot), labelUnder(scene, spot)];
+      if (!label) return addPoint((drawing) => addAt(drawing, point, viewport));
+      noteTap({ pageX: spot.x, pageY: spot.y });
+      haptics.light();
+      setTappedEdge({ edge: label.edge, point });
     },
     onHold() {
       const drag = placingDrag(currentDrawing(), viewport.unproject(spot), viewport);

@@ -26,18 +26,27 @@ const LONGEST_FRAME_S = 0.1;
  */
 export function runDrag(drag, { map, neighbors, labelOptions }, grip) {
   const before = currentDrawing();
-  const canSnap = (drag.canSnap ?? drag.isAimed) && useMeasureOptionsStore.getState().isSnapping;
+  const { isSnapping, isAligning } = useMeasureOptionsStore.getState();
+  const canSnap = (drag.canSnap ?? drag.isAimed) && isSnapping;
   const insets = useMeasureViewStore.getState();
   const speedAt = drag.holdsMapStill ? () => null : watchEdges(insets.size, insets);
   const picture = followPicture(map, update);
   let finger, speed, frame, snapper;
-  let hasSnapped = false;
+  let pulls = 0;
   startSteering();
 
   function snap(aim, viewport) {
-    if (!canSnap || speed || neighbors.length === 0) return null;
+    if (!canSnap || neighbors.length === 0) return null;
     if (snapper?.viewport !== viewport) snapper = { viewport, find: createSnapper(neighbors, viewport) };
     return snapper.find(aim);
+  }
+
+  // A saved shape is the surer guide, and nothing pulls while the map scrolls.
+  function pull(spot, aimed, viewport) {
+    if (speed) return null;
+    const point = snap(spot, viewport);
+    if (point) return { point, count: 1 };
+    return isAligning ? drag.align?.(aimed, viewport) : null;
   }
 
   function update() {
@@ -46,9 +55,11 @@ export function runDrag(drag, { map, neighbors, labelOptions }, grip) {
     const offset = grip ?? { x: 0, y: needsRoom ? -AIM_LIFT : 0 };
     const spot = { x: finger.x + offset.x, y: finger.y + offset.y };
     speed = speedAt({ finger, aim: spot });
-    const snapped = snap(spot, viewport);
-    if (snapped && !hasSnapped) haptics.light();
-    hasSnapped = Boolean(snapped);
+    const aimed = viewport.unproject(spot);
+    const { point: snapped, marks, count = 0 } = pull(spot, aimed, viewport) ?? {};
+    if (count > pulls) haptics.light();
+    pulls = count;
+    const hasSnapped = count > 0;
     const aim = drag.isAimed && (snapped ? viewport.project(snapped) : spot);
     const loupe =
       needsRoom &&
@@ -56,7 +67,7 @@ export function runDrag(drag, { map, neighbors, labelOptions }, grip) {
       !speed &&
       picture.covers(viewport, spot) &&
       loupeSpot(aim, viewport, insets.top, labelOptions.scale);
-    const preview = { ...drag.move(snapped ?? viewport.unproject(spot), viewport), viewport, hasSnapped, aim, loupe };
+    const preview = { ...drag.move(snapped ?? aimed, viewport), viewport, hasSnapped, marks, aim, loupe };
     showPreview({ ...preview, labels: preview.labels ?? liveLabels(preview, labelOptions) });
   }
 

@@ -1,10 +1,9 @@
 import Papa from "papaparse";
 import { kindOf } from "../../geo/shape.js";
-import { attributeKeysOf, attributesOf, FIELDS, fieldsOf } from "../fields.js";
+import { attributeKeysOf, attributesOf, FIELDS, fieldsOf, PART_CIRCLE_FIELDS } from "../fields.js";
 import { guardCell } from "../spreadsheetText.js";
 import { linesOf, pairsText } from "./rings.js";
 
-const COLUMNS = ["name", ...FIELDS, "notes"];
 // Excel reads UTF-8 only after a byte-order mark.
 const BYTE_ORDER_MARK = "\ufeff";
 
@@ -16,12 +15,12 @@ function wellKnownText(shape) {
 const isPlainNumber = (text) => text.length <= 11 && String(Number(text)) === text && /^-?\d/.test(text);
 const attributeCell = (text = "") => (isPlainNumber(text) ? Number(text) : guardCell(text));
 
-function rowOf(measurement, keys) {
+function rowOf(measurement, fieldKeys, keys) {
   const fields = fieldsOf(measurement);
   const attributes = new Map(attributesOf(measurement));
   return [
     guardCell(measurement.name),
-    ...FIELDS.map((key) => fields[key]),
+    ...fieldKeys.map((key) => fields[key]),
     guardCell(measurement.notes),
     ...keys.map((key) => attributeCell(attributes.get(key))),
     wellKnownText(measurement),
@@ -36,8 +35,11 @@ export function spreadsheetOf(table, plainWords) {
 
 export function writeCsv(measurements) {
   const keys = attributeKeysOf(measurements);
+  const hasPartCircle = measurements.some(({ bearings }) => bearings);
+  const fieldKeys = FIELDS.filter((key) => hasPartCircle || !PART_CIRCLE_FIELDS.includes(key));
+  const columns = ["name", ...fieldKeys, "notes"];
   // The outline comes last: a long one overflows a spreadsheet's cell, and must not push the figures aside.
-  const fields = [...COLUMNS, ...keys.map(guardCell), "WKT"];
-  const data = measurements.map((measurement) => rowOf(measurement, keys));
-  return spreadsheetOf({ fields, data }, [...COLUMNS, "WKT"]);
+  const fields = [...columns, ...keys.map(guardCell), "WKT"];
+  const data = measurements.map((measurement) => rowOf(measurement, fieldKeys, keys));
+  return spreadsheetOf({ fields, data }, [...columns, "WKT"]);
 }

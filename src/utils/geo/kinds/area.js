@@ -17,7 +17,7 @@ function sizes(shape) {
 /** A field: an outline, and any cut-outs. */
 export const area = {
   ...withCorners({ hasArea: true, minPoints: 3, maxPoints: 100 }),
-  lengthName: "perimeter",
+  lengthName: () => "perimeter",
   geometry: ({ points, holes }) => ({ points, ...(holes?.length > 0 && { holes }), radiusM: null }),
   sizes,
   pin: (shape, middle) => pointInside(ringsOf(shape), middle),

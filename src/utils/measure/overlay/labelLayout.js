@@ -8,10 +8,12 @@ export const LABEL = { fontSize: 11, height: 18, padding: 5 };
 const CLEARANCE = 10;
 const SPACING = 2;
 const SHORTEST_EDGE = 30;
+// A finger may land this far beside a pill.
+const TAP_SLACK = 6;
 const MAX_CANDIDATES = 150;
 
 // Widths of Inter SemiBold in ems, rounded up, since text cannot be measured before it is drawn.
-const emsOf = (letter) => (/[\s.,·]/.test(letter) ? 0.3 : /[\dk-lt-yfi]/.test(letter) ? 0.65 : 0.95);
+const emsOf = (letter) => (/[\s.,·]/.test(letter) ? 0.3 : /[\dk-lt-yfi°-]/.test(letter) ? 0.65 : 0.95);
 
 export function labelSize(text, scale = 1) {
   const ems = [...text].reduce((sum, letter) => sum + emsOf(letter), 0);
@@ -30,10 +32,10 @@ const isWithin = ({ x, y, width, height }, viewport) =>
 
 /** The places to try: beside the edge's middle, then beside the middle of the part in view; the outer side first. */
 function placesFor(edge, size, viewport, scale) {
-  const { a, b, outward = 1 } = edge;
+  const { a, b, outward = 1, clearance = CLEARANCE * scale } = edge;
   const length = gapBetween(a, b);
   const normal = { x: (b.y - a.y) / length, y: (a.x - b.x) / length };
-  const reach = (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2 + CLEARANCE * scale;
+  const reach = (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2 + clearance;
   const visible = clipToScreen(a, b, viewport);
   return [middleOf(edge, viewport), ...(visible ? [blend(...visible, 0.5)] : [])].flatMap(({ x, y }) =>
     [outward, -outward].map((side) => ({ x: x + normal.x * reach * side, y: y + normal.y * reach * side, ...size })),
@@ -41,8 +43,8 @@ function placesFor(edge, size, viewport, scale) {
 }
 
 /**
- * Labels for screen edges, longest first, as { key, text, x, y, width, height }. `textOf(meters)` words a length,
- * `avoid` lists boxes to keep clear of, and `scale` enlarges the pills.
+ * Labels for screen edges, longest first, as { key, edge, text, x, y, width, height }. `textOf(meters)` words a
+ * length, `avoid` lists boxes to keep clear of, and `scale` enlarges the pills.
  */
 export function labelEdges(edges, viewport, { textOf, avoid = [], scale = 1 }) {
   const candidates = edges
@@ -59,9 +61,16 @@ export function labelEdges(edges, viewport, { textOf, avoid = [], scale = 1 }) {
       return isWithin(box, viewport) && !labels.some(overlaps) && !avoid.some(overlaps);
     };
     const place = placesFor(edge, labelSize(text, scale), viewport, scale).find(isFree);
-    if (place) labels.push({ key: edgeKey(edge), text, ...place });
+    if (place) labels.push({ key: edgeKey(edge), edge, text, ...place });
   }
   return labels;
+}
+
+/** The label that a tap at `spot` is on, or null. */
+export function labelAt(labels, spot) {
+  const gapTo = ({ x, y, width, height }) =>
+    Math.max(Math.abs(spot.x - x) - width / 2, Math.abs(spot.y - y) - height / 2);
+  return labels.filter((label) => gapTo(label) <= TAP_SLACK).sort((a, b) => gapTo(a) - gapTo(b))[0] ?? null;
 }
 
 /** As `labelEdges`, for a whole shape. */

@@ -19,8 +19,8 @@ export function loupeSpot(aim, { width }, top, scale) {
   return { x: aim.x + (aim.x >= reach + radius ? -reach : reach), y: Math.max(highest + radius, aim.y) };
 }
 
-/** Above the crosshair or the loupe, where the hand cannot cover it and an edge of any length has room. */
-function aimLabel(text, mark, viewport, scale) {
+/** Above a `mark`, such as the crosshair or the loupe, where the hand cannot cover it and an edge of any length has room. */
+export function labelAbove(text, mark, viewport, scale) {
   const size = labelSize(text, scale * 1.15);
   const x = clamp(mark.x, size.width / 2 + GAP, viewport.width - size.width / 2 - GAP);
   return { key: "aim", text, x, y: mark.y - mark.height / 2 - GAP - size.height / 2, ...size };
@@ -30,7 +30,7 @@ const boxAround = ({ x, y }, radius) => ({ x, y, width: 2 * radius, height: 2 * 
 
 /**
  * `preview` is a drag's, with its `viewport`, `aim` and `loupe`; `options` are those of `labelEdges`. The edge that leads to
- * the crosshair is labelled above it, and any other beside itself.
+ * the crosshair is labelled above it, with the `angle` if there is one, and any other beside itself.
  */
 export function liveLabels(preview, options) {
   const { aim, loupe, viewport } = preview;
@@ -38,7 +38,9 @@ export function liveLabels(preview, options) {
   if (!aim || edges.length === 0) return labelEdges(edges, viewport, options);
   const crosshair = boxAround(aim, CROSSHAIR_RADIUS * options.scale);
   const mark = loupe ? boxAround(loupe, LOUPE_RADIUS * options.scale) : crosshair;
-  const first = aimLabel(options.textOf(edges[0].meters), mark, viewport, options.scale);
+  const length = options.textOf(edges[0].meters);
+  const text = preview.angle === undefined ? length : `${length} · ${options.angleTextOf(preview.angle)}`;
+  const first = labelAbove(text, mark, viewport, options.scale);
   const avoid = [...options.avoid, first, crosshair, mark];
   return [first, ...labelEdges(edges.slice(1), viewport, { ...options, avoid })];
 }

@@ -13,6 +13,15 @@ export const discsPath = (spots, radius) =>
     )
     .join("");
 
+/** Boxes, as labelLayout.js has them, with round ends. */
+export const capsulesPath = (boxes) =>
+  boxes
+    .map(({ x, y, width, height }) => {
+      const [straight, end] = [width - height, `a${height / 2} ${height / 2} 0 0 1 0`];
+      return `M${at({ x: x - straight / 2, y: y - height / 2 })}h${straight}${end} ${height}h${-straight}${end} ${-height}Z`;
+    })
+    .join("");
+
 export const plusesPath = (spots, arm) =>
   spots.map(({ x, y }) => `M${at({ x: x - arm, y })}h${2 * arm}M${at({ x, y: y - arm })}v${2 * arm}`).join("");
 

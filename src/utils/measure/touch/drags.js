@@ -1,16 +1,29 @@
 // A drag runs from a finger's first move to its lift. `move(point, viewport)` gives a preview without changing the drawing, and
 // `finish()` the new drawing. One that `isAimed` has a crosshair, one that `canSnap` (as aimed ones do) is pulled to
 // saved shapes, and one that `holdsMapStill` does not scroll the map at the screen's edge.
+// `align(point, viewport)`, if it has one, pulls to right angles and parallels (see aligning.js).
 // A preview is { figures, edges, lines, faults, replaces }: `edges` ({ from, to, meters }) get labels, `lines` (lists of
 // points) are only drawn, `faults` are the [from, to] of edges that cross, and `replaces` names the labels now stale.
+// Its `angle` is in degrees.
 // Its `trail`, if any, holds lists of lines that will not change again, and any `labels` stand in for those of the edges.
-import { pointBetween } from "../../geo/geodesic.js";
+import { bearingBetween, pointBetween } from "../../geo/geodesic.js";
 import { kindOf, ringsOf } from "../../geo/shape.js";
+import { wrapLng } from "../../geo/viewport.js";
 import { activePoints, addAt, insertCorner, moveHandle, pointOf } from "../drawing.js";
 import { faultyLines, figuresOf, neighborsOf, watchFigures } from "../figures.js";
 import { edgeKey } from "../overlay/labelLayout.js";
+import { createAligner } from "./aligning.js";
 
 export const EMPTY_PREVIEW = { edges: [], lines: [], faults: [], replaces: [] };
+
+const angleAt = (tip, a, b) => Math.abs(wrapLng(bearingBetween(tip, a) - bearingBetween(tip, b)));
+
+/** Gives a function from a corner's place to the angle there, or at the end of a line, to the angle at the bend before. */
+function watchAngle(drawing, corner, neighbors) {
+  if (neighbors.length === 2) return (point) => angleAt(point, ...neighbors);
+  const beyond = ringsOf(drawing)[corner.ring][corner.index === 0 ? 2 : corner.index - 2];
+  return (point) => beyond && angleAt(neighbors[0], beyond, point);
+}
 
 /** `isNew` tells that the corner is not in the drawing at rest, where it replaces one edge and not two. */
 function cornerDrag(drawing, corner, isNew) {
@@ -20,10 +33,12 @@ function cornerDrag(drawing, corner, isNew) {
   const replaces = replaced.map((start) => edgeKey({ ring, index: start }));
   const neighbors = neighborsOf(drawing, corner);
   const figuresAt = watchFigures(drawing, corner);
+  const angleOf = watchAngle(drawing, corner, neighbors);
   const isMoving = (own) => own.ring === ring && own.index === index;
   let place = pointOf(drawing, corner);
   return {
     isAimed: true,
+    align: createAligner(drawing, corner),
     move(point) {
       place = point;
       const figures = figuresAt(point);
@@ -31,6 +46,7 @@ function cornerDrag(drawing, corner, isNew) {
         ...EMPTY_PREVIEW,
         figures,
         replaces,
+        angle: angleOf(point),
         edges: neighbors.map((from, side) => ({ from, to: point, meters: figures.sidesM[side] })),
         faults: faultyLines(drawing, figures.edges, (own) => (isMoving(own) ? point : pointOf(drawing, own))),
       };
@@ -51,8 +67,10 @@ function wholeDrag(drawing, handle) {
       moved = moveHandle(drawing, handle, point);
       const outline = kind.outline(moved);
       const figures = { ...figuresOf(moved), ...kind.dimensions(moved) };
-      const edges = isAimed ? [] : [{ from: moved.points[0], to: point, meters: figures.radius }];
-      return { ...EMPTY_PREVIEW, figures, replaces: [edgeKey({ index: 0 })], edges, lines: [[...outline, outline[0]]] };
+      const angle = handle.type === "bearing" ? moved.bearings[handle.index] : undefined;
+      const edges = handle.type === "center" ? [] : [{ from: moved.points[0], to: point, meters: figures.radius }];
+      const replaces = [0, 1].map((index) => edgeKey({ index }));
+      return { ...EMPTY_PREVIEW, figures, angle, replaces, edges, lines: [[...outline, outline[0]]] };
     },
     finish: () => moved,
   };

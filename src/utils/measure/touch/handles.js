@@ -1,9 +1,11 @@
 // What a finger can take hold of. Each kind of shape gives its own handles, as { type, ring, index, x, y }.
 import { gapBetween } from "../../geo/plane.js";
 import { kindOf } from "../../geo/shape.js";
+import { cornerNumbers } from "../overlay/cornerNumbers.js";
 import { labelEdges } from "../overlay/labelLayout.js";
 
 export const GRAB_RADIUS = 22;
+const CLOSING_CLEARANCE = 29;
 const HANDLE_SIZE = 10;
 // A dot as drawn, and a little more for a finger's aim.
 const DOT_RADIUS = 11;
@@ -22,12 +24,21 @@ function partsOf(drawing, viewport) {
 
 export const handlesOf = (drawing, viewport) => partsOf(drawing, viewport).handles;
 
-/** The handles and labels of a drawing at rest, and its `guides`, such as a radius. `options` are those of `labelEdges`. */
+// The next corner goes beside the edge that closes the outline, most often outside it. So that edge's label, which takes
+// taps, keeps to the inside and well away from the plus.
+function outOfTheWay(edge, drawing) {
+  const isClosing = edge.ring === 0 && edge.index > 1 && edge.index === drawing.points.length - 1;
+  return isClosing ? { ...edge, outward: -edge.outward, clearance: CLOSING_CLEARANCE } : edge;
+}
+
+/** The handles, labels and corner `numbers` of a drawing at rest, and its `guides`, such as a radius. */
 export function layOutDrawing(drawing, viewport, { avoid = [], ...options }) {
   const { edges, handles } = partsOf(drawing, viewport);
   const boxes = handles.map(({ x, y }) => ({ x, y, width: HANDLE_SIZE, height: HANDLE_SIZE }));
-  const labels = labelEdges(edges, viewport, { ...options, avoid: [...avoid, ...boxes] });
-  return { handles, labels, guides: edges.filter((edge) => edge.isGuide).map(({ from, to }) => [from, to]) };
+  const numbers = cornerNumbers(handles, options.scale);
+  const labelled = edges.map((edge) => outOfTheWay(edge, drawing));
+  const labels = labelEdges(labelled, viewport, { ...options, avoid: [...avoid, ...boxes, ...numbers] });
+  return { handles, labels, numbers, guides: edges.filter((edge) => edge.isGuide).map(({ from, to }) => [from, to]) };
 }
 
 /** The handle nearest to `spot` within a finger's reach, or null. The reach is square, as a view over it is. */

@@ -23,7 +23,7 @@ const Trail = memo(function Trail({ trail, ...look }) {
 function LiveMarks({ color }) {
   const preview = usePreviewStore((state) => state.preview);
   if (!preview) return null;
-  const { viewport, edges, lines, trail, faults, aim, loupe, labels, hasSnapped } = preview;
+  const { viewport, edges, lines, trail, faults, marks, aim, loupe, labels, hasSnapped } = preview;
   // A white core sets a line apart from the shape as it was, and a dark one tells a fault without relying on colour.
   const look = { viewport, color, core: COLORS.white };
   return (
@@ -38,6 +38,16 @@ function LiveMarks({ color }) {
           core={COLORS.ink}
           look="fault"
           testID="crossing-edge"
+        />
+      )}
+      {marks && (
+        <Bars
+          lines={marks}
+          viewport={viewport}
+          color={COLORS.successBright}
+          core={COLORS.white}
+          look="mark"
+          testID="snap-mark"
         />
       )}
       {aim && (

@@ -15,17 +15,22 @@ const viewport = createViewport({ ...SAMPLE_ORIGIN, zoom: 16, width: 400, height
 function dragThirdCornerTo(point) {
   const drag = dragForHandle(drawingOf({ kind: "area", points: SQUARE }), { type: "corner", ring: 0, index: 2 });
   const preview = { ...drag.move(point), viewport, aim: viewport.project(point) };
-  const labels = liveLabels(preview, { textOf: (meters) => `${Math.round(meters)} m`, scale: 1, avoid: [] });
+  const labels = liveLabels(preview, {
+    textOf: (meters) => `${Math.round(meters)} m`,
+    angleTextOf: (degrees) => `${Math.round(degrees)}°`,
+    scale: 1,
+    avoid: [],
+  });
   act(() => showPreview({ ...preview, labels }));
 }
 
 beforeAll(() => configure({ defaultIncludeHiddenElements: true }));
 
-test("a drag shows a crosshair, its edge's length and the edges that cross, until the lift", () => {
+test("a drag shows a crosshair, its edge's length, its angle and the edges that cross, until the lift", () => {
   render(<LiveLayer color="orange" />);
   dragThirdCornerTo(pointAt(SQUARE[1], 0, 140));
   expect(screen.getByTestId("crosshair")).toBeTruthy();
-  expect(screen.getByText("140 m")).toBeTruthy();
+  expect(screen.getByText("140 m · 68°")).toBeTruthy();
   expect(screen.queryByTestId("crossing-edge")).toBeNull();
 
   dragThirdCornerTo(pointAt(SQUARE[0], 315, 60));

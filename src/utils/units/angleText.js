@@ -1,0 +1,1 @@
+export const angleText = (format, degrees, decimals) => `${format.number(degrees, decimals)}°`;

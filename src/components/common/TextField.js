@@ -10,7 +10,7 @@ import Icon from "./Icon";
 import RoundButton from "./RoundButton";
 
 /** `label` is always given; `showLabel={false}` keeps it for screen readers only, as in a search bar. */
-export default function TextField({ label, showLabel = true, icon, error, className, autoFocus, ...input }) {
+export default function TextField({ label, showLabel = true, icon, error, className, autoFocus, trailing, ...input }) {
   const { t } = useTranslation();
   const [hasFocus, setHasFocus] = useState(false);
   const focusProps = useAutoFocus(autoFocus);
@@ -42,6 +42,7 @@ export default function TextField({ label, showLabel = true, icon, error, classN
             onPress={() => input.onChangeText("")}
           />
         )}
+        {trailing}
       </View>
       {Boolean(error) && (
         <AppText variant="caption" role="alert" className="text-danger">

@@ -13,13 +13,15 @@ import {
 
 /**
  * A form whose `initial` values are any of a name, notes, a colour and a group (see GroupChoice). Once they are valid,
- * `store(values)` writes them, and `onSaved` is given what it resolved to.
+ * `store(values)` writes them, and `onSaved` is given what it resolved to. `findErrors(values)` may give
+ * messages for further values, which show after a try at saving.
  */
-export function useNamedForm({ initial, store, onSaved }) {
+export function useNamedForm({ initial, findErrors, store, onSaved }) {
   const { t, format } = useTranslation();
   const navigation = useNavigation();
   const [first] = useState(initial);
   const [values, setValues] = useState(first);
+  const [typed, setTyped] = useState({});
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [failure, setFailure] = useState(null);
   // A write can end between the two taps of a double tap, before the form has closed.
@@ -40,12 +42,14 @@ export function useNamedForm({ initial, store, onSaved }) {
     notes: countCharacters(notes) > MAX_NOTES_LENGTH && tooLong(notes, MAX_NOTES_LENGTH),
   };
   // Nobody is told off for a name that they have yet to type.
-  const errorOf = (key) => (wasSubmitted || errors[key] !== t("saved.form.empty")) && errors[key];
+  const further = findErrors?.(values) ?? {};
+  const errorOf = (key) =>
+    wasSubmitted ? errors[key] || further[key] : errors[key] !== t("saved.form.empty") && errors[key];
   const change = (key) => (value) => setValues((current) => ({ ...current, [key]: value }));
 
   const [submit, isBusy] = useSingleAction(async () => {
     setWasSubmitted(true);
-    if (isSaved.current || Object.values(errors).some(Boolean)) return;
+    if (isSaved.current || [errors, further].flatMap(Object.values).some(Boolean)) return;
     setFailure(null);
     let saved;
     try {
@@ -65,13 +69,16 @@ export function useNamedForm({ initial, store, onSaved }) {
     failure,
     submit,
     isBusy,
-    hasTypedText: values.name !== first.name || values.notes !== first.notes,
+    hasTypedText: Object.keys(typed).some((key) => values[key] !== first[key]),
     /** The props of a TextField. */
-    field: (key) => ({
-      label: t(`saved.form.${key}`),
+    field: (key, label = t(`saved.form.${key}`)) => ({
+      label,
       value: values[key],
       error: errorOf(key),
-      onChangeText: change(key),
+      onChangeText(text) {
+        setTyped((keys) => ({ ...keys, [key]: true }));
+        change(key)(text);
+      },
       ...(key === "name" && { returnKeyType: "done", onSubmitEditing: submit }),
     }),
     /** The props of a ColorChoice or a GroupChoice. */

@@ -1,7 +1,7 @@
 import { useTranslation } from "../../state/app/languageStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
 import { compareWithDeclared } from "../../utils/measurements/declared";
-import { SMALLER_UNITS, UNIT_SIZES } from "../../utils/units/units";
+import { sizeOf, smallerUnit } from "../../utils/units/units";
 import { useSizeText } from "./useSizeText";
 
 /** Gives a function from a measurement to the lines that say which part of a parcel it is, and what was declared. */
@@ -16,7 +16,7 @@ export function useParcelLines() {
     const sign = differenceM2 < 0 ? "−" : "+";
     const gapM2 = Math.abs(differenceM2);
     // A few square meters would read as 0.00 ha.
-    const gap = format.inUnit(gapM2, (gapM2 < UNIT_SIZES[areaUnit] / 100 && SMALLER_UNITS[areaUnit]) || areaUnit);
+    const gap = format.inUnit(gapM2, (gapM2 < sizeOf(areaUnit) / 100 && smallerUnit(areaUnit)) || areaUnit);
     const partTexts = part && [
       t("files.part", { number: part.number, parts: part.count }),
       totalM2 > 0 && t("files.partsTotal", { area: area(totalM2) }),

@@ -2,9 +2,11 @@ import { useTranslation } from "../../state/app/languageStore";
 import { updateSettings, useSettingsStore } from "../../state/app/settingsStore";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import { LANGUAGES } from "../../utils/languages";
-import { AREA_UNITS, LENGTH_UNITS, SPEED_UNITS } from "../../utils/units/units";
+import { SPEED_UNITS } from "../../utils/units/units";
 import Card from "../common/Card";
 import SwitchRow from "../common/SwitchRow";
+import UnitRow from "../measurements/units/UnitRow";
+import { useUnitDefinition } from "../measurements/units/useUnitDefinition";
 import ChoiceRow from "./ChoiceRow";
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, title]) => ({ value, title }));
@@ -13,12 +15,9 @@ const EXAMPLE_POINT = { lat: 48.858222, lng: 2.2945 };
 export default function PreferenceCards() {
   const { t } = useTranslation();
   const isVoiceOn = useSettingsStore((state) => state.voiceOn);
+  const define = useUnitDefinition();
 
-  const unitOptions = (units) =>
-    Object.keys(units).map((value) => ({
-      value,
-      title: `${t(`units.name.${value}`)} (${t(`units.symbol.${value}`)})`,
-    }));
+  const speedOptions = Object.keys(SPEED_UNITS).map((value) => ({ value, ...define(value) }));
   const coordinateOptions = ["decimal", "dms"].map((value) => ({
     value,
     title: t(`settings.coordinates.${value}`),
@@ -37,9 +36,9 @@ export default function PreferenceCards() {
         />
       </Card>
       <Card title={t("settings.units")}>
-        <ChoiceRow setting="areaUnit" icon="shapes-outline" options={unitOptions(AREA_UNITS)} />
-        <ChoiceRow setting="lengthUnit" icon="analytics-outline" options={unitOptions(LENGTH_UNITS)} />
-        <ChoiceRow setting="speedUnit" icon="speedometer-outline" options={unitOptions(SPEED_UNITS)} />
+        <UnitRow dimension="area" icon="shapes-outline" />
+        <UnitRow dimension="length" icon="analytics-outline" />
+        <ChoiceRow setting="speedUnit" icon="speedometer-outline" options={speedOptions} />
         <ChoiceRow setting="coordFormat" icon="location-outline" options={coordinateOptions} />
       </Card>
     </>

@@ -6,4 +6,6 @@ export const buildSettings = () => ({ backendUrl: "", googleMapsKey: "", ...Cons
 
 export const deviceLanguageTags = () => getLocales().map((locale) => locale.languageTag);
 
+export const deviceCurrency = () => getLocales()[0].currencyCode ?? "";
+
 export const deviceRegion = () => getLocales()[0].regionCode;

@@ -1,7 +1,7 @@
 import { boolean, picklist } from "valibot";
 import { deviceLanguageTags, deviceRegion } from "../../services/device/device";
 import { LANGUAGES, pickLanguage } from "../../utils/languages";
-import { AREA_UNITS, LENGTH_UNITS, SPEED_UNITS, unitsForRegion } from "../../utils/units/units";
+import { SPEED_UNITS, unitSchema, unitsForRegion } from "../../utils/units/units";
 import { switchLanguage, translate } from "./languageStore";
 import { postNotice } from "./noticeStore";
 import { createStoredValue } from "./storedValue";
@@ -12,8 +12,8 @@ const settings = createStoredValue(
   "settings",
   {
     language: keyOf(LANGUAGES),
-    areaUnit: keyOf(AREA_UNITS),
-    lengthUnit: keyOf(LENGTH_UNITS),
+    areaUnit: unitSchema("area"),
+    lengthUnit: unitSchema("length"),
     speedUnit: keyOf(SPEED_UNITS),
     coordFormat: picklist(["decimal", "dms"]),
     voiceOn: boolean(),

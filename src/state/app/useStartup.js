@@ -12,6 +12,8 @@ import { loadMeasurements } from "../saved/measurementsStore";
 import { loadSavedChoices } from "../saved/savedViewStore";
 import { followConnection } from "./networkStore";
 import { loadQuota } from "../panoramas/quotaStore";
+import { loadRates } from "../quantities/ratesStore";
+import { loadOwnUnits } from "../units/ownUnitsStore";
 import { loadSettings } from "./settingsStore";
 import { loadWebcamShelf } from "../webcams/webcamShelfStore";
 
@@ -19,7 +21,7 @@ import { loadWebcamShelf } from "../webcams/webcamShelfStore";
 // written) until all have ended.
 const STAGES = [
   [loadSettings, loadViewpoint, loadFavorites, loadGroups, loadWebcamShelf, loadQuota, loadGpsStats, loadSavedChoices],
-  [loadEntitlement, loadGridChoices],
+  [loadEntitlement, loadGridChoices, loadRates, loadOwnUnits],
   [loadDraft],
 ];
 
@@ -29,6 +31,8 @@ const SHARED_BY_TABS = {
   measurement: () => loadMeasurements({ keepsStrays: true }),
   favorite: loadFavorites,
   group: loadGroups,
+  rate: loadRates,
+  ownUnit: loadOwnUnits,
   settings: loadSettings,
   webcamShelf: loadWebcamShelf,
   quota: loadQuota,

@@ -1,11 +1,15 @@
 // What a backup holds beside the settings. backupParts.test.js fails when something stored is in neither table.
 import { MEASUREMENT_FORMAT } from "../../utils/measurements/schema";
+import { RATE_FORMAT } from "../../utils/quantities/rate";
 import { FAVORITE_FORMAT } from "../../utils/saved/favorite";
 import { defineFormat, TEXT } from "../../utils/saved/format";
 import { GROUP_FORMAT } from "../../utils/saved/group";
+import { OWN_UNIT_FORMAT } from "../../utils/units/ownUnit";
+import { restoreRates, useRatesStore } from "../quantities/ratesStore";
 import { restoreFavorites, useFavoritesStore } from "../saved/favoritesStore";
 import { restoreGroups, useGroupsStore } from "../saved/groupsStore";
 import { restoreMeasurements, useMeasurementsStore } from "../saved/measurementsStore";
+import { restoreOwnUnits, useOwnUnitsStore } from "../units/ownUnitsStore";
 import { restoreFavoriteWebcams, useWebcamShelfStore } from "../webcams/webcamShelfStore";
 import { GRID_CHOICE_FORMAT, listGridChoices, restoreGridChoices } from "./gridChoicesStore";
 
@@ -21,6 +25,22 @@ export const BACKUP_PARTS = {
     restore: restoreGridChoices,
     icon: "grid-outline",
     countKey: "files.backup.grids",
+  },
+  ownUnits: {
+    key: "ownUnit",
+    format: OWN_UNIT_FORMAT,
+    list: () => useOwnUnitsStore.getState().ownUnits,
+    restore: restoreOwnUnits,
+    icon: "resize-outline",
+    countKey: "files.backup.ownUnits",
+  },
+  rates: {
+    key: "rate",
+    format: RATE_FORMAT,
+    list: () => useRatesStore.getState().rates,
+    restore: restoreRates,
+    icon: "calculator-outline",
+    countKey: "files.backup.rates",
   },
   groups: {
     key: "group",

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { newId } from "../../services/app/ids";
 import { createCollection } from "../../services/storage/collection";
 import { createQueue } from "../../services/storage/queue";
 import { byCreation } from "../../utils/measurements/listing";
@@ -35,5 +36,24 @@ export function createRecordStore(prefix, format, listName) {
       return () => put(() => removed);
     });
 
-  return { useStore, list, put, remove, load: () => inTurn(async () => show((await collection.readAll()).records)) };
+  /** Stores one record, which is new if it has no id, and resolves to it. */
+  const save = async (fields) =>
+    (await put(() => [{ id: newId(), createdAt: new Date().toISOString(), ...fields }]))[0];
+
+  /** Adds those of a backup's records that are not here yet, and resolves to them. */
+  const addMissing = (records) =>
+    put((own) => {
+      const ids = new Set(own.map(({ id }) => id));
+      return records.filter(({ id }) => !ids.has(id) && ids.add(id));
+    });
+
+  return {
+    useStore,
+    list,
+    put,
+    save,
+    addMissing,
+    remove,
+    load: () => inTurn(async () => show((await collection.readAll()).records)),
+  };
 }

@@ -20,10 +20,11 @@ export function namePieces(pieces, sourceName, wordFor = () => "") {
 }
 
 /** What a piece takes over from the measurement that it was made of. A declared area was the whole's, and is left. */
-export const heritageOf = ({ notes, groupId, color, attributes, grid }) => ({
+export const heritageOf = ({ notes, groupId, color, rateIds, attributes, grid }) => ({
   notes,
   groupId,
   color,
+  rateIds,
   attributes,
   grid,
 });

@@ -27,6 +27,7 @@ export const DETAIL_FIELDS = {
   notes: v.optional(v.string(), ""),
   groupId: v.optional(TEXT),
   color: v.optional(COLOR),
+  rateIds: v.optional(v.array(TEXT)),
   // What an imported file said: its [key, text] pairs, the whole parcel's area, and which of its parts this is.
   attributes: v.optional(v.array(v.tuple([v.string(), v.string()]))),
   declaredAreaM2: v.optional(SIZE),

@@ -13,6 +13,7 @@ export const GROUP_FORMAT = defineFormat(
     name: TEXT,
     color: v.optional(COLOR),
     isHidden: v.optional(v.boolean()),
+    rateIds: v.optional(v.array(TEXT)),
     createdAt: MOMENT,
   }),
 );

@@ -10,7 +10,7 @@ import { beginDivision, equalShares } from "../../../utils/divide/division";
 import { kindOf } from "../../../utils/geo/shape";
 import { endCutOut, isComplete } from "../../../utils/measure/drawing";
 import { figuresOf } from "../../../utils/measure/figures";
-import { LENGTH_UNITS, SMALLER_UNITS } from "../../../utils/units/units";
+import { sizeOf, smallerUnit } from "../../../utils/units/units";
 import CutHandles from "./canvas/CutHandles";
 import { layOutDivision } from "./canvas/layOutDivision";
 import { touchDivision } from "./canvas/touchDivision";
@@ -22,7 +22,7 @@ const hasArea = (drawing) => kindOf(drawing).hasArea;
 /** A round distance in the user's unit, which leaves most of a small plot standing. */
 function firstDistance(drawing) {
   const { lengthUnit } = useSettingsStore.getState();
-  const unitM = LENGTH_UNITS[SMALLER_UNITS[lengthUnit] ?? lengthUnit];
+  const unitM = sizeOf(smallerUnit(lengthUnit) ?? lengthUnit);
   const meters = Math.min(USUAL_STRIP_M, Math.sqrt(figuresOf(drawing).areaM2 || Infinity) / 10);
   return Number((meters / unitM).toPrecision(1)) * unitM;
 }

@@ -1,32 +1,29 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useDrawing } from "../../../state/measure/drawingStore";
+import { useMeasureViewStore } from "../../../state/measure/measureViewStore";
 import { useTranslation } from "../../../state/app/languageStore";
 import { updateSettings, useSettingsStore } from "../../../state/app/settingsStore";
 import { COLORS } from "../../../theme/tokens";
 import { figuresOf } from "../../../utils/measure/figures";
 import { sizeTitleKey } from "../../../utils/measurements/sizes";
-import { AREA_UNITS, LENGTH_UNITS } from "../../../utils/units/units";
 import AppText from "../../common/AppText";
-import ChoiceModal from "../../common/ChoiceModal";
 import Icon from "../../common/Icon";
 import Tappable from "../../common/Tappable";
+import UnitModal from "../../measurements/units/UnitModal";
 import FigureText from "./FigureText";
 
-const KINDS = {
-  areaM2: { setting: "areaUnit", units: AREA_UNITS },
-  lengthM: { setting: "lengthUnit", units: LENGTH_UNITS },
-};
+const DIMENSIONS = { areaM2: "area", lengthM: "length" };
 
 /** One figure of the header, which is also the picker for its unit. `field` is "areaM2" or "lengthM". */
 export default function Figure({ name, field, room }) {
   const { t, format } = useTranslation();
-  const { setting, units } = KINDS[field];
+  const setting = `${DIMENSIONS[field]}Unit`;
   const unit = useSettingsStore((state) => state[setting]);
-  const value = figuresOf(useDrawing())[field];
+  const drawing = useDrawing();
+  const value = figuresOf(drawing)[field];
   const [isChoosing, setIsChoosing] = useState(false);
   const [title, pickerTitle] = [t(sizeTitleKey(name)), t(`measure.${setting}`)];
-  const optionFor = (own) => ({ value: own, title: t(`units.name.${own}`), detail: format.inUnit(value, own) });
 
   return (
     <>
@@ -44,10 +41,11 @@ export default function Figure({ name, field, room }) {
         </View>
       </Tappable>
       {isChoosing && (
-        <ChoiceModal
-          isVisible
+        <UnitModal
           title={pickerTitle}
-          options={Object.keys(units).map(optionFor)}
+          dimension={DIMENSIONS[field]}
+          near={drawing.points[0] ?? useMeasureViewStore.getState().viewpoint}
+          describe={(own) => ({ detail: format.inUnit(value, own) })}
           value={unit}
           onChoose={(chosen) => updateSettings({ [setting]: chosen })}
           onDismiss={() => setIsChoosing(false)}

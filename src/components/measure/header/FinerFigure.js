@@ -1,6 +1,6 @@
 import { useTranslation } from "../../../state/app/languageStore";
 import { useSettingsStore } from "../../../state/app/settingsStore";
-import { SMALLER_UNITS, UNIT_SIZES } from "../../../utils/units/units";
+import { sizeOf, smallerUnit } from "../../../utils/units/units";
 import AppText from "../../common/AppText";
 import { LiveText, useFigure } from "./useFigure";
 
@@ -8,11 +8,12 @@ import { LiveText, useFigure } from "./useFigure";
 export default function FinerFigure({ field, setting }) {
   const { format } = useTranslation();
   const unit = useSettingsStore((state) => state[setting]);
-  const isCoarse = useFigure(({ [field]: value }) => value > 0 && value < UNIT_SIZES[unit] && unit in SMALLER_UNITS);
+  const smaller = smallerUnit(unit);
+  const isCoarse = useFigure(({ [field]: value }) => value > 0 && value < sizeOf(unit) && smaller !== undefined);
   return (
     isCoarse && (
       <AppText variant="tiny" className="text-ink">
-        <LiveText textOf={(figures) => format.inUnit(figures[field], SMALLER_UNITS[unit])} />
+        <LiveText textOf={(figures) => format.inUnit(figures[field], smaller)} />
       </AppText>
     )
   );

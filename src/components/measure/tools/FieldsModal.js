@@ -3,13 +3,16 @@ import { useTranslation } from "../../../state/app/languageStore";
 import Button from "../../common/Button";
 import CardModal from "../../common/CardModal";
 import TextField from "../../common/TextField";
+import SizeField from "../../measurements/units/SizeField";
+
+const Field = (props) => (props.unit ? <SizeField {...props} /> : <TextField {...props} />);
 
 const BLANK = { typed: {}, errors: {} };
 
 /**
  * Asks for `fields`, each the props of a TextField with a `name` and perhaps an `initial` text. `onSubmit(texts)` uses
  * them, or returns messages by name for why it cannot. Text that was not used is still there the next time.
- * `renderBelow({ texts, errors, finish })` adds to the form.
+ * A size has a `unit`. `renderBelow({ texts, errors, finish })` adds to the form.
  */
 export default function FieldsModal({ fields, actionTitle, onSubmit, renderBelow, ...dialog }) {
   const { t } = useTranslation();
@@ -37,7 +40,7 @@ export default function FieldsModal({ fields, actionTitle, onSubmit, renderBelow
   return (
     <CardModal footer={footer} {...dialog}>
       {fields.map(({ name, initial: _initial, ...field }, index) => (
-        <TextField
+        <Field
           key={name}
           value={texts[name]}
           error={errors[name]}

@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { useTranslation } from "../../../../state/app/languageStore";
 import { useSettingsStore } from "../../../../state/app/settingsStore";
 import { editDivision } from "../../../../state/divide/division";
-import { parseSize } from "../../../../utils/units/typedSize";
-import { LENGTH_UNITS, SMALLER_UNITS } from "../../../../utils/units/units";
+import { smallerUnit } from "../../../../utils/units/units";
 import AppText from "../../../common/AppText";
 import SegmentedControl from "../../../common/SegmentedControl";
+import { useSizeEntry } from "../../../measurements/units/useSizeEntry";
 import EntryModal from "../../tools/EntryModal";
 import RoleTotals from "./RoleTotals";
 import ValueButton from "./ValueButton";
@@ -16,18 +16,19 @@ const [LEAST_M, MOST_M] = [0.05, 100_000];
 /** The strip's width, and for an area which side of the edge it lies on. */
 export default function OffsetRows({ division: { tool, isOutward, meters }, result: { pieces } }) {
   const { t, format } = useTranslation();
-  const unit = useSettingsStore(({ lengthUnit }) => SMALLER_UNITS[lengthUnit] ?? lengthUnit);
+  const unit = useSettingsStore(({ lengthUnit }) => smallerUnit(lengthUnit) ?? lengthUnit);
+  const entry = useSizeEntry("length", unit);
   const [isTyping, setIsTyping] = useState(false);
   const title = t(`measure.tools.${tool}`);
-  const label = t("divide.entry.width", { unit: t(`units.symbol.${unit}`) });
+  const label = t("divide.entry.width", { unit: entry.symbol });
   const sides = [
     { value: false, title: t("divide.inward") },
     { value: true, title: t("divide.outward") },
   ];
 
   function handleSubmit(text) {
-    const { value, error } = parseSize(text, LENGTH_UNITS, unit, format.number(0.5, 1)[1]);
-    if (error) return t(`measure.radius.${error}`);
+    const { value, error } = entry.read(text);
+    if (error) return error;
     if (value < LEAST_M || value > MOST_M) return t("divide.errors.width");
     editDivision({ meters: value });
   }
@@ -54,7 +55,7 @@ export default function OffsetRows({ division: { tool, isOutward, meters }, resu
         title={title}
         icon="resize-outline"
         label={label}
-        inputMode="decimal"
+        unit={unit}
         actionTitle={t("measure.done")}
         onSubmit={handleSubmit}
         onDismiss={() => setIsTyping(false)}

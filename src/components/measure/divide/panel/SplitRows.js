@@ -68,7 +68,7 @@ export default function SplitRows({ division: { by, weights }, result: { plan } 
           />
         </View>
       )}
-      {Object.entries(entries).map(([way, { label, inputMode, examples }]) => (
+      {Object.entries(entries).map(([way, { label, inputMode, unit, examples }]) => (
         <EntryModal
           key={way}
           isVisible={typing === way}
@@ -77,7 +77,7 @@ export default function SplitRows({ division: { by, weights }, result: { plan } 
           actionTitle={t("measure.done")}
           onSubmit={handleSubmit}
           onDismiss={() => setTyping(null)}
-          {...{ label, inputMode, examples }}
+          {...{ label, inputMode, unit, examples }}
         />
       ))}
     </>

@@ -1,10 +1,8 @@
 import { useTranslation } from "../../../../state/app/languageStore";
-import { useSettingsStore } from "../../../../state/app/settingsStore";
 import { equalShares } from "../../../../utils/divide/division";
 import { parsePercentages } from "../../../../utils/divide/percentages";
 import { MAX_SHARES } from "../../../../utils/divide/pieces";
-import { parseSize } from "../../../../utils/units/typedSize";
-import { AREA_UNITS } from "../../../../utils/units/units";
+import { useSizeEntry } from "../../../measurements/units/useSizeEntry";
 
 const MOST_PERCENTAGES_SHOWN = 4;
 // A smaller share could not be pegged out.
@@ -16,8 +14,7 @@ const LEAST_SHARE_M2 = 0.01;
  */
 export function useShareEntries(weights, wholeM2) {
   const { t, format } = useTranslation();
-  const unit = useSettingsStore((state) => state.areaUnit);
-  const decimalMark = format.number(0.5, 1)[1];
+  const { unit, symbol, read: readArea } = useSizeEntry("area");
   const total = weights.reduce((sum, weight) => sum + weight);
   const countText = t("divide.shares", { count: weights.length });
   const percentages = weights.map((weight) => Math.round((1000 * weight) / total) / 10);
@@ -39,17 +36,17 @@ export function useShareEntries(weights, wholeM2) {
       examples: [t("divide.entry.percentHelp")],
       text: weights.length > MOST_PERCENTAGES_SHOWN ? countText : `${percentText} %`,
       read(text) {
-        const { error, ...typed } = parsePercentages(text, decimalMark);
+        const { error, ...typed } = parsePercentages(text, format.decimalMark);
         return error ? { error: t(`divide.errors.${error}`) } : { by: "percent", ...typed };
       },
     },
     area: {
-      label: t("divide.entry.area", { unit: t(`units.symbol.${unit}`) }),
-      inputMode: "decimal",
+      label: t("divide.entry.area", { unit: symbol }),
+      unit,
       text: format.quantity((wholeM2 * weights[0]) / total, unit),
       read(text) {
-        const { value, error } = parseSize(text, AREA_UNITS, unit, decimalMark);
-        if (error) return { error: t(`measure.radius.${error}`) };
+        const { value, error } = readArea(text);
+        if (error) return { error };
         if (Math.min(value, wholeM2 - value) >= LEAST_SHARE_M2)
           return { by: "area", weights: [value, wholeM2 - value] };
         return { error: t("divide.errors.area", { whole: format.quantity(wholeM2, unit) }) };

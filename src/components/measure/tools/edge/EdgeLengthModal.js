@@ -23,7 +23,7 @@ function OpenEdge({ edge, point, mapRef }) {
     name: "length",
     label: t(corners ? "measure.length.label" : "measure.radius.label", { unit: symbol }),
     placeholder: format.inUnit(edge.meters ?? metersBetween(edge.from, edge.to), unit),
-    inputMode: "decimal",
+    unit,
   };
 
   function handleSubmit({ length }) {

@@ -3,7 +3,7 @@ import { currentDrawing } from "../../../../state/measure/drawingStore";
 import { kindOf } from "../../../../utils/geo/shape";
 import { MAX_CALLS, readDeed } from "../../../../utils/measure/exact/deed/readDeed";
 import { plotDeed } from "../../../../utils/measure/exact/deed/traverse";
-import { SMALLER_UNITS } from "../../../../utils/units/units";
+import { smallerUnit } from "../../../../utils/units/units";
 import { useTypedLength } from "../useTypedLength";
 
 // A chain and a compass closed to about this; a worse figure is more likely a slip in the text.
@@ -13,8 +13,9 @@ const QUOTED_LETTERS = 60;
 /** Gives `read(text, start)`: the deed's `shape` and `calls`, with a `note` of its closing error; or a `message`. */
 export function useDeedReading() {
   const { t, format } = useTranslation();
-  const { unit: chosen, decimalMark } = useTypedLength();
-  const unit = SMALLER_UNITS[chosen] ?? chosen;
+  const { decimalMark } = format;
+  const { unit: chosen } = useTypedLength();
+  const unit = smallerUnit(chosen) ?? chosen;
 
   function closingNote({ gapM, lengthM }) {
     const ratio = lengthM / gapM;
@@ -33,7 +34,7 @@ export function useDeedReading() {
     const { problem, number, phrase, ...deed } = readDeed(text, { unit, decimalMark });
     if (problem === "tooMany") return { message: t("measure.paste.tooMany", { limit: format.number(MAX_CALLS) }) };
     if (problem) {
-      const cause = t(problem === "ambiguous" ? "measure.radius.ambiguous" : `measure.deed.${problem}`);
+      const cause = t(problem === "ambiguous" ? "units.errors.ambiguous" : `measure.deed.${problem}`);
       return {
         message: number
           ? t("measure.deed.call", { number, text: phrase.slice(0, QUOTED_LETTERS).trim(), cause })

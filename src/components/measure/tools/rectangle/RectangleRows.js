@@ -15,13 +15,13 @@ import { useTypedLength } from "../useTypedLength";
 
 export default function RectangleRows({ mapRef, tapped }) {
   const { t } = useTranslation();
-  const { symbol, read } = useTypedLength();
+  const { unit, symbol, read } = useTypedLength();
   const drawing = useDrawing();
   const [isTyping, setIsTyping] = useState(false);
   const first = tapped ?? activePoints(drawing)[0];
   const fields = [
-    { name: "width", label: t("measure.rectangle.width", { unit: symbol }), inputMode: "decimal" },
-    { name: "length", label: t("measure.length.label", { unit: symbol }), inputMode: "decimal" },
+    { name: "width", label: t("measure.rectangle.width", { unit: symbol }), unit },
+    { name: "length", label: t("measure.length.label", { unit: symbol }), unit },
   ];
 
   function handleSubmit(texts) {

@@ -1,9 +1,9 @@
 // Finds a length in plain wording (see wording.js).
-import { parseSize } from "../../../units/typedSize.js";
-import { LENGTH_UNITS } from "../../../units/units.js";
+import { parseNumber } from "../../../units/typedSize.js";
+import { describeUnit, isImperial, LENGTH_UNITS } from "../../../units/units.js";
 
 const { ft } = LENGTH_UNITS;
-const UNITS = { ...LENGTH_UNITS, ch: 66 * ft, rd: 16.5 * ft, li: 0.66 * ft, in: ft / 12 };
+const CHAIN_UNITS = { ch: 66 * ft, rd: 16.5 * ft, li: 0.66 * ft };
 const NAMES = Object.entries({
   km: "km|kilomet(?:er|re|ro)s?",
   mi: "miles?|mi",
@@ -30,9 +30,13 @@ const unitOf = (name) => NAMES.find(([, pattern]) => pattern.test(name))[0];
 
 function sizeOf(digits, unit, decimalMark) {
   // Where land is in feet or chains, a comma groups thousands.
-  const isMetric = unit === "m" || unit === "km";
+  const isMetric = !(unit in CHAIN_UNITS || isImperial(unit));
   const plain = isMetric ? digits : digits.replace(/,(?=\d{3}\b)/g, "");
-  return parseSize(plain, UNITS, unit, isMetric ? decimalMark : ".");
+  const number = parseNumber(plain, isMetric ? decimalMark : ".");
+  if (number === null) return { error: "ambiguous" };
+  return Number.isNaN(number)
+    ? { error: "notANumber" }
+    : { value: number * (CHAIN_UNITS[unit] ?? describeUnit(unit).size) };
 }
 
 /** The unit of the first length in `text` that names one. */

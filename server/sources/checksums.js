@@ -3,9 +3,11 @@ import fs from "node:fs";
 import path from "node:path";
 import { crc32 } from "node:zlib";
 import { LRUCache } from "lru-cache";
+import { array, number, object, parse, string } from "valibot";
 
 const FILE = "checksums.json";
 const CHUNK_BYTES = 2 ** 20;
+const ENTRIES = array(object({ name: string(), size: number(), mtimeMs: number(), checksum: number() }));
 const known = new LRUCache({ max: 50_000 });
 
 function readChecksum(file, start) {
@@ -43,9 +45,9 @@ export function writeChecksums(directory, files) {
 
 function readEntries(directory) {
   try {
-    return [...JSON.parse(fs.readFileSync(path.join(directory, FILE), "utf8"))];
+    return parse(ENTRIES, JSON.parse(fs.readFileSync(path.join(directory, FILE), "utf8")));
   } catch {
-    // Release 1.0 kept none.
+    // Release 1.0 kept none, and damaged ones say nothing about the other files.
     return [];
   }
 }

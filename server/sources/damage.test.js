@@ -61,6 +61,13 @@ test("a data folder that was copied, with new file times, is whole", async (t) =
   assert.deepEqual(await (await open(t, to)).get("/healthz"), { status: "ok" });
 });
 
+test("a source whose checksums alone are damaged is served", async (t) => {
+  const config = scratchConfig({ CHECKER: "0" });
+  const file = path.join((await addSource(config, list("Whole"))).directory, "checksums.json");
+  fs.writeFileSync(file, fs.readFileSync(file, "utf8").replace("name", "nome"));
+  assert.equal((await (await open(t, config)).get("/v1/webcams"))[0].title, "Whole");
+});
+
 const STORED = new URL("../regions/stored-region-1.0.zip", import.meta.url);
 for (const [story, stored, spoil, isRunning] of [
   ["overwritten", null, overwrite, false],

@@ -11,6 +11,8 @@ test("a row keeps its best usable address, and its page for the credit", async (
     [{ Url: PAGE, VideoUrl: VIDEO }, [VIDEO, PAGE]],
     [{ url: STILL, hls: VIDEO, website: "hut.example/cam" }, [VIDEO, "https://hut.example/cam"]],
     [{ streamUrl: "rtsp://cams.example/a", image_url: STILL }, [STILL, undefined]],
+    [{ urls: [STILL, VIDEO] }, [VIDEO, undefined]],
+    [{ stream: "rtsp://cams.example/a", images: [STILL] }, [STILL, undefined]],
     [{ video_url: VIDEO.replace("https", "http"), snapshot: STILL }, [STILL, undefined]],
     [{ url: [`${PAGE}.html`, STILL], page: "javascript:alert(1)" }, [STILL, `${PAGE}.html`]],
   ];

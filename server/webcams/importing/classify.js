@@ -23,14 +23,17 @@ const WORDS = {
     ville centre center centro`),
 };
 const ROAD_KIND = anyWord("traffic roads? highways? motorway");
-const ROAD_NUMBER = anyWord(`(i|us|sr|sh)[-\\s]?\\d+ [abm]\\d{1,3}\\s.*km rchtg (junction|jct|exit)\\s\\d+`);
+const ROAD_NUMBER = anyWord(`(i|us|sr|sh)[-\\s]?\\d+ [abm]\\d{1,3}\\s.*km rchtg`);
 // Bars, beaches and towns are named after roads too, so these count only in a name with nothing to look at.
 const ROAD_WORD =
   anyWord(`(?<!(air|ship|marine|boat|rail)\\s)traffic highway hwy motorway freeway interstate interchange
   roundabout autobahn autoroute autostrada autopista (north|south|east|west)bound junction\\s(of|with)
+  (junction|jct|exit)\\s\\d+
   (?<!,\\s)[nsew]b(?=\\s(at|@|off|on|near)) (?<=\\d\\s)[nsew]b`);
-const SIGHT = anyWord(`bar pub cafe restaurant hotel inn terrace resort golf surf(ing)? ski(ing)? marina harbou?r
-  skyline panorama museum zoo beach(?!\\s(blvd|rd|road|ave|st))`);
+// A sight after "at" only says where on the road the camera stands.
+const SIGHT =
+  anyWord(`(?<!(\\sat|@)\\s.*)(bar|pub|cafe|restaurant|brewery|hotel|inn|terrace|resort|golf|surf(ing)?|ski(ing)?|marina)
+  (?<!(\\sat|@)\\s.*)(harbou?r|pier|skyline|panorama|museum|theat(re|er)|zoo|falls|lighthouse|beach)(?!\\s(blvd|rd|road|ave|st))`);
 const ROAD_HOST =
   /(?<!air|ship|marine)traffic|travelwise|verkehr|movilidad|inforoute|vegvesen|asfinag|ristmikud|tripcheck|(^|\D)511\D|(^|\.)(\w{0,3}dot(?=\.(\w+\.)*(gov|us|org)$)|eot|dgt|mto|mtocdn|informo)\./;
 const MOUNTAIN_ROAD = anyWord("pass summit col passo");

@@ -10,8 +10,18 @@ const SIGHTS = [
   "Pacific Coast Highway surf",
   "Air traffic control tower",
   "The Roundabout Cafe",
+  "Exit 9 Brewery",
+  "Roundabout Theatre",
+  "Interstate Park falls",
 ];
-const ROADS = ["I-405 at Beach Blvd", "Route 9 NB", "Main St SB at 5th", "M6 Junction 15", "Hwy 17 at Beach Rd"];
+const ROADS = [
+  "I-405 at Beach Blvd",
+  "Route 9 NB",
+  "Main St SB at 5th",
+  "M6 Junction 15",
+  "Hwy 17 at Beach Rd",
+  "Hwy 2 at Deception Falls",
+];
 
 test("only cameras that watch a road are hidden as such, and `add` counts them", async () => {
   const rows = [...SIGHTS, ...ROADS].map((title, n) => ({

@@ -7,10 +7,13 @@ const holding = (media, names) => names.split(" ").map((name) => [name, media]);
 
 /** The fields that may hold a camera's address, best first, and the media that their names suggest. */
 export const ADDRESS_FIELDS = Object.fromEntries([
-  ...holding("video", "streamUrl stream"),
-  ...holding(null, "url link contact:webcam cameraUrl webcamUrl url1 url2 url3"),
+  ...holding("video", "streamUrl stream streams"),
+  ...holding(null, "url link contact:webcam cameraUrl webcamUrl url1 url2 url3 urls links"),
   ...holding("video", "hls hlsUrl m3u8 m3u8Url videoUrl video streamingUrl streamingVideoUrl"),
-  ...holding("still", "imageUrl image snapshotUrl snapshot stillUrl stillImageUrl currentImageUrl pictureUrl picture"),
+  ...holding(
+    "still",
+    "imageUrl image images snapshotUrl snapshot stillUrl stillImageUrl currentImageUrl pictureUrl picture",
+  ),
 ]);
 
 const hemisphereNames = (axes, letters) =>

@@ -39,11 +39,21 @@ const UNUSED_PERMISSIONS = [
   "SYSTEM_ALERT_WINDOW",
 ].map((name) => `android.permission.${name}`);
 
+// A shared camera's link is on the backend's host, which vouches for the app.
+const linkHost = BACKEND_URL.startsWith("https://") && new URL(BACKEND_URL).hostname;
+const CAMERA_LINKS = {
+  action: "VIEW",
+  autoVerify: true,
+  category: ["BROWSABLE", "DEFAULT"],
+  data: [{ scheme: "https", host: linkHost, pathPrefix: "/camera/" }],
+};
+
 const icon = (name) => `./generated/icons/${name}.png`;
 
 export default ({ projectRoot }) => ({
   name: "Map Explorer",
   slug: "map-explorer",
+  scheme: "mapexplorer",
   version: "1.0.0",
   platforms: ["ios", "android", "web"],
   // The webcam player lifts this lock while it is open.
@@ -57,6 +67,7 @@ export default ({ projectRoot }) => ({
   ios: {
     bundleIdentifier: "app.mapexplorer",
     supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     infoPlist: {
       ...promptsIn("en", projectRoot),
       CFBundleLocalizations: Object.keys(LANGUAGES),
@@ -67,6 +78,7 @@ export default ({ projectRoot }) => ({
     package: "app.mapexplorer",
     // Personal records stay on the device, out of Google's cloud backup too.
     allowBackup: false,
+    intentFilters: linkHost ? [CAMERA_LINKS] : [],
     blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: {
       backgroundImage: icon("background"),

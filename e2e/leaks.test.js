@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startCameraServer, writeCameraList } from "../server/testing/cameraServer.js";
 import { recordUsage } from "./support/globe.js";
+import { countHeld, recordPlayers } from "./support/players.js";
 import { control, eventually, setUpSuite, tapControl } from "./support/suite.js";
 import { fingersOn } from "./support/touch.js";
 import { cameraRecord, currentCamera, swipe, waitForLive, watchByCountry } from "./support/webcams.js";
@@ -14,34 +15,6 @@ const cameras = await startCameraServer();
 after(() => cameras.close());
 const RECORDS = Array.from({ length: CAMERA_COUNT }, (_, n) => cameraRecord(`Bay ${n}`, cameras.streamUrl(`b${n}`), n));
 const suite = setUpSuite({ add: [writeCameraList(RECORDS)] });
-
-// For `addInitScript`. Every hls.js instance makes one MediaSource.
-function recordPlayers(hasOwnHls) {
-  const made = (window.made = { videos: [], sources: [] });
-  if (!hasOwnHls) HTMLMediaElement.prototype.canPlayType = () => "";
-  const { play } = HTMLMediaElement.prototype;
-  HTMLMediaElement.prototype.play = function () {
-    made.videos.push(new WeakRef(this));
-    return play.call(this);
-  };
-  window.MediaSource = class extends MediaSource {
-    constructor() {
-      super();
-      made.sources.push(new WeakRef(this));
-    }
-  };
-}
-
-/** What the page still holds after collecting its garbage. */
-async function countHeld(page, session) {
-  await session.send("HeapProfiler.collectGarbage");
-  return page.evaluate(() => {
-    const alive = (references) => new Set(references.map((each) => each.deref()).filter(Boolean)).size;
-    const { made, usage } = window;
-    const contexts = usage.contexts.filter((gl) => !gl.isContextLost()).length;
-    return { videos: alive(made.videos), hlsPlayers: alive(made.sources), contexts, timers: usage.timers.size };
-  });
-}
 
 for (const hasOwnHls of [true, false]) {
   test(`${SWITCHES} switches with ${hasOwnHls ? "the browser's HLS" : "hls.js"} leave no player, context or timer`, async (t) => {

@@ -17,12 +17,12 @@ queryClient.setDefaultOptions({ queries: { ...queryClient.getDefaultOptions().qu
 afterEach(() => act(() => setConnected(true)));
 
 /** Starts the app, or restarts it: only what reached storage is kept. */
-export async function launchApp() {
+export async function launchApp(findFirstScreen = () => screen.findByRole("tab", { name: "GPS" })) {
   await cleanupAsync();
   queryClient.clear();
   resetStores();
   render(<App />);
-  await screen.findByRole("tab", { name: "GPS" });
+  await findFirstScreen();
   // The map reports its first camera a moment after it shows.
   await act(async () => {});
   await waitFor(() => expect(useStartupStore.getState().isComplete).toBe(true));

@@ -3,6 +3,7 @@ import { pointTowards, vectorOf } from "../../src/utils/geo/sphere.js";
 import { subsolarPoint } from "../../src/utils/geo/sun.js";
 import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
 import { parsePoint } from "../http/parameters.js";
+import { atEdgeOfNight } from "./edgeOfNight.js";
 import { oneAtEachSpot } from "./filters.js";
 import { pageInOrder, rankByChance, rankByDistance, rankEqually } from "./ordering.js";
 import { selectCameras } from "./placeSearch.js";
@@ -29,6 +30,10 @@ function allSelected(catalogue, towns, query, now) {
  */
 export function listPage(catalogue, towns, query, now) {
   const { cameras, byId, columns } = catalogue;
+  if (query.sun) {
+    const found = atEdgeOfNight(allSelected(catalogue, towns, query, now), query.sun, columns, now);
+    return found.slice(query.offset, query.offset + query.limit).map((at) => ({ camera: cameras[at] }));
+  }
   const named = query.ids?.split(",").flatMap((id) => byId.get(id)?.index ?? []);
   const page = [];
   let { offset } = query;

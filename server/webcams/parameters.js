@@ -1,4 +1,5 @@
 import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
+import { SUN_EVENTS } from "../../src/utils/webcams/twilight.js";
 import { httpError, parseDegrees, SEARCH_TEXT } from "../http/parameters.js";
 
 const SWITCH = { type: "string", enum: ["0", "1"] };
@@ -22,6 +23,7 @@ export const PAGE_PARAMETERS = {
   near: { type: "string" },
   box: { type: "string" },
   spots: { type: "string", maxLength: 2000, pattern: "^-?\\d+,-?\\d+(;-?\\d+,-?\\d+)*$" },
+  sun: { type: "string", enum: SUN_EVENTS },
   shuffle: { type: "string", maxLength: 40 },
 };
 

@@ -5,6 +5,7 @@ import { PRIORITY } from "../net/priority.js";
 import { watchSources } from "../sources/watch.js";
 import { openTowns } from "../world/towns.js";
 import globeRoute from "./globeRoute.js";
+import linkRoutes from "./linkRoutes.js";
 import { listCountries, listPage, searchedPlace } from "./lists.js";
 import { openMonitor, STEP_MS } from "./monitor.js";
 import { CAMERA_PARAMETERS, FILTER_PARAMETERS, PAGE_PARAMETERS } from "./parameters.js";
@@ -74,4 +75,5 @@ export default async function webcams(app) {
   await app.register(globeRoute, { catalogue, towns });
   await app.register(pictureRoutes, { pictures: createPictureCache(client), cameraOf, wishFor });
   await app.register(sampleRoutes);
+  await app.register(linkRoutes);
 }

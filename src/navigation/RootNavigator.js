@@ -1,7 +1,8 @@
-import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { NavigationContainer, StackActions, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import CrashBoundary from "../components/common/CrashBoundary";
+import { followLinks } from "../services/webcams/links";
 import { shieldLastTap } from "../state/app/lastTapStore";
 import AfterStartup from "./AfterStartup";
 import { followBrowserHistory } from "./followBrowserHistory";
@@ -22,8 +23,17 @@ const guardScreen = ({ children, navigation, route }) => (
 export default function RootNavigator() {
   const navigation = useNavigationContainerRef();
   useEffect(() => followBrowserHistory(navigation), [navigation]);
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    if (isReady) return followLinks((linkedId) => navigation.dispatch(StackActions.push("WebcamPlayer", { linkedId })));
+  }, [navigation, isReady]);
   return (
-    <NavigationContainer ref={navigation} onStateChange={shieldLastTap} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsReady(true)}
+      onStateChange={shieldLastTap}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenLayout={guardScreen} screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Directions" getComponent={() => require("../screens/DirectionsScreen").default} />

@@ -1,13 +1,15 @@
 import { setConnected } from "@react-native-community/netinfo";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { isKeptAwake } from "expo-keep-awake";
 import { getOrientationLockAsync, OrientationLock } from "expo-screen-orientation";
 import { livePlayers } from "expo-video";
-import { AppState, Linking } from "react-native";
+import { AppState, Linking, Share } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { press } from "../../test/launchApp";
+import { launchApp, press } from "../../test/launchApp";
 import { openCamera, openCountries, pass, serveCameras } from "../../test/webcamScreens";
 import { PRELOAD_MS } from "../components/webcams/player/usePreload";
 import { localWebcam } from "../services/backend/local/webcams";
+import { STAY_MS } from "../utils/webcams/tour";
 
 let cameras;
 
@@ -197,7 +199,7 @@ test("a still shows its age, refreshes, and never says LIVE", async () => {
   const summit = cameras.find(({ id }) => id === "w5");
   await openCamera("Switzerland", "Test summit");
   const picture = () => stage().getByTestId("webcam-still");
-  fireEvent(picture(), "load", { nativeEvent: {} });
+  fireEvent(picture(), "load", { nativeEvent: { source: { width: 4, height: 3 } } });
   expectOnStage("Still · 7 min ago");
   Object.assign(summit, { changedAt: new Date().toISOString(), streamUrl: `${summit.streamUrl}?v=2` });
   await pass(5000);
@@ -223,6 +225,77 @@ test("titles stay text, and an unknown time zone only hides the time", async () 
   expect(screen.getByText(title)).toBeOnTheScreen();
   expect(screen.getByText("Source: %{count} <b>")).toBeOnTheScreen();
   expect(screen.queryByText(/local time/)).toBeNull();
+});
+
+test("a shared link opens its camera from a cold start, and one that has gone says so", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({});
+  await openCamera("Australia", "Test harbour");
+  await press("Share");
+  const link = share.mock.lastCall[0].message.split("\n")[1];
+  Linking.getInitialURL.mockResolvedValueOnce(link);
+  await launchApp(() => screen.findByTestId("current-camera"));
+  expect(livePlayers().map(({ source }) => source.uri)).toEqual([cameras[1].streamUrl]);
+
+  fetch.backend.refuse("/v1/webcams/old", 404);
+  await act(async () => Linking.addEventListener.mock.lastCall[1]({ url: "mapexplorer://camera/old" }));
+  await screen.findByText("This camera is no longer listed");
+});
+
+test("a tour of sunsets keeps the screen on, passes a dead camera over, and asks for new ones at its end", async () => {
+  const atDusk = (id) => localWebcam(id, `Test ${id}`, { lat: 0, lng: 87 });
+  cameras = serveCameras(["a", "b", "c"].map(atDusk));
+  await openCountries();
+  await press("Sunsets now");
+  expect(await screen.findAllByText("Sunset in 12 min")).toHaveLength(3);
+  await press("Start a tour");
+  expect(isKeptAwake()).toBe(true);
+  await replay("a");
+  await act(async () => playerOf("b").stream.fail());
+  await pass(500);
+  await replay("c");
+  serveCameras(["c", "d"].map(atDusk));
+  await pass(STAY_MS + 4000);
+  expect([playerOf("a"), playerOf("c").playing]).toEqual([undefined, true]);
+  expect(playerOf("d").playing).toBe(true);
+  await press("End the tour");
+  expect(isKeptAwake()).toBe(false);
+});
+
+test("my own camera says why an address cannot play, outlasts a restart, and is unknown to the backend", async () => {
+  const { backend } = fetch;
+  let sequence = 0;
+  const playlist = async () => `#EXT-X-MEDIA-SEQUENCE:${sequence++}\n#EXTINF:2,\na.ts`;
+  const answer = { status: 200, headers: new Map([["content-type", "audio/mpegurl"]]), text: playlist };
+  const route = async (url, options) => (url.includes("barn.example") ? answer : backend.fetch(url, options));
+  global.fetch = Object.assign(route, { backend });
+  const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+  await openCountries();
+  await press("My cameras");
+  await press("Add a camera");
+  type(/^Address/, "rtsp://barn.example/own/live");
+  type("Name", "Barn");
+  type(/^Coordinates/, "12.34, 56.78");
+  await press("Save");
+  await screen.findByText(/^This format cannot play/);
+  type(/^Address/, "https://barn.example/own/live");
+  await press("Save");
+  await screen.findByRole("button", { name: /^Barn,/ });
+
+  await openCountries();
+  await press("My cameras");
+  await pass(500);
+  backend.requests.length = 0;
+  await press(/^Barn,/);
+  await replay("own");
+  await pass(4000);
+  expectOnStage("LIVE");
+  await act(async () => playerOf("own").stream.fail());
+  await stage().findByText(/^The address answers, but/);
+  expect(backend.requests).toEqual([]);
+  await press("Back");
+  await press("Back");
+  await press("Recently watched");
+  await screen.findByText("Cameras that you watch appear here.");
 });
 
 test("200 switches keep at most two players, and leave no player or timer behind", async () => {

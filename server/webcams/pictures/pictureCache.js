@@ -8,7 +8,8 @@ const MAX_LOADING = 100;
 const RETRY_MS = 30_000;
 const SIZES = {
   thumbnail: { width: 480, height: 270, fit: "cover", freshMs: 10 * 60_000, priority: PRIORITY.listed },
-  still: { width: 1600, height: 1200, fit: "inside", freshMs: 60_000, priority: PRIORITY.opened },
+  // Wide enough for a panorama to be looked around in, and no wider than a phone's largest texture.
+  still: { width: 4096, height: 1080, fit: "inside", freshMs: 60_000, priority: PRIORITY.opened },
 };
 
 function isFresh({ bytes, freshUntil, changedAt, seenAt }, { check }, size) {

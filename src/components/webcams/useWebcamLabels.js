@@ -3,6 +3,7 @@ import { useMinuteClock } from "../../state/app/useMinuteClock";
 import { isDaylight, subsolarPoint } from "../../utils/geo/sun";
 import { flagOf } from "../../utils/text/countries";
 import { ageOf, standingOf } from "../../utils/webcams/labels";
+import { isOwn } from "../../utils/webcams/ownWebcam";
 
 const BADGE_ICONS = { still: "image", offline: "videocam-off", unchecked: "time-outline", paused: "pause" };
 
@@ -27,16 +28,23 @@ export function useWebcamLabels(camera, standing = standingOf(camera)) {
     }
   }
 
-  const country = countryName(camera.countryCode);
-  const flag = flagOf(camera.countryCode);
+  function placeTexts() {
+    if (isOwn(camera)) return { town: t("webcams.section.own"), place: t("webcams.section.own") };
+    const country = countryName(camera.countryCode);
+    const flag = flagOf(camera.countryCode);
+    return {
+      town: `${flag} ${camera.place ?? country}`,
+      place: `${flag} ${camera.place && camera.place !== country ? `${camera.place}, ${country}` : country}`,
+    };
+  }
+
   return {
     badges: [
       { text: badgeText(), icon: BADGE_ICONS[standing], isLive: standing === "live" },
       ...(camera.tags.includes("sample") ? [{ text: t("webcams.badge.sample") }] : []),
     ],
-    town: `${flag} ${camera.place ?? country}`,
-    place: `${flag} ${camera.place && camera.place !== country ? `${camera.place}, ${country}` : country}`,
-    time: localTime(),
+    ...placeTexts(),
+    time: camera.timeZone ? localTime() : null,
     timeIcon: isDaylight(camera, subsolarPoint(new Date(now))) ? "sunny" : "moon",
   };
 }

@@ -60,10 +60,10 @@ async function getByIds(ids, params, signal) {
 
 /** Resolves to `{ cameras, next }`, where `next` is the query for the page after, or null. `ids` keep their order. */
 export async function listWebcams(query, signal) {
-  const { ids, offset = 0, ...params } = query;
+  const { ids, offset = 0, limit = PAGE_SIZE, ...params } = query;
   if (ids) return { cameras: await getByIds(ids, params, signal), next: null };
-  const cameras = await getWebcams({ ...params, offset, limit: PAGE_SIZE }, signal);
-  return { cameras, next: cameras.length === PAGE_SIZE ? { ...query, offset: offset + PAGE_SIZE } : null };
+  const cameras = await getWebcams({ ...params, offset, limit }, signal);
+  return { cameras, next: cameras.length === limit ? { ...query, offset: offset + limit } : null };
 }
 
 /** Asking for one camera also makes the backend check it first. With `params` of `{ retry: 1 }`, it answers after that. */

@@ -15,13 +15,14 @@ import { loadQuota } from "../panoramas/quotaStore";
 import { loadRates } from "../quantities/ratesStore";
 import { loadOwnUnits } from "../units/ownUnitsStore";
 import { loadSettings } from "./settingsStore";
+import { loadOwnWebcams } from "../webcams/ownWebcamsStore";
 import { loadWebcamShelf } from "../webcams/webcamShelfStore";
 
 // Each stage may rely on the one before. They read the device's storage only, and no screen shows (so nothing is
 // written) until all have ended.
 const STAGES = [
   [loadSettings, loadViewpoint, loadFavorites, loadGroups, loadWebcamShelf, loadQuota, loadGpsStats, loadSavedChoices],
-  [loadEntitlement, loadGridChoices, loadRates, loadOwnUnits],
+  [loadEntitlement, loadGridChoices, loadOwnWebcams, loadRates, loadOwnUnits],
   [loadDraft],
 ];
 
@@ -34,6 +35,7 @@ const SHARED_BY_TABS = {
   rate: loadRates,
   ownUnit: loadOwnUnits,
   settings: loadSettings,
+  ownWebcam: loadOwnWebcams,
   webcamShelf: loadWebcamShelf,
   quota: loadQuota,
   gpsStats: loadGpsStats,

@@ -6,10 +6,12 @@ import { defineFormat, TEXT } from "../../utils/saved/format";
 import { GROUP_FORMAT } from "../../utils/saved/group";
 import { OWN_UNIT_FORMAT } from "../../utils/units/ownUnit";
 import { restoreRates, useRatesStore } from "../quantities/ratesStore";
+import { OWN_WEBCAM_FORMAT } from "../../utils/webcams/ownWebcam";
 import { restoreFavorites, useFavoritesStore } from "../saved/favoritesStore";
 import { restoreGroups, useGroupsStore } from "../saved/groupsStore";
 import { restoreMeasurements, useMeasurementsStore } from "../saved/measurementsStore";
 import { restoreOwnUnits, useOwnUnitsStore } from "../units/ownUnitsStore";
+import { restoreOwnWebcams, useOwnWebcamsStore } from "../webcams/ownWebcamsStore";
 import { restoreFavoriteWebcams, useWebcamShelfStore } from "../webcams/webcamShelfStore";
 import { GRID_CHOICE_FORMAT, listGridChoices, restoreGridChoices } from "./gridChoicesStore";
 
@@ -65,6 +67,14 @@ export const BACKUP_PARTS = {
     restore: restoreFavoriteWebcams,
     icon: "videocam-outline",
     countKey: "files.backup.webcams",
+  },
+  ownWebcams: {
+    key: "ownWebcam",
+    format: OWN_WEBCAM_FORMAT,
+    list: () => useOwnWebcamsStore.getState().records,
+    restore: restoreOwnWebcams,
+    icon: "videocam-outline",
+    countKey: "webcams.own.count",
   },
   measurements: {
     key: "measurement",

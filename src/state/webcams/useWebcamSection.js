@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { nearQuery } from "../../utils/webcams/queries";
+import { SUN_EVENTS } from "../../utils/webcams/twilight";
 import { useLocationStore, useLocationUpdates } from "../gps/locationStore";
 import { useSettledText } from "../app/useSettledText";
 import { useFilterQuery, useWebcamBrowserStore } from "./webcamBrowserStore";
@@ -15,6 +16,7 @@ export function useSectionQuery({ kind, countryCode }) {
   useLocationUpdates(useIsFocused() && kind === "nearest");
 
   if (kind === "country") return { ...query, country: countryCode };
+  if (SUN_EVENTS.includes(kind)) return { ...query, daylight: null, sun: kind };
   if (kind === "nearest") return near && { ...query, near };
   // A road camera that somebody chose is never hidden from them.
   return { ...query, roads: null, ids };

@@ -3,7 +3,7 @@ import { DEFAULT_FILTERS, filterQuery } from "../../utils/webcams/queries";
 
 /**
  * `view` is "globe" or "list". `section` is the open list: null for the countries, or `{ kind }` with a kind of
- * "nearest", "favorites", "recent" or "country" (which also has `countryCode`). `pick` is the tapped marker.
+ * "nearest", "favorites", "recent", "own", "sunset", "sunrise" or "country" (which also has `countryCode`). `pick` is the tapped marker.
  */
 export const useWebcamBrowserStore = create(() => ({
   view: "globe",

@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 import { getWebcam, getWebcamMarkers, listWebcamCountries, listWebcams } from "../../services/backend/webcams";
-import { nearQuery, withoutRepeats } from "../../utils/webcams/queries";
+import { isOwn } from "../../utils/webcams/ownWebcam";
+import { aroundQuery, withoutRepeats } from "../../utils/webcams/queries";
 import { useNetworkStore } from "../app/networkStore";
 import { useIsInForeground } from "../app/useIsInForeground";
 import { hasJustFailed } from "./failedWebcamsStore";
@@ -99,9 +100,12 @@ export function useFreshWebcam(camera) {
   return { camera: data ?? camera, verdict: isPresent ? data : undefined, failure: error?.reason, recheck };
 }
 
-/** The working cameras around `camera`, nearest first. Road cameras are offered only beside another. */
-export function useWebcamsAround(camera, media = null) {
-  const query = { ...nearQuery(camera), status: "live", media, roads: camera.tags.includes("road") ? null : 0 };
+export const useLinkedWebcam = (id) =>
+  useQuery({ queryKey: ["webcams", "linked", id], queryFn: ({ signal }) => getWebcam(id, signal), gcTime: 0 });
+
+/** The cameras around `camera` that work, here too. Asking would give the position of the user's own away. */
+export function useWebcamsAround(camera, params) {
+  const query = isOwn(camera) ? null : { ...aroundQuery(camera), ...params };
   return useWebcamList(query).data?.cameras.filter(({ id }) => id !== camera.id && !hasJustFailed(id)) ?? [];
 }
 

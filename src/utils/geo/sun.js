@@ -23,3 +23,13 @@ export function subsolarPoint(date) {
 /** Whether `point` is between sunrise and sunset, `sun` being the subsolar point. */
 export const isDaylight = (point, sun) =>
   sin(point.lat) * sin(sun.lat) + cos(point.lat) * cos(sun.lat) * cos(point.lng - sun.lng) > SUNRISE_SINE;
+
+/**
+ * Minutes until the nearest "sunset" or "sunrise" at `point`, negative if it has passed, and NaN in polar day or night.
+ * `sun` is the subsolar point, which moves a degree in four minutes.
+ */
+export function minutesUntil(event, { lat, lng }, sun) {
+  const halfDay = Math.acos((SUNRISE_SINE - sin(lat) * sin(sun.lat)) / (cos(lat) * cos(sun.lat))) / RADIANS;
+  const degrees = (event === "sunset" ? halfDay : -halfDay) - (lng - sun.lng);
+  return 4 * (degrees - 360 * Math.round(degrees / 360));
+}

@@ -16,6 +16,13 @@ export const isNarrowed = ({ categories, isVideoOnly, isDaylightOnly }) =>
 /** A point as a parameter. A kilometre is close enough, so that no exact position leaves the device. */
 export const nearQuery = ({ lat, lng }) => ({ near: `${lat.toFixed(2)},${lng.toFixed(2)}` });
 
+/** The working cameras around `camera`, nearest first. Road cameras are offered only beside another. */
+export const aroundQuery = (camera) => ({
+  ...nearQuery(camera),
+  status: "live",
+  roads: camera.tags.includes("road") ? null : 0,
+});
+
 /** Pages overlap when cameras change status between two requests. The first of each id keeps its place. */
 export const withoutRepeats = (cameras) => [...new Map(cameras.map((camera) => [camera.id, camera])).values()];
 

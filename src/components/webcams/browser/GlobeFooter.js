@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useSurprise } from "../../../state/webcams/useWatchWebcam";
 import { openSection, useWebcamBrowserStore } from "../../../state/webcams/webcamBrowserStore";
@@ -15,6 +15,7 @@ export default function GlobeFooter({ markers, trouble }) {
   const { t } = useTranslation();
   const pick = useWebcamBrowserStore((state) => state.pick);
   const { surprise, isPending } = useSurprise();
+  const isRoomy = useWindowDimensions().width >= 360;
 
   if (pick) return <PickPanel pick={pick} />;
   if (trouble || markers.data?.lat.length === 0) {
@@ -32,7 +33,8 @@ export default function GlobeFooter({ markers, trouble }) {
   );
   return (
     <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2">
-      {shortcut("favorites", "heart", COLORS.dangerBright)}
+      {shortcut("sunset", "partly-sunny", COLORS.caution)}
+      {isRoomy && shortcut("favorites", "heart", COLORS.dangerBright)}
       <GlassPanel radius={44} shadow="control" style={{ flexShrink: 1 }}>
         <Button
           title={t("webcams.surprise")}

@@ -20,13 +20,15 @@ export default function ListView() {
     <View className="w-full max-w-2xl flex-1 self-center">
       <View className="flex-row items-center gap-2 px-4 pb-2">
         {section && <RoundButton icon="chevron-back" look="filled" label={t("common.back")} onPress={closeSection} />}
-        <SearchField
-          label={searchLabel}
-          placeholder={section ? searchLabel : t("webcams.searchHint")}
-          value={text}
-          onChangeText={searchWebcams}
-          className="flex-1"
-        />
+        {section?.kind !== "own" && (
+          <SearchField
+            label={searchLabel}
+            placeholder={section ? searchLabel : t("webcams.searchHint")}
+            value={text}
+            onChangeText={searchWebcams}
+            className="flex-1"
+          />
+        )}
       </View>
       {section ? <SectionGrid section={section} /> : <CountryList />}
     </View>

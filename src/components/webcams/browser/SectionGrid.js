@@ -9,12 +9,13 @@ import AppText from "../../common/AppText";
 import LocationNeeded from "../../common/LocationNeeded";
 import RoundButton from "../../common/RoundButton";
 import StatusMessage from "../../common/StatusMessage";
+import OwnCameras from "../own/OwnCameras";
 import ShelfGrid from "./ShelfGrid";
 import WebcamGrid from "./WebcamGrid";
 
 const SHELF_ICONS = { favorites: "heart-outline", recent: "time-outline" };
 
-/** The cameras of one country, or the nearest, favorite or recently watched ones. */
+/** The cameras of one country, or those of a shortcut. */
 export default function SectionGrid({ section }) {
   const { t, countryName } = useTranslation();
   const { kind, countryCode } = section;
@@ -34,6 +35,7 @@ export default function SectionGrid({ section }) {
     </View>
   );
 
+  if (kind === "own") return <OwnCameras header={header} />;
   if (isLocationMissing || query?.ids?.length === 0) {
     return (
       <ScrollView contentContainerStyle={{ flexGrow: 1 }}>

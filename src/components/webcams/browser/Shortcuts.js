@@ -12,9 +12,12 @@ import Tappable from "../../common/Tappable";
 const TILE_WIDTH = 146;
 
 const SECTIONS = [
+  { kind: "sunset", icon: "partly-sunny", color: COLORS.caution },
+  { kind: "sunrise", icon: "sunny", color: COLORS.caution },
   { kind: "nearest", icon: "navigate", color: COLORS.actionBright },
   { kind: "favorites", icon: "heart", color: COLORS.dangerBright },
   { kind: "recent", icon: "time", color: COLORS.success },
+  { kind: "own", icon: "videocam", color: COLORS.body },
 ];
 
 function Tile({ title, icon, color, isBusy = false, onPress }) {

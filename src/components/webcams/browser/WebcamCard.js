@@ -7,11 +7,12 @@ import AppText from "../../common/AppText";
 import Tappable from "../../common/Tappable";
 import BadgeRow from "../BadgeRow";
 import LocalTime from "../LocalTime";
+import SunTime from "../SunTime";
 import Thumbnail from "../Thumbnail";
 import { useWebcamLabels } from "../useWebcamLabels";
 
 /** A camera in the grid. With an `origin`, it tells how far away the camera is. */
-export default memo(function WebcamCard({ camera, origin, onOpen }) {
+export default memo(function WebcamCard({ camera, origin, sunEvent, onOpen }) {
   const { format } = useTranslation();
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
   const { badges, town, time, timeIcon } = useWebcamLabels(camera);
@@ -32,6 +33,7 @@ export default memo(function WebcamCard({ camera, origin, onOpen }) {
         <AppText variant="caption" numberOfLines={1}>
           {town}
         </AppText>
+        {sunEvent && <SunTime camera={camera} event={sunEvent} />}
         <View className="flex-row flex-wrap justify-between gap-x-2">
           {time && <LocalTime text={time} icon={timeIcon} />}
           {distance && <AppText variant="caption">{distance}</AppText>}

@@ -1,24 +1,26 @@
+import { useOwnWebcam } from "../../../state/webcams/useOwnWebcam";
 import { useFreshWebcam } from "../../../state/webcams/webcamQueries";
+import { isOwn } from "../../../utils/webcams/ownWebcam";
 import Stage from "./Stage";
 import StillPage from "./StillPage";
 import VideoPage from "./VideoPage";
 
-function OpenPage({ camera: listed, ...page }) {
-  const { camera, verdict, failure, recheck } = useFreshWebcam(listed);
-  const Page = camera.media === "still" ? StillPage : VideoPage;
-  const comesFromBackend = camera.media === "still" || camera.tags.includes("sample");
-  return (
-    <Page
-      camera={camera}
-      verdict={verdict}
-      recheck={recheck}
-      backendFailure={comesFromBackend ? failure : undefined}
-      {...page}
-    />
-  );
+function MediaPage(page) {
+  return page.camera.media === "still" ? <StillPage {...page} /> : <VideoPage {...page} />;
+}
+
+function ListedPage(page) {
+  const { failure, ...fresh } = useFreshWebcam(page.camera);
+  const comesFromBackend = fresh.camera.media === "still" || fresh.camera.tags.includes("sample");
+  return <MediaPage {...page} {...fresh} backendFailure={comesFromBackend ? failure : undefined} />;
+}
+
+function OwnPage(page) {
+  return <MediaPage {...page} {...useOwnWebcam(page.camera)} />;
 }
 
 /** A camera in the pager. Only an open one holds a player; the others show their thumbnail. */
 export default function CameraPage({ isOpen, ...page }) {
-  return isOpen ? <OpenPage {...page} /> : <Stage camera={page.camera} standing={null} />;
+  if (!isOpen) return <Stage camera={page.camera} standing={null} />;
+  return isOwn(page.camera) ? <OwnPage {...page} /> : <ListedPage {...page} />;
 }

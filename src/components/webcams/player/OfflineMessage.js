@@ -2,10 +2,12 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useNetworkStore } from "../../../state/app/networkStore";
 import { useSettingsStore } from "../../../state/app/settingsStore";
+import { useAddressProblem } from "../../../state/webcams/useOwnWebcam";
 import { useWebcamsAround } from "../../../state/webcams/webcamQueries";
 import { scaled } from "../../../theme/scale";
 import { COLORS } from "../../../theme/tokens";
 import { metersBetween } from "../../../utils/geo/geodesic";
+import { isOwn } from "../../../utils/webcams/ownWebcam";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
 import GlassPanel from "../../common/GlassPanel";
@@ -13,12 +15,24 @@ import Icon from "../../common/Icon";
 import ListRow from "../../common/ListRow";
 import Thumbnail from "../Thumbnail";
 
+function AddressProblem({ url }) {
+  const { t } = useTranslation();
+  const found = useAddressProblem(url);
+  return (
+    found && (
+      <AppText variant="caption" className="shrink text-center">
+        {t(`webcams.own.problem.${found.problem}`, found)}
+      </AppText>
+    )
+  );
+}
+
 /** Blames the camera only while the device is online, and no `backendFailure` keeps its picture away. */
 export default function OfflineMessage({ camera, backendFailure, onRetry, onWatch }) {
   const { t, format } = useTranslation();
   const isOnline = useNetworkStore((state) => state.isOnline);
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
-  const [nearest] = useWebcamsAround(camera, "video");
+  const [nearest] = useWebcamsAround(camera, { media: "video" });
   const { width, height } = useWindowDimensions();
   const isWide = width > height;
   const ownTrouble = isOnline ? backendFailure : "offline";
@@ -34,6 +48,7 @@ export default function OfflineMessage({ camera, backendFailure, onRetry, onWatc
               {t(ownTrouble ? `common.${ownTrouble}` : "webcams.offline")}
             </AppText>
           </View>
+          {isOwn(camera) && <AddressProblem url={camera.streamUrl} />}
           <Button title={t("common.retry")} icon="refresh" onPress={onRetry} />
         </View>
         {isOnline && nearest && (

@@ -10,18 +10,21 @@ const END_RESISTANCE = 0.25;
 const SETTLE = { overshootClamping: true };
 
 /** Slides between `items`, keeping only the current one and its two neighbours mounted. */
-export default function Pager({ items, index, width, onMove, onDragToward, onTap, renderItem }) {
+export default function Pager({ items, index, width, onMove, onDragToward, renderItem }) {
   const rest = -index * width;
   const [slide, shift] = useSpring("translateX", rest);
-  const lastIndex = useRef(index);
+  const { id } = items[index];
+  const last = useRef({ index, id });
 
   useLayoutEffect(() => {
-    const step = index - lastIndex.current;
-    lastIndex.current = index;
+    // The list may be put in another order around the current item.
+    const step = id === last.current.id ? 0 : index - last.current.index;
+    last.current = { index, id };
+    if (step === 0) return void shift.set(rest);
     // However far the index jumps, the pages slide by one.
-    shift.set(step === 0 ? rest : shift.get() - (step - Math.sign(step)) * width);
+    shift.set(shift.get() - (step - Math.sign(step)) * width);
     shift.springTo(rest, SETTLE);
-  }, [index, width, rest, shift]);
+  }, [id, index, width, rest, shift]);
 
   const stepFor = (travel) => (items[index - Math.sign(travel)] ? -Math.sign(travel) : 0);
 
@@ -41,16 +44,10 @@ export default function Pager({ items, index, width, onMove, onDragToward, onTap
       if (step) onMove(step);
       else shift.springTo(rest, SETTLE);
     });
-  const tap = Gesture.Tap().withTestId("camera-tap").runOnJS(true).maxDistance(SWIPE_START).enabled(Boolean(onTap));
 
   const first = Math.max(0, index - 1);
   return (
-    <GestureDetector
-      gesture={Gesture.Race(
-        pan,
-        tap.onStart(() => onTap()),
-      )}
-    >
+    <GestureDetector gesture={pan}>
       <View collapsable={false} className="absolute inset-0 overflow-hidden">
         <SpringView style={[{ width: items.length * width, height: "100%" }, slide]}>
           {items.slice(first, index + 2).map((item, offset) => (

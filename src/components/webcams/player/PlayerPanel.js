@@ -4,8 +4,10 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { toggleFavoriteWebcam, useWebcamShelfStore } from "../../../state/webcams/webcamShelfStore";
 import { classes } from "../../../theme/classes";
 import { COLORS } from "../../../theme/tokens";
+import { isOwn } from "../../../utils/webcams/ownWebcam";
 import GlassPanel from "../../common/GlassPanel";
 import RoundButton from "../../common/RoundButton";
+import SunTime from "../SunTime";
 import WebcamFacts from "../WebcamFacts";
 import Credit from "./Credit";
 
@@ -29,18 +31,21 @@ export default function PlayerPanel({ queue, isWide, isMuted, isPaused, hasFaile
     <GlassPanel className={isWide ? "flex-row items-center gap-2 pr-2" : undefined}>
       <View className={classes("flex-row items-start py-3 pl-4 pr-1", isWide && "flex-1 items-center py-2")}>
         <WebcamFacts camera={camera} titleVariant={isWide ? "strong" : "section"} lines={isWide ? 1 : 2}>
+          <SunTime camera={camera} />
           {!isWide && credit}
         </WebcamFacts>
         {isWide && credit}
-        <RoundButton
-          icon={isFavorite ? "heart" : "heart-outline"}
-          color={isFavorite ? COLORS.dangerBright : COLORS.ink}
-          role="checkbox"
-          aria-checked={isFavorite}
-          label={t("webcams.favorite")}
-          onPress={() => toggleFavoriteWebcam(camera.id)}
-          className={!isWide && "-mt-2"}
-        />
+        {!isOwn(camera) && (
+          <RoundButton
+            icon={isFavorite ? "heart" : "heart-outline"}
+            color={isFavorite ? COLORS.dangerBright : COLORS.ink}
+            role="checkbox"
+            aria-checked={isFavorite}
+            label={t("webcams.favorite")}
+            onPress={() => toggleFavoriteWebcam(camera.id)}
+            className={!isWide && "-mt-2"}
+          />
+        )}
       </View>
       <View
         className={classes("flex-row items-center justify-between", !isWide && "border-t border-divider px-1 py-1.5")}
@@ -63,6 +68,8 @@ export default function PlayerPanel({ queue, isWide, isMuted, isPaused, hasFaile
         <RoundButton
           icon="map-outline"
           label={t("webcams.showOnMap")}
+          // The map would ask the backend about the spot.
+          isDisabled={isOwn(camera)}
           onPress={() => navigation.popTo("Tabs", { screen: "Map", params: { place } })}
         />
       </View>

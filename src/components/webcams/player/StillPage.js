@@ -21,6 +21,7 @@ export default function StillPage({ camera, verdict, recheck, isCurrent, onOutco
   const [attempt, setAttempt] = useState(0);
   const [load, setLoad] = useState("loading");
   const [isRechecking, setIsRechecking] = useState(false);
+  const [aspect, setAspect] = useState();
   const standing = isRechecking ? "connecting" : standingFrom(load, camera, verdict);
   useReportOutcome(camera.id, { offline: "failed", still: "showing" }[standing], onOutcome);
 
@@ -29,6 +30,11 @@ export default function StillPage({ camera, verdict, recheck, isCurrent, onOutco
     const timer = setTimeout(setLoad, GIVE_UP_MS, "late");
     return () => clearTimeout(timer);
   }, [load]);
+
+  function handleLoad({ source }) {
+    setAspect(source.width / source.height || undefined);
+    setLoad("loaded");
+  }
 
   async function handleRetry() {
     setIsRechecking(true);
@@ -42,7 +48,14 @@ export default function StillPage({ camera, verdict, recheck, isCurrent, onOutco
     <OfflineMessage camera={camera} onRetry={handleRetry} {...offline} />
   );
   return (
-    <Stage camera={camera} standing={standing} hasPicture={load === "loaded"} message={message}>
+    <Stage
+      camera={camera}
+      standing={standing}
+      isCurrent={isCurrent}
+      aspect={aspect}
+      hasPicture={load === "loaded"}
+      message={message}
+    >
       <Image
         key={attempt}
         testID="webcam-still"
@@ -50,9 +63,10 @@ export default function StillPage({ camera, verdict, recheck, isCurrent, onOutco
         contentFit="contain"
         cachePolicy="none"
         loading="eager"
+        allowDownscaling={false}
         transition={MOTION.fadeMs}
         accessibilityLabel={camera.title}
-        onLoad={() => setLoad("loaded")}
+        onLoad={handleLoad}
         onError={() => setLoad("failed")}
         style={StyleSheet.absoluteFill}
       />

@@ -27,7 +27,7 @@ export default function VideoPage({
     <OfflineMessage camera={camera} onRetry={handleRetry} {...offline} />
   );
   return (
-    <Stage camera={camera} standing={phase} hasPicture={hasFrame} message={message}>
+    <Stage camera={camera} standing={phase} isCurrent={isCurrent} hasPicture={hasFrame} message={message}>
       {attempt !== null && (
         <StreamView
           key={attempt}

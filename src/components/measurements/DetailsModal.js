@@ -1,6 +1,7 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "../../state/app/languageStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
+import { editDetails, useMeasurementsStore } from "../../state/saved/measurementsStore";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import { kindOf, measureShape } from "../../utils/geo/shape";
 import { listSizes, sizeTitleKey } from "../../utils/measurements/sizes";
@@ -10,13 +11,20 @@ import AppText from "../common/AppText";
 import CardModal from "../common/CardModal";
 import HintStrip from "../common/HintStrip";
 import AttributeTable from "./AttributeTable";
+import CopyStrip from "./CopyStrip";
 import CornerList from "./CornerList";
 import EdgeList from "./EdgeList";
+import ShapeDialogs from "./quantities/ShapeDialogs";
+import ShapeQuantities from "./quantities/ShapeQuantities";
 import { useCopy } from "./useCopy";
 import { useParcelLines } from "./useParcelLines";
 import ValueTiles from "./ValueTiles";
 
-function OpenDetails({ measurement, onDismiss }) {
+function OpenDetails({ measurement: given, onChange, onDismiss }) {
+  const stored = useMeasurementsStore((state) => state.measurements.find(({ id }) => id === given.id));
+  const measurement = stored ?? given;
+  const change = stored ? (changes) => editDetails([stored.id], changes) : onChange;
+  const [dialog, setDialog] = useState(null);
   const { t, format } = useTranslation();
   const areaUnit = useSettingsStore((state) => state.areaUnit);
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
@@ -31,30 +39,27 @@ function OpenDetails({ measurement, onDismiss }) {
     return [...new Set(units)].map((unit) => format.inUnit(value, unit));
   }
 
-  // A dialog covers the app's toast, so the outcome of a copy shows here.
-  const footer = (
-    <HintStrip
-      className="mt-2 flex-1"
-      icon={outcome?.isCopied ? "checkmark" : "copy-outline"}
-      tone={outcome ? (outcome.isCopied ? "success" : "danger") : "action"}
-      text={outcome?.text ?? t("saved.details.hint")}
-    />
-  );
+  if (dialog)
+    return <ShapeDialogs name={dialog} shape={measurement} onChange={change} onDismiss={() => setDialog(null)} />;
 
+  const [mainSize, ...otherSizes] = sizes.map((size) => (
+    <ValueTiles key={size.name} title={t(sizeTitleKey(size.name))} texts={inEveryUnit(size)} onCopy={copy} />
+  ));
+  const footer = <CopyStrip outcome={outcome} />;
   return (
     <CardModal isVisible title={measurement.name || t("saved.details.title")} footer={footer} onDismiss={onDismiss}>
       {Boolean(measurement.notes) && <AppText selectable>{measurement.notes}</AppText>}
       {problems.map((problem) => (
         <HintStrip key={problem} tone="caution" icon="warning" text={t(`measure.problems.${problem}`)} />
       ))}
-      {parcelLines(measurement).map((line) => (
+      {parcelLines({ ...measurement, declaredAreaM2: undefined }).map((line) => (
         <AppText key={line} variant="strong">
           {line}
         </AppText>
       ))}
-      {sizes.map((size) => (
-        <ValueTiles key={size.name} title={t(sizeTitleKey(size.name))} texts={inEveryUnit(size)} onCopy={copy} />
-      ))}
+      {mainSize}
+      <ShapeQuantities shape={measurement} onOpen={change && setDialog} onCopy={copy} />
+      {otherSizes}
       {measurement.attributes && <AttributeTable attributes={measurement.attributes} onCopy={copy} />}
       {kindOf(measurement).hasCorners ? (
         <>
@@ -79,7 +84,10 @@ function OpenDetails({ measurement, onDismiss }) {
   );
 }
 
-/** Every size of `measurement` (any complete shape) in every unit, with its edges and corners. */
+/**
+ * Every size of `measurement` (any complete shape) in every unit, with its quantities, edges and corners. A saved one
+ * takes changes to its details itself, and any other through `onChange`, if it has that.
+ */
 export default function DetailsModal({ isVisible, ...details }) {
   return isVisible ? <OpenDetails {...details} /> : null;
 }

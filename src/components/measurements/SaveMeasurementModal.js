@@ -13,9 +13,9 @@ import ColorChoice from "./groups/ColorChoice";
 import GroupField from "./groups/GroupField";
 import { useNamedForm } from "./useNamedForm";
 
-async function saveNew(shape, { name, notes, group: chosen }) {
+async function saveNew(shape, details, { name, notes, group: chosen }) {
   const group = await storedGroup(chosen);
-  const [saved] = await saveMeasurements([{ ...pickShape(shape), name, notes, ...membershipOf(group) }]);
+  const [saved] = await saveMeasurements([{ ...details, ...pickShape(shape), name, notes, ...membershipOf(group) }]);
   await workInGroup(group);
   return saved;
 }
@@ -27,7 +27,7 @@ async function saveEdit(original, shape, { name, notes, color, group: chosen }) 
   return editMeasurement(original.id, color === original.color ? changes : { ...changes, color });
 }
 
-function OpenForm({ shape, measurementId, onSaved, onDismiss }) {
+function OpenForm({ shape, details, measurementId, onSaved, onDismiss }) {
   const { t } = useTranslation();
   const [original] = useState(() =>
     useMeasurementsStore.getState().measurements.find(({ id }) => id === measurementId),
@@ -39,7 +39,7 @@ function OpenForm({ shape, measurementId, onSaved, onDismiss }) {
 
   const form = useNamedForm({
     initial: { name, notes, color, group: original ? ownGroup : workingGroup },
-    store: (values) => (original ? saveEdit(original, shape, values) : saveNew(shape, values)),
+    store: (values) => (original ? saveEdit(original, shape, values) : saveNew(shape, details, values)),
     onSaved(saved) {
       postNotice(t("saved.form.saved", { name: saved.name }));
       onSaved(saved);
@@ -63,8 +63,8 @@ function OpenForm({ shape, measurementId, onSaved, onDismiss }) {
 }
 
 /**
- * Names and stores `shape`, or changes the measurement `measurementId` (only its details, without `shape`).
- * `onSaved(measurement)` follows a successful write; the parent closes the form then.
+ * Names and stores `shape` with any further `details`, or changes the measurement `measurementId` (only its details,
+ * without `shape`). `onSaved(measurement)` follows a successful write; the parent closes the form then.
  */
 export default function SaveMeasurementModal({ isVisible, ...form }) {
   return isVisible ? <OpenForm {...form} /> : null;

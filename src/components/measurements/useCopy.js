@@ -4,7 +4,7 @@ import { copyText } from "../../services/device/clipboard";
 import { useTranslation } from "../../state/app/languageStore";
 import { MOTION } from "../../theme/tokens";
 
-/** Gives `[copy, outcome]`, where `outcome` is { isCopied, text } for a moment after `copy(value)`. */
+/** Gives `[copy, outcome]`, where `outcome` is { isCopied, text } for a moment after `copy(text, summary?)`. */
 export function useCopy() {
   const { t } = useTranslation();
   const [outcome, setOutcome] = useState(null);
@@ -16,8 +16,8 @@ export function useCopy() {
     return () => clearTimeout(timer);
   }, [outcome]);
 
-  async function copy(value) {
-    const isCopied = await copyText(value);
+  async function copy(text, value = text) {
+    const isCopied = await copyText(text);
     setOutcome({ isCopied, text: isCopied ? t("saved.details.copied", { value }) : t("saved.details.notCopied") });
   }
 

@@ -20,7 +20,7 @@ const AREA_WORDS = {
   yd2: "gaj gaz गज",
   ha: "ha has hect hectar* hecta hektar* ettar* га гектар* ヘクタール 헥타르 हेक्टेयर",
   acre: "ac acre* acri acro akr* mauanh акр* エーカー 에이커 एकड़",
-  are: "a ar are ares aren ara ary arow ар ара ари ары аров арів アール 아르 आर",
+  are: "a ar are ares areas aren ara ary arow ар ара ари ары аров арів アール 아르 आर",
   sotka: "sotk* sotok сот сотк* соток",
   dekar: "da daa dekar* decar* декар*",
   donum: "donum* dunam* dunum* дёнюм* дьонюм*",
@@ -48,7 +48,7 @@ const AREA_WORDS = {
 };
 
 const SQUARE_BEFORE = /^(?:square|sq|quadrat|vierkante|квадратн(?:ых|их|ые|ыи|ии|ого|і)|кв|平方|제곱|वर्ग)(.+)$/;
-const SQUARE_AFTER = /^(.+?)(?:2|cuadrados?|carres?|quadr(?:at[io]|ados?|i)|kwadratow\w*|kw|kare|vuong|кв)$/;
+const SQUARE_AFTER = /^(.+?)(?:2|cuadrad[ao]s?|carres?|quadr(?:at[aeio]|ad[ao]s?|i)|kwadratow\w*|kw|kare|vuong|кв)$/;
 
 /** A unit's name without case, accents, spaces or full stops. */
 export const foldUnitName = (name) => foldText(name).replace(/[\s.^_()-]/g, "");

@@ -50,6 +50,7 @@ export default function SaveButton() {
       <SaveMeasurementModal
         isVisible={shape !== null}
         shape={shape}
+        details={drawing.details}
         measurementId={reopened?.id}
         onSaved={handleSaved}
         onDismiss={() => setShape(null)}

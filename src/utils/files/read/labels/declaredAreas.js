@@ -1,20 +1,14 @@
 // Which attribute holds a parcel's declared area, and in what unit. Files seldom say, so the measured areas decide.
 import { parseAmount } from "../../../tables/cells.js";
 import { foldText } from "../../../text/foldText.js";
-import { AREA_UNITS } from "../../../units/units.js";
+import { unitsNamed } from "../../../units/spellings.js";
+import { parseSize } from "../../../units/typedSize.js";
+import { describeUnit, sizeOf } from "../../../units/units.js";
 
 const SAMPLE_SIZE = 50;
-const word = (names) => new RegExp(`(^|[^\\p{L}])(${names})($|[^\\p{L}])`, "u");
-// The size of each in m², with ares and decares.
-const UNITS = [
-  [AREA_UNITS.km2, word("km2|sq\\W?km")],
-  [AREA_UNITS.ft2, word("ft2|sq\\W*f(ee)?t|sf")],
-  [AREA_UNITS.m2, word("m2|sq\\W?m|qm|mq|м2")],
-  [AREA_UNITS.ha, word("ha|hectar\\w*|hektar\\w*|га")],
-  [AREA_UNITS.acre, word("ac|\\w*acres?|acreage")],
-  [100, word("ares|ar")],
-  [1000, word("daa|dekar|decares?|donum")],
-];
+const UNNAMED_UNITS = ["km2", "ft2", "m2", "ha", "acre", "are", "dekar"];
+// In a column's name, these are more likely something else.
+const OTHER_WORDS = /^(a|are|areas|ca|da|has|py|sq|squares?|tan|cong|sao|decimals?)$/;
 const AREA_KEY =
   /area|surf|superf|fl(a|ae)che|gro(ss|ess)e|oppervl|powierz|contenance|pinta|size|alan|vymera|plosh|площ|面積|地積|면적|क्षेत्रफल|dien.?tich/;
 const DECLARED_KEY = /decl|offic|amtl|regist|legal|deed/;
@@ -22,15 +16,39 @@ const DECLARED_KEY = /decl|offic|amtl|regist|legal|deed/;
 const COMPUTED_KEY = /^(shape|st|geom)\W*_*(st)?area/;
 
 const spaced = (key) => foldText(key.replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2"));
-const unitIn = (text) => UNITS.find(([, names]) => names.test(spaced(text)))?.[0];
 
-export const isAreaKey = (key) => AREA_KEY.test(spaced(key)) || unitIn(key) !== undefined;
+/** The units that a column's name can mean. Two words may name one, as in "area_sq_ft". */
+function unitsIn(key) {
+  // Column names run words together, as in "GISACRES".
+  const words =
+    spaced(key)
+      .replace(/acre(s|age)?/, " acre ")
+      .match(/[\p{L}\p{M}]+2?/gu) ?? [];
+  const names = words.flatMap((word, index) => [word + (words[index + 1] ?? ""), word]);
+  const named = names.filter((name) => !OTHER_WORDS.test(name)).map((name) => unitsNamed(name, "area"));
+  return named.find((units) => units.length > 0) ?? [];
+}
 
-/** A cell in m², where a cell with no unit of its own counts `unitM2`. */
-function squareMeters(cell = "", { unitM2, isGrouped }) {
-  const [, amount, unit] = /^([\d.,'’\s]*(?:e[+-]?\d+)?)(.*)$/is.exec(cell.slice(0, 40).normalize("NFKC"));
-  const size = unit === "" ? unitM2 : /\d.*\p{L}/u.test(unit) ? NaN : (unitIn(unit) ?? unitM2);
-  return parseAmount(amount, isGrouped) * size;
+export const isAreaKey = (key) => AREA_KEY.test(spaced(key)) || unitsIn(key).length > 0;
+
+const splitCell = (cell) => /^([\d.,'’\s]*(?:e[+-]?\d+)?)(.*)$/is.exec(cell.slice(0, 60).normalize("NFKC")).slice(1);
+
+/** A cell in m². One with no unit of its own is in `unit`, which also settles a name that differs by region. */
+function squareMeters(cell = "", { unit, isGrouped }) {
+  const [amount, words] = splitCell(cell);
+  const readNumber = (digits) => parseAmount(digits, isGrouped);
+  const { value, error } = words ? parseSize(cell, unit, { readNumber }) : {};
+  if (value !== undefined) return value;
+  if (error === "regional" || /\d.*\p{L}/u.test(words)) return NaN;
+  return readNumber(amount) * sizeOf(unitsNamed(words, "area")[0] ?? unit);
+}
+
+/** The units to try for a column. Where a name differs by region, the measured areas decide that too. */
+function likelyUnits(key, cells) {
+  const inCells = cells.flatMap((cell) => unitsNamed(splitCell(cell)[1].replace(/\s+\d.*/, ""), "area"));
+  const inKey = unitsIn(key);
+  const regional = inCells.filter((unit) => describeUnit(unit).region);
+  return [...new Set([...(inKey.length > 0 ? inKey : UNNAMED_UNITS), ...regional])];
 }
 
 const areaOf = ({ parts }) => parts.reduce((sum, { areaM2 }) => sum + (areaM2 ?? 0), 0);
@@ -38,32 +56,22 @@ const areaOf = ({ parts }) => parts.reduce((sum, { areaM2 }) => sum + (areaM2 ??
 /** The reading of a column that fits the measured areas best. `error` is the usual factor between them, as a log. */
 function bestReading(key, parcels) {
   const sample = parcels.filter(({ attributes }) => attributes.has(key)).slice(0, SAMPLE_SIZE);
-  const named = unitIn(key);
-  const readings = [false, true].flatMap((isGrouped) => {
-    const pairs = sample.map((parcel) => {
-      const cell = parcel.attributes.get(key);
-      const [once, twice] = [1, 2].map((unitM2) => squareMeters(cell, { unitM2, isGrouped }));
-      return { ratio: once / areaOf(parcel), hasUnit: once === twice };
-    });
-    const usable = pairs.filter(({ ratio }) => ratio > 0);
-    return (named ? [named] : UNITS.map(([size]) => size)).map((unitM2) => {
-      const errors = usable.map(({ ratio, hasUnit }) => Math.abs(Math.log(hasUnit ? ratio : ratio * unitM2)));
+  const cells = sample.map(({ attributes }) => attributes.get(key));
+  const units = likelyUnits(key, cells);
+  const readings = [false, true].flatMap((isGrouped) =>
+    units.map((unit) => {
+      const ratios = sample.map((parcel, index) => squareMeters(cells[index], { unit, isGrouped }) / areaOf(parcel));
+      const errors = ratios.filter((ratio) => ratio > 0).map((ratio) => Math.abs(Math.log(ratio)));
       const error = errors.sort((a, b) => a - b)[errors.length >> 1] ?? Infinity;
-      return {
-        key,
-        unitM2,
-        isGrouped,
-        error,
-        count: new Set(sample.map(({ attributes }) => attributes.get(key))).size,
-      };
-    });
-  });
+      return { key, unit, isGrouped, error, count: new Set(cells).size };
+    }),
+  );
   return readings.reduce((best, next) => (next.error < best.error ? next : best));
 }
 
 function isLikely({ key, error, count }) {
   if (COMPUTED_KEY.test(spaced(key))) return error < 0.05;
-  if (unitIn(key) && AREA_KEY.test(spaced(key))) return error < Math.log(5);
+  if (unitsIn(key).length > 0 && AREA_KEY.test(spaced(key))) return error < Math.log(5);
   return isAreaKey(key) ? error < Math.log(1.5) : error < 0.02 && count >= 3;
 }
 

@@ -28,6 +28,11 @@ test.each([
   ["area_m2", (ha) => ({ area_m2: `${ha * 10},000` })],
   ["size", (ha) => ({ size: ha === 4 ? "40 000 m²" : `${ha} ha` })],
   ["SUP_DECL", (ha) => ({ AREA: ha * 1.001, SUP_DECL: ha * 100 })],
+  ["Area (guntha)", (ha) => ({ "Area (guntha)": (ha * 1e4) / 101.17141056 })],
+  ["площадь, соток", (ha) => ({ "площадь, соток": ha * 100 })],
+  ["area_bigha", (ha) => ({ area_bigha: (ha * 1e4) / 1337.803776 })],
+  ["GISACRES", (ha) => ({ GISACRES: (ha * 1e4) / 4046.8564 })],
+  ["area", (ha) => ({ area: `${(ha * 1e4) / 48_400} alqueires` })],
   ["K3", (ha) => ({ K2: 7, K3: ha })],
 ])("the declared area is found under %s, in its unit", async (key, describe) => {
   const { measurements, areaColumn } = await read(parcels(describe));

@@ -15,6 +15,7 @@ const measurementPin = (measurement) => ({
   color: shapeColor(measurement),
   icon: KIND_ICONS[measurement.kind],
   label: measurement.name,
+  measurement,
   target: { measurementId: measurement.id },
 });
 

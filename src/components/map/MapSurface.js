@@ -6,6 +6,7 @@ import { useTranslation } from "../../state/app/languageStore";
 import { MAX_ZOOM } from "../../utils/geo/viewport";
 import StatusMessage from "../common/StatusMessage";
 import LocationDot from "./LocationDot";
+import MapName from "./MapName";
 import MapPin from "./MapPin";
 import { ACCURACY_FILL } from "./mapStyling";
 import { fromLatLng, toLatLng } from "./phone/googleViewpoint";
@@ -29,7 +30,8 @@ const byKey = (a, b) => (keyOf(a) < keyOf(b) ? -1 : 1);
  * The map, filling its parent: Google Maps here, MapLibre in MapSurface.web.js, behind the same props.
  *
  * A viewpoint is { lat, lng, zoom } of the view's true centre. `shapes` are { id, …shape, color, isGlowing? } and `pins`
- * { id, lat, lng, color, icon?, count?, label }. The map is north-up and flat unless `buildings3d` is on; `isFlat`
+ * { id, lat, lng, color, icon?, count?, label }; a pin with `lines` and a `width` is written out instead.
+ * The map is north-up and flat unless `buildings3d` is on; `isFlat`
  * overrules that and turns off zooming by double tap. `creditInset` lifts the credit above a panel.
  * The ref has flyTo(viewpoint), jumpTo(viewpoint), fitPoints(points, padding), setPanEnabled(flag) and snapshot().
  */
@@ -121,13 +123,13 @@ export default function MapSurface({
       )}
       {pins.map((pin) => (
         <GoogleMarker
-          key={[pin.id, pin.color, pin.icon, pin.count].join()}
+          key={[pin.id, pin.color, pin.icon, pin.count, pin.lines].join()}
           point={pin}
-          anchorY={1}
+          anchorY={pin.lines ? 0.5 : 1}
           label={pin.label}
           onPress={onPinPress && (() => onPinPress(pin.id))}
         >
-          <MapPin {...pin} />
+          {pin.lines ? <MapName {...pin} /> : <MapPin {...pin} />}
         </GoogleMarker>
       ))}
     </MapView>

@@ -3,6 +3,7 @@ import { createPortal } from "react-dom";
 import { useTranslation } from "../../../state/app/languageStore";
 import Tappable from "../../common/Tappable";
 import LocationDot from "../LocationDot";
+import MapName from "../MapName";
 import MapPin from "../MapPin";
 import { ACCURACY_FILL } from "../mapStyling";
 
@@ -12,17 +13,19 @@ const ACCURACY = { ...ANCHOR, borderRadius: "50%", background: ACCURACY_FILL };
 const anchorAt = ({ lat, lng }, rise) => ({ "data-lat": lat, "data-lng": lng, "data-rise": rise });
 
 const Pin = memo(function Pin({ pin, onPress }) {
+  const anchor = anchorAt(pin, pin.lines ? "-50%" : "-100%");
+  const face = pin.lines ? <MapName {...pin} /> : <MapPin {...pin} />;
   if (!onPress) {
     return (
-      <div {...anchorAt(pin, "-100%")} style={ANCHOR} role="img" aria-label={pin.label}>
-        <MapPin {...pin} />
+      <div {...anchor} style={ANCHOR} role="img" aria-label={pin.label}>
+        {face}
       </div>
     );
   }
   return (
-    <div {...anchorAt(pin, "-100%")} style={{ ...ANCHOR, pointerEvents: "auto" }}>
+    <div {...anchor} style={{ ...ANCHOR, pointerEvents: "auto" }}>
       <Tappable label={pin.label} onPress={() => onPress(pin.id)}>
-        <MapPin {...pin} />
+        {face}
       </Tappable>
     </div>
   );

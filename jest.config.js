@@ -17,6 +17,9 @@ const UNTRANSPILED = [
   "read-excel-file",
   "suncalc",
   "make-plural",
+  "fontkit",
+  "dfa",
+  "unicode-(trie|properties)",
 ];
 
 const transformIgnorePatterns = [`/node_modules/(?!(${UNTRANSPILED.join("|")})/)`];

@@ -62,6 +62,6 @@ export const planOptions = async (shapes, paper = "a4") => ({
     place: (point) => coordinateText(point, "decimal"),
     quantitiesOf: () => [],
     remarksOf: ({ problems = [] }) => problems.map((key) => PROBLEMS[key]),
-    totalNote: await overlapNote(shapes),
+    notes: [await overlapNote(shapes)],
   },
 });

@@ -11,7 +11,7 @@ import { useMapFile } from "../state/files/useMapFile";
 function FilePage({ file }) {
   const translator = useTranslation();
   const { t } = translator;
-  const [options, setOptions] = useState({ linesAsAreas: false });
+  const [options, setOptions] = useState({ linesAsAreas: false, acceptsPoints: true });
   const { progress, found, error } = useMapFile(file, options);
   const isReading = progress !== undefined;
   const [isChangingGrid, setIsChangingGrid] = useState(false);

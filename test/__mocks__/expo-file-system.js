@@ -19,6 +19,18 @@ export class File {
     return disk.files.has(this.uri);
   }
 
+  get name() {
+    return decodeURIComponent(this.uri.split("/").at(-1));
+  }
+
+  rename(name) {
+    const uri = new URL(encodeURIComponent(name), this.uri).href;
+    if (disk.files.has(uri)) throw new Error("The file already exists");
+    disk.files.set(uri, disk.files.get(this.uri));
+    disk.files.delete(this.uri);
+    this.uri = uri;
+  }
+
   get size() {
     return disk.files.get(this.uri)?.length ?? 0;
   }

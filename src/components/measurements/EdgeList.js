@@ -1,6 +1,5 @@
 import { useTranslation } from "../../state/app/languageStore";
-import { countEdges, listEdges } from "../../utils/measurements/edges";
-import { angleText } from "../../utils/units/angleText";
+import { bearingText, countEdges, listEdges } from "../../utils/measurements/edges";
 import AppText from "../common/AppText";
 import Tappable from "../common/Tappable";
 import PagedRows from "./PagedRows";
@@ -20,8 +19,7 @@ export default function EdgeList({ shape, onCopy }) {
     const corners = `${format.number(from)} – ${format.number(to)}`;
     const hole = ring > 0 ? t("saved.details.hole", { number: format.number(ring) }) : null;
     const length = sizeText.length(lengthM);
-    // Rounding first keeps 359.999° from reading as 360.00°.
-    const angle = bearing === null ? "—" : angleText(format, (Math.round(bearing * 100) % 36_000) / 100, 2);
+    const angle = bearingText(bearing, format);
     return (
       <Tappable
         key={`${ring}:${from}`}

@@ -3,7 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "../../state/app/languageStore";
 import { useFavoritesStore } from "../../state/saved/favoritesStore";
 import { useSavedViewStore } from "../../state/saved/savedViewStore";
+import { COLORS } from "../../theme/tokens";
 import { searchItems, sortMeasurements } from "../../utils/measurements/listing";
+import RoundButton from "../common/RoundButton";
+import ShareModal from "../files/share/ShareModal";
 import FavoriteDialogs from "./FavoriteDialogs";
 import FavoriteRow from "./FavoriteRow";
 import NothingSaved from "./NothingSaved";
@@ -16,6 +19,8 @@ export default function FavoriteList() {
   const favorites = useFavoritesStore((state) => state.favorites);
   const query = useSavedViewStore((state) => state.query);
   const [dialog, setDialog] = useState(null);
+  const [isSharing, setIsSharing] = useState(false);
+  const listed = sortMeasurements(searchItems(favorites, query), "newest");
   const renderItem = ({ item }) => <FavoriteRow favorite={item} showsGroup onAction={setDialog} />;
 
   return (
@@ -29,10 +34,24 @@ export default function FavoriteList() {
         />
       ) : (
         <>
-          <SearchRow />
-          <SavedList data={sortMeasurements(searchItems(favorites, query), "newest")} renderItem={renderItem} />
+          <SearchRow>
+            <RoundButton
+              icon="share-outline"
+              color={COLORS.action}
+              label={t("saved.share")}
+              isDisabled={listed.length === 0}
+              onPress={() => setIsSharing(true)}
+            />
+          </SearchRow>
+          <SavedList data={listed} renderItem={renderItem} />
         </>
       )}
+      <ShareModal
+        isVisible={isSharing}
+        favorites={listed}
+        title={t("saved.favorites")}
+        onDismiss={() => setIsSharing(false)}
+      />
       {dialog && <FavoriteDialogs {...dialog} onDismiss={() => setDialog(null)} />}
     </>
   );

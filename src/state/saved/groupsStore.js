@@ -1,6 +1,7 @@
 // Each change rejects if a write fails. Groups need no premium.
 import { useMemo } from "react";
 import { newId } from "../../services/app/ids";
+import { groupKeyOf } from "../../utils/measurements/classes";
 import { sortMeasurements } from "../../utils/measurements/listing";
 import { createNamer, fitName } from "../../utils/measurements/names";
 import { withChanges } from "../../utils/saved/format";
@@ -39,8 +40,8 @@ function membersOf(id) {
 }
 
 /** Resolves to a group for each of `drafts` ({ name, color? }): the one that has that name, or else a new one. */
-async function ensureGroups(drafts) {
-  const keyOf = ({ name }) => fitName(name).normalize().toLowerCase();
+export async function ensureGroups(drafts) {
+  const keyOf = ({ name }) => groupKeyOf(name);
   const createdAt = new Date().toISOString();
   await store.put((groups) => {
     const taken = new Set(groups.map(keyOf));

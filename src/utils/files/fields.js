@@ -7,19 +7,32 @@ export const FIELDS = ["kind", "area_m2", "length_m", "radius_m", "center_lat", 
 
 const toMillimeters = (size) => Math.round(size * 1000) / 1000;
 
-/** The `FIELDS` that apply to a measurement. */
-export const fieldsOf = (measurement) => ({
+/** The name of a record's group, and its colour. Exports list them first among its attributes. */
+export const BELONGING = ["group", "color"];
+
+/** The records of an export: `measurements`, and then one with a `point` for each of the named `points`. */
+export const withPoints = (measurements, points = []) => [
+  ...measurements,
+  ...points.map((point) => ({ name: point.name, notes: "", group: point.group, point })),
+];
+
+const shapeFieldsOf = (measurement) => ({
   kind: measurement.kind,
   ...(kindOf(measurement).hasArea && { area_m2: toMillimeters(measurement.areaM2) }),
   length_m: toMillimeters(measurement.lengthM),
   ...kindOf(measurement).fields(measurement),
 });
 
-const OWN_KEYS = new Set(["name", "notes", "wkt", ...FIELDS]);
+/** The `FIELDS` that apply to a record. */
+export const fieldsOf = (record) => (record.point ? { kind: "favorite" } : shapeFieldsOf(record));
 
-/** The [key, text] pairs that came with an imported shape, under keys that no export uses for something else. */
-export const attributesOf = ({ attributes = [] }) =>
-  attributes.map(([key, text]) => [OWN_KEYS.has(key.toLowerCase()) ? `${key}_` : key, text]);
+const OWN_KEYS = new Set(["name", "notes", "wkt", ...FIELDS, ...BELONGING]);
+
+/** A record's [key, text] pairs. Those that came with an import go under keys that no export uses for something else. */
+export const attributesOf = (record) => [
+  ...BELONGING.filter((key) => record[key]).map((key) => [key, record[key]]),
+  ...(record.attributes ?? []).map(([key, text]) => [OWN_KEYS.has(key.toLowerCase()) ? `${key}_` : key, text]),
+];
 
 export const attributeKeysOf = (measurements) => [...new Set(measurements.flatMap(attributesOf).map(([key]) => key))];
 

@@ -1,5 +1,6 @@
 import { bearingBetween, metersBetween } from "../geo/geodesic.js";
 import { kindOf, ringsOf } from "../geo/shape.js";
+import { angleText } from "../units/angleText.js";
 
 const edgesIn = (ring, shape) => (kindOf(shape).hasArea ? ring.length : ring.length - 1);
 
@@ -27,4 +28,4 @@ export function listEdges(shape, start, count) {
 
 // Rounding first keeps 359.999° from reading as 360.00°.
 export const bearingText = (bearing, format) =>
-  bearing === null ? "—" : `${format.number((Math.round(bearing * 100) % 36_000) / 100, 2)}°`;
+  bearing === null ? "—" : angleText(format, (Math.round(bearing * 100) % 36_000) / 100, 2);

@@ -1,4 +1,4 @@
-const valueOf = ({ attributes = [] }, key) => attributes.find(([own]) => own === key)?.[1];
+import { attributeOf } from "../measurements/classes.js";
 
 function classesBy(items, nameOf) {
   const classes = new Map();
@@ -22,7 +22,7 @@ export function legendOf(items) {
   const colorCount = new Set(items.map(({ color }) => color)).size;
   if (colorCount < 2 || colorCount === items.length) return [];
   for (const [key] of items[0].shape.attributes ?? []) {
-    const classes = classesBy(items, (shape) => valueOf(shape, key));
+    const classes = classesBy(items, (shape) => attributeOf(shape, key));
     if (classes.length === colorCount && classes.every(({ color }) => color)) return classes;
   }
   return [];

@@ -53,7 +53,7 @@ function drawFooters(document, notSurvey) {
  *   language, t, format, lengthUnit, date      as in the app
  *   area(m²), length(m), place(point)          each gives a text
  *   quantitiesOf(shapes)                       [{ name, amount, working: [lines] }]
- *   remarksOf(shape), totalNote                lines about one shape, and perhaps one about the totals
+ *   remarksOf(shape), notes                    lines about one shape, and about the whole
  */
 export async function writePlan(shapes, { title, points = [], paper, words, loadFont }) {
   const { t, format, language } = words;
@@ -61,7 +61,7 @@ export async function writePlan(shapes, { title, points = [], paper, words, load
   const items = itemsOf(shapes, points, words);
   const { summary, lists } = tablesOf(items, words);
   const [lone] = shapes.length === 1 ? shapes : [];
-  const notes = (lone ? [...words.remarksOf(lone), lone.notes] : [words.totalNote]).filter(Boolean);
+  const notes = [...words.notes, ...(lone ? [...words.remarksOf(lone), lone.notes] : [])].filter(Boolean);
   const fixed = ["north", "printHint", "trueAtMiddle", "notSurvey", "sheet"].map((key) => [key, t(`plan.${key}`)]);
   const texts = { ...words, ...Object.fromEntries(fixed) };
   const barUnits = ["m", "km", "ft", "mi"].map((unit) => format.inUnit(1, unit));

@@ -3,7 +3,8 @@ import { View } from "react-native";
 import { useMapType } from "../../../state/map/useMapType";
 import { scaled } from "../../../theme/scale";
 import { shapeColor } from "../../../theme/shapeColor";
-import { viewpointOnShapes, drawableShapes, pinsOnSpecks } from "../../../utils/files/framing";
+import { COLORS } from "../../../theme/tokens";
+import { viewpointOnShapes, drawablePoints, drawableShapes, pinsOnSpecks } from "../../../utils/files/framing";
 import { createViewport } from "../../../utils/geo/viewport";
 import Card from "../../common/Card";
 import SizesCaption from "../SizesCaption";
@@ -11,8 +12,19 @@ import StillMap from "../StillMap";
 
 const PADDING = { top: scaled(40), right: scaled(24), bottom: scaled(40), left: scaled(24) };
 
-/** Where a file's shapes lie, and what they add up to. */
-export default function ImportOverview({ fileName, measurements }) {
+const NONE = [];
+
+const pinOf = ({ lat, lng, name }, index) => ({
+  id: `point-${index}`,
+  lat,
+  lng,
+  color: COLORS.dangerBright,
+  icon: "heart",
+  label: name,
+});
+
+/** Where a file's shapes or `points` lie, and what they add up to. */
+export default function ImportOverview({ fileName, measurements, points = NONE }) {
   const mapType = useMapType();
   const [size, setSize] = useState(null);
   const shapes = useMemo(
@@ -21,9 +33,10 @@ export default function ImportOverview({ fileName, measurements }) {
   );
   const scene = useMemo(() => {
     if (!size) return null;
-    const viewpoint = viewpointOnShapes(shapes, size, PADDING);
-    return { viewpoint, pins: pinsOnSpecks(shapes, createViewport({ ...viewpoint, ...size })) };
-  }, [shapes, size]);
+    const viewpoint = viewpointOnShapes(shapes, size, PADDING, points);
+    const specks = pinsOnSpecks(shapes, createViewport({ ...viewpoint, ...size }));
+    return { viewpoint, pins: [...specks, ...drawablePoints(points).map(pinOf)] };
+  }, [shapes, points, size]);
 
   // On the web, a screen under the Paywall is laid out with no size.
   const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);

@@ -12,15 +12,18 @@ import ImportOptions from "./ImportOptions";
 import ImportOverview from "./ImportOverview";
 import ImportRow from "./ImportRow";
 import ImportSaveBar from "./ImportSaveBar";
+import ImportSorting from "./ImportSorting";
 import LeftOutCard from "./LeftOutCard";
 import { useImportChoice } from "./useImportChoice";
+import { useImportSorting } from "./useImportSorting";
 
 const SEARCH_FROM = 10;
 
 /** What `useMapFile` found, with the choice of what to save. */
 export default function ImportPreview({ fileName, found, isReading, options, onOptionsChange, onChangeGrid }) {
   const { t, format } = useTranslation();
-  const { measurements } = found;
+  const sorting = useImportSorting(found);
+  const { measurements, points } = sorting;
   const doubtfulCount = measurements.filter(({ problems }) => problems).length;
   const choice = useImportChoice(measurements);
   const [opened, setOpened] = useState(null);
@@ -28,8 +31,12 @@ export default function ImportPreview({ fileName, found, isReading, options, onO
 
   const header = (
     <View className="gap-3 px-4 pb-2 pt-1">
-      <ImportOverview fileName={fileName} measurements={measurements} />
-      <LeftOutCard skipped={found.skipped} trimmed={found.trimmed} />
+      <ImportOverview
+        fileName={fileName}
+        measurements={measurements}
+        points={measurements.length === 0 ? found.points : undefined}
+      />
+      <LeftOutCard skipped={sorting.skipped} trimmed={found.trimmed} />
       {measurements.length >= SEARCH_FROM && doubtfulCount > 0 && (
         <HintStrip tone="caution" icon="warning" text={t("files.import.doubtful", { count: doubtfulCount })} />
       )}
@@ -40,6 +47,7 @@ export default function ImportPreview({ fileName, found, isReading, options, onO
         />
       )}
       <ImportOptions found={found} options={options} onChange={onOptionsChange} onChangeGrid={onChangeGrid} />
+      <ImportSorting found={found} sorting={sorting} />
       {measurements.length >= SEARCH_FROM && (
         <SearchField
           label={t("files.import.search")}
@@ -71,7 +79,9 @@ export default function ImportPreview({ fileName, found, isReading, options, onO
         extraData={choice.chosen}
         automaticallyAdjustKeyboardInsets
         ListHeaderComponent={header}
-        ListEmptyComponent={<AppText className="p-6 text-center">{t("saved.noMatch")}</AppText>}
+        ListEmptyComponent={
+          measurements.length > 0 ? <AppText className="p-6 text-center">{t("saved.noMatch")}</AppText> : null
+        }
         renderItem={({ item }) => (
           <ImportRow
             measurement={item}
@@ -82,7 +92,7 @@ export default function ImportPreview({ fileName, found, isReading, options, onO
           />
         )}
       />
-      <ImportSaveBar chosen={choice.chosen} isReading={isReading} />
+      <ImportSaveBar chosen={choice.chosen} points={points} isReading={isReading} />
       <DetailsModal isVisible={opened !== null} measurement={opened} onDismiss={() => setOpened(null)} />
     </>
   );

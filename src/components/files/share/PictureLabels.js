@@ -1,23 +1,47 @@
+import { Fragment } from "react";
 import { View } from "react-native";
-import { LABEL } from "../../../utils/measure/overlay/labelLayout";
+import { blend, gapBetween } from "../../../utils/geo/plane";
 import AppText from "../../common/AppText";
 
-/** Pills from labelLayout, as views: a browser's capture of SVG text loses the app's typeface. */
-export default function PictureLabels({ labels }) {
-  return labels.map(({ key, text, x, y, width, height }) => (
-    <View
-      key={key}
-      className="absolute items-center justify-center rounded-pill bg-smoke"
-      style={{ left: x - width / 2, top: y - height / 2, minWidth: width, height }}
-    >
-      <AppText
-        variant="tiny"
-        allowFontScaling={false}
-        className="text-white"
-        style={{ fontSize: (LABEL.fontSize * height) / LABEL.height }}
-      >
-        {text}
-      </AppText>
-    </View>
-  ));
+const DOT = { width: 5, height: 5 };
+
+const boxStyle = ({ x, y, width, height, angle = 0 }) => ({
+  left: x - width / 2,
+  top: y - height / 2,
+  width,
+  height,
+  transform: [{ rotate: `${angle}rad` }],
+});
+
+const lineStyle = (a, b) =>
+  boxStyle({ ...blend(a, b, 0.5), width: gapBetween(a, b), height: 1, angle: Math.atan2(b.y - a.y, b.x - a.x) });
+
+/** The `marks` of pictureMarks, as views: a browser's capture of SVG text loses the app's typeface. */
+export default function PictureLabels({ marks }) {
+  const tied = marks.filter(({ leader }) => leader);
+  return (
+    <>
+      {tied.map((mark, index) => (
+        <Fragment key={index}>
+          <View className="absolute bg-subtle" style={lineStyle(mark.leader, mark)} />
+          <View
+            className="absolute rounded-full border border-white bg-ink"
+            style={boxStyle({ ...mark.leader, ...DOT })}
+          />
+        </Fragment>
+      ))}
+      {marks.map(({ lines: [text], ...box }, index) => (
+        <View key={index} className="absolute items-center justify-center rounded-pill bg-smoke" style={boxStyle(box)}>
+          <AppText
+            variant="tiny"
+            allowFontScaling={false}
+            className="text-center text-white"
+            style={{ width: 2 * box.width }}
+          >
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </>
+  );
 }

@@ -2,34 +2,40 @@ import { Image } from "expo-image";
 import { useImperativeHandle, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { captureView } from "../../../services/files/viewPicture";
+import { useTranslation } from "../../../state/app/languageStore";
 import { useMapType } from "../../../state/map/useMapType";
 import { scaled } from "../../../theme/scale";
-import { viewpointOnShapes, drawableShapes, pictureLabels, pictureShapes } from "../../../utils/files/framing";
+import { viewpointOnShapes, drawablePoints, drawableShapes, pictureShapes } from "../../../utils/files/framing";
+import { pictureMarks } from "../../../utils/files/pictureMarks";
 import { createViewport } from "../../../utils/geo/viewport";
 import AppText from "../../common/AppText";
 import { mapCredit } from "../../map/mapCredit";
+import ScaleBar from "../../map/ScaleBar";
 import PictureLabels from "./PictureLabels";
+import PictureLegend from "./PictureLegend";
 import SizesCaption from "../SizesCaption";
 import StillMap from "../StillMap";
 import { useShareWords } from "../useShareWords";
 
-// Room for the labels beside the outermost edges, and for the credit.
-const PADDING = { top: scaled(40), right: scaled(76), bottom: scaled(64), left: scaled(76) };
-const CREDIT_HEIGHT = 30;
+// Room for the labels beside the outermost edges, and for the scale bar and the credit.
+const PADDING = { top: scaled(30), right: scaled(30), bottom: scaled(60), left: scaled(30) };
+const FOOT_HEIGHT = 32;
+const NONE = [];
 
-function layOut(shapes, side, textOf) {
+function layOut(drawn, side, textOf) {
   const size = { width: side, height: side };
-  const viewpoint = viewpointOnShapes(shapes, size, PADDING);
-  const credit = { x: side / 2, y: side, width: side, height: 2 * scaled(CREDIT_HEIGHT) };
-  const options = { textOf, avoid: [credit], scale: scaled(100) / 100 };
-  return { viewpoint, labels: pictureLabels(shapes, createViewport({ ...viewpoint, ...size }), options) };
+  const viewpoint = viewpointOnShapes(drawn.shapes, size, PADDING, drawn.points);
+  const foot = { x: side / 2, y: side, width: side, height: 2 * scaled(FOOT_HEIGHT) };
+  const options = { textOf, avoid: [foot], scale: scaled(100) / 100 };
+  return { viewpoint, ...pictureMarks(drawn, createViewport({ ...viewpoint, ...size }), options) };
 }
 
 /**
  * Shapes on their map, with labels and a caption. The ref's `capture()` resolves to a JPEG of it, in base64.
  * A live map comes out black in a capture, so the captured card lies over the map and is given its snapshot first.
  */
-export default function ShapePicture({ ref, shapes, title, note, mapType: wantedType }) {
+export default function ShapePicture({ ref, shapes, points = NONE, title, note, mapType: wantedType }) {
+  const { t } = useTranslation();
   const ownType = useMapType();
   const mapType = wantedType ?? ownType;
   const { length, warningsOf } = useShareWords();
@@ -37,9 +43,10 @@ export default function ShapePicture({ ref, shapes, title, note, mapType: wanted
   const card = useRef(null);
   const [side, setSide] = useState(0);
   const [ground, setGround] = useState(null);
-  const drawn = useMemo(() => drawableShapes(shapes), [shapes]);
-  const onMap = useMemo(() => pictureShapes(drawn), [drawn]);
+  const drawn = useMemo(() => ({ shapes: drawableShapes(shapes), points: drawablePoints(points) }), [shapes, points]);
+  const onMap = useMemo(() => pictureShapes(drawn.shapes), [drawn]);
   const layout = side > 0 && layOut(drawn, side, length);
+  const isCrowded = layout && (!layout.isWhole || drawn.points.length < points.length);
 
   useImperativeHandle(ref, () => ({
     async capture() {
@@ -62,11 +69,12 @@ export default function ShapePicture({ ref, shapes, title, note, mapType: wanted
         )}
       </View>
       <View ref={card} collapsable={false}>
-        <View className="aspect-square items-end justify-end p-1">
+        <View className="aspect-square flex-row items-end justify-between gap-1 p-1">
           {ground && <Image testID="picture-ground" {...ground} cachePolicy="none" style={StyleSheet.absoluteFill} />}
-          {layout && <PictureLabels labels={layout.labels} />}
+          {layout && <PictureLabels marks={layout.marks} />}
+          {layout && <ScaleBar viewpoint={layout.viewpoint} />}
           {ground && (
-            <View className="rounded-pill bg-glass px-1.5">
+            <View className="shrink rounded-pill bg-glass px-1.5">
               <AppText variant="tiny" allowFontScaling={false} className="font-regular">
                 {mapCredit()}
               </AppText>
@@ -75,10 +83,11 @@ export default function ShapePicture({ ref, shapes, title, note, mapType: wanted
         </View>
         <SizesCaption
           shapes={shapes}
-          drawnCount={drawn.length}
+          drawnCount={drawn.shapes.length}
           title={title}
-          warnings={[...warningsOf(shapes), note].filter(Boolean)}
+          warnings={[...warningsOf(shapes), note, isCrowded && t("files.share.unnumbered")].filter(Boolean)}
         />
+        <PictureLegend shapes={shapes.length > 1 ? drawn.shapes : NONE} points={drawn.points} />
       </View>
     </View>
   );

@@ -25,18 +25,23 @@ const filesFor = (grid, t) => [
   },
 ];
 
-export default function ShareChoices({ grid, isDisabled, onPicture, onText, onFile }) {
+export default function ShareChoices({ grid, hasShapes, isDisabled, onOpen, onText, onFile }) {
   const { t } = useTranslation();
+  const stepRow = (step, icon) => (
+    <ListRow
+      icon={icon}
+      title={t(`files.share.${step}`)}
+      detail={t(`files.share.${step}Help`)}
+      trailing={<Icon name="chevron-forward" size={18} color={COLORS.subtle} />}
+      isDisabled={isDisabled}
+      onPress={() => onOpen(step)}
+    />
+  );
+  const files = filesFor(grid, t).filter(({ extension }) => hasShapes || extension !== "corners.csv");
   return (
     <View className="-m-4 py-1">
-      <ListRow
-        icon="image-outline"
-        title={t("files.share.picture")}
-        detail={t("files.share.pictureHelp")}
-        trailing={<Icon name="chevron-forward" size={18} color={COLORS.subtle} />}
-        isDisabled={isDisabled}
-        onPress={onPicture}
-      />
+      {hasShapes && stepRow("picture", "image-outline")}
+      {stepRow("plan", "print-outline")}
       <ListRow
         icon="chatbubble-outline"
         title={t("files.share.text")}
@@ -45,7 +50,7 @@ export default function ShareChoices({ grid, isDisabled, onPicture, onText, onFi
         onPress={onText}
       />
       <View className="mx-4 my-1 h-px bg-divider" />
-      {filesFor(grid, t).map(({ extension, grid: fileGrid, ...row }) => (
+      {files.map(({ extension, grid: fileGrid, ...row }) => (
         <ListRow key={row.detail} {...row} isDisabled={isDisabled} onPress={() => onFile(extension, fileGrid)} />
       ))}
     </View>

@@ -1,5 +1,7 @@
+import { readFileSync } from "node:fs";
 import { NavigationContainer } from "@react-navigation/native";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Asset } from "expo-asset";
 import { disk } from "expo-file-system";
 import { sharedFiles } from "expo-sharing";
 import { Platform, Share } from "react-native";
@@ -86,4 +88,35 @@ test("a failure is shown, and sharing can be tried again", async () => {
   await press(/^KML/);
   await shared();
   expect(sharedFiles).toHaveLength(1);
+});
+
+test("several shapes on a picture are all in its legend, over a scale bar", async () => {
+  open([FIELD, FENCE]);
+  await press(/^Picture/);
+  fireEvent(screen.getByTestId("picture"), "layout", { nativeEvent: { layout: { width: 360, height: 440 } } });
+  expect(await screen.findByTestId("scale-bar")).toBeOnTheScreen();
+  expect(screen.getByTestId("picture-legend")).toHaveTextContent(/1\. Parcel 12\/3 · 0\.75.ha2\. Fence · 300\.00.m/);
+});
+
+test("a plan takes Inter from the app, and another font from the backend, once", async () => {
+  const fontFile = (source, family) =>
+    readFileSync(require.resolve(`@expo-google-fonts/${source}/400Regular/${family}_400Regular.ttf`));
+  const localUri = "file:///app/cache/inter.ttf";
+  disk.files.set(localUri, new Uint8Array(fontFile("inter", "Inter")));
+  jest.spyOn(Asset, "fromModule").mockReturnValue({ downloadAsync: async () => ({ localUri }) });
+  const font = fontFile("noto-sans-devanagari", "NotoSansDevanagari");
+  const answer = { ok: true, headers: new Map([["content-type", "font/ttf"]]), arrayBuffer: async () => font };
+  const fetch = jest.spyOn(globalThis, "fetch").mockRejectedValueOnce(new TypeError()).mockResolvedValue(answer);
+  open([{ ...FIELD, name: "खेत" }]);
+  await press(/^Plan to print/);
+  await press("Share plan");
+  await screen.findByText(/You're offline/, {}, { timeout: 120_000 });
+  for (const count of [1, 2]) {
+    await waitFor(() => expect(screen.getByRole("button", { name: "Share plan" })).toBeEnabled());
+    await press("Share plan");
+    await waitFor(() => expect(sharedFiles).toHaveLength(count), { timeout: 120_000 });
+  }
+  expect(fetch).toHaveBeenCalledTimes(2);
+  expect(sharedFiles[1]).toMatchObject({ name: "खेत.pdf", mimeType: "application/pdf" });
+  expect(sharedFiles[1].content.toString("latin1", 0, 5)).toBe("%PDF-");
 });

@@ -59,9 +59,7 @@ export default function GroupCard({ group, measurements, favorites }) {
           onPress={() => setHidden(group, !group.isHidden)}
         />
         <Chip title={t("saved.edit")} icon="pencil" onPress={() => setDialog("edit")} />
-        {measurements.length > 0 && (
-          <Chip title={t("saved.share")} icon="share-outline" onPress={() => setDialog("share")} />
-        )}
+        {count > 0 && <Chip title={t("saved.share")} icon="share-outline" onPress={() => setDialog("share")} />}
         <Chip
           title={t("common.delete")}
           icon="trash-outline"
@@ -71,7 +69,13 @@ export default function GroupCard({ group, measurements, favorites }) {
       </View>
       {dialog === "edit" && <EditGroupModal group={group} onDismiss={dismiss} />}
       {dialog === "delete" && <DeleteGroupModal group={group} count={count} onDismiss={dismiss} />}
-      <ShareModal isVisible={dialog === "share"} measurements={measurements} title={group.name} onDismiss={dismiss} />
+      <ShareModal
+        isVisible={dialog === "share"}
+        measurements={measurements}
+        favorites={favorites}
+        title={group.name}
+        onDismiss={dismiss}
+      />
     </View>
   );
 }

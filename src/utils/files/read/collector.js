@@ -1,6 +1,6 @@
 import { adoptShape } from "../../measurements/measurement.js";
 import { findTextProblems, fitName, MAX_NAME_LENGTH } from "../../measurements/names.js";
-import { FileRefusal, MAX_FILE_MB, refuseAbove } from "../refusal.js";
+import { FileRefusal, MAX_FILE_MB, refuseAbove, refuseTooMany } from "../refusal.js";
 import { declareAreas } from "./labels/declaredAreas.js";
 import { columnsOf, labelsOf } from "./labels/labels.js";
 import { guessNameColumns, withName } from "./labels/naming.js";
@@ -28,9 +28,11 @@ function numberParts(parts) {
  *   createId(place)          `place` is the same for a shape whatever the other options are
  *   linesAsAreas             measures lines as the areas that they go round
  *   nameColumn, areaColumn   guessed where they are undefined; null is none
+ *   acceptsPoints            a file of only points is not refused
  */
-export function createCollector({ fileName, createId, linesAsAreas, nameColumn, areaColumn }) {
+export function createCollector({ fileName, createId, linesAsAreas, nameColumn, areaColumn, acceptsPoints }) {
   const parcels = [];
+  const points = [];
   const skipped = [];
   const trimmed = {};
   const createdAt = new Date().toISOString();
@@ -48,15 +50,24 @@ export function createCollector({ fileName, createId, linesAsAreas, nameColumn, 
   function* addFeature(feature, number, labels, { createPlace, grid }) {
     const { name = `${stem} ${number}`.trim(), ...details } = withName(labels, nameColumns);
     const textProblems = findTextProblems({ name, notes: details.notes });
+    const { group, color } = labels.belonging;
     const parts = [];
     const shapes = toShapes(feature, labels.values, { linesAsAreas, trim, place: createPlace() });
-    for (const { shape, place, reason, isLoop } of shapes) {
+    for (const { shape, place, reason, isLoop, spots = [] } of shapes) {
       hasLoops ||= Boolean(isLoop);
-      if (reason) skipped.push({ name, reason });
+      const isOwn = labels.values.get("kind") === "favorite";
+      for (const spot of spots) {
+        refuseTooMany(points.push({ ...spot, name: fitName(name), attributes: details.attributes, group, isOwn }));
+      }
+      const isLost = acceptsPoints && reason === "point" && spots.length === 0;
+      if (reason) skipped.push({ name, reason: isLost ? "unreadable" : reason });
       else {
         // Each part of a parcel is saved with all of its texts.
         if (parts.length > 0) refuseAbove(MAX_FILE_MB, (repeatedBytes += JSON.stringify(details).length));
-        parts.push(adoptShape({ id: createId(`${number}.${place}`), name, ...details, ...shape, grid, createdAt }));
+        parts.push(
+          adoptShape({ id: createId(`${number}.${place}`), name, ...details, ...shape, grid, color, createdAt }),
+        );
+        if (group) parts.at(-1).group = group;
         if (textProblems.name || textProblems.notes) trim("texts");
       }
       yield;
@@ -85,8 +96,9 @@ export function createCollector({ fileName, createId, linesAsAreas, nameColumn, 
   }
 
   /**
-   * `{ measurements, skipped, trimmed, hasLoops, columns, nameColumn, areaColumn }`. `skipped` lists
-   * `{ name, reason }`, `trimmed` counts by reason, and `columns` lists `{ key, example, isNumeric }`.
+   * `{ measurements, points, skipped, trimmed, hasLoops, columns, nameColumn, areaColumn }`. `skipped` lists
+   * `{ name, reason }`, `trimmed` counts by reason, and `columns` lists `{ key, example, isNumeric }`. `points` are among the
+   * skipped too. They and the measurements may have the name of a `group`.
    */
   function finish() {
     const measurements = parcels.flatMap(({ parts }) => parts);
@@ -94,11 +106,12 @@ export function createCollector({ fileName, createId, linesAsAreas, nameColumn, 
     for (const reason of ["projected", "swapped"]) {
       if (countOf(reason) > measurements.length) throw new FileRefusal(reason);
     }
-    if (measurements.length === 0) {
+    if (measurements.length === 0 && !(acceptsPoints && points.length > 0)) {
       throw new FileRefusal(CAUSES.find(([reason]) => countOf(reason) > 0)?.[1] ?? "noShapes");
     }
     return {
       measurements,
+      points,
       skipped,
       trimmed,
       hasLoops,

@@ -1,6 +1,6 @@
 import { metersBetween } from "../../geo/geodesic.js";
 import { kindOf } from "../../geo/shape.js";
-import { sharedGridOf } from "../fields.js";
+import { BELONGING, sharedGridOf } from "../fields.js";
 import { guardCell } from "../spreadsheetText.js";
 import { spreadsheetOf } from "./csv.js";
 import { projectorFor } from "./projectorFor.js";
@@ -24,6 +24,7 @@ export async function writeCorners(measurements) {
   const projector = grid && (await projectorFor(grid));
   const hasGrid = Boolean(projector) && !projector.isInAngles;
   const names = plotNames(measurements);
+  const belonging = BELONGING.filter((key) => measurements.some((measurement) => measurement[key]));
   const data = measurements.flatMap((measurement, at) => {
     const lines = linesOf(measurement);
     const projected = hasGrid && projector.project(lines);
@@ -36,10 +37,11 @@ export async function writeCorners(measurements) {
         rounded(point.lat, 9),
         rounded(point.lng, 9),
         line[index + 1] && rounded(metersBetween(point, line[index + 1]), 3),
+        ...belonging.map((key) => guardCell(measurement[key] ?? "")),
         ...(hasGrid ? [...projected[ring][index].map((value) => rounded(value, 3)), guardCell(grid.name)] : []),
       ]),
     );
   });
-  const fields = ["plot", "kind", "ring", "corner", "latitude", "longitude", "to_next_m"];
+  const fields = ["plot", "kind", "ring", "corner", "latitude", "longitude", "to_next_m", ...belonging];
   return spreadsheetOf({ fields: hasGrid ? [...fields, "easting", "northing", "grid"] : fields, data }, fields);
 }

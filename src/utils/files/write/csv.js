@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { kindOf } from "../../geo/shape.js";
-import { attributeKeysOf, attributesOf, FIELDS, fieldsOf, PART_CIRCLE_FIELDS } from "../fields.js";
+import { attributeKeysOf, attributesOf, FIELDS, fieldsOf, PART_CIRCLE_FIELDS, withPoints } from "../fields.js";
 import { guardCell } from "../spreadsheetText.js";
 import { linesOf, pairsText } from "./rings.js";
 
@@ -8,6 +8,7 @@ import { linesOf, pairsText } from "./rings.js";
 const BYTE_ORDER_MARK = "\ufeff";
 
 function wellKnownText(shape) {
+  if (shape.point) return `POINT (${pairsText([shape.point], " ", ",")})`;
   const lists = linesOf(shape).map((line) => `(${pairsText(line, " ", ",")})`);
   return kindOf(shape).hasArea ? `POLYGON (${lists.join(",")})` : `LINESTRING ${lists[0]}`;
 }
@@ -33,13 +34,14 @@ export function spreadsheetOf(table, plainWords) {
   return `${BYTE_ORDER_MARK}${Papa.unparse(table, { quotes })}\r\n`;
 }
 
-export function writeCsv(measurements) {
-  const keys = attributeKeysOf(measurements);
+export function writeCsv(measurements, { points } = {}) {
+  const records = withPoints(measurements, points);
+  const keys = attributeKeysOf(records);
   const hasPartCircle = measurements.some(({ bearings }) => bearings);
   const fieldKeys = FIELDS.filter((key) => hasPartCircle || !PART_CIRCLE_FIELDS.includes(key));
   const columns = ["name", ...fieldKeys, "notes"];
   // The outline comes last: a long one overflows a spreadsheet's cell, and must not push the figures aside.
   const fields = [...columns, ...keys.map(guardCell), "WKT"];
-  const data = measurements.map((measurement) => rowOf(measurement, fieldKeys, keys));
+  const data = records.map((record) => rowOf(record, fieldKeys, keys));
   return spreadsheetOf({ fields, data }, [...columns, "WKT"]);
 }

@@ -1,9 +1,10 @@
 import { kindOf } from "../../geo/shape.js";
-import { attributesOf, fieldsOf } from "../fields.js";
+import { attributesOf, fieldsOf, withPoints } from "../fields.js";
 import { linesOf, pairsText } from "./rings.js";
 import { element, escapeMarkup, quoted, XML_HEADER } from "./xmlText.js";
 
 function geometry(shape) {
+  if (shape.point) return `<Point><coordinates>${pairsText([shape.point], ",", " ")}</coordinates></Point>`;
   const lines = linesOf(shape).map((line) => `<coordinates>${pairsText(line, ",", " ")}</coordinates>`);
   if (!kindOf(shape).hasArea) return `<LineString><tessellate>1</tessellate>${lines[0]}</LineString>`;
   const boundaries = lines.map((line, index) => {
@@ -37,11 +38,20 @@ function placemark(measurement) {
   return ["<Placemark>", ...parts.filter(Boolean), "</Placemark>"].join("\n");
 }
 
+/** Google Earth lists a group as a folder. */
+function inFolders(records) {
+  const byGroup = new Map(records.map(({ group }) => [group, []]));
+  for (const record of records) byGroup.get(record.group).push(placemark(record));
+  return [...byGroup].flatMap(([group, placemarks]) =>
+    group ? [`<Folder>${element("name", group)}`, ...placemarks, "</Folder>"] : placemarks,
+  );
+}
+
 /** A measurement may carry a `color`, as "#RRGGBB". */
-export const writeKml = (measurements) =>
+export const writeKml = (measurements, { points } = {}) =>
   [
     XML_HEADER,
     '<kml xmlns="http://www.opengis.net/kml/2.2"><Document>',
-    ...measurements.map(placemark),
+    ...inFolders(withPoints(measurements, points)),
     "</Document></kml>\n",
   ].join("\n");

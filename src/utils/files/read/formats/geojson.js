@@ -41,7 +41,7 @@ export function partsOf(geometry, depth = 1) {
   if (type === "linestring") return [toLine(coordinates)];
   if (type === "multilinestring") return eachOf(coordinates, toLine);
   if (type === "point" || type === "circle") return [toPoint(coordinates)];
-  if (type === "multipoint") return [toPoint()];
+  if (type === "multipoint") return [{ type: "point", positions: listOf(coordinates) }];
   if (type !== "geometrycollection") return [{ type: "unreadable" }];
   return eachOf(geometry.geometries, (member) => partsOf(member, depth + 1));
 }

@@ -33,7 +33,10 @@ export function createGpxReader(emit) {
         if (feature) addPoint(attributes);
       } else if (name === "trkseg") positions = null;
       else if (FEATURES.has(name) && !feature) {
-        feature = { parts: name === "wpt" ? [{ type: "point" }] : [], attributes: [] };
+        feature = {
+          parts: name === "wpt" ? [{ type: "point", position: positionOf(attributes) }] : [],
+          attributes: [],
+        };
         positions = null;
       } else if (feature && parent === "extensions") {
         attributeName = name === "attribute" ? attributes.name : FIELDS.includes(name) && name;

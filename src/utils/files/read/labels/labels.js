@@ -1,4 +1,5 @@
 // What a file says about a feature, beside its shape.
+import { KIND_NAMES } from "../../../geo/shape.js";
 import { FIELDS } from "../../fields.js";
 import { readHtml } from "./html.js";
 
@@ -14,8 +15,14 @@ export const plainKey = (key) => key.trim().toLowerCase().replaceAll(" ", "_");
 // GDAL writes 397415.98 as 397415.979999999981374.
 const tidyValue = (value) => (value.length > 18 && /^-?\d+\.\d{15,}$/.test(value) ? String(Number(value)) : value);
 
+function belongingIn(values) {
+  const [group, color] = [values.get("group"), values.get("color")];
+  return { ...(group && { group }), ...(/^#[\da-f]{6}$/i.test(color) && { color: color.toUpperCase() }) };
+}
+
 /**
- * `{ notes, attributes, values }`. `attributes` is a Map of all that is worth showing, a name and an id of the
+ * `{ notes, attributes, values, belonging }`. `belonging` has the `group` and `color` that one of our exports gives.
+ * `attributes` is a Map of all that is worth showing, a name and an id of the
  * feature's own included. `values` has every attribute, by its plain key.
  */
 export function labelsOf({ name = "", id = "", description = "", html = "", attributes: listed }) {
@@ -25,8 +32,10 @@ export function labelsOf({ name = "", id = "", description = "", html = "", attr
     .filter(([, value]) => value !== "" && value !== "<Null>");
   const values = new Map(pairs.map(([key, value]) => [plainKey(key), value]));
   const notesKey = NOTES_KEYS.find((key) => values.has(key));
-  const isOwnExport = values.has("kind") && values.has("length_m");
-  const isShown = (key) => key !== notesKey && !STYLE_KEY.test(key) && !(isOwnExport && FIELDS.includes(key));
+  const isOwnExport = values.has("kind") && (values.has("length_m") || values.get("kind") === "favorite");
+  const belonging = isOwnExport || KIND_NAMES.includes(values.get("kind")) ? belongingIn(values) : {};
+  const isTaken = (key) => key === notesKey || Object.hasOwn(belonging, key) || (isOwnExport && FIELDS.includes(key));
+  const isShown = (key) => !isTaken(key) && !STYLE_KEY.test(key);
 
   const attributes = new Map();
   function add(key, value) {
@@ -40,7 +49,7 @@ export function labelsOf({ name = "", id = "", description = "", html = "", attr
   if (id !== values.get("id")) add("id", id);
 
   const texts = isOwnExport && notesKey ? [values.get(notesKey)] : [description, page.text, values.get(notesKey)];
-  return { notes: [...new Set(texts)].filter(Boolean).join("\n").trim(), attributes, values };
+  return { notes: [...new Set(texts)].filter(Boolean).join("\n").trim(), attributes, values, belonging };
 }
 
 /** The file's attributes as `{ key, samples, isNumeric }`, with the first of their values. */

@@ -56,7 +56,10 @@ function* partsAt(view, start, end) {
   if (type === 0) return [];
   if (flatType === LINE) return linesAt(view, start, end).map((positions) => ({ type: "line", positions }));
   if (flatType === POLYGON) return yield* groupRings(linesAt(view, start, end));
-  if (flatType === MULTIPOINT) return [{ type: "point" }];
+  if (flatType === MULTIPOINT) {
+    refuseUnless(start + 40 <= end && start + 40 + 16 * view.getUint32(start + 36, true) <= end);
+    return [{ type: "point", positions: positionsAt(view, start + 40, view.getUint32(start + 36, true)) }];
+  }
   if (flatType !== POINT) return [{ type: "unreadable" }];
   refuseUnless(start + 20 <= end);
   return [{ type: "point", position: positionsAt(view, start + 4, 1)[0] }];

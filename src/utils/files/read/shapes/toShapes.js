@@ -56,14 +56,18 @@ function* lineShapes(lines, { linesAsAreas, trim }) {
   }
 }
 
-function toCircle({ position }, { place, values }) {
-  const center = position && place(readPositions([position], { minCount: 1 }) ?? []).points?.[0];
-  return center ? circleAround(center, values) : null;
+/** Those of a point's, or a set of points', positions that are places on Earth. */
+const spotsOf = ({ position, positions = position ? [position] : [] }, { place }) =>
+  positions.flatMap((one) => place(readPositions([one], { minCount: 1 }) ?? []).points ?? []);
+
+function toCircle(part, context) {
+  const center = part.position && spotsOf(part, context)[0];
+  return center ? circleAround(center, context.values) : null;
 }
 
 /**
  * Yields `{ shape, place, isLoop? }` for each shape of a feature, in file order, or `{ reason }` for a part that cannot
- * be measured. `values` are its attributes, `place` is from placing.js, and
+ * be measured. A feature of only points has their `spots` beside the reason. `values` are its attributes, `place` is from placing.js, and
  * `trim(reason, count)` is told of all that a shape loses.
  */
 export function* toShapes({ parts }, values, options) {
@@ -86,5 +90,6 @@ export function* toShapes({ parts }, values, options) {
   }
   if (lines.length > 0) yield* lineShapes(lines, context);
   if (pointCount < parts.length) options.trim("markers", pointCount);
-  else yield { reason: pointCount > 0 ? "point" : "noGeometry" };
+  else if (pointCount === 0) yield { reason: "noGeometry" };
+  else yield { reason: "point", spots: parts.flatMap((part) => spotsOf(part, context)) };
 }

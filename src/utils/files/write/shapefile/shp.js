@@ -1,6 +1,6 @@
 const HEADER_BYTES = 100;
 
-export const [LINE, POLYGON] = [3, 5];
+export const [POINT, LINE, POLYGON] = [1, 3, 5];
 
 function boxOf(positions) {
   const box = [Infinity, Infinity, -Infinity, -Infinity];
@@ -27,7 +27,8 @@ function fileOf(byteCount, type, box) {
 
 function writeShape(view, at, type, { lines, positions, box }) {
   view.setInt32(at, type, true);
-  writeDoubles(view, at + 4, box);
+  writeDoubles(view, at + 4, type === POINT ? positions[0] : box);
+  if (type === POINT) return;
   view.setInt32(at + 36, lines.length, true);
   view.setInt32(at + 40, positions.length, true);
   let first = 0;
@@ -42,7 +43,8 @@ function writeShape(view, at, type, { lines, positions, box }) {
 export function writeShp(type, shapes) {
   const records = shapes.map((lines) => {
     const positions = lines.flat();
-    return { lines, positions, box: boxOf(positions), length: 44 + 4 * lines.length + 16 * positions.length };
+    const length = (type === POINT ? 4 : 44 + 4 * lines.length) + 16 * positions.length;
+    return { lines, positions, box: boxOf(positions), length };
   });
   const box = boxOf(records.flatMap((record) => [record.box.slice(0, 2), record.box.slice(2)]));
   const byteCount = records.reduce((sum, { length }) => sum + 8 + length, HEADER_BYTES);

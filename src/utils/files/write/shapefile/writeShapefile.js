@@ -1,11 +1,11 @@
 import { strToU8, zipSync } from "fflate";
 import { kindOf } from "../../../geo/shape.js";
-import { attributeKeysOf, attributesOf, FIELDS, fieldsOf } from "../../fields.js";
+import { attributeKeysOf, attributesOf, FIELDS, fieldsOf, withPoints } from "../../fields.js";
 import { safeFileName } from "../../fileName.js";
 import { projectorFor } from "../projectorFor.js";
 import { linesOf } from "../rings.js";
 import { writeDbf } from "./dbf.js";
-import { LINE, POLYGON, writeShp } from "./shp.js";
+import { LINE, POINT, POLYGON, writeShp } from "./shp.js";
 
 const decimalsOf = (key) => (/_m2?$/.test(key) ? 3 : 9);
 
@@ -31,16 +31,17 @@ function isClockwise(ring) {
 /** A Shapefile tells a hole by its winding, on the grid's own axes: the outline is clockwise. */
 const wound = (rings) => rings.map((ring, index) => (isClockwise(ring) === (index === 0) ? ring : ring.reverse()));
 
-/** A zip with a layer of areas and one of lines, since a layer holds one type. It is in `grid`, or else in WGS84. */
-export async function writeShapefile(measurements, { title = "", grid } = {}) {
+/** A zip with layers of areas, lines and points, since a layer holds one type. It is in `grid`, or else in WGS84. */
+export async function writeShapefile(measurements, { title = "", grid, points } = {}) {
   const { prj, project } = await projectorFor(grid);
   const layers = [
     { ending: "areas", type: POLYGON, members: measurements.filter((one) => kindOf(one).hasArea) },
     { ending: "lines", type: LINE, members: measurements.filter((one) => !kindOf(one).hasArea) },
+    { ending: "points", type: POINT, members: withPoints([], points) },
   ].filter(({ members }) => members.length > 0);
 
   const entries = layers.flatMap(({ ending, type, members }) => {
-    const shapes = members.map((member) => project(linesOf(member)));
+    const shapes = members.map((member) => project(member.point ? [[member.point]] : linesOf(member)));
     const files = {
       ...writeShp(type, type === POLYGON ? shapes.map(wound) : shapes),
       dbf: writeDbf(columnsOf(members)),

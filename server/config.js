@@ -29,6 +29,7 @@ export function readConfig(env = process.env) {
     runsChecker: env.CHECKER !== "0",
     dailyBudgetBytes: wholeNumber(env, "DAILY_BUDGET_MB", 2000, 1e7) * 1e6,
     linkOnlyHosts: hostNames(env, "LINK_ONLY_HOSTS"),
+    rewindBytes: wholeNumber(env, "REWIND_MB", 300, 1e7) * 1e6,
     iosAppId: env.IOS_APP_ID,
     androidCertificate: env.ANDROID_CERT_SHA256,
     proxyCount: wholeNumber(env, "PROXY_COUNT", 0, 10),

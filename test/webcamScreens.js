@@ -12,6 +12,7 @@ export async function pass(ms) {
 export function serveCameras(cameras = structuredClone(LOCAL_WEBCAMS)) {
   const { "/v1/webcams/": _one, ...lists } = webcamAnswers(cameras);
   Object.entries(lists).forEach(([path, answer]) => fetch.backend.answer(path, answer));
+  cameras.forEach(({ id }) => fetch.backend.answer(`/v1/webcams/${id}/frames`, []));
   cameras.forEach((camera) => fetch.backend.answer(`/v1/webcams/${camera.id}`, () => camera));
   return cameras;
 }

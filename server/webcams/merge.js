@@ -12,6 +12,7 @@ function mergePair(earlier, later) {
     url: other.url.startsWith("https:") && !best.url.startsWith("https:") ? other.url : best.url,
     ...(best.isMediaGuessed && { media: other.media, isMediaGuessed: other.isMediaGuessed }),
     licence: best.licence ?? other.licence,
+    keepsFrames: best.keepsFrames === false ? false : (other.keepsFrames ?? best.keepsFrames),
     pageUrl: best.pageUrl ?? other.pageUrl,
     posterUrl: best.posterUrl ?? other.posterUrl,
     tags: [...new Set([...best.tags, ...other.tags])],

@@ -13,6 +13,7 @@ import { createPictureCache } from "./pictures/pictureCache.js";
 import pictureRoutes from "./pictures/routes.js";
 import { presentCamera, thumbnailUrlOf } from "./present.js";
 import { nextResult } from "./retry.js";
+import rewindRoutes from "./rewind/routes.js";
 import sampleRoutes from "./samples/routes.js";
 import { SOURCE_KIND } from "./sourceFile.js";
 
@@ -74,6 +75,7 @@ export default async function webcams(app) {
   });
   await app.register(globeRoute, { catalogue, towns });
   await app.register(pictureRoutes, { pictures: createPictureCache(client), cameraOf, wishFor });
+  await app.register(rewindRoutes, { catalogue, client, cameraOf, originOf });
   await app.register(sampleRoutes);
   await app.register(linkRoutes);
 }

@@ -45,6 +45,7 @@ export const FIELDS = {
   media: ["media", "format", "urlType"],
   poster: ["thumbnailUrl", "thumbnail", "poster"],
   credit: ["credit", "attribution"],
+  rewind: ["rewind"],
   licence: ["licence", "license"],
   elevation: ["elevation", "ele", "altitude"],
   elevationFeet: ["elevationFt", "elevationFeet", "altitudeFt", "altitudeFeet"],
@@ -94,6 +95,7 @@ function cellsOf(record) {
 
 export function rowOf(record) {
   const row = cellsOf(record ?? {});
+  if (typeof record?.rewind === "boolean") row.rewind = String(record.rewind);
   if (row.lat) return row;
   return { ...row, ...nestedPosition(Object.entries(record ?? {}).map(([name, value]) => [plainName(name), value])) };
 }

@@ -10,6 +10,11 @@ import { readableTitle, tidyText, titleFromPosition } from "./titles.js";
 const NEARBY_TOWN_M = 100_000;
 const MAX_CREDIT_LENGTH = 300;
 
+function yesOrNo(value) {
+  const text = String(value ?? "").trim();
+  return text ? /^(yes|y|true|1|x)$/i.test(text) : undefined;
+}
+
 /** `{ camera }` as it is stored, perhaps with a `note` on how it was read, or `{ skipped: reason }`. */
 export function toCamera(row, { towns, positionOf, isLocalOnly }) {
   const address = row.skipped ? { skipped: row.skipped } : bestAddress(row, isLocalOnly);
@@ -46,6 +51,7 @@ export function toCamera(row, { towns, positionOf, isLocalOnly }) {
       tidyText(row.listCredit),
     ]),
     licence: tidyText(row.licence) || undefined,
+    keepsFrames: yesOrNo(row.rewind),
     detail: (title ? 4 : 0) + (row.category ? 2 : 0) + (row.country ? 1 : 0),
   };
   return { camera, note };

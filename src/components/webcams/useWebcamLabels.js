@@ -2,7 +2,7 @@ import { useTranslation } from "../../state/app/languageStore";
 import { useMinuteClock } from "../../state/app/useMinuteClock";
 import { isDaylight, subsolarPoint } from "../../utils/geo/sun";
 import { flagOf } from "../../utils/text/countries";
-import { ageOf, standingOf } from "../../utils/webcams/labels";
+import { ageOf, clockAt, standingOf } from "../../utils/webcams/labels";
 import { isOwn } from "../../utils/webcams/ownWebcam";
 
 const BADGE_ICONS = { still: "image", offline: "videocam-off", unchecked: "time-outline", paused: "pause" };
@@ -17,15 +17,6 @@ export function useWebcamLabels(camera, standing = standingOf(camera)) {
     if (standing !== "still" || !camera.changedAt) return text;
     const age = ageOf(camera.changedAt, now);
     return `${text} · ${t(`webcams.age.${age?.unit ?? "now"}`, { count: age?.count })}`;
-  }
-
-  function localTime() {
-    try {
-      return format.clock(now, camera.timeZone);
-    } catch {
-      // The zone is newer than the device's list of them.
-      return null;
-    }
   }
 
   function placeTexts() {
@@ -44,7 +35,7 @@ export function useWebcamLabels(camera, standing = standingOf(camera)) {
       ...(camera.tags.includes("sample") ? [{ text: t("webcams.badge.sample") }] : []),
     ],
     ...placeTexts(),
-    time: camera.timeZone ? localTime() : null,
+    time: clockAt(now, camera.timeZone, format),
     timeIcon: isDaylight(camera, subsolarPoint(new Date(now))) ? "sunny" : "moon",
   };
 }

@@ -18,3 +18,12 @@ export function ageOf(isoTime, now) {
   const [unit, size] = AGE_UNITS.find(([, ms]) => elapsed >= ms) ?? [];
   return unit ? { unit, count: Math.floor(elapsed / size) } : null;
 }
+
+/** The time of day in a camera's zone, or null where the device does not know that zone. */
+export function clockAt(time, timeZone, format) {
+  try {
+    return timeZone ? format.clock(time, timeZone) : null;
+  } catch {
+    return null;
+  }
+}

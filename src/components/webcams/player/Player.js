@@ -4,7 +4,11 @@ import { useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsInForeground } from "../../../state/app/useIsInForeground";
+import { useRewind } from "../../../state/webcams/useRewind";
 import { scaled } from "../../../theme/scale";
+import PastPage from "../rewind/PastPage";
+import RewindOffers from "../rewind/RewindOffers";
+import RewindPanel from "../rewind/RewindPanel";
 import Tour from "../tour/Tour";
 import CameraPage from "./CameraPage";
 import MoreCameras from "./MoreCameras";
@@ -26,6 +30,7 @@ export default function Player({ queue, startsTouring = false }) {
   const { id } = camera;
   const [outcomes, onOutcome] = useOutcomes();
   const { preloadStep, preloadToward } = usePreload(id, queue.direction, id in outcomes);
+  const rewind = useRewind(camera, isSeen);
   const [isFullScreen, toggleFullScreen] = useFullScreen();
   const [isTouring, setIsTouring] = useState(startsTouring);
   const [isMuted, setIsMuted] = useState(true);
@@ -36,23 +41,27 @@ export default function Player({ queue, startsTouring = false }) {
   const isFilling = isWide || isFullScreen;
   const isPaused = pausedId === id;
   if (pausedId !== null && !isPaused) setPausedId(null);
+  const isMovingOn = isTouring && isSeen && !isPaused && !rewind.past;
   const togglePanel = () => setIsPanelCalled(!isPanelCalled);
   const layout = layOutStage({ width, height, insets, panelHeight: isPanelCalled ? panelHeight : 0, isFilling });
   const sides = { paddingLeft: insets.left + scaled(16), paddingRight: insets.right + scaled(16) };
   const paddingBottom = insets.bottom + scaled(16);
 
-  const renderCamera = (shown, step) => (
-    <CameraPage
-      camera={shown}
-      isCurrent={step === 0}
-      isOpen={isSeen && (step === 0 || step === (isTouring && !isPaused ? 1 : preloadStep))}
-      isMuted={isMuted || step !== 0}
-      isPaused={shown.id === pausedId}
-      onBlocked={() => step === 0 && setPausedId(id)}
-      onOutcome={onOutcome}
-      onWatch={queue.detour}
-    />
-  );
+  const renderCamera = (shown, step) =>
+    step === 0 && rewind.past ? (
+      isSeen && <PastPage camera={shown} rewind={rewind} />
+    ) : (
+      <CameraPage
+        camera={shown}
+        isCurrent={step === 0}
+        isOpen={isSeen && (step === 0 || step === (isMovingOn ? 1 : preloadStep))}
+        isMuted={isMuted || step !== 0}
+        isPaused={shown.id === pausedId}
+        onBlocked={() => step === 0 && setPausedId(id)}
+        onOutcome={onOutcome}
+        onWatch={queue.detour}
+      />
+    );
 
   const panel = (
     <View
@@ -61,15 +70,20 @@ export default function Player({ queue, startsTouring = false }) {
       className="w-full self-center pt-2"
       style={{ ...sides, maxWidth: scaled(isWide ? 760 : 680), paddingBottom: isFilling ? paddingBottom : 0 }}
     >
-      <PlayerPanel
-        queue={queue}
-        isWide={isWide}
-        isMuted={isMuted}
-        isPaused={isPaused}
-        hasFailed={outcomes[id] === "failed"}
-        onToggleMuted={() => setIsMuted(!isMuted)}
-        onTogglePaused={() => setPausedId(isPaused ? null : id)}
-      />
+      {rewind.past ? (
+        <RewindPanel camera={camera} rewind={rewind} />
+      ) : (
+        <PlayerPanel
+          queue={queue}
+          isWide={isWide}
+          isMuted={isMuted}
+          isPaused={isPaused}
+          hasFailed={outcomes[id] === "failed"}
+          onToggleMuted={() => setIsMuted(!isMuted)}
+          onTogglePaused={() => setPausedId(isPaused ? null : id)}
+        />
+      )}
+      {!rewind.past && <RewindOffers camera={camera} rewind={rewind} />}
     </View>
   );
 
@@ -86,7 +100,7 @@ export default function Player({ queue, startsTouring = false }) {
           renderItem={renderCamera}
         />
       </StageLayout>
-      {isTouring && isSeen && !isPaused && <Tour queue={queue} outcomes={outcomes} frame={layout.frame} />}
+      {isMovingOn && <Tour queue={queue} outcomes={outcomes} frame={layout.frame} />}
       <TopBar
         camera={camera}
         style={{ ...sides, paddingTop: insets.top + scaled(10) }}

@@ -19,9 +19,18 @@ const blurOf = ({ thumbnailUrl }, radius, style) => (
 
 /**
  * One page of the player: the picture (`children`) with its badges, over a soft copy of the thumbnail. A thumbnail is
- * cropped, so it stands in only as a blur, until `hasPicture`. `standing` is what the badge says; null says nothing.
+ * cropped, so it stands in only as a blur, until `hasPicture`. `standing` is what the badge says, unless `badges` do.
  */
-export default function Stage({ camera, standing, isCurrent = false, hasPicture = false, aspect, message, children }) {
+export default function Stage({
+  camera,
+  standing,
+  badges: ownBadges,
+  isCurrent = false,
+  hasPicture = false,
+  aspect,
+  message,
+  children,
+}) {
   const { frame, room, badgeInset } = useContext(StageLayout);
   const { badges } = useWebcamLabels(camera, standing ?? "connecting");
   return (
@@ -39,7 +48,9 @@ export default function Stage({ camera, standing, isCurrent = false, hasPicture 
               <ActivityIndicator color={COLORS.white} aria-hidden />
             </View>
           )}
-          {standing && !message && <BadgeRow role="status" badges={badges} className="absolute" style={badgeInset} />}
+          {standing && !message && (
+            <BadgeRow role="status" badges={ownBadges ?? badges} className="absolute" style={badgeInset} />
+          )}
         </View>
       </View>
       {message && (

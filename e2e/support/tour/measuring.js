@@ -32,6 +32,24 @@ async function landTools(visitor) {
   }
 }
 
+async function exactShapes(visitor) {
+  const { page, tab, tap, see, stop, closeDialog } = visitor;
+  await tab("Measure");
+  await chooseTool(visitor, "measure.tools.rectangle");
+  await stop("measure-rectangle");
+  await tap("measure.rectangle.type");
+  await stop("measure-rectangle-size");
+  await closeDialog();
+  await tap("common.cancel");
+  await chooseTool(visitor, "measure.tools.deed");
+  await page.getByRole("textbox").first().fill("N 0 E 100 m\nN 90 E 100 m\nS 0 E 100 m\nS 90 W 98 m");
+  await stop("measure-deed");
+  await tap("measure.paste.draw");
+  await see("measure.move.turnBy");
+  await stop("measure-move");
+  await tap("measure.clear");
+}
+
 async function area(visitor) {
   const { page, tab, tap, see, stop, type, closeDialog, visitDialog } = visitor;
   await tab("Measure");
@@ -117,4 +135,4 @@ async function reopening({ tab, tap, see, stop, closeDialog }) {
   await stop("measure-reopened");
 }
 
-export const measuringLegs = { area, distance, circle, reopening };
+export const measuringLegs = { area, exactShapes, distance, circle, reopening };

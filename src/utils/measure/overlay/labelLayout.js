@@ -30,15 +30,24 @@ const isWithin = ({ x, y, width, height }, viewport) =>
   isOnScreen({ x: x - width / 2, y: y - height / 2 }, viewport) &&
   isOnScreen({ x: x + width / 2, y: y + height / 2 }, viewport);
 
-/** The places to try: beside the edge's middle, then beside the middle of the part in view; the outer side first. */
+/** The outer side first. */
+const usualSides = ({ outward = 1 }) => [{ side: outward }, { side: -outward }];
+
+/**
+ * The places to try: beside the edge's middle, then beside the middle of the part in view. An edge may list its own
+ * `sides`, as { side, clearance, isPassive }; a passive label takes no taps.
+ */
 function placesFor(edge, size, viewport, scale) {
-  const { a, b, outward = 1, clearance = CLEARANCE * scale } = edge;
+  const { a, b, sides = usualSides(edge) } = edge;
   const length = gapBetween(a, b);
   const normal = { x: (b.y - a.y) / length, y: (a.x - b.x) / length };
-  const reach = (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2 + clearance;
+  const depth = (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2;
   const visible = clipToScreen(a, b, viewport);
   return [middleOf(edge, viewport), ...(visible ? [blend(...visible, 0.5)] : [])].flatMap(({ x, y }) =>
-    [outward, -outward].map((side) => ({ x: x + normal.x * reach * side, y: y + normal.y * reach * side, ...size })),
+    sides.map(({ side, clearance = CLEARANCE * scale, isPassive }) => {
+      const reach = (depth + clearance) * side;
+      return { x: x + normal.x * reach, y: y + normal.y * reach, ...size, isPassive };
+    }),
   );
 }
 
@@ -50,7 +59,9 @@ export function labelEdges(edges, viewport, { textOf, avoid = [], scale = 1 }) {
   const candidates = edges
     .map((edge) => ({ edge, length: gapBetween(edge.a, edge.b) }))
     .filter(({ length }) => length >= SHORTEST_EDGE * scale)
-    .sort((first, second) => second.length - first.length)
+    .sort(
+      (first, second) => Number("sides" in second.edge) - Number("sides" in first.edge) || second.length - first.length,
+    )
     .slice(0, MAX_CANDIDATES);
 
   const labels = [];
@@ -70,7 +81,10 @@ export function labelEdges(edges, viewport, { textOf, avoid = [], scale = 1 }) {
 export function labelAt(labels, spot) {
   const gapTo = ({ x, y, width, height }) =>
     Math.max(Math.abs(spot.x - x) - width / 2, Math.abs(spot.y - y) - height / 2);
-  return labels.filter((label) => gapTo(label) <= TAP_SLACK).sort((a, b) => gapTo(a) - gapTo(b))[0] ?? null;
+  return (
+    labels.filter((label) => !label.isPassive && gapTo(label) <= TAP_SLACK).sort((a, b) => gapTo(a) - gapTo(b))[0] ??
+    null
+  );
 }
 
 /** As `labelEdges`, for a whole shape. */

@@ -24,11 +24,17 @@ function partsOf(drawing, viewport) {
 
 export const handlesOf = (drawing, viewport) => partsOf(drawing, viewport).handles;
 
-// The next corner goes beside the edge that closes the outline, most often outside it. So that edge's label, which takes
-// taps, keeps to the inside and well away from the plus.
+/**
+ * Keeps labels that take taps from where the next corner goes: outside the edge that closes the outline, beside that
+ * edge's plus, or right by the last corner.
+ */
 function outOfTheWay(edge, drawing) {
-  const isClosing = edge.ring === 0 && edge.index > 1 && edge.index === drawing.points.length - 1;
-  return isClosing ? { ...edge, outward: -edge.outward, clearance: CLOSING_CLEARANCE } : edge;
+  const { ring, index, a, b, outward } = edge;
+  const last = drawing.points.length - 1;
+  if (ring > 0 || last === 0 || index < last - 1) return edge;
+  const [outer, inner] = [outward, -outward].map((side) => ({ side, isPassive: true }));
+  if (index === last) return { ...edge, sides: [{ side: -outward, clearance: CLOSING_CLEARANCE }, outer, inner] };
+  return gapBetween(a, b) < 2 * GRAB_RADIUS ? { ...edge, sides: [outer, inner] } : edge;
 }
 
 /** The handles, labels and corner `numbers` of a drawing at rest, and its `guides`, such as a radius. */

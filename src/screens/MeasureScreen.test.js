@@ -141,7 +141,8 @@ test("adding, inserting, moving and deleting a corner can each be felt", async (
   const { x, y } = spotOf(SQUARE[2]);
   touch("touchStart", { x, y });
   touch("touchMove", { x: x + 60, y });
-  expect(takeHaptics()).toEqual([]);
+  // Its upper edge is still square to the left one.
+  expect(takeHaptics()).toEqual(["light"]);
   touch("touchEnd", { x: x + 60, y });
   expect(takeHaptics()).toEqual(["medium"]);
 

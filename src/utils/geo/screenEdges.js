@@ -62,8 +62,10 @@ export function edgesInView(rings, isClosed, viewport) {
       if (isPast(a.x, b.x, viewport.width) || isPast(a.y, b.y, viewport.height)) continue;
       own.push({ ring, index, from: points[index], to: points[next], a, b, outward: 1 });
     }
+    // A path's outside is that of its bend.
+    if (count > 0 && count < points.length) winding += (spots[0].x - spots[count].x) * (spots[0].y + spots[count].y);
     for (const edge of own) {
-      if (isClosed && winding > 0) edge.outward = -1;
+      if (count > 1 && winding > 0) edge.outward = -1;
       edges.push(edge);
     }
   });

@@ -19,6 +19,7 @@ const MARKS = {
   "the zip reader": "invalid zip data",
   "proj4 and the EPSG table": "D_Deutsches_Hauptdreiecksnetz",
   "the towns that say where a grid falls": "|DK|Hobro",
+  "the PDF writer": "CIDFontType2",
   "hls.js": "hlsManifestParsed",
   "the picture maker": "html2canvas-container",
   French: "Enregistrer",

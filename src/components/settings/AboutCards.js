@@ -12,7 +12,8 @@ const CREDITS = {
   grids: "EPSG Dataset © IOGP · epsg.org",
   earth: "NASA Earth Observatory: Blue Marble, Earth at Night · three-globe",
   cameras: "WebcamMap (© OpenStreetMap contributors, ODbL) · OpenTrafficCamMap (MIT)",
-  typeface: "Inter © The Inter Project Authors · SIL Open Font License 1.1",
+  typeface:
+    "Inter © The Inter Project Authors · Noto Sans © The Noto Project Authors, Adobe · SIL Open Font License 1.1",
 };
 
 export default function AboutCards() {

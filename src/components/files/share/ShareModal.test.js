@@ -110,7 +110,7 @@ test("a plan takes Inter from the app, and another font from the backend, once",
   open([{ ...FIELD, name: "खेत" }]);
   await press(/^Plan to print/);
   await press("Share plan");
-  await screen.findByText(/You're offline/, {}, { timeout: 120_000 });
+  await screen.findByText(/You're offline/, {}, { timeout: 60_000 });
   for (const count of [1, 2]) {
     await waitFor(() => expect(screen.getByRole("button", { name: "Share plan" })).toBeEnabled());
     await press("Share plan");

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { loadPlanFont } from "../../../services/files/planFonts";
 import { IS_SHEET_END_KNOWN, shareFile, shareText } from "../../../services/files/sharing";
+import { completeTextDecoder } from "../../../services/files/textDecoder";
 import { useTranslation } from "../../../state/app/languageStore";
 import { refusalText, shareFailureText } from "../../../state/files/refusalText";
 import { useSettingsStore } from "../../../state/app/settingsStore";
@@ -47,6 +48,7 @@ export function useShare(records, onShared, givenTitle) {
   }
 
   async function sendPlan(paper) {
+    await completeTextDecoder();
     await sendFile("pdf", { paper, words: planWords(wordOverlap(await findOverlap(items))), loadFont: loadPlanFont });
   }
 

@@ -1,0 +1,2 @@
+/** A browser's TextDecoder reads every encoding. */
+export async function completeTextDecoder() {}

@@ -71,10 +71,12 @@ function isRunOn(track, { index, gap }) {
   const { spots, lengths, areas, gaps, near } = track;
   const tailM = lengths.at(-1) - lengths[index + 1] + gaps[index + 1];
   if (gap > near / 2 || gaps.at(-1) <= 2 * gap || tailM > lengths[index + 1] / 2) return false;
+  const backM = gaps.slice(index + 1).reduce((widest, own) => Math.max(widest, own)) - gaps.at(-1);
+  // Out on one side and back on the other is a spur of the land.
+  if (backM > gap && backM > near / 4 && Math.abs(areas.at(-1)) > Math.abs(areas[index])) return false;
   const leaving = towards(spots[0], clearSpot(track, 0, 1));
   if (cosine(leaving, towards(clearSpot(track, index, -1), spots[0])) > -0.5) return true;
-  const turnsBack = gaps.slice(index + 1).some((own) => own > 1.1 * gaps.at(-1));
-  return !turnsBack && Math.abs(areas.at(-1) - areas[index]) < Math.abs(areas[index]) / 100;
+  return backM <= gaps.at(-1) / 10 && Math.abs(areas.at(-1) - areas[index]) < Math.abs(areas[index]) / 100;
 }
 
 /** The first round of a track that goes on after it, up to where it comes closest to its start; else null. */

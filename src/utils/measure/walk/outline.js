@@ -1,9 +1,11 @@
 // Works the shape out from all the legs of a walk, and from what was drawn before it.
 import { closeLoop } from "../../geo/closeLoop.js";
-import { metersBetween } from "../../geo/geodesic.js";
+import { measureOutline, metersBetween } from "../../geo/geodesic.js";
 import { gapToSegment, planeAround, shareAlong } from "../../geo/plane.js";
 import { barePoint } from "../../geo/point.js";
 import { changeRing } from "../../geo/rings.js";
+import { findShapeProblems } from "../../geo/shapeProblems.js";
+import { clamp } from "../../math.js";
 import { activePoints, isPolygon, MAX_CORNERS, roomIn } from "../drawing.js";
 import { straighten } from "./straighten.js";
 import { legsOf } from "./walk.js";
@@ -11,6 +13,7 @@ import { legsOf } from "./walk.js";
 // Someone who comes back to a place stands about this near to it.
 const SAME_PLACE_M = 3;
 const IN_LINE_M = 0.05;
+const UNTANGLING_SHARES = [0.6, 1.5, 2.2, 3.3, 5];
 
 const pin = (point) => ({ ...point, isPinned: true });
 const reachOf = ({ slackM }) => Math.max(SAME_PLACE_M, 1.5 * slackM);
@@ -58,10 +61,27 @@ function withoutIdleCorners(line, isClosed) {
   return [...new Set([...kept, line.length - 1])].map((index) => line[index]);
 }
 
+const crosses = (points) => findShapeProblems({ kind: "area", points }).problems.length > 0;
+
+/**
+ * Drift can carry the sides of a strip across each other, and the ground between them would then count twice. Fewer
+ * corners part them again. A real figure of eight stays one.
+ */
+function untangled(loop) {
+  const ring = straighten(loop, { isClosed: true });
+  if (ring.length > MAX_CORNERS || !crosses(ring)) return ring;
+  for (const share of UNTANGLING_SHARES) {
+    const other = straighten(loop, { isClosed: true, share });
+    if (!crosses(other)) return other;
+  }
+  return ring;
+}
+
 function ringOf(line) {
-  const { slackM } = line.at(-1);
-  const loop = closeLoop(line, 2 * slackM).map((point) => ({ slackM, ...point }));
-  let ring = straighten(loop, { isClosed: true });
+  const { slackM, accuracyM } = line.at(-1);
+  // A slow drift hardly shows from fix to fix, yet carries the end of a round far from its start.
+  const apartM = clamp(1.3 * accuracyM, 2 * slackM, 8 * slackM);
+  let ring = untangled(closeLoop(line, apartM).map((point) => ({ slackM, ...point })));
   // To fit the limit, what was drawn before gives way too, and at last the ends of gaps.
   for (const staysPut of [({ isPinned, isDrawn }) => isPinned && !isDrawn, () => false]) {
     if (ring.length <= MAX_CORNERS) break;
@@ -70,6 +90,11 @@ function ringOf(line) {
   }
   return ring;
 }
+
+/** Fixes that wander round one place get nowhere, and enclose next to nothing. */
+const isUnderWay = (line, isClosed) =>
+  line.some((point) => metersBetween(line[0], point) > reachOf(point)) ||
+  (isClosed && measureOutline(line, true).areaM2 > SAME_PLACE_M ** 2);
 
 /** `drawing` with the walk added to its active ring, and with what it left `unrecorded`. */
 export function withWalk(drawing, walk) {
@@ -81,7 +106,7 @@ export function withWalk(drawing, walk) {
   if (drawn.length > 0 && line.every(({ isDrawn }) => isDrawn)) return drawing;
 
   const isClosed = isPolygon(drawing);
-  const hasMoved = drawn.length > 0 || line.some((point) => metersBetween(line[0], point) > reachOf(point));
+  const hasMoved = drawn.length > 0 || isUnderWay(line, isClosed);
   const shaped = isClosed ? ringOf(line) : straighten(line, { maxCount: drawn.length + roomIn(drawing) });
   const points = hasMoved ? withoutIdleCorners(shaped, isClosed) : [line[0]];
   const walked = changeRing(drawing, drawing.activeRing, () => points.map(barePoint));

@@ -87,8 +87,8 @@ function stopAt(spots, first, slackM) {
 }
 
 /**
- * Gives { lat, lng, slackM } points for the first `count` of `fixes`; the rest only help to judge them. `before` is
- * the point that came before. A point that stands for a stop has `isStop`.
+ * Gives { lat, lng, slackM, accuracyM } points for the first `count` of `fixes`; the rest only help to judge them.
+ * `before` is the point that came before. A point that stands for a stop has `isStop`.
  */
 export function steady(fixes, count, before) {
   const { toPlane, toPoint } = flatMapAround(fixes);
@@ -100,8 +100,9 @@ export function steady(fixes, count, before) {
   let first = before?.isStop ? endOfHuddle(spots, 0, STOP_RADII[0] * slackM, toPlane(before)) : 0;
   while (spots[first]?.index < count) {
     const stop = stopAt(spots, first, slackM);
-    const { lat, lng } = stop ? toPoint(middleOf(stop)) : spots[first].fix;
-    points.push({ lat, lng, slackM, isStop: Boolean(stop) });
+    const { fix } = spots[first];
+    const { lat, lng } = stop ? toPoint(middleOf(stop)) : fix;
+    points.push({ lat, lng, slackM, accuracyM: fix.accuracyM, isStop: Boolean(stop) });
     first += stop?.length ?? 1;
   }
   return points;

@@ -6,6 +6,11 @@ import { flatMapAround } from "../../geo/plane.js";
 // The least harmful changes come first: each round allows this share of a point's slack.
 const FIRST_SHARE = 1 / 16;
 const GROWTH = Math.SQRT2;
+// What a meter of change in length counts for, beside a meter off the line. Too few corners can only keep the
+// length with spikes.
+const LENGTH_WEIGHT = { usual: 0.9, crowded: 0.5 };
+// Noise only adds length, so a change that adds more than a missed corner's worth turns a curve into spikes.
+const GAIN = { meters: 0.7, perSlack: 0.25 };
 
 // These run for every fix, so they make no objects.
 const span = (a, b) => Math.sqrt((b.x - a.x) ** 2 + (b.y - a.y) ** 2);
@@ -35,7 +40,7 @@ function placesFor(a, b, c, d) {
 }
 
 /** The best corner to stand for `b` and the one after it, with its `strain`: 1 uses up the slack of some point. */
-function mergerOf(b, spots) {
+function mergerOf(b, spots, isCrowded) {
   const [a, c, d] = [b.before, b.after, b.after?.after];
   let best = { strain: Infinity };
   if (!a || !d || b.point.isPinned || c.point.isPinned) return best;
@@ -44,7 +49,9 @@ function mergerOf(b, spots) {
   for (const e of placesFor(a, b, c, d)) {
     const stray = Math.min(gapToEdge(a, b, e), gapToEdge(b, c, e), gapToEdge(c, d, e));
     // A way there and back lies on the same line as a way there, and only its length tells it apart.
-    let strain = Math.max(stray, Math.abs(length - span(a, e) - span(e, d)) / 2) / slackM;
+    const gainM = span(a, e) + span(e, d) - length;
+    let strain = Math.max(stray, Math.abs(gainM) * LENGTH_WEIGHT[isCrowded ? "crowded" : "usual"]) / slackM;
+    if (!isCrowded) strain = Math.max(strain, gainM / (GAIN.meters + GAIN.perSlack * slackM));
     let [index, nearest] = [b.index, span(spots[b.index], e)];
     for (let own = a.index; own !== d.index && strain < best.strain; own = (own + 1) % spots.length) {
       const spot = spots[own];
@@ -99,7 +106,7 @@ export function straighten(points, { isClosed = false, share = 1, maxCount = Inf
     for (let at = 0; at < corners.length; at++) {
       const corner = corners[at];
       if (!corner.point) continue;
-      const { strain } = (corner.merger ??= mergerOf(corner, spots));
+      const { strain } = (corner.merger ??= mergerOf(corner, spots, points.length > maxCount));
       least = Math.min(least, strain);
       if (strain > limit || !isWanted(strain)) continue;
       merge(corner);

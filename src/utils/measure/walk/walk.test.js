@@ -65,6 +65,46 @@ describe.each([
   });
 });
 
+test("a walk begun halfway out along a spur keeps the spur", () => {
+  const drawing = walked("area", fixesAt(steps("140,47 180,47 180,53 100,53 100,100 0,100 0,0 100,0 100,47")));
+  expectWithin(measureShape(drawing).areaM2, 10_480, 0.001);
+});
+
+test("an overshoot goes even where a slow drift has carried it 18 m from the start", () => {
+  const way = steps("100,0 300,0 300,30 0,30 0,0 160,0");
+  const sinking = way.map(([east, north], step) => [east, north - (18 * step) / way.length]);
+  for (const seed of SEEDS) {
+    const drawing = walked("area", fixesAt(drifting(sinking, { noiseM: 1.5, seed }), { accuracyM: 20 }));
+    expectWithin(measureShape(drawing).lengthM, 660, 0.03);
+  }
+});
+
+test.each([
+  ["plot", "0,0 15,0 15,10 0,10 0,0", 0.1],
+  ["strip", "0,0 200,0 200,8 0,8 0,0", 0.03],
+])("a %s not much wider than the drift has its fixes' own area, and no crossing", (_name, text, share) => {
+  for (const seed of SEEDS) {
+    const places = drifting(steps(text), { noiseM: 4, seed });
+    const { areaM2, problems } = figuresOf(walked("area", fixesAt(places, { accuracyM: 15 })));
+    expectWithin(areaM2, shoelace(places), share);
+    expect(problems).toEqual([]);
+  }
+});
+
+test("a figure of eight that was really walked keeps its warning", () => {
+  const { areaM2, problems } = figuresOf(walked("area", fixesAt(steps("0,0 100,60 100,0 0,60 0,0"))));
+  expectWithin(areaM2, 3000, 0.01);
+  expect(problems).toEqual(["crossing"]);
+});
+
+test("straightening does not lengthen a winding brook", () => {
+  const brook = Array.from({ length: 200 }, (_, step) => [2.5 * step, 15 * Math.sin((step * Math.PI) / 20)]);
+  const { lengthM } = measureOutline(brook.map(ground), false);
+  for (const seed of SEEDS) {
+    expectWithin(lengthOf(fixesAt(drifting(along(brook, STEP_M), { noiseM: 2, seed }))), lengthM, 0.03);
+  }
+});
+
 test("a hectare walked twice is one hectare, with few corners and no crossing", () => {
   const drawing = walked("area", fixesAt(drifting(steps(`${HECTARE} ${HECTARE} 0,0`), { noiseM: 2 })));
   const { areaM2, problems } = figuresOf(drawing);

@@ -1,12 +1,13 @@
 // A drawing's area, length and problems: in full when it changes, and from two edges while a corner moves.
+import { enclosedGround } from "../geo/enclosedGround.js";
 import { enclosedArea, measureOutline, signedArea, triangleOn } from "../geo/geodesic.js";
 import { kindOf, measureShape, ringsOf } from "../geo/shape.js";
 import { findShapeProblems, watchShapeProblems } from "../geo/shapeProblems.js";
 import { isComplete, isPolygon, moveHandle, pointOf, shapeOf } from "./drawing.js";
 
 const NO_PROBLEMS = { problems: [], edges: [] };
-// With more corners, finding the enclosed ground on each move would slow a drag, and a signed sum stands in till the lift.
-const FEW_CORNERS = 40;
+// Past these, finding the enclosed ground on each move would stall a drag, and the figure waits for the lift.
+const LIVE_LIMITS = { corners: 1000, faultyEdges: 40 };
 
 const known = new WeakMap();
 
@@ -58,13 +59,17 @@ export function watchFigures(drawing, corner) {
   const restM = figuresOf(drawing).lengthM - outlineShare(sidesOf(pointOf(drawing, corner)));
   const areaAt = watchArea(drawing, corner, neighbors);
   const problemsAt = isPolygon(drawing) ? watchShapeProblems(drawing, corner) : () => NO_PROBLEMS;
-  const isSmall = ringsOf(drawing).flat().length <= FEW_CORNERS;
+  const isSmall = ringsOf(drawing).flat().length <= LIVE_LIMITS.corners;
+
+  function groundAt(point, edges) {
+    if (!isSmall || edges.length > LIVE_LIMITS.faultyEdges) return figuresOf(drawing).areaM2;
+    return enclosedGround(ringsOf(shapeOf(moveHandle(drawing, corner, point))));
+  }
 
   return (point) => {
     const sidesM = sidesOf(point);
     const { problems, edges } = problemsAt(point);
-    const areaM2 =
-      problems.length > 0 && isSmall ? figuresOf(moveHandle(drawing, corner, point)).areaM2 : areaAt(point);
+    const areaM2 = problems.length > 0 ? groundAt(point, edges) : areaAt(point);
     return { areaM2, lengthM: Math.max(0, restM + outlineShare(sidesM)), problems, edges, sidesM };
   };
 }

@@ -43,3 +43,18 @@ test("figures kept up during a drag equal a full recomputation", () => {
     { seed: 7, numRuns: 400 },
   );
 });
+
+const place = (bearing, meters) => pointAt(ORIGINS[0], bearing, meters);
+const FIRST = { ring: 0, index: 0 };
+
+test("a corner dragged across an outline of 100 corners shows the ground enclosed", () => {
+  const drawing = drawingOf({ kind: "area", points: Array.from({ length: 100 }, (_, step) => place(3.6 * step, 100)) });
+  const { areaM2, problems } = figuresOf(moveHandle(drawing, FIRST, place(180, 900)));
+  expect(problems).toEqual(["crossing"]);
+  expect(watchFigures(drawing, FIRST)(place(180, 900)).areaM2).toBeCloseTo(areaM2, 3);
+});
+
+test("a tangle keeps its figure during a drag, and never shows ground counted many times", () => {
+  const drawing = drawingOf({ kind: "area", points: Array.from({ length: 99 }, (_, step) => place(131 * step, 100)) });
+  expect(watchFigures(drawing, FIRST)(place(0, 101)).areaM2).toBe(figuresOf(drawing).areaM2);
+});

@@ -136,7 +136,7 @@ test("day and night follow the clock, and cities light up", async () => {
   });
 });
 
-test("at the closest view a coast is sharp, and towns are named", async () => {
+test("close up a coast is sharp, and towns are named", async () => {
   const dover = { lat: 51.1, lng: 1.4 };
   const { page, locate } = await open({ time: "2027-06-21T12:00Z", view: { ...dover, radius: 20_480 } });
   const clip = { x: 0, y: Math.round(locate({ lat: 51.22, lng: 1.4 }).y), width: 260, height: 1 };
@@ -148,6 +148,24 @@ test("at the closest view a coast is sharp, and towns are named", async () => {
   const firstSea = blueness.findIndex((value) => value > 80);
   assert.ok(blueness[firstSea - 4] < 0, "land lies within four points of the sea");
   await page.getByText("Calais").waitFor();
+});
+
+test("a marker shows the picture of its camera, and a valley its villages", async () => {
+  const view = { lat: 46.02, lng: 7.75, radius: 60_000 };
+  const { page, locate } = await open({ view, cameras: [view] });
+  assert.equal(page.said.findLast(({ type }) => type === "rest").spots, "460200,77500");
+  const red = await sharp({ create: { width: 2, height: 2, channels: 3, background: "red" } })
+    .png()
+    .toBuffer();
+  await page.post(
+    { type: "pictures", pictures: [{ ...view, url: `data:image/png;base64,${red.toString("base64")}` }] },
+    { type: "villages", villages: [{ name: "Randa", lat: 46.1, lng: 7.78 }] },
+  );
+  await page.getByText("Randa").waitFor();
+  const { x, y } = locate(view);
+  await eventually(async () =>
+    assert.deepEqual(await colorAt(page, { x: x + 18, y }), { red: 255, green: 0, blue: 0 }),
+  );
 });
 
 test("a focus is flown to, and framed again when its cameras arrive", async () => {

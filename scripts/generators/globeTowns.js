@@ -5,7 +5,6 @@ import path from "node:path";
 import { readGeonames } from "../../server/world/geonames.js";
 import { vectorOf } from "../../src/utils/geo/sphere.js";
 import { groupVectors } from "../../src/utils/globe/grouping.js";
-import { MAX_RADIUS } from "../../src/utils/globe/projection.js";
 import { TOWNS } from "../../src/utils/globe/townLayout.js";
 import { ROOT } from "../lib/run.js";
 
@@ -26,7 +25,7 @@ export default async function globeTowns() {
     .sort((a, b) => b.weight - a.weight);
 
   const named = new Map();
-  for (let radius = MAX_RADIUS; radius >= TOWNS.fromRadius; radius /= 2) {
+  for (let radius = TOWNS.toRadius; radius >= TOWNS.fromRadius; radius /= 2) {
     const minWeight = Math.max(MIN_WEIGHT.closest, MIN_WEIGHT.farthest * (TOWNS.fromRadius / radius) ** 2);
     const large = towns.filter((town) => town.weight >= minWeight);
     towns = groupVectors(large, TOWNS.spacing / radius).map(([leader]) => leader);

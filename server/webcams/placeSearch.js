@@ -41,10 +41,12 @@ function nearestTo(place, columns, candidates) {
   return candidates.filter((at) => chordTo(columns, at, vector) <= 1.5 * least + REACH);
 }
 
-function without(matches, groups, size) {
-  const isTaken = new Uint8Array(size);
-  for (const group of groups) for (const at of group.matches) isTaken[at] = 1;
-  return matches.filter((at) => !isTaken[at]);
+function eachCameraOnce(groups, cameraCount) {
+  const isTaken = new Uint8Array(cameraCount);
+  const take = (at) => !isTaken[at] && (isTaken[at] = 1);
+  return groups
+    .map((group) => ({ ...group, matches: group.matches.filter(take) }))
+    .filter(({ matches }) => matches.length > 0);
 }
 
 /**
@@ -64,12 +66,9 @@ export function selectCameras({ columns }, towns, query, now, among = null) {
   }
   const candidates = filterCameras(columns, { ...query, text: null }, now, among);
   const [first, ...others] = shareOut(columns, candidates, places);
-  const isMeant = place.weight >= FAMOUS_WEIGHT || named.length + others.flatMap(({ matches }) => matches).length === 0;
+  const rest = [...others, { matches: named }];
+  const isMeant = place.weight >= FAMOUS_WEIGHT || rest.every(({ matches }) => matches.length === 0);
   if (first.matches.length === 0 && isMeant && !among && !query.country)
     Object.assign(first, { origin: place, matches: nearestTo(place, columns, candidates) });
-  const rest = others.filter(({ matches }) => matches.length > 0);
-  for (const group of first.matches.length > 0 ? rest : [])
-    group.matches = without(group.matches, [first], columns.x.length);
-  const groups = [first, ...rest];
-  return [...groups, { matches: without(named, groups, columns.x.length) }].filter(({ matches }) => matches.length > 0);
+  return eachCameraOnce([first, ...rest], columns.x.length);
 }

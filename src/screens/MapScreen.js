@@ -16,6 +16,7 @@ import { usePins } from "../components/home/usePins";
 import { useSavedShapes } from "../components/measurements/useSavedShapes";
 import { useSharedViewpoint } from "../components/home/useSharedViewpoint";
 import PlaceSheet from "../components/places/PlaceSheet";
+import NearbyWebcams from "../components/webcams/NearbyWebcams";
 import { useLocationStore, useLocationUpdates } from "../state/gps/locationStore";
 
 const STREET_ZOOM = 16;
@@ -73,7 +74,11 @@ export default function MapScreen({ route }) {
             className="shrink"
             onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSheetHeight(layout.height)}
           >
-            {place && <PlaceSheet place={place} onClose={selection.close} />}
+            {place && (
+              <PlaceSheet place={place} onClose={selection.close}>
+                <NearbyWebcams place={place} />
+              </PlaceSheet>
+            )}
             {measurement && <MeasurementSheet measurement={measurement} onClose={selection.close} />}
           </View>
         )}

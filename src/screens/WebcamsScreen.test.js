@@ -1,7 +1,8 @@
 import { setConnected } from "@react-native-community/netinfo";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { emitPosition } from "expo-location";
-import { sendFromPage } from "react-native-webview";
+import { Linking } from "react-native";
+import { messagesTo, sendFromPage } from "react-native-webview";
 import { launchApp, openTab, press, pressBack, testOnAndroid } from "../../test/launchApp";
 import { openCamera, openCountries, pass, serveCameras } from "../../test/webcamScreens";
 import { localWebcam } from "../services/backend/local/webcams";
@@ -46,7 +47,7 @@ test("the lists and the globe share their filters, and road cameras wait for the
   await press("Close");
   await press("City", "checkbox");
   expect(await cardTitles()).toEqual(["Test road"]);
-  const filters = { category: "city", media: "video", daylight: "1" };
+  const filters = { category: "city", media: "video", daylight: "1", pages: "1" };
   await press("Show on globe");
   await pass(100);
   expect(lastRequest("/v1/webcams/globe")).toEqual({ ...filters, country: "AU" });
@@ -156,6 +157,32 @@ test("cameras at one spot open as a list", async () => {
   await screen.findByText("4 cameras");
   await press(/Test café/);
   expect(await screen.findByTestId("video-view")).toBeOnTheScreen();
+});
+
+test("the globe at rest gets the pictures of the working cameras in view, and they play", async () => {
+  await sendFromGlobe({ type: "page/ready" });
+  const page = screen.getByTestId("globe-page");
+  await act(async () => sendFromPage(page, { type: "rest", spots: "-338900,1512700", box: null }));
+  await pass(1500);
+  expect(messagesTo(page).at(-1)).toMatchObject({ type: "pictures", pictures: [{ lat: -33.89, lng: 151.27 }] });
+  await press("Test beach, LIVE");
+  expect(await screen.findByTestId("video-view")).toBeOnTheScreen();
+});
+
+test("a place's cameras tell their distance, a link opens in the browser, and the globe flies there", async () => {
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue();
+  const link = { media: "page", status: "offline", checkedAt: null, pageUrl: "https://www.hut.example/cam" };
+  serveCameras([localWebcam("a", "Test hut", { ...link, distanceM: 3200 })]);
+  const place = { kind: "town", name: "Sydney", countryCode: "AU", lat: -33.87, lng: 151.21 };
+  fetch.backend.answer("/v1/webcams/place", { place });
+  await sendFromGlobe({ type: "page/ready" });
+  const page = screen.getByTestId("globe-page");
+  await press("By country", "radio");
+  fireEvent.changeText(screen.getByLabelText("Search countries and cameras"), "Sydney");
+  await press(/^Test hut, Web page, .*Opens hut.example, 3.2.*km$/, "link");
+  expect(openURL).toHaveBeenCalledWith(link.pageUrl);
+  await press("Sydney, Australia, Show on globe");
+  expect(messagesTo(page)).toContainEqual({ type: "focus", point: { lat: -33.87, lng: 151.21, isSpot: true } });
 });
 
 test("without WebGL the list opens instead", async () => {

@@ -22,7 +22,7 @@ const troubleOf = (query) => {
 };
 
 /** `place` is { lat, lng } with any of name, address and placeId. */
-export default function PlaceSheet({ place, onClose }) {
+export default function PlaceSheet({ place, onClose, children }) {
   const { t, format } = useTranslation();
   const navigation = useNavigation();
   const openPanorama = useOpenPanorama();
@@ -80,6 +80,7 @@ export default function PlaceSheet({ place, onClose }) {
         className="self-start"
         onPress={() => navigation.navigate("Measure", { place })}
       />
+      {children}
       {failed.length > 0 && (
         <View className="flex-row items-center gap-1">
           <HintStrip tone="caution" className="flex-1" text={t(`common.${troubleOf(failed[0])}`)} />

@@ -10,8 +10,20 @@ const PAGE_COLORS = { space: COLORS.space, categories: WEBCAM_CATEGORIES.map((ca
 /**
  * The Earth with its cameras. It flies to each new `focus` object and frames the markers around it, rings `selected`, and
  * centres itself between the `insets`. `onPick` gets { lat, lng, count, box }, or null for a tap on no camera.
+ * `onRest` gets the `spots` that want a picture and the `box` that wants names, which `pictured` and `villages` answer.
  */
-export default function Globe({ markers, focus, selected, isActive = true, insets, onPick, ...pageHandlers }) {
+export default function Globe({
+  markers,
+  focus,
+  selected,
+  pictured,
+  villages,
+  isActive = true,
+  insets,
+  onPick,
+  onRest,
+  ...pageHandlers
+}) {
   const { t } = useTranslation();
   const page = useRef(null);
   const lastView = useRef(null);
@@ -28,18 +40,26 @@ export default function Globe({ markers, focus, selected, isActive = true, inset
   }
 
   function receive(message) {
-    if (message.type === "rest") lastView.current = message.view;
+    if (message.type === "rest") {
+      lastView.current = message.view;
+      onRest?.(message);
+    }
     if (message.type === "pick") onPick(message.spot);
   }
 
   const post = useEffectEvent((message) => starts > 0 && page.current.post(message));
   useEffect(() => void post({ type: "layout", isShown, insets: { top, bottom } }), [starts, isShown, top, bottom]);
   useEffect(() => void (markers && post({ type: "markers", markers })), [starts, markers]);
+  useEffect(() => {
+    const pictures = pictured?.map(({ lat, lng, thumbnailUrl }) => ({ lat, lng, url: thumbnailUrl }));
+    if (pictures) post({ type: "pictures", pictures });
+  }, [starts, pictured]);
+  useEffect(() => void (villages && post({ type: "villages", villages })), [starts, villages]);
   useEffect(() => void post({ type: "select", point: lat === undefined ? null : { lat, lng } }), [starts, lat, lng]);
   useEffect(() => {
     if (starts === 0 || focus === shownFocus.current) return;
     shownFocus.current = focus;
-    post({ type: "focus", point: focus ? { lat: focus.lat, lng: focus.lng } : null });
+    post({ type: "focus", point: focus ? { lat: focus.lat, lng: focus.lng, isSpot: focus.isSpot } : null });
   }, [starts, focus]);
 
   return (

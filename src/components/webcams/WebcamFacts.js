@@ -7,7 +7,7 @@ import { useWebcamLabels } from "./useWebcamLabels";
 /** A camera's title, place and local time. */
 export default function WebcamFacts({ camera, titleVariant = "strong", lines = 2, children }) {
   const { t } = useTranslation();
-  const { place, time, timeIcon } = useWebcamLabels(camera);
+  const { place, opens, time, timeIcon } = useWebcamLabels(camera);
   return (
     <View className="flex-1 gap-0.5">
       <AppText variant={titleVariant} numberOfLines={lines}>
@@ -16,6 +16,11 @@ export default function WebcamFacts({ camera, titleVariant = "strong", lines = 2
       <AppText variant="caption" numberOfLines={lines}>
         {place}
       </AppText>
+      {opens && (
+        <AppText variant="caption" numberOfLines={lines} className="text-action">
+          {opens}
+        </AppText>
+      )}
       {time && <LocalTime text={t("webcams.localTime", { time })} icon={timeIcon} />}
       {children}
     </View>

@@ -1,15 +1,23 @@
 import { useTranslation } from "../../state/app/languageStore";
+import { useSettingsStore } from "../../state/app/settingsStore";
 import { useMinuteClock } from "../../state/app/useMinuteClock";
 import { isDaylight, subsolarPoint } from "../../utils/geo/sun";
 import { flagOf } from "../../utils/text/countries";
-import { ageOf, clockAt, standingOf } from "../../utils/webcams/labels";
+import { ageOf, clockAt, siteOf, standingOf } from "../../utils/webcams/labels";
 import { isOwn } from "../../utils/webcams/ownWebcam";
 
-const BADGE_ICONS = { still: "image", offline: "videocam-off", unchecked: "time-outline", paused: "pause" };
+const BADGE_ICONS = {
+  link: "open-outline",
+  still: "image",
+  offline: "videocam-off",
+  unchecked: "time-outline",
+  paused: "pause",
+};
 
 /** The words for a camera. `standing` replaces the backend's verdict with what a player sees. */
 export function useWebcamLabels(camera, standing = standingOf(camera)) {
   const { t, format, countryName } = useTranslation();
+  const lengthUnit = useSettingsStore((state) => state.lengthUnit);
   const now = useMinuteClock();
 
   function badgeText() {
@@ -36,6 +44,9 @@ export function useWebcamLabels(camera, standing = standingOf(camera)) {
     ],
     ...placeTexts(),
     time: clockAt(now, camera.timeZone, format),
+    opens: standing === "link" ? t("webcams.opens", { host: siteOf(camera.pageUrl) }) : null,
+    // From the place that it was found near.
+    distance: camera.distanceM === undefined ? null : format.travel(camera.distanceM, lengthUnit),
     timeIcon: isDaylight(camera, subsolarPoint(new Date(now))) ? "sunny" : "moon",
   };
 }

@@ -1,7 +1,7 @@
 import {
   EqualStencilFunc,
   Group,
-  LinearMipmapLinearFilter,
+  LinearMipmapNearestFilter,
   RedFormat,
   RepeatWrapping,
   RGBAFormat,
@@ -12,13 +12,29 @@ import dayJpeg from "../../../generated/globe/day.jpg";
 import lightsJpeg from "../../../generated/globe/lights.jpg";
 import { vectorOf } from "../../utils/geo/sphere.js";
 import { subsolarPoint } from "../../utils/geo/sun.js";
-import { createGeometry, createLayer, createMaterial, ORDER, quadIndices, viewUniforms } from "./layer.js";
-import fragment from "./shaders/earth.frag.glsl";
+import { createGeometry, createLayer, createMaterial, ORDER, viewUniforms } from "./layer.js";
+import air from "./shaders/air.glsl";
+import ground from "./shaders/earth.frag.glsl";
 import vertex from "./shaders/earth.vert.glsl";
+import haloFragment from "./shaders/halo.frag.glsl";
 
 // The atmosphere's glow, as a share of the Earth's radius.
 const HALO = 0.16;
 const COAST_SIDES = { sea: 0, land: 1 };
+const SIDES = 32;
+const TOWARDS_VIEWER = new Vector3(0, 0, 1.001);
+
+/** A polygon that covers the band between two circles. Pixels outside it cost nothing. */
+function createBand(inner, outer) {
+  const [position, indices] = [[], []];
+  for (let side = 0; side < SIDES; side++) {
+    const [angle, next] = [(2 * Math.PI * side) / SIDES, 2 * ((side + 1) % SIDES)];
+    for (const reach of [inner, outer / Math.cos(Math.PI / SIDES)])
+      position.push(reach * Math.cos(angle), reach * Math.sin(angle), 0);
+    indices.push(2 * side, 2 * side + 1, next + 1, 2 * side, next + 1, next);
+  }
+  return createGeometry({ position: [position, 3] }, indices);
+}
 
 async function loadPicture(renderer, bytes, format) {
   const bitmap = await createImageBitmap(new Blob([bytes], { type: "image/jpeg" }));
@@ -27,7 +43,7 @@ async function loadPicture(renderer, bytes, format) {
     format,
     flipY: false,
     wrapS: RepeatWrapping,
-    minFilter: LinearMipmapLinearFilter,
+    minFilter: LinearMipmapNearestFilter,
     needsUpdate: true,
   });
   renderer.initTexture(texture);
@@ -42,11 +58,14 @@ export function createEarth({ renderer, requestDraw }) {
     dayPicture: { value: null },
     lightsPicture: { value: null },
     sun: { value: new Vector3() },
+    mirror: { value: new Vector3() },
     halo: { value: HALO },
   };
-  const square = createGeometry({ position: [[-1, -1, 0, 1, -1, 0, -1, 1, 0, 1, 1, 0], 3] }, quadIndices(1));
+  const haloMaterial = createMaterial({ vertex, fragment: air + haloFragment, uniforms });
+  const halo = createLayer(createBand(0.99, 1 + HALO), haloMaterial, ORDER.halo);
+  const disc = createBand(0, 1.005);
   const layerWith = (settings) =>
-    createLayer(square, createMaterial({ vertex, fragment, uniforms, ...settings }), ORDER.earth);
+    createLayer(disc, createMaterial({ vertex, fragment: air + ground, uniforms, ...settings }), ORDER.earth);
 
   const whole = layerWith({});
   // Close up, land and sea are painted apart, on either side of the coast that the outlines leave in the stencil.
@@ -68,11 +87,12 @@ export function createEarth({ renderer, requestDraw }) {
   }
 
   return {
-    object: new Group().add(whole, ...sides),
+    object: new Group().add(halo, whole, ...sides),
     loading: loadPicture(renderer, dayJpeg, RGBAFormat).then((texture) => (uniforms.dayPicture.value = texture)),
     update() {
       lightsLoading ??= switchLightsOn();
       uniforms.sun.value.copy(vectorOf(subsolarPoint(new Date()))).applyMatrix3(viewUniforms.axes.value);
+      uniforms.mirror.value.addVectors(uniforms.sun.value, TOWARDS_VIEWER).normalize();
       whole.visible = viewUniforms.closeness.value === 0;
       for (const side of sides) side.visible = !whole.visible;
     },

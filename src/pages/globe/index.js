@@ -1,10 +1,14 @@
 // The webcam globe. components/webcams/Globe.js is the other end of its messages.
+import { vectorOf } from "../../utils/geo/sphere.js";
+import { subsolarPoint } from "../../utils/geo/sun.js";
 import { clusterMarkers, clustersAt, levelAt } from "../../utils/globe/clusters.js";
 import { clusterUnder, layOutMarkers } from "../../utils/globe/markerLayout.js";
 import { approach } from "../../utils/globe/motion.js";
 import { openCluster, viewAround } from "../../utils/globe/picking.js";
+import { pictureSpots } from "../../utils/globe/pictureSpots.js";
 import { createPilot, FRAME_MS } from "../../utils/globe/pilot.js";
 import { createProjection } from "../../utils/globe/projection.js";
+import { villageBox } from "../../utils/globe/townLayout.js";
 import { PAGE_STATUS } from "../../utils/pages/messages.js";
 import { send } from "../shared/bridge.js";
 import { watchGestures } from "../../utils/gestures/watchGestures.js";
@@ -37,7 +41,8 @@ function setUpGlobe(stage) {
     const isMoving = isFlying || level !== goalLevel;
     lastMs = isMoving ? nowMs : null;
     if (!isMoving && !isHeld) {
-      send({ type: "rest", view });
+      const spots = pictureSpots(placedMarkers, projection, vectorOf(subsolarPoint(new Date()))).join(";");
+      send({ type: "rest", view, spots, box: villageBox(view, projection) });
       stage.canvas.dataset.rest = JSON.stringify({ view, frame });
     }
     return isMoving;
@@ -112,6 +117,8 @@ function setUpGlobe(stage) {
       // A country's cameras arrive after the flight to it has begun.
       if (focus) pilot.flyTo(viewAround(focus, surroundings()));
     },
+    pictures: ({ pictures }) => scene.setPictures(pictures),
+    villages: ({ villages }) => scene.setVillages(villages),
     select({ point }) {
       select(point);
       if (point) pilot.reveal(point);

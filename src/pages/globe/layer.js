@@ -14,7 +14,7 @@ import {
 import viewShader from "./shaders/view.glsl";
 
 /** There is no depth buffer: layers are painted in this order. */
-export const ORDER = { stars: 0, landMask: 1, earth: 2, lines: 3, markers: 4 };
+export const ORDER = { stars: 0, landMask: 1, halo: 2, earth: 3, lines: 4, markers: 5 };
 
 /** What every shader knows of the view. See view.glsl. */
 export const viewUniforms = {

@@ -1,4 +1,5 @@
 import { CanvasTexture, Color, LinearSRGBColorSpace } from "three";
+import { STANDING } from "../../utils/globe/clusters.js";
 import { createGeometry, createLayer, createMaterial, ORDER, quadIndices } from "./layer.js";
 import fragment from "./shaders/marker.frag.glsl";
 import vertex from "./shaders/marker.vert.glsl";
@@ -42,11 +43,12 @@ export function createMarkers() {
       }
       const { position, state, shares } = object.geometry.attributes;
       markers.forEach(({ cluster, x, y, radius, opacity }, index) => {
-        const { count, live, tally } = cluster;
+        const { count, live, tally, best } = cluster;
+        const look = best.standing === STANDING.link ? -1 : Math.sign(live);
         const isSelected = selectedClusters.includes(cluster);
         for (let at = 4 * index; at < 4 * index + 4; at++) {
           position.setXYZ(at, x, y, radius);
-          state.setXYZW(at, count, Math.sign(live), opacity, Number(isSelected));
+          state.setXYZW(at, count, look, opacity, Number(isSelected));
           shares.setXYZ(at, tally[0] / count, (tally[0] + tally[1]) / count, (count - tally[3]) / count);
         }
       });

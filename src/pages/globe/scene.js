@@ -4,6 +4,7 @@ import { viewUniforms } from "./layer.js";
 import { createMarkers } from "./markers.js";
 import { createOutlines } from "./outlines.js";
 import { createStars } from "./stars.js";
+import { createThumbnails } from "./thumbnails.js";
 import { createTownNames } from "./townNames.js";
 
 // Between these radii the picture's coasts turn soft, and vector ones take over.
@@ -22,12 +23,15 @@ function setViewUniforms({ right, up, front, radius }, frame, pixelRatio) {
 export function createScene(stage) {
   const earth = createEarth(stage);
   const [outlines, markers, townNames] = [createOutlines(), createMarkers(), createTownNames()];
+  const thumbnails = createThumbnails(stage);
   const scene = new Scene().add(createStars(), earth.object, outlines.object, markers.object);
   // The shaders project by themselves.
   const unusedCamera = new Camera();
 
   return {
     loading: earth.loading,
+    setPictures: thumbnails.set,
+    setVillages: townNames.setVillages,
     setColors({ space, categories }) {
       stage.renderer.setClearColor(new Color().setStyle(space, LinearSRGBColorSpace));
       markers.setColors(categories);
@@ -36,6 +40,7 @@ export function createScene(stage) {
       setViewUniforms(projection, frame, stage.pixelRatio);
       earth.update();
       outlines.update(projection);
+      thumbnails.update(placedMarkers, projection);
       markers.update(placedMarkers, selectedClusters);
       townNames.update(projection, placedMarkers);
       stage.renderer.render(scene, unusedCamera);

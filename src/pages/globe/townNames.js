@@ -14,6 +14,8 @@ function readTown(row) {
 /** Names of towns, so that a close view has bearings. They are the page's own text, which stays sharp. */
 export function createTownNames() {
   let towns = null;
+  let villages = [];
+  let close = null;
   let shown = new Map();
 
   function createLabel({ name }) {
@@ -22,16 +24,29 @@ export function createTownNames() {
     return label;
   }
 
+  // The backend's names come first, since their positions are the more exact.
+  function closeTowns() {
+    const names = new Set(villages.map(({ name }) => name));
+    return [...villages, ...towns.filter(({ name }) => !names.has(name))];
+  }
+
   return {
+    /** `places` are the `{ name, lat, lng }` of a close view, the best known first. */
+    setVillages(places) {
+      villages = places.map((place) => ({ name: place.name, fromRadius: 0, ...vectorOf(place) }));
+      close = null;
+    },
     update(projection, markers) {
       if (projection.radius >= TOWNS.fromRadius) towns ??= TOWN_ROWS.split("\n").map(readTown);
       const next = new Map();
-      for (const { town, x, y } of layOutTowns(towns ?? [], markers, projection)) {
-        const label = shown.get(town) ?? createLabel(town);
+      const candidates = projection.radius > TOWNS.toRadius ? (close ??= closeTowns()) : (towns ?? []);
+      for (const { town, x, y } of layOutTowns(candidates, markers, projection)) {
+        if (next.has(town.name)) continue;
+        const label = shown.get(town.name) ?? createLabel(town);
         label.style.transform = `translate(${x}px, ${y}px) translate(-50%, -50%)`;
-        next.set(town, label);
+        next.set(town.name, label);
       }
-      for (const [town, label] of shown) if (!next.has(town)) label.remove();
+      for (const [name, label] of shown) if (!next.has(name)) label.remove();
       shown = next;
     },
   };

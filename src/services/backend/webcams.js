@@ -19,7 +19,7 @@ const Webcam = v.object({
   streamUrl: Address,
   thumbnailUrl: Address,
   status: v.picklist(["live", "offline"]),
-  media: v.picklist(["video", "still"]),
+  media: v.picklist(["video", "still", "page"]),
   checkedAt: Time,
   changedAt: Time,
   tags: v.array(v.string()),
@@ -27,6 +27,7 @@ const Webcam = v.object({
   pageUrl: v.nullish(Address),
   place: v.nullable(v.string()),
   timeZone: v.string(),
+  distanceM: v.optional(v.number()),
 });
 
 const Country = v.object({
@@ -34,8 +35,13 @@ const Country = v.object({
   total: COUNT,
   live: COUNT,
   stills: v.optional(COUNT, 0),
+  samples: v.optional(COUNT, 0),
+  thumbnailUrl: v.nullish(Address),
   ...POINT,
 });
+
+const Village = v.object({ name: v.string(), ...POINT });
+const Place = v.object({ kind: v.string(), name: v.string(), countryCode: COUNTRY_CODE, ...POINT });
 
 // Tens of thousands of numbers: one plain loop costs a fraction of a schema run for each.
 const column = (low, high) =>
@@ -74,3 +80,10 @@ export const listWebcamCountries = (params, signal) =>
   getJson("/v1/webcams/countries", { params, schema: v.array(Country), signal });
 
 export const getWebcamMarkers = (params, signal) => getJson("/v1/webcams/globe", { params, schema: Markers, signal });
+
+/** Resolves to the place that the search text in `params` names, or null. */
+export const findWebcamPlace = async (params, signal) =>
+  (await getJson("/v1/webcams/place", { params, schema: v.object({ place: v.nullable(Place) }), signal })).place;
+
+export const listVillages = (box, signal) =>
+  getJson("/v1/webcams/towns", { params: { box }, schema: v.array(Village), signal });

@@ -29,6 +29,8 @@ function useWithoutOldAnswer(query) {
   return isOnline && !query.isRefetchError ? query : { ...query, data: undefined, isPaused: !isOnline };
 }
 
+const isFirstLook = ({ dataUpdateCount, error }) => dataUpdateCount < FIRST_LOOK.answers && !error;
+
 const joinPages = ({ pages }) => ({
   cameras: withoutRepeats(pages.flatMap((page) => page.cameras)),
   next: pages.at(-1).next,
@@ -46,9 +48,24 @@ export const useWebcamList = (query) =>
       select: joinPages,
       // A refresh fetches every loaded page again.
       refetchInterval: ({ state }) =>
-        state.dataUpdateCount < FIRST_LOOK.answers && !state.error
+        isFirstLook(state)
           ? FIRST_LOOK.refreshMs
           : Math.min(LIST_REFRESH_MS * (state.data?.pages.length ?? 1), LONGEST_REFRESH_MS),
+    }),
+  );
+
+const workingOnes = ({ cameras }) => cameras.filter(({ status }) => status === "live");
+
+/** The working cameras at the query's `spots`. Asking has the others checked, so more may follow. */
+export const useWebcamsAt = (query, isEnabled) =>
+  useWithoutOldAnswer(
+    useQuery({
+      ...useFreshWhileSeen(isEnabled),
+      queryKey: ["webcams", "spots", query],
+      queryFn: ({ signal }) => listWebcams({ ...query, pages: null }, signal),
+      select: workingOnes,
+      placeholderData: keepPreviousData,
+      refetchInterval: ({ state }) => (isFirstLook(state) ? FIRST_LOOK.refreshMs : LIST_REFRESH_MS),
     }),
   );
 
@@ -114,7 +131,7 @@ export function useGoneWebcams(ids) {
   const { data } = useQuery({
     ...useFreshWhileSeen(),
     queryKey: ["webcams", "gone", ids],
-    queryFn: ({ signal }) => listWebcams({ ids }, signal),
+    queryFn: ({ signal }) => listWebcams({ ids, pages: 1 }, signal),
   });
   const listed = new Set(data?.cameras.map(({ id }) => id));
   return data && ids.filter((id) => !listed.has(id));

@@ -1,6 +1,7 @@
 // Cameras are clustered once for each halving of the globe's size. Level 0 is the closest view.
-// A cluster is a unit vector with { count, live, tally, members, parent }. It stands on one of its own cameras, so it
+// A cluster is a unit vector with { count, live, tally, best, members, parent }. It stands on one of its own cameras, so it
 // is never out at sea. `tally` counts by category, and `members` are clusters of the level below, or cameras.
+// `best` is its camera of the highest standing.
 import { vectorOf } from "../geo/sphere.js";
 import { clamp } from "../math.js";
 import { groupVectors } from "./grouping.js";
@@ -8,10 +9,22 @@ import { MAX_RADIUS } from "./projection.js";
 
 // The least distance between markers on screen, in points: a thumb's width.
 export const MARKER_SPACING = 44;
-const TOP_LEVEL = 8;
+const TOP_LEVEL = 10;
 const UNITS_PER_DEGREE = 1e4;
-// Only video is live. A still that works has the next bit instead.
-const LIVE_FLAG = 4;
+// Only video is live. A still that works has the next bit instead, and a link the one after.
+const [LIVE_FLAG, STILL_FLAG, LINK_FLAG] = [4, 8, 16];
+
+/** How much a camera has to show. */
+export const STANDING = { link: 0, unknown: 1, still: 2, live: 3 };
+
+function standingOf(flags) {
+  if (flags & LIVE_FLAG) return STANDING.live;
+  if (flags & STILL_FLAG) return STANDING.still;
+  return flags & LINK_FLAG ? STANDING.link : STANDING.unknown;
+}
+
+/** A position as the backend's `spots` parameter has it. */
+export const spotKey = ({ lat, lng }) => `${Math.round(lat * UNITS_PER_DEGREE)},${Math.round(lng * UNITS_PER_DEGREE)}`;
 
 export const radiusOfLevel = (level) => MAX_RADIUS / 2 ** level;
 export const levelAt = (radius) => clamp(Math.ceil(Math.log2(MAX_RADIUS / radius) - 1e-6), 0, TOP_LEVEL);
@@ -20,16 +33,18 @@ function cameraAt(markers, index) {
   const [lat, lng] = [markers.lat[index] / UNITS_PER_DEGREE, markers.lng[index] / UNITS_PER_DEGREE];
   const { x, y, z } = vectorOf({ lat, lng });
   const flags = markers.flags[index];
-  return { x, y, z, lat, lng, category: flags % LIVE_FLAG, live: flags & LIVE_FLAG ? 1 : 0, parent: null };
+  return { x, y, z, lat, lng, category: flags % LIVE_FLAG, standing: standingOf(flags), parent: null };
 }
 
 function clusterOf(members) {
   const { x, y, z } = members[0];
-  const cluster = { x, y, z, count: 0, live: 0, tally: [0, 0, 0, 0], members, parent: null };
+  const cluster = { x, y, z, count: 0, live: 0, tally: [0, 0, 0, 0], best: null, members, parent: null };
   for (const member of members) {
     member.parent = cluster;
     cluster.count += member.count ?? 1;
-    cluster.live += member.live;
+    cluster.live += member.live ?? Number(member.standing === STANDING.live);
+    const best = member.best ?? member;
+    if (cluster.best === null || best.standing > cluster.best.standing) cluster.best = best;
     if (!member.tally) cluster.tally[member.category]++;
     else
       for (let category = 0; category < cluster.tally.length; category++)

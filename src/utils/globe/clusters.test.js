@@ -5,6 +5,7 @@ import { clamp } from "../math";
 import { camerasOf, clusterMarkers, clustersAt, levelAt, MARKER_SPACING, radiusOfLevel } from "./clusters";
 import { clusterUnder, layOutMarkers } from "./markerLayout";
 import { openCluster, viewAround } from "./picking";
+import { pictureSpots } from "./pictureSpots";
 import { createProjection, MAX_RADIUS } from "./projection";
 
 const FRAME = { x: 195, y: 422, width: 390, height: 844 };
@@ -116,4 +117,26 @@ test("a country's view fits its mainland, not the rest of the world", () => {
 test("a still that works is not counted as live", () => {
   const { levels } = clusterMarkers({ lat: [0, 0, 0], lng: [0, 0, 0], flags: [2, 2 + 4, 2 + 8] });
   expect(levels[0]).toMatchObject([{ count: 3, live: 1, tally: [0, 0, 3, 0] }]);
+});
+
+test("a town's view is of its valley, or wide enough for the nearest camera", () => {
+  const radiusWith = (camera) =>
+    viewAround({ lat: 46, lng: 7, isSpot: true }, { ...clustersOf([camera, [50, 10]]), homeRadius: HOME_RADIUS })
+      .radius;
+  expect(radiusWith([46.01, 7])).toBeGreaterThan(30_000);
+  expect(radiusWith([47, 7])).toBeCloseTo((0.85 * HOME_RADIUS) / Math.sin(Math.PI / 180));
+});
+
+test("the pictures in view are of working cameras first, one for each marker before any second, and never of links", () => {
+  const [STILL, LINK] = [8, 16];
+  const clusters = clustersOf([
+    [0, 0],
+    [0, 1, STILL],
+    [0, 30],
+    [0, -30, LINK],
+    [0, 180, STILL],
+  ]);
+  const view = { lat: 0, lng: 0, radius: HOME_RADIUS };
+  const spots = pictureSpots(markersIn(clusters, view), createProjection(view, FRAME), { x: 0, y: 0, z: 1 });
+  expect(spots).toEqual(["0,10000", "0,300000", "0,0"]);
 });

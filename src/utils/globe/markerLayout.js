@@ -25,14 +25,22 @@ function place(clusters, projection, { opacity, towardsParent }) {
     const [x, y] = [own.x + (parent.x - own.x) * towardsParent, own.y + (parent.y - own.y) * towardsParent];
     if (!projection.isOnScreen({ x, y }, EDGE_MARGIN)) continue;
     const presence = clamp((own.depth - RIM.gone) / (RIM.whole - RIM.gone), 0, 1);
-    const radius = sizeOf(cluster) * Math.min(1, 0.45 + 0.7 * own.depth);
-    placed.push({ cluster, x, y, depth: own.depth, radius, opacity: opacity * presence });
+    const scale = Math.min(1, 0.45 + 0.7 * own.depth);
+    placed.push({
+      cluster,
+      x,
+      y,
+      depth: own.depth,
+      scale,
+      radius: sizeOf(cluster) * scale,
+      opacity: opacity * presence,
+    });
   }
   return placed.sort((a, b) => a.depth - b.depth);
 }
 
 /**
- * The markers on screen as { cluster, x, y, radius, opacity }, in drawing order.
+ * The markers on screen as { cluster, x, y, scale, radius, opacity }, in drawing order.
  * Between two whole levels, members are on their way into their parent.
  */
 export function layOutMarkers(levels, level, projection) {
@@ -48,7 +56,7 @@ export function clusterUnder(markers, point) {
   let least = Infinity;
   for (const { cluster, x, y, radius, opacity } of markers) {
     const distance = Math.hypot(x - point.x, y - point.y);
-    if (opacity < MIN_TAP_OPACITY || distance > TAP_REACH || distance - radius > least) continue;
+    if (opacity < MIN_TAP_OPACITY || distance > Math.max(TAP_REACH, radius) || distance - radius > least) continue;
     [best, least] = [cluster, distance - radius];
   }
   return best;

@@ -9,6 +9,8 @@ import { MAX_RADIUS } from "./projection.js";
 const FIT = 0.85;
 // A country's far islands would otherwise shrink its mainland to a speck.
 const FOCUS = { reach: 30 * RADIANS, share: 0.9, maxRadius: 4000 };
+// The angle around a town that a flight to it shows: 25 km.
+const SPOT_REACH = 25 / 6371;
 
 const radiusToFit = (angle, homeRadius) => (FIT * homeRadius) / Math.sin(clamp(angle, 1e-6, Math.PI / 2));
 
@@ -40,8 +42,16 @@ export function openCluster(cluster, { cameras, homeRadius }) {
   };
 }
 
-/** The view of `point` that holds most of the `cameras` in its part of the world. */
+function viewOfSpot({ lat, lng }, { cameras, homeRadius }) {
+  const axis = vectorOf({ lat, lng });
+  const nearest = cameras.reduce((least, camera) => Math.min(least, angleBetween(axis, camera)), Infinity);
+  const spread = cameras.length > 0 ? Math.max(SPOT_REACH, nearest) : SPOT_REACH;
+  return { lat, lng, radius: clamp(radiusToFit(spread, homeRadius), homeRadius, MAX_RADIUS) };
+}
+
+/** The view of `point` that holds most of the `cameras` in its part of the world or, if it `isSpot`, the nearest. */
 export function viewAround(point, { cameras, homeRadius }) {
+  if (point.isSpot) return viewOfSpot(point, { cameras, homeRadius });
   const axis = vectorOf(point);
   const angles = Float64Array.from(cameras, (camera) => angleBetween(axis, camera))
     .filter((angle) => angle < FOCUS.reach)

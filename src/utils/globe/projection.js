@@ -4,8 +4,8 @@ import { dot, vectorOf } from "../geo/sphere.js";
 import { wrapLng } from "../geo/viewport.js";
 import { clamp, RADIANS } from "../math.js";
 
-// About 300 m a point. The Earth's picture has nothing more to show.
-export const MAX_RADIUS = 20_480;
+// About 80 m a point, at which one valley fills a phone's screen.
+export const MAX_RADIUS = 81_920;
 // Near the rim and the poles, keeping the ground under a finger would take a wild spin.
 const MIN_GRIP = 0.2;
 

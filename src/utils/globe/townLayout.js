@@ -1,7 +1,11 @@
 import { dot } from "../geo/sphere.js";
+import { RADIANS } from "../math.js";
 
-// Names appear once the globe is this large, and keep this many points from each other.
-export const TOWNS = { fromRadius: 1280, spacing: 96 };
+// The page's own names are for globes between these sizes, and keep this many points from each other.
+export const TOWNS = { fromRadius: 1280, toRadius: 20_480, spacing: 96 };
+const VILLAGE_BOX = { step: 0.05, halfHeight: 1.9, halfWidth: 5.9 };
+// The room that a name keeps clear of other names.
+const ELBOW_ROOM = 14;
 const LABEL = { halfHeight: 8, halfLetter: 3.4, gap: 2 };
 
 const overlaps = (label, { x, y, radius, halfWidth = radius, halfHeight = radius }) =>
@@ -26,7 +30,19 @@ export function layOutTowns(towns, markers, projection) {
     const free = rows
       .map((row) => ({ ...label, y: row }))
       .find((choice) => ![...markers, ...labels].some((other) => overlaps(choice, other)));
-    if (free) labels.push(free);
+    if (free)
+      labels.push({ ...free, halfWidth: free.halfWidth + ELBOW_ROOM, halfHeight: free.halfHeight + ELBOW_ROOM });
   }
   return labels;
+}
+
+/** The box whose villages a close view names, as "S,W,N,E", or null from farther out. */
+export function villageBox(view, projection) {
+  if (view.radius <= TOWNS.toRadius) return null;
+  const { step, halfHeight, halfWidth } = VILLAGE_BOX;
+  const reach = projection.reach() / RADIANS + step;
+  const [height, width] = [Math.min(reach, halfHeight), Math.min(reach / Math.cos(view.lat * RADIANS), halfWidth)];
+  return [Math.max(view.lat - height, -90), view.lng - width, Math.min(view.lat + height, 90), view.lng + width]
+    .map((degrees) => (Math.round(degrees / step) * step).toFixed(2))
+    .join();
 }

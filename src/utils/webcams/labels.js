@@ -5,8 +5,9 @@ const AGE_UNITS = [
   ["minutes", MINUTE_MS],
 ];
 
-/** What the backend knows of a camera: "unchecked", "offline", "still" or "live". A still is never called live. */
+/** What the backend knows of a camera: "link", "unchecked", "offline", "still" or "live". A still is never called live. */
 export function standingOf({ checkedAt, status, media }) {
+  if (media === "page") return "link";
   if (checkedAt === null) return "unchecked";
   if (status !== "live") return "offline";
   return media === "still" ? "still" : "live";
@@ -27,3 +28,6 @@ export function clockAt(time, timeZone, format) {
     return null;
   }
 }
+
+/** "example.org", for an address on that site. */
+export const siteOf = (address) => /^https?:\/\/(?:www\.)?([^/?#]+)/i.exec(address)[1];

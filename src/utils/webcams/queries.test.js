@@ -1,4 +1,4 @@
-import { findCountries, nearQuery } from "./queries";
+import { findCountries, nearQuery, playablePart } from "./queries";
 
 const NAMES = { AT: "Österreich", PL: "Polen", NO: "Norwegen", TR: "Türkei" };
 const german = { language: "de", countryName: (code) => NAMES[code] };
@@ -17,4 +17,12 @@ test("search ignores case and accents, and knows country codes", () => {
 
 test("a position is blurred to about a kilometre before it is sent", () => {
   expect(nearQuery({ lat: 47.376887, lng: 8.541694 })).toEqual({ near: "47.38,8.54" });
+});
+
+test("the player gets no links, and carries on with the first camera that the list has not reached", () => {
+  const cameras = [{ media: "still" }, { media: "page" }, { media: "page" }];
+  expect(playablePart({ cameras, next: { text: "Paris", pages: 1, offset: 3 } })).toEqual({
+    cameras: [cameras[0]],
+    next: { text: "Paris", pages: null, offset: 1 },
+  });
 });

@@ -1,4 +1,6 @@
+import { Image } from "expo-image";
 import { memo } from "react";
+import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { chooseCountry } from "../../../state/webcams/webcamBrowserStore";
 import { COLORS } from "../../../theme/tokens";
@@ -29,9 +31,24 @@ export default memo(function CountryRow({ country, isFirst, isLast }) {
         </>
       }
       leading={
-        <AppText variant="page" allowFontScaling={false} aria-hidden>
-          {flagOf(country.countryCode)}
-        </AppText>
+        <View aria-hidden className="h-12 w-[72px] items-center justify-center overflow-hidden rounded-segment bg-page">
+          {country.thumbnailUrl && (
+            <Image
+              source={country.thumbnailUrl}
+              recyclingKey={country.countryCode}
+              cachePolicy="memory"
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          <AppText
+            variant={country.thumbnailUrl ? "strong" : "page"}
+            allowFontScaling={false}
+            className={country.thumbnailUrl ? "absolute bottom-0 left-1" : undefined}
+          >
+            {flagOf(country.countryCode)}
+          </AppText>
+        </View>
       }
       trailing={<Icon name="chevron-forward" size={16} color={COLORS.subtle} />}
       onPress={() => chooseCountry(country)}

@@ -9,17 +9,33 @@ import QueryStatus from "../../common/QueryStatus";
 import RoundButton from "../../common/RoundButton";
 import NoCameras from "./NoCameras";
 import PickPanel from "./PickPanel";
+import PicturesInView from "./PicturesInView";
+import SamplesNote from "./SamplesNote";
 
-/** What floats below the globe: the picked camera, why there are no markers, or the ways to start wandering. */
-export default function GlobeFooter({ markers, trouble }) {
+const COLUMN = "w-full max-w-[480px] shrink self-center";
+// Below this height, the note on samples would leave the globe no room. The list has it too.
+const TALL = 640;
+
+/** What floats below the globe: the picked camera, why there are no markers, or pictures and ways to wander. */
+export default function GlobeFooter({ markers, camerasInView, trouble }) {
   const { t } = useTranslation();
   const pick = useWebcamBrowserStore((state) => state.pick);
   const { surprise, isPending } = useSurprise();
-  const isRoomy = useWindowDimensions().width >= 360;
+  const { width, height } = useWindowDimensions();
+  const isRoomy = width >= 360;
 
-  if (pick) return <PickPanel pick={pick} />;
+  if (pick)
+    return (
+      <View className={COLUMN}>
+        <PickPanel pick={pick} />
+      </View>
+    );
   if (trouble || markers.data?.lat.length === 0) {
-    return <GlassPanel>{trouble ? <QueryStatus query={trouble} isCompact /> : <NoCameras isCompact />}</GlassPanel>;
+    return (
+      <View className={COLUMN}>
+        <GlassPanel>{trouble ? <QueryStatus query={trouble} isCompact /> : <NoCameras isCompact />}</GlassPanel>
+      </View>
+    );
   }
 
   const shortcut = (kind, icon, color) => (
@@ -32,21 +48,25 @@ export default function GlobeFooter({ markers, trouble }) {
     />
   );
   return (
-    <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2">
-      {shortcut("sunset", "partly-sunny", COLORS.caution)}
-      {isRoomy && shortcut("favorites", "heart", COLORS.dangerBright)}
-      <GlassPanel radius={44} shadow="control" style={{ flexShrink: 1 }}>
-        <Button
-          title={t("webcams.surprise")}
-          icon="shuffle"
-          tone="quiet"
-          isBusy={isPending || markers.isPending}
-          onPress={surprise}
-          mostTextScale={1.2}
-          className="px-4"
-        />
-      </GlassPanel>
-      {shortcut("nearest", "navigate", COLORS.action)}
+    <View pointerEvents="box-none" className="gap-2">
+      {height >= TALL && <SamplesNote className={COLUMN} />}
+      <PicturesInView cameras={camerasInView} />
+      <View pointerEvents="box-none" className={`${COLUMN} flex-row items-center justify-between gap-2`}>
+        {shortcut("sunset", "partly-sunny", COLORS.caution)}
+        {isRoomy && shortcut("favorites", "heart", COLORS.dangerBright)}
+        <GlassPanel radius={44} shadow="control" style={{ flexShrink: 1 }}>
+          <Button
+            title={t("webcams.surprise")}
+            icon="shuffle"
+            tone="quiet"
+            isBusy={isPending || markers.isPending}
+            onPress={surprise}
+            mostTextScale={1.2}
+            className="px-4"
+          />
+        </GlassPanel>
+        {shortcut("nearest", "navigate", COLORS.action)}
+      </View>
     </View>
   );
 }

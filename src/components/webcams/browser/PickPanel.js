@@ -26,13 +26,19 @@ export default function PickPanel({ pick }) {
   const close = { icon: "close", label: t("common.close"), onPress: () => pickMarker(null) };
 
   if (cameras.length === 1) {
+    const isLink = cameras[0].media === "page";
     return (
       <GlassPanel className="gap-2.5 p-3">
         <View className="flex-row">
           <WebcamRow camera={cameras[0]} />
         </View>
         <View className="flex-row items-center gap-2">
-          <Button title={t("webcams.watch")} icon="play" className="flex-1" onPress={() => open(cameras[0])} />
+          <Button
+            title={t(isLink ? "webcams.badge.link" : "webcams.watch")}
+            icon={isLink ? "open-outline" : "play"}
+            className="flex-1"
+            onPress={() => open(cameras[0])}
+          />
           <RoundButton {...close} look="filled" />
         </View>
       </GlassPanel>

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { firstInTrouble } from "../../../state/app/queryTrouble";
 import { useIsInForeground } from "../../../state/app/useIsInForeground";
+import { useGlobeSights } from "../../../state/webcams/useGlobeSights";
 import {
   giveUpGlobe,
   pickMarker,
@@ -27,7 +28,9 @@ export default function WebcamBrowser() {
   const hasGlobe = useWebcamBrowserStore((state) => state.hasGlobe);
   const focus = useWebcamBrowserStore((state) => state.focus);
   const pick = useWebcamBrowserStore((state) => state.pick);
-  const markers = useWebcamMarkers(useGlobeQuery(), showsGlobe);
+  const query = useGlobeQuery();
+  const markers = useWebcamMarkers(query, showsGlobe);
+  const sights = useGlobeSights(query, showsGlobe);
   const [pageTrouble, setPageTrouble] = useState(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -43,6 +46,9 @@ export default function WebcamBrowser() {
             selected={pick}
             isActive={isFocused && isInForeground && showsGlobe}
             insets={{ top: headerHeight, bottom: footerHeight }}
+            pictured={sights.cameras}
+            villages={sights.villages}
+            onRest={sights.onRest}
             onPick={pickMarker}
             onTrouble={setPageTrouble}
             onUnavailable={giveUpGlobe}
@@ -58,9 +64,13 @@ export default function WebcamBrowser() {
           <View
             pointerEvents="box-none"
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            className="w-full max-w-lg shrink self-center p-4"
+            className="w-full shrink p-4"
           >
-            <GlobeFooter markers={markers} trouble={firstInTrouble(pageTrouble, markers)} />
+            <GlobeFooter
+              markers={markers}
+              camerasInView={sights.cameras}
+              trouble={firstInTrouble(pageTrouble, markers)}
+            />
           </View>
         ) : (
           <ListView />

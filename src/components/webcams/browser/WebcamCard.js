@@ -1,7 +1,5 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { useTranslation } from "../../../state/app/languageStore";
-import { useSettingsStore } from "../../../state/app/settingsStore";
 import { metersBetween } from "../../../utils/geo/geodesic";
 import AppText from "../../common/AppText";
 import Tappable from "../../common/Tappable";
@@ -13,13 +11,12 @@ import { useWebcamLabels } from "../useWebcamLabels";
 
 /** A camera in the grid. With an `origin`, it tells how far away the camera is. */
 export default memo(function WebcamCard({ camera, origin, sunEvent, onOpen }) {
-  const { format } = useTranslation();
-  const lengthUnit = useSettingsStore((state) => state.lengthUnit);
-  const { badges, town, time, timeIcon } = useWebcamLabels(camera);
-  const distance = origin && format.travel(metersBetween(origin, camera), lengthUnit);
+  const measured = origin ? { ...camera, distanceM: metersBetween(origin, camera) } : camera;
+  const { badges, town, opens, distance, time, timeIcon } = useWebcamLabels(measured);
   return (
     <Tappable
-      label={[camera.title, ...badges.map(({ text }) => text), town, distance].filter(Boolean).join(", ")}
+      role={opens ? "link" : "button"}
+      label={[camera.title, ...badges.map(({ text }) => text), town, opens, distance].filter(Boolean).join(", ")}
       onPress={() => onOpen(camera)}
       className="grow justify-start overflow-hidden rounded-button border border-divider bg-white"
     >
@@ -34,6 +31,11 @@ export default memo(function WebcamCard({ camera, origin, sunEvent, onOpen }) {
           {town}
         </AppText>
         {sunEvent && <SunTime camera={camera} event={sunEvent} />}
+        {opens && (
+          <AppText variant="caption" numberOfLines={2} className="text-action">
+            {opens}
+          </AppText>
+        )}
         <View className="flex-row flex-wrap justify-between gap-x-2">
           {time && <LocalTime text={time} icon={timeIcon} />}
           {distance && <AppText variant="caption">{distance}</AppText>}

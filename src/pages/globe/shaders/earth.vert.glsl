@@ -1,6 +1,5 @@
-in vec3 position;
-uniform float halo;
+in vec3 position; // In radii from the middle.
 
 void main() {
-  gl_Position = clipOf(clamp(center + position.xy * radius * (1.0 + halo), vec2(0.0), screen));
+  gl_Position = clipOf(pixelOf(position));
 }

@@ -54,6 +54,7 @@ const FILTERS = {
   media: (camera, media) => camera.media === media,
   status: (camera, status) => camera.status === status,
   roads: (camera) => !camera.tags.includes("road"),
+  spots: ({ lat, lng }, spots) => spots.split(";").includes(`${Math.round(lat * 1e4)},${Math.round(lng * 1e4)}`),
   box({ lat, lng }, box) {
     const [south, west, north, east] = numbersIn(box);
     return lat >= south && lat <= north && lng >= west && lng <= east;
@@ -87,6 +88,7 @@ export function webcamAnswers(cameras) {
         };
       });
     },
+    "/v1/webcams/place": () => ({ place: null }),
     "/v1/webcams/globe"(params) {
       const found = matching(params);
       return {

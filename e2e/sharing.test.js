@@ -47,7 +47,7 @@ test("a free user shares a summary, and a file that imports again", async () => 
   await tapControl(page, "Share");
   const { name, content } = await download(page, "KML");
   await importFile(page, name, content);
-  await tapControl(page, "Große <Wiese>, 1.00 ha · 400.00 m");
+  await tapControl(page, "Große <Wiese>, 1.00 ha · 400.00 m Already saved");
   await seeText(page, "=Oats");
 });
 

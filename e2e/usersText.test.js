@@ -55,7 +55,7 @@ test("they come back the same from every file format", async () => {
     const { name, content } = await download(page, format);
     assert.equal(name, `${FILE_STEM}.${format.toLowerCase()}`);
     await importFile(page, name, content);
-    await control(page, `${NAME}, 1.00 ha · 400.00 m`).tap();
+    await control(page, `${NAME}, 1.00 ha · 400.00 m Already saved`).tap();
     await seeText(page.getByRole("dialog"), NAME);
     await seeText(page.getByRole("dialog"), NOTES);
     await tapControl(page, "Close");

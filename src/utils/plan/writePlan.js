@@ -20,7 +20,8 @@ function itemsOf(shapes, points, words) {
   const shapeItem = (shape, index) => {
     const [number, name] = [`${index + 1}`, shortName(shape.name)];
     const area = kindOf(shape).hasArea && words.area(shape.areaM2);
-    const wordings = area ? [[`${number}. ${name}`, area], [number, name, area], [`${number}. ${name}`]] : [];
+    const title = `${number}. ${name}`;
+    const wordings = area ? [[title, area], [number, name, area], [title], [number, area]] : [];
     return { shape, number, color: shape.color ?? DEFAULT_COLOR, wordings };
   };
   const pointItem = (point, index) => {

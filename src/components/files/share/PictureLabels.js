@@ -31,13 +31,12 @@ export default function PictureLabels({ marks }) {
         </Fragment>
       ))}
       {marks.map(({ lines: [text], ...box }, index) => (
-        <View key={index} className="absolute items-center justify-center rounded-pill bg-smoke" style={boxStyle(box)}>
-          <AppText
-            variant="tiny"
-            allowFontScaling={false}
-            className="text-center text-white"
-            style={{ width: 2 * box.width }}
-          >
+        <View
+          key={index}
+          className="absolute items-center justify-center rounded-pill bg-smoke"
+          style={{ ...boxStyle(box), width: undefined, minWidth: box.width }}
+        >
+          <AppText variant="tiny" allowFontScaling={false} className="text-white">
             {text}
           </AppText>
         </View>

@@ -21,7 +21,7 @@ export default function PictureLegend({ shapes, points }) {
         <View key={title} className="w-1/2 flex-row gap-1 py-0.5 pr-2">
           <View className="mt-[3px] size-2 rounded-full" style={{ backgroundColor: color }} />
           <AppText variant="tiny" allowFontScaling={false} className="flex-1 font-regular text-ink">
-            {size ? `${title} · ${size}` : title}
+            {size ? `${title} · ${size.replaceAll(" ", "\u00a0")}` : title}
           </AppText>
         </View>
       ))}

@@ -18,15 +18,16 @@ import StillMap from "../StillMap";
 import { useShareWords } from "../useShareWords";
 
 // Room for the labels beside the outermost edges, and for the scale bar and the credit.
-const PADDING = { top: scaled(30), right: scaled(30), bottom: scaled(60), left: scaled(30) };
+const PADDING = { top: scaled(44), right: scaled(30), bottom: scaled(56), left: scaled(30) };
 const FOOT_HEIGHT = 32;
+const SCALE_BAR = { x: scaled(50), y: scaled(18), width: scaled(100), height: scaled(32) };
 const NONE = [];
 
 function layOut(drawn, side, textOf) {
   const size = { width: side, height: side };
   const viewpoint = viewpointOnShapes(drawn.shapes, size, PADDING, drawn.points);
   const foot = { x: side / 2, y: side, width: side, height: 2 * scaled(FOOT_HEIGHT) };
-  const options = { textOf, avoid: [foot], scale: scaled(100) / 100 };
+  const options = { textOf, avoid: [SCALE_BAR, foot], scale: scaled(100) / 100 };
   return { viewpoint, ...pictureMarks(drawn, createViewport({ ...viewpoint, ...size }), options) };
 }
 
@@ -69,12 +70,12 @@ export default function ShapePicture({ ref, shapes, points = NONE, title, note, 
         )}
       </View>
       <View ref={card} collapsable={false}>
-        <View className="aspect-square flex-row items-end justify-between gap-1 p-1">
+        <View className="aspect-square items-start justify-between p-1">
           {ground && <Image testID="picture-ground" {...ground} cachePolicy="none" style={StyleSheet.absoluteFill} />}
           {layout && <PictureLabels marks={layout.marks} />}
           {layout && <ScaleBar viewpoint={layout.viewpoint} />}
           {ground && (
-            <View className="shrink rounded-pill bg-glass px-1.5">
+            <View className="self-end rounded-pill bg-glass px-1.5">
               <AppText variant="tiny" allowFontScaling={false} className="font-regular">
                 {mapCredit()}
               </AppText>

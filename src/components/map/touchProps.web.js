@@ -22,13 +22,15 @@ function followMoves(element, reader) {
     function hear(event) {
       if (!element.contains(event.target)) return;
       handle(event);
-      if (usePreviewStore.getState().preview) event.stopPropagation();
+      if (type.endsWith("move") && usePreviewStore.getState().preview) event.stopPropagation();
     }
     window.addEventListener(type, hear, { capture: true, passive: false, signal: listening.signal });
   }
   listen("pointermove", (event) => reader.move(spotOf(event)));
   // Chromium takes an unclaimed quick drag for a fling, and swallows the next tap on a button to stop it.
   listen("touchmove", (event) => event.preventDefault());
+  // A tap would otherwise be played to the map a second time, as a mouse's move, press, release and click.
+  listen("touchend", (event) => event.cancelable && event.preventDefault());
   return () => listening.abort();
 }
 

@@ -1,6 +1,5 @@
-import { useMemo } from "react";
 import { View } from "react-native";
-import { useDrawing } from "../../state/measure/drawingStore";
+import { currentDrawing, useDrawingStore } from "../../state/measure/drawingStore";
 import { useTranslation } from "../../state/app/languageStore";
 import { setMeasureOptions, useMeasureOptionsStore } from "../../state/measure/measureOptionsStore";
 import { useMeasureViewStore, viewportOf } from "../../state/measure/measureViewStore";
@@ -18,30 +17,31 @@ const AREA_LAYERS = { freeType: "satellite", onChoose: (areaMapType) => setMeasu
 /** The buttons that float at the right. The last one finds land, finds the drawing, or hides its labels. */
 export default function SideButtons({ mapRef }) {
   const { t } = useTranslation();
-  const drawing = useDrawing();
+  const isArea = useDrawingStore((state) => isPolygon(state.present));
+  const isBlank = useDrawingStore((state) => state.present.points.length === 0);
   const mapType = useCanvasMapType();
   const isUnfound = useIsLandUnfound();
   const search = useLandSearch();
   const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const size = useMeasureViewStore((state) => state.size);
   const showLabels = useMeasureOptionsStore((state) => state.showLabels);
-  const isInView = useMemo(() => {
-    const viewport = viewportOf(viewpoint, size);
-    return drawing.points.some((point) => isOnScreen(viewport.project(point), viewport));
-  }, [drawing, viewpoint, size]);
+  const viewport = viewportOf(viewpoint, size);
+  const isInView = useDrawingStore(({ present }) =>
+    present.points.some((point) => isOnScreen(viewport.project(point), viewport)),
+  );
 
   return (
     <View pointerEvents="box-none" className="gap-2">
       <LocateButton onLocate={(fix) => mapRef.current.flyTo(viewpointAt(fix))} />
-      <LayerButton ownChoice={isPolygon(drawing) ? { mapType, ...AREA_LAYERS } : undefined} />
-      {drawing.points.length === 0 ? (
+      <LayerButton ownChoice={isArea ? { mapType, ...AREA_LAYERS } : undefined} />
+      {isBlank ? (
         !isUnfound && <RoundButton look="glass" icon="search" label={t("places.search")} onPress={search} />
       ) : !isInView ? (
         <RoundButton
           look="glass"
           icon="scan-outline"
           label={t("measure.showDrawing")}
-          onPress={() => mapRef.current.flyTo(viewpointFor(drawing))}
+          onPress={() => mapRef.current.flyTo(viewpointFor(currentDrawing()))}
         />
       ) : (
         <RoundButton

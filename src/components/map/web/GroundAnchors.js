@@ -32,7 +32,7 @@ const Pin = memo(function Pin({ pin, onPress }) {
 });
 
 /** The pins and the location dot. React draws them, and `map` moves them with the ground. */
-export default function GroundAnchors({ map, pins, userFix, onPinPress }) {
+export default memo(function GroundAnchors({ map, pins, userFix, onPinPress }) {
   const { t } = useTranslation();
   useLayoutEffect(() => map.placeAnchors(), [map, pins, userFix]);
   return createPortal(
@@ -51,4 +51,4 @@ export default function GroundAnchors({ map, pins, userFix, onPinPress }) {
     </>,
     map.overlay,
   );
-}
+});

@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { View } from "react-native";
 import AppText from "../../common/AppText";
 
 /** The map's credit, and a line about what it cannot show. They keep their size, as the map's own labels do. */
-export default function MapCaption({ credit, note, inset }) {
+export default memo(function MapCaption({ credit, note, inset }) {
   return (
     <View pointerEvents="none" className="absolute inset-x-0.5 items-start gap-0.5" style={{ bottom: inset + 2 }}>
       {Boolean(note) && (
@@ -27,4 +28,4 @@ export default function MapCaption({ credit, note, inset }) {
       )}
     </View>
   );
-}
+});

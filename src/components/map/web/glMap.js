@@ -14,6 +14,7 @@ const toggle = (handler, isOn) => (isOn ? handler.enable() : handler.disable());
 /** The map drawn by MapLibre, with the methods of plainMap.js. Throws where there is no WebGL. */
 export function createGlMap(maplibre, container, { viewpoint, scene: firstScene, onMove, onIdle, onLost, onTrouble }) {
   let scene = firstScene;
+  let drawnShapes = scene.shapes;
   const pitch = () => (scene.isTilted ? TILT_DEGREES : 0);
   const map = new maplibre.Map({
     container,
@@ -45,7 +46,12 @@ export function createGlMap(maplibre, container, { viewpoint, scene: firstScene,
     toggle(map.touchZoomRotate._tapDragZoom, !isFlat);
   }
 
-  const drawShapes = () => map.getSource(SHAPE_SOURCE)?.setData(shapeFeatures(scene.shapes));
+  function drawShapes() {
+    const source = map.getSource(SHAPE_SOURCE);
+    if (!source || isSameList(scene.shapes, drawnShapes)) return;
+    drawnShapes = scene.shapes;
+    source.setData(shapeFeatures(drawnShapes));
+  }
 
   applyGestures();
   map.on("style.load", drawShapes);
@@ -77,8 +83,10 @@ export function createGlMap(maplibre, container, { viewpoint, scene: firstScene,
     show(next) {
       const previous = scene;
       scene = next;
-      if (next.style !== previous.style) map.setStyle(withShapes(next.style, next.shapes), { validate: false });
-      else if (!isSameList(next.shapes, previous.shapes)) drawShapes();
+      if (next.style !== previous.style) {
+        drawnShapes = next.shapes;
+        map.setStyle(withShapes(next.style, drawnShapes), { validate: false });
+      } else drawShapes();
       if (next.isTilted !== previous.isTilted) map.easeTo({ pitch: pitch(), bearing: 0 });
       if (["isTilted", "isFlat", "isPanEnabled"].some((name) => next[name] !== previous[name])) applyGestures();
     },

@@ -35,7 +35,7 @@ function paintShape(context, viewport, shape) {
 /** A map with no ground: shapes on a 2D canvas that pans and zooms, so that measuring goes on without WebGL. */
 export function createPlainMap(container, { viewpoint: firstViewpoint, scene: firstScene, onMove, onIdle }) {
   let [viewpoint, scene] = [firstViewpoint, firstScene];
-  let size;
+  let size, frame;
   const canvas = container.appendChild(document.createElement("canvas"));
   canvas.style.cssText = "position:absolute;inset:0;width:100%;height:100%";
   const viewport = () => createViewport({ ...viewpoint, ...size });
@@ -48,15 +48,21 @@ export function createPlainMap(container, { viewpoint: firstViewpoint, scene: fi
     for (const shape of scene.shapes) paintShape(context, viewport(), shape);
   }
 
+  // Where MapLibre is at hand, it takes over before the first frame, and nothing is painted at all.
+  function paintSoon() {
+    cancelAnimationFrame(frame);
+    frame = requestAnimationFrame(paint);
+  }
+
   function resize() {
     size = { width: container.clientWidth, height: container.clientHeight };
     Object.assign(canvas, { width: size.width * devicePixelRatio, height: size.height * devicePixelRatio });
-    paint();
+    paintSoon();
   }
 
   function place({ lat, lng, zoom }) {
     viewpoint = { lat: clamp(lat, -MAX_MAP_LAT, MAX_MAP_LAT), lng, zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM) };
-    paint();
+    paintSoon();
     onMove();
   }
 
@@ -82,10 +88,16 @@ export function createPlainMap(container, { viewpoint: firstViewpoint, scene: fi
     },
     show(next) {
       scene = next;
-      paint();
+      paintSoon();
     },
     resize,
-    snapshot: async () => canvas.toDataURL("image/jpeg", 0.92),
-    destroy: () => canvas.remove(),
+    async snapshot() {
+      paint();
+      return canvas.toDataURL("image/jpeg", 0.92);
+    },
+    destroy() {
+      cancelAnimationFrame(frame);
+      canvas.remove();
+    },
   };
 }

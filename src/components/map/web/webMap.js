@@ -164,9 +164,12 @@ export function createWebMap(firstViewpoint) {
     /** `next` is { style, shapes, label, isDark, isTilted, isFlat, isPanEnabled }. */
     show(next) {
       scene = next;
-      resize();
       if (engine) engine.show(currentScene());
-      else switchEngine(createPlainMap);
+      else {
+        // Later sizes come from the observer, as asking for one makes the browser lay the page out early.
+        resize();
+        switchEngine(createPlainMap);
+      }
       tryGl();
     },
     controls: {

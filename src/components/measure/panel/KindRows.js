@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from "react-native";
-import { chooseKind, useDrawing } from "../../../state/measure/drawingStore";
+import { chooseKind, useDrawingStore } from "../../../state/measure/drawingStore";
 import { useTranslation } from "../../../state/app/languageStore";
 import { setMeasureOptions } from "../../../state/measure/measureOptionsStore";
 import { shapeColor } from "../../../theme/shapeColor";
@@ -22,11 +22,12 @@ const TALL_SCREEN = 700;
 /** The panel's usual top: the hint for the next step, the most used tools, and the picker of the kind of shape. */
 export default function KindRows({ mapRef, onPick }) {
   const { t } = useTranslation();
-  const drawing = useDrawing();
+  const chosenKind = useDrawingStore((state) => state.present.kind);
+  const step = useDrawingStore((state) => nextStep(state.present));
+  const hasRadius = useDrawingStore(({ present }) => "radius" in kindOf(present).dimensions(present));
   const isUnfound = useIsLandUnfound();
   const tools = useUsableTools().filter((tool) => tool.isQuick);
   const isTall = useWindowDimensions().height >= TALL_SCREEN;
-  const step = nextStep(drawing);
   const hint = <HintStrip className="flex-1 rounded-button py-1" tone={TONES[step]} text={t(`measure.hint.${step}`)} />;
   const needsOwnRow = tools.length > 1 && (isTall || step === "full");
   const kinds = KIND_NAMES.map((kind) => ({
@@ -46,7 +47,7 @@ export default function KindRows({ mapRef, onPick }) {
           <View className="flex-row gap-1">
             {tools.length <= 1 && hint}
             <QuickTools tools={tools} onPick={onPick} />
-            {"radius" in kindOf(drawing).dimensions(drawing) && <RadiusButton mapRef={mapRef} />}
+            {hasRadius && <RadiusButton mapRef={mapRef} />}
           </View>
         </>
       )}
@@ -55,7 +56,7 @@ export default function KindRows({ mapRef, onPick }) {
           label={t("measure.tool")}
           className="flex-1"
           options={kinds}
-          value={drawing.kind}
+          value={chosenKind}
           onChange={chooseKind}
         />
         <RoundButton

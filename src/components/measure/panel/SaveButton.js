@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
-import { currentDrawing, finishDrawing, useDrawing } from "../../../state/measure/drawingStore";
+import { currentDrawing, finishDrawing, useDrawingStore } from "../../../state/measure/drawingStore";
 import { useEntitlementStore, useIsPremium } from "../../../state/billing/entitlementStore";
 import { useTranslation } from "../../../state/app/languageStore";
 import { stopTool } from "../../../state/measure/toolStore";
@@ -13,7 +13,8 @@ import { useReopened } from "../useReopened";
 export default function SaveButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const drawing = useDrawing();
+  const canSave = useDrawingStore((state) => isComplete(state.present));
+  const details = useDrawingStore((state) => state.present.details);
   const reopened = useReopened();
   const isPremium = useIsPremium();
   const [shape, setShape] = useState(null);
@@ -27,7 +28,7 @@ export default function SaveButton() {
   );
 
   function handlePress() {
-    if (isPremium || reopened) return setShape(shapeOf(drawing));
+    if (isPremium || reopened) return setShape(shapeOf(currentDrawing()));
     isAtPaywall.current = true;
     navigation.navigate("Paywall", { reason: "save" });
   }
@@ -44,13 +45,13 @@ export default function SaveButton() {
         title={t("common.save")}
         mostTextScale={1.2}
         className="ml-1 flex-1 px-1"
-        isDisabled={!isComplete(drawing)}
+        isDisabled={!canSave}
         onPress={handlePress}
       />
       <SaveMeasurementModal
         isVisible={shape !== null}
         shape={shape}
-        details={drawing.details}
+        details={details}
         measurementId={reopened?.id}
         onSaved={handleSaved}
         onDismiss={() => setShape(null)}

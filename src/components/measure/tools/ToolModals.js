@@ -1,19 +1,20 @@
+import { useState } from "react";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useLocationStore } from "../../../state/gps/locationStore";
 import CardModal from "../../common/CardModal";
 import LocationNeeded from "../../common/LocationNeeded";
 import EdgeLengthModal from "./edge/EdgeLengthModal";
-import { TOOLS } from "./tools";
 
-/** The dialog that is `open`; see useToolMenu. The table's stay mounted, and so keep what was typed in them. */
+/** The dialog that is `open`; see useToolMenu. Once opened it stays mounted, and so keeps what was typed in it. */
 export default function ToolModals({ open, mapRef, onDismiss }) {
   const { t } = useTranslation();
   const isGranted = useLocationStore((state) => state.permission === "granted");
-  const withDialogs = [...new Set([...TOOLS, open])].filter((tool) => tool?.Dialog);
+  const [opened, setOpened] = useState([]);
+  if (open?.Dialog && !opened.some(({ name }) => name === open.name)) setOpened([...opened, open]);
 
   return (
     <>
-      {withDialogs.map(({ name, Dialog }) => (
+      {opened.map(({ name, Dialog }) => (
         <Dialog key={name} isVisible={name === open?.name} mapRef={mapRef} onDismiss={onDismiss} />
       ))}
       <EdgeLengthModal mapRef={mapRef} />

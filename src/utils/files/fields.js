@@ -1,4 +1,4 @@
-import { kindOf } from "../geo/shape.js";
+import { KIND_NAMES, kindOf } from "../geo/shape.js";
 
 export const PART_CIRCLE_FIELDS = ["start_deg", "end_deg"];
 
@@ -25,6 +25,9 @@ const shapeFieldsOf = (measurement) => ({
 
 /** The `FIELDS` that apply to a record. */
 export const fieldsOf = (record) => (record.point ? { kind: "favorite" } : shapeFieldsOf(record));
+
+/** The module of the kind that a file's `kind` field names, or null: other programs use that field for anything. */
+export const statedKind = (kind) => (KIND_NAMES.includes(kind) ? kindOf({ kind }) : null);
 
 const OWN_KEYS = new Set(["name", "notes", "wkt", ...FIELDS, ...BELONGING]);
 

@@ -1,4 +1,4 @@
-import { FIELDS } from "../../fields.js";
+import { FIELDS, statedKind } from "../../fields.js";
 import { refuseTooMany } from "../../refusal.js";
 
 const FEATURES = new Set(["trk", "rte", "wpt"]);
@@ -11,11 +11,12 @@ const positionOf = ({ lon, lat }) => [lon?.replace(",", "."), lat?.replace(",", 
 
 // GPX has no areas. Our own exports mark a track as one, whose segments are its rings.
 function withOwnKind(feature) {
-  const kind = feature.attributes.find(([key]) => key === "kind")?.[1];
+  const kind = statedKind(feature.attributes.find(([key]) => key === "kind")?.[1]);
   if (!kind || feature.parts.length === 0 || feature.parts[0].type !== "line") return feature;
   const lines = feature.parts.map(({ positions }) => positions);
-  const isArea = kind === "area" || kind === "circle";
-  const parts = isArea ? [{ type: "polygon", rings: lines }] : lines.map((positions) => ({ type: "line", positions }));
+  const parts = kind.hasArea
+    ? [{ type: "polygon", rings: lines }]
+    : lines.map((positions) => ({ type: "line", positions }));
   return { ...feature, parts };
 }
 

@@ -1,5 +1,6 @@
 // Turns a table with a row for each corner into one feature a plot.
 import { plainName } from "../../../tables/columns.js";
+import { statedKind } from "../../fields.js";
 import { refuseTooMany } from "../../refusal.js";
 import { unguardCell } from "../../spreadsheetText.js";
 import { plainKey } from "../labels/labels.js";
@@ -43,7 +44,7 @@ export function readPlots(table) {
     return {
       name: heading,
       attributes: shared.map(({ key, at }) => [key, unguardCell(first[at])]),
-      parts: [partOf(outlines, isTrack, first[kindAt] === "distance")],
+      parts: [partOf(outlines, isTrack, statedKind(first[kindAt])?.hasArea === false)],
       system: systemOfCorners(table, positionsOf(outlines[0])),
       hasPlainAxes: header.hasPlainAxes,
     };

@@ -90,7 +90,8 @@ function cutTiles() {
 }
 
 export default function globeOutlines() {
-  const outlines = { far: bordersAt("110m").map(encode), middle: bordersAt("50m").map(encode), tiles: cutTiles() };
+  const near = { middle: bordersAt("50m").map(encode), tiles: cutTiles() };
   fs.mkdirSync(path.join(ROOT, "generated/globe"), { recursive: true });
-  fs.writeFileSync(path.join(ROOT, "generated/globe/outlines.json"), JSON.stringify(outlines));
+  fs.writeFileSync(path.join(ROOT, "generated/globe/farBorders.json"), JSON.stringify(bordersAt("110m").map(encode)));
+  fs.writeFileSync(path.join(ROOT, "generated/globe/nearOutlines.txt"), JSON.stringify(near));
 }

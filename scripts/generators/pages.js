@@ -24,27 +24,45 @@ const policyFor = (script) =>
     `script-src 'sha256-${createHash("sha256").update(script).digest("base64")}'`,
     "style-src 'unsafe-inline'",
     "img-src blob: data: http: https:",
-    "connect-src http: https:",
+    "connect-src data: http: https:",
     "base-uri 'none'",
     "form-action 'none'",
   ].join("; ");
 
-const htmlFor = (script) => `<!doctype html>
+const htmlFor = ({ script, templates }) => `<!doctype html>
 <html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policyFor(script)}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no, viewport-fit=cover">
-<style>${STYLE}</style></head><body><script>${script}</script></body></html>`;
+<style>${STYLE}</style></head><body>${templates}<script>${script}</script></body></html>`;
+
+const escapeText = (text) => text.replaceAll("&", "&amp;").replaceAll("<", "&lt;");
+const textOf = (file) =>
+  file.endsWith(".webp") ? `data:image/webp;base64,${fs.readFileSync(file, "base64")}` : fs.readFileSync(file, "utf8");
+
+// A browser reads a page's text several times as fast as its script. So an imported .txt or .webp file goes into a
+// <template>, and the import gives a function that reads it: the text, or the picture's data: address.
+const keepAside = (files) => ({
+  name: "keep-aside",
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /\.(txt|webp)$/ }, ({ path: file }) => {
+      files.push(file);
+      return { contents: `export default () => document.getElementById("${path.basename(file)}").content.textContent` };
+    }),
+});
 
 async function bundle(entry) {
+  const files = [];
   const { outputFiles } = await build({
     entryPoints: [entry],
     bundle: true,
     minify: true,
     write: false,
     target: ["safari16.4", "chrome100"],
-    loader: { ".jpg": "binary", ".png": "binary", ".glsl": "text" },
+    loader: { ".glsl": "text" },
+    plugins: [keepAside(files)],
   });
-  return outputFiles[0].text;
+  const templateOf = (file) => `<template id="${path.basename(file)}">${escapeText(textOf(file))}</template>`;
+  return { script: outputFiles[0].text, templates: files.sort().map(templateOf).join("") };
 }
 
 export default async function generatePages() {

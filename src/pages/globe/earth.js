@@ -1,18 +1,8 @@
-import {
-  EqualStencilFunc,
-  Group,
-  LinearMipmapNearestFilter,
-  RedFormat,
-  RepeatWrapping,
-  RGBAFormat,
-  Texture,
-  Vector3,
-} from "three";
-import dayJpeg from "../../../generated/globe/day.jpg";
-import lightsJpeg from "../../../generated/globe/lights.jpg";
+import { EqualStencilFunc, Group, Vector3 } from "three";
 import { vectorOf } from "../../utils/geo/sphere.js";
 import { subsolarPoint } from "../../utils/geo/sun.js";
 import { createGeometry, createLayer, createMaterial, ORDER, viewUniforms } from "./layer.js";
+import { createPictures } from "./pictures.js";
 import air from "./shaders/air.glsl";
 import ground from "./shaders/earth.frag.glsl";
 import vertex from "./shaders/earth.vert.glsl";
@@ -36,27 +26,11 @@ function createBand(inner, outer) {
   return createGeometry({ position: [position, 3] }, indices);
 }
 
-async function loadPicture(renderer, bytes, format) {
-  const bitmap = await createImageBitmap(new Blob([bytes], { type: "image/jpeg" }));
-  const texture = new Texture(bitmap);
-  Object.assign(texture, {
-    format,
-    flipY: false,
-    wrapS: RepeatWrapping,
-    minFilter: LinearMipmapNearestFilter,
-    needsUpdate: true,
-  });
-  renderer.initTexture(texture);
-  // Each holds 33 MB, and a lost context starts the page afresh anyway.
-  bitmap.close();
-  return texture;
-}
-
 /** The ground and the air, lit by the sun of this moment. It can be drawn once `loading` has resolved. */
-export function createEarth({ renderer, requestDraw }) {
+export function createEarth(stage) {
+  const pictures = createPictures(stage);
   const uniforms = {
-    dayPicture: { value: null },
-    lightsPicture: { value: null },
+    ...pictures.uniforms,
     sun: { value: new Vector3() },
     mirror: { value: new Vector3() },
     halo: { value: HALO },
@@ -79,18 +53,11 @@ export function createEarth({ renderer, requestDraw }) {
     }),
   );
 
-  // The city lights follow a moment after the first frame, which then has one picture less to wait for.
-  let lightsLoading = null;
-  async function switchLightsOn() {
-    uniforms.lightsPicture.value = await loadPicture(renderer, lightsJpeg, RedFormat);
-    requestDraw();
-  }
-
   return {
     object: new Group().add(halo, whole, ...sides),
-    loading: loadPicture(renderer, dayJpeg, RGBAFormat).then((texture) => (uniforms.dayPicture.value = texture)),
+    loading: pictures.loading,
     update() {
-      lightsLoading ??= switchLightsOn();
+      pictures.update(viewUniforms.radius.value);
       uniforms.sun.value.copy(vectorOf(subsolarPoint(new Date()))).applyMatrix3(viewUniforms.axes.value);
       uniforms.mirror.value.addVectors(uniforms.sun.value, TOWARDS_VIEWER).normalize();
       whole.visible = viewUniforms.closeness.value === 0;

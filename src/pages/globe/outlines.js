@@ -1,6 +1,7 @@
 import { decode } from "@googlemaps/polyline-codec";
 import { Group, InvertStencilOp } from "three";
-import OUTLINES from "../../../generated/globe/outlines.json";
+import FAR_BORDERS from "../../../generated/globe/farBorders.json";
+import readNearOutlines from "../../../generated/globe/nearOutlines.txt";
 import { vectorOf } from "../../utils/geo/sphere.js";
 import { isTileEdge, OUTLINE_PRECISION, ringTriangles, tilesInView } from "../../utils/globe/outlineTiles.js";
 import { clamp } from "../../utils/math.js";
@@ -75,6 +76,7 @@ export function createOutlines() {
   });
   const object = new Group();
   const built = new Map();
+  let near;
 
   function build(part) {
     if (!part.land) return [createLines(decodeAll(part), border)];
@@ -111,8 +113,9 @@ export function createOutlines() {
       border.uniforms.width.value = 0.7 + 0.6 * zoom;
       border.uniforms.shade.value = zoom;
       coast.uniforms.opacity.value = 0.5 * closeness;
-      if (closeness > 0) show(tilesInView(OUTLINES.tiles, projection));
-      else show([projection.radius < MIDDLE_RADIUS ? OUTLINES.far : OUTLINES.middle]);
+      if (projection.radius < MIDDLE_RADIUS) return show([FAR_BORDERS]);
+      near ??= JSON.parse(readNearOutlines());
+      show(closeness > 0 ? tilesInView(near.tiles, projection) : [near.middle]);
     },
   };
 }

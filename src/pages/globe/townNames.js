@@ -1,4 +1,4 @@
-import TOWN_ROWS from "../../../generated/globe/towns.txt";
+import readTownRows from "../../../generated/globe/towns.txt";
 import { vectorOf } from "../../utils/geo/sphere.js";
 import { layOutTowns, TOWNS } from "../../utils/globe/townLayout.js";
 
@@ -37,7 +37,7 @@ export function createTownNames() {
       close = null;
     },
     update(projection, markers) {
-      if (projection.radius >= TOWNS.fromRadius) towns ??= TOWN_ROWS.split("\n").map(readTown);
+      if (projection.radius >= TOWNS.fromRadius) towns ??= readTownRows().split("\n").map(readTown);
       const next = new Map();
       const candidates = projection.radius > TOWNS.toRadius ? (close ??= closeTowns()) : (towns ?? []);
       for (const { town, x, y } of layOutTowns(candidates, markers, projection)) {

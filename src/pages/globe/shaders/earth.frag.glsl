@@ -1,6 +1,7 @@
 // The sphere is worked out for each pixel, so its rim is smooth without multisampling and it is exact at any size.
 uniform sampler2D dayPicture;
 uniform sampler2D lightsPicture;
+uniform float pictureWidth;
 uniform vec3 mirror; // The normal at which the sun glints.
 
 const vec2 PICTURE = vec2(4096.0, 2048.0);
@@ -46,7 +47,7 @@ vec3 surface(vec3 normal, float height) {
   vec3 point = normal * axes;
   vec2 uv = 0.5 + anglesOf(point.xy, vec2(point.z, length(point.xz))) * vec2(0.5, -1.0) / PI;
   // Worked out, since the hardware's own choice would draw a seam where the longitude wraps.
-  float blur = log2(PICTURE.x / (2.0 * PI * radius * sqrt(normal.z + 0.02))) - 0.2;
+  float blur = log2(pictureWidth / (2.0 * PI * radius * sqrt(normal.z + 0.02))) - 0.2;
   vec3 ground = textureLod(dayPicture, uv, blur).rgb;
   float sea = seaShare(ground);
 #ifdef COAST_SIDE

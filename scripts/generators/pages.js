@@ -35,7 +35,8 @@ const htmlFor = ({ script, templates }) => `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no, viewport-fit=cover">
 <style>${STYLE}</style></head><body>${templates}<script>${script}</script></body></html>`;
 
-const escapeText = (text) => text.replaceAll("&", "&amp;").replaceAll("<", "&lt;");
+// One letter beyond ASCII would have the browser hold the whole page at two bytes a letter.
+const escapeText = (text) => text.replace(/[&<]|\P{ASCII}/gu, (letter) => `&#${letter.codePointAt(0)};`);
 const textOf = (file) =>
   file.endsWith(".webp") ? `data:image/webp;base64,${fs.readFileSync(file, "base64")}` : fs.readFileSync(file, "utf8");
 

@@ -12,6 +12,8 @@ import { extremesOf } from "../../../utils/saved/group";
 import AppText from "../../common/AppText";
 import Chip from "../../common/Chip";
 import ShareModal from "../../files/share/ShareModal";
+import GroupQuantitiesModal from "../../measurements/quantities/GroupQuantitiesModal";
+import GroupQuantitiesModal from "../../measurements/quantities/GroupQuantitiesModal";
 import Totals from "../../measurements/Totals";
 import DeleteGroupModal from "./DeleteGroupModal";
 import EditGroupModal from "./EditGroupModal";
@@ -58,6 +60,12 @@ export default function GroupCard({ group, measurements, favorites }) {
           icon={group.isHidden ? "eye-outline" : "eye-off-outline"}
           onPress={() => setHidden(group, !group.isHidden)}
         />
+        {measurements.length > 0 && (
+          <Chip title={t("quantities.title")} icon="calculator-outline" onPress={() => setDialog("quantities")} />
+        )}
+        {measurements.length > 0 && (
+          <Chip title={t("quantities.title")} icon="calculator-outline" onPress={() => setDialog("quantities")} />
+        )}
         <Chip title={t("saved.edit")} icon="pencil" onPress={() => setDialog("edit")} />
         {count > 0 && <Chip title={t("saved.share")} icon="share-outline" onPress={() => setDialog("share")} />}
         <Chip
@@ -67,6 +75,12 @@ export default function GroupCard({ group, measurements, favorites }) {
           onPress={() => setDialog("delete")}
         />
       </View>
+      {dialog === "quantities" && (
+        <GroupQuantitiesModal group={group} measurements={measurements} onDismiss={dismiss} />
+      )}
+      {dialog === "quantities" && (
+        <GroupQuantitiesModal group={group} measurements={measurements} onDismiss={dismiss} />
+      )}
       {dialog === "edit" && <EditGroupModal group={group} onDismiss={dismiss} />}
       {dialog === "delete" && <DeleteGroupModal group={group} count={count} onDismiss={dismiss} />}
       <ShareModal

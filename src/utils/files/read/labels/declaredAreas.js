@@ -33,6 +33,15 @@ export const isAreaKey = (key) => AREA_KEY.test(spaced(key)) || unitsIn(key).len
 
 const splitCell = (cell) => /^([\d.,'’\s]*(?:e[+-]?\d+)?)(.*)$/is.exec(cell.slice(0, 60).normalize("NFKC")).slice(1);
 
+/** Whether a cell is a number, perhaps with a unit, or an area in several units. */
+export function isAmount(cell) {
+  const [amount, words] = splitCell(cell);
+  if (!/^\d/.test(amount)) return false;
+  if (/^(\p{L}[\p{L}\p{M}. ]{0,12}2?)?$/u.test(words)) return true;
+  const { value, error } = parseSize(cell, "m2", { readNumber: parseAmount });
+  return value >= 0 || error === "regional";
+}
+
 /** A cell in m². One with no unit of its own is in `unit`, which also settles a name that differs by region. */
 function squareMeters(cell = "", { unit, isGrouped }) {
   const [amount, words] = splitCell(cell);

@@ -61,8 +61,6 @@ export function columnsOf(allLabels) {
       if (columns.get(key)?.length < SAMPLE_SIZE) columns.get(key).push(value);
     });
   }
-  const isAmount = (value) =>
-    /^\d[\d.,'’\s]*(e[+-]?\d+)?\s*(\p{L}[\p{L}. ]{0,12}[2²]?)?$/iu.test(value.slice(0, 40).normalize("NFKC"));
   return [...columns].map(([key, samples]) => ({
     key,
     samples,

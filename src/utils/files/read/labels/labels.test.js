@@ -33,6 +33,7 @@ test.each([
   ["area_bigha", (ha) => ({ area_bigha: (ha * 1e4) / 1337.803776 })],
   ["GISACRES", (ha) => ({ GISACRES: (ha * 1e4) / 4046.8564 })],
   ["area", (ha) => ({ area: `${(ha * 1e4) / 48_400} alqueires` })],
+  ["contenance", (ha) => ({ contenance: `${ha - 1} ha 99 a 100 ca` })],
   ["K3", (ha) => ({ K2: 7, K3: ha })],
 ])("the declared area is found under %s, in its unit", async (key, describe) => {
   const { measurements, areaColumn } = await read(parcels(describe));

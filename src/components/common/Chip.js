@@ -11,7 +11,7 @@ export default function Chip({ title, icon, iconColor = COLORS.body, isChosen, .
     <Tappable label={title} role={isChosen === undefined ? "button" : "checkbox"} aria-checked={isChosen} {...props}>
       <View
         className={classes(
-          "flex-row items-center gap-1.5 rounded-full border px-3 py-2",
+          "flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-2",
           isChosen ? "border-action bg-action" : "border-divider bg-white",
         )}
       >

@@ -33,7 +33,9 @@ function workOut(rate, shapes, words) {
   if (!rate.price) return { value, text: amountText, working };
   const cost = value * rate.price;
   const costText = format.money(cost, rate.currency);
-  working.push(`${exactly(value)} × ${format.money(rate.price, rate.currency, { isPrice: true })} = ${costText}`);
+  // The cost comes from the whole figure, so a check with the digits on show may miss it by a few cents.
+  const sign = format.money(Number(value.toPrecision(6)) * rate.price, rate.currency) === costText ? "=" : "≈";
+  working.push(`${exactly(value)} × ${format.money(rate.price, rate.currency, { isPrice: true })} ${sign} ${costText}`);
   return { value, cost, text: rate.kind === "price" ? costText : `${amountText} · ${costText}`, working };
 }
 

@@ -42,6 +42,10 @@ test.each([
   [{ kind: "roof", unit: "m2", pitchDeg: 60 }, "50,000.00 m²", ["25,000 m² ÷ cos 60° = 50,000 m²"]],
 ])("%j gives %s", (rate, text, working) => expect(answer(rate, [field()])).toMatchObject({ text, working }));
 
+test("a sum that its own digits do not give is marked as rounded", () => {
+  expect(answer(PRICE, [field({ areaM2: 37_512.345 })]).working).toEqual(["3.75123 ha × €12,000.00 ≈ €45,014.81"]);
+});
+
 test("a path has a post at each end, and each shape is rounded up by itself", () => {
   expect(answer({ ...POSTS, spacingM: 2 }, [path({ lengthM: 100.000001 })]).value).toBe(51);
   expect(answer(POSTS, [path(), path(), field()]).value).toBe(35 + 35 + 234);

@@ -52,7 +52,7 @@ export default function DeclaredGap({ gap, shapeCount }) {
         <Tile title={t("quantities.declared.measured")} text={area(measuredM2)} />
         <Tile title={t("quantities.declared.difference")} {...tileOf(differenceM2, "difference", signed)} />
         <Tile
-          title={t("quantities.declared.shift", { length: format.inUnit(SHIFT_M, "m", 0) })}
+          title={t("quantities.declared.shift", { length: format.inUnit(SHIFT_M, "m", 0).replace(" ", "\u00a0") })}
           {...tileOf(shiftM2, "shift", either)}
         />
       </View>

@@ -13,7 +13,6 @@ import AppText from "../../common/AppText";
 import Chip from "../../common/Chip";
 import ShareModal from "../../files/share/ShareModal";
 import GroupQuantitiesModal from "../../measurements/quantities/GroupQuantitiesModal";
-import GroupQuantitiesModal from "../../measurements/quantities/GroupQuantitiesModal";
 import Totals from "../../measurements/Totals";
 import DeleteGroupModal from "./DeleteGroupModal";
 import EditGroupModal from "./EditGroupModal";
@@ -63,9 +62,6 @@ export default function GroupCard({ group, measurements, favorites }) {
         {measurements.length > 0 && (
           <Chip title={t("quantities.title")} icon="calculator-outline" onPress={() => setDialog("quantities")} />
         )}
-        {measurements.length > 0 && (
-          <Chip title={t("quantities.title")} icon="calculator-outline" onPress={() => setDialog("quantities")} />
-        )}
         <Chip title={t("saved.edit")} icon="pencil" onPress={() => setDialog("edit")} />
         {count > 0 && <Chip title={t("saved.share")} icon="share-outline" onPress={() => setDialog("share")} />}
         <Chip
@@ -75,9 +71,6 @@ export default function GroupCard({ group, measurements, favorites }) {
           onPress={() => setDialog("delete")}
         />
       </View>
-      {dialog === "quantities" && (
-        <GroupQuantitiesModal group={group} measurements={measurements} onDismiss={dismiss} />
-      )}
       {dialog === "quantities" && (
         <GroupQuantitiesModal group={group} measurements={measurements} onDismiss={dismiss} />
       )}

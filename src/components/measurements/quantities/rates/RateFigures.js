@@ -4,7 +4,7 @@ import TextField from "../../../common/TextField";
 import SizeField from "../../units/SizeField";
 
 const LONGEST_WORD = 12;
-const WORD = { maxLength: LONGEST_WORD, autoCorrect: false, autoCapitalize: "none", className: "w-32" };
+const WORD = { maxLength: LONGEST_WORD, autoCorrect: false, autoCapitalize: "none", className: "grow basis-28" };
 
 /** The fields of a `useRateForm` that its kind needs. */
 export default function RateFigures({ form, fields, unit }) {
@@ -24,7 +24,7 @@ export default function RateFigures({ form, fields, unit }) {
           <TextField
             {...field("amount", "amount", format.symbol(unit))}
             inputMode="decimal"
-            className="grow basis-28"
+            className="grow-[3] basis-40"
           />
           <TextField {...field("material", "material")} {...WORD} />
         </View>
@@ -37,7 +37,7 @@ export default function RateFigures({ form, fields, unit }) {
           {...field("price", kind === "posts" ? "postPrice" : "price", pricedUnit)}
           inputMode="decimal"
           placeholder={kind === "price" ? undefined : optional}
-          className="grow basis-28"
+          className="grow-[3] basis-40"
         />
         <TextField {...field("currency", "currency")} {...WORD} />
       </View>

@@ -1,6 +1,7 @@
 // What a file says about a feature, beside its shape.
 import { KIND_NAMES } from "../../../geo/shape.js";
 import { FIELDS } from "../../fields.js";
+import { isAmount } from "./declaredAreas.js";
 import { readHtml } from "./html.js";
 
 const NOTES_KEYS = ["notes", "description", "desc"];

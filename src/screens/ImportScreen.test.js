@@ -13,6 +13,8 @@ import {
 } from "../../test/sampleMeasurements";
 import { layerFiles, sampleLayer } from "../../test/sampleShapefiles";
 import { storeRecords } from "../../test/storeRecords";
+import { useFavoritesStore } from "../state/saved/favoritesStore";
+import { useGroupsStore } from "../state/saved/groupsStore";
 import { useMeasurementsStore } from "../state/saved/measurementsStore";
 
 const savedNames = () =>
@@ -148,4 +150,32 @@ test("a Shapefile's files are picked together, and the grid that it lacks is fou
   await screen.findByRole("button", { name: /^Field 1, 1.00 ha/ });
   await press("Coordinate system, ED50 / UTM zone 32N");
   await screen.findByText(/Chosen before/);
+});
+
+const featureOf = (name, crop, geometry) => ({ type: "Feature", properties: { name, crop }, geometry });
+const WELL = featureOf("Well", "Oats", { type: "Point", coordinates: [1.5, 42.4] });
+
+test("a file is grouped and coloured by its crop, and its point joins a group", async () => {
+  const geometry = { type: "Polygon", coordinates: [SQUARE.map(({ lat, lng }) => [lng, lat])] };
+  const features = [...["Wheat", "Oats", "WHEAT"].map((crop, at) => featureOf(`Field ${at}`, crop, geometry)), WELL];
+  await openPreview(PREMIUM_RECORDS, "farm.geojson", JSON.stringify({ type: "FeatureCollection", features }));
+  await press(/^Group by/);
+  await press(/^crop/, "radio");
+  await press(/^Save its points/, "switch");
+  await press("Save 3 measurements");
+  await screen.findByText("Saved 3 measurements");
+
+  await launchApp();
+  const [wheat, oats] = useGroupsStore.getState().groups;
+  expect([wheat.name, oats.name, wheat.color === oats.color]).toEqual(["Wheat", "Oats", false]);
+  const expected = [wheat, oats, wheat].map(({ id, color }) => ({ groupId: id, color }));
+  expect(useMeasurementsStore.getState().measurements).toMatchObject(expected);
+  expect(useFavoritesStore.getState().favorites).toMatchObject([{ name: "Well", lat: 42.4, groupId: oats.id }]);
+});
+
+test("a file of only points becomes favorites, with no purchase", async () => {
+  await openPreview(null, "wells.geojson", JSON.stringify(WELL));
+  await press("Save");
+  await screen.findByRole("button", { name: /^Well/ });
+  expect(useFavoritesStore.getState().favorites).toMatchObject([{ name: "Well", lat: 42.4, lng: 1.5 }]);
 });

@@ -3,7 +3,8 @@
 import { watchHeadingAsync } from "expo-location";
 import { Accelerometer, Magnetometer } from "expo-sensors";
 import { Platform } from "react-native";
-import { magneticHeading, wrapHeading } from "../../utils/gps/heading";
+import { magneticHeading } from "../../utils/gps/heading";
+import { wrapHeading } from "../../utils/math";
 
 const SENSOR_INTERVAL_MS = 100;
 

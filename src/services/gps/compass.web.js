@@ -1,5 +1,5 @@
 // Browsers give only the magnetic heading, and neither expo-location nor expo-sensors reads it.
-import { wrapHeading } from "../../utils/gps/heading";
+import { wrapHeading } from "../../utils/math";
 
 export function watchMagneticHeading(onHeading) {
   function handleOrientation({ alpha }) {

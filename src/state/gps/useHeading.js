@@ -2,7 +2,7 @@ import { magvar } from "magvar";
 import { useEffect, useMemo, useState } from "react";
 import { watchMagneticHeading, watchTrueHeading } from "../../services/gps/compass";
 import { watchScreenTurn } from "../../services/gps/screenTurn";
-import { wrapHeading } from "../../utils/gps/heading";
+import { wrapHeading } from "../../utils/math";
 import { useLocationStore } from "./locationStore";
 import { useIsInForeground } from "../app/useIsInForeground";
 

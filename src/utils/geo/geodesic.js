@@ -7,9 +7,6 @@ const { WGS84 } = Geodesic;
 
 export const metersBetween = (a, b) => WGS84.Inverse(a.lat, a.lng, b.lat, b.lng, Geodesic.DISTANCE).s12;
 
-/** Brings degrees into 0 up to 360. */
-export const wrapBearing = (degrees) => (degrees >= 0 && degrees < 360 ? degrees + 0 : ((degrees % 360) + 360) % 360);
-
 /** Degrees clockwise from true north, from 0 up to 360, on leaving `a` for `b`. */
 export const bearingBetween = (a, b) => (WGS84.Inverse(a.lat, a.lng, b.lat, b.lng, Geodesic.AZIMUTH).azi1 + 360) % 360;
 

@@ -1,8 +1,6 @@
-import { RADIANS } from "../math.js";
+import { RADIANS, wrapHeading } from "../math.js";
 
 const COMPASS_POINTS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"];
-
-export const wrapHeading = (degrees) => ((degrees % 360) + 360) % 360;
 
 export const compassPointOf = (heading) => COMPASS_POINTS[Math.round(wrapHeading(heading) / 45) % 8];
 

@@ -1,6 +1,5 @@
 // Where the viewer looks: { heading, pitch, fov } in degrees, `fov` being across the screen's longer side.
-import { wrapHeading } from "../gps/heading.js";
-import { clamp, RADIANS } from "../math.js";
+import { clamp, RADIANS, wrapHeading } from "../math.js";
 
 const FOV = { min: 25, start: 90, max: 110 };
 const MAX_PITCH = 85;

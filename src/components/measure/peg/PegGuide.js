@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useSettingsStore } from "../../../state/app/settingsStore";
 import { useHeading } from "../../../state/gps/useHeading";
-import { wrapHeading } from "../../../utils/gps/heading";
+import { wrapHeading } from "../../../utils/math";
 import AppText from "../../common/AppText";
 import PegArrow from "./PegArrow";
 

@@ -1,5 +1,5 @@
-import { clamp } from "../../math.js";
-import { bearingBetween, metersBetween, pointAt, wrapBearing } from "../geodesic.js";
+import { clamp, wrapHeading } from "../../math.js";
+import { bearingBetween, metersBetween, pointAt } from "../geodesic.js";
 import { isOnScreen, screenEdge } from "../screenEdges.js";
 import { wrapLng } from "../viewport.js";
 
@@ -15,7 +15,7 @@ const rimAt = ({ points: [center], radiusM }, bearing) => pointAt(center, bearin
 const radiusTo = (center, point) => clamp(metersBetween(center, point), SHORTEST_DRAGGED_M, MAX_RADIUS_M);
 
 /** The degrees that a circle covers. */
-const sweepOf = ({ bearings }) => (bearings ? wrapBearing(bearings[1] - bearings[0]) : 360);
+const sweepOf = ({ bearings }) => (bearings ? wrapHeading(bearings[1] - bearings[0]) : 360);
 
 const middleBearing = (part) => part.bearings[0] + sweepOf(part) / 2;
 
@@ -75,14 +75,14 @@ function moveHandle(shape, { type, index }, point) {
   const [center] = shape.points;
   if (type === "center") return { ...shape, points: [point] };
   if (type === "rim") return { ...shape, radiusM: radiusTo(center, point) };
-  const bearing = wrapBearing(Math.round(bearingBetween(center, point) * 10) / 10);
+  const bearing = wrapHeading(Math.round(bearingBetween(center, point) * 10) / 10);
   const turned = { ...shape, bearings: shape.bearings.map((own, end) => (end === index ? bearing : own)) };
   return sweepOf(turned) > 0 ? turned : shape;
 }
 
 function nearestOnCurve(shape, point) {
   const bearing = bearingBetween(shape.points[0], point);
-  return wrapBearing(bearing - (shape.bearings?.[0] ?? 0)) <= sweepOf(shape) ? rimAt(shape, bearing) : null;
+  return wrapHeading(bearing - (shape.bearings?.[0] ?? 0)) <= sweepOf(shape) ? rimAt(shape, bearing) : null;
 }
 
 /** A centre, which is its one point, and `radiusM`. A part circle runs clockwise between its two true `bearings`. */

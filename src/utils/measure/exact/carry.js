@@ -1,6 +1,7 @@
 // Moves and turns a shape over the ground. Each point keeps its distance from a pivot and its direction from the
 // others, so the ground size stays, where a shift in degrees or on the screen would change it with the latitude.
-import { bearingBetween, metersBetween, pointAt, wrapBearing } from "../../geo/geodesic.js";
+import { bearingBetween, metersBetween, pointAt } from "../../geo/geodesic.js";
+import { wrapHeading } from "../../math.js";
 import { outlineOf } from "../../geo/shape.js";
 import { middleOf } from "../../geo/plane.js";
 import { emptyDrawing, endCutOut, shapeOf } from "../drawing.js";
@@ -19,7 +20,7 @@ export function carry(drawing, pivot, to, turn = 0) {
     points: carried(points),
     holes: holes.map(carried),
     ...(unrecorded && { unrecorded: unrecorded.map(carried) }),
-    ...(bearings && { bearings: bearings.map((bearing) => wrapBearing(bearing + turn)) }),
+    ...(bearings && { bearings: bearings.map((bearing) => wrapHeading(bearing + turn)) }),
   };
 }
 

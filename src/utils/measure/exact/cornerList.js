@@ -10,9 +10,10 @@ const DECIMAL = String.raw`[-+]?\d{1,3}\.\d+`;
 const PAIR = new RegExp(String.raw`(${DECIMAL})[,\s]+(${DECIMAL})`, "g");
 const COORDINATE = /(-?\d+(?:\.\d+)?)[,\s]+(-?\d+(?:\.\d+)?)(?:(?: *, *| +)-?\d+(?:\.\d+)?(?= ?[\])]))?/g;
 const NUMBERED = /^#?(\d{1,4})(?:[.)-]? |[,;:)] ?)/;
+const LETTERED = /^([a-z])(?:[.)]? |[,;:)] ?)/;
 // A lone letter needs a mark after it, or it could be a hemisphere.
 const NAMED =
-  /^(?:[*•-] |[^\d:;,]{2,30}? ?#?\d{1,4}[a-z]?(?:[.)]? |[,;:] ?)|[a-z]-?\d{1,4}(?:[.)]? |[,;:] ?)|[^:;,]{1,30}[:;,)] ?|[a-df-mp-rt-vx-z]\.? )/;
+  /^(?:[*•-] |[^\d:;,]*\b(?:corner|point|peg|post|pin|stake) (?=-?\d+[.°]\d)|[^\d:;,]{2,30}? ?#?\d{1,4}[a-z]?(?:[.)]? |[,;:] ?)|[a-z]-?\d{1,4}(?:[.)]? |[,;:] ?)|[^:;,]{1,30}[:;,)] ?)/;
 const REMARK = /[,; ]+[^\d\s,;°'"]{3}[^°]*$/;
 
 function isLngFirst(header) {
@@ -38,6 +39,8 @@ function splitLine(line) {
   return isOnlyPairs ? pairs : line.split(/[;|]/).map((part) => part.trim());
 }
 
+const unquoted = (row) => row.replace(/(^|[,;\t])"([^"]*)"(?=$|[,;\t])/g, (_all, gap, cell) => `${gap && "; "}${cell}`);
+
 function rowsOf(text, language) {
   const geometry = geometryTexts(tidy(text));
   if (geometry) return geometry.map((own) => ({ text: own, line: 1 }));
@@ -45,7 +48,7 @@ function rowsOf(text, language) {
   const rows = text
     .split(/\r\n|[\n\r]/)
     .map((own, index) => ({
-      text: /:\/\//.test(own) ? own.trim() : tidy(own.trim().replace(/\t+/g, "; ")),
+      text: /:\/\//.test(own) ? own.trim() : tidy(unquoted(own.trim()).replace(/\t+/g, "; ")),
       line: index + 1,
     }))
     .filter((row) => /[^\s,;]/.test(row.text));
@@ -53,15 +56,26 @@ function rowsOf(text, language) {
   return splitLine(rows[0].text).flatMap((own) => (own ? { ...rows[0], text: own } : []));
 }
 
+const TWO_NUMBERS = /^([-+]?[\d.]+(?:,\d+(?=[°; ]))?)°?[,; ]+([-+]?[\d.]+(?:,\d+(?=$|[°; ]))?)°?(?:[,; ]+-?[\d.]+)?$/;
+
+/** Tries the row as it is, and then without what may be its name and a remark. */
 function readRow(text, language, isSwapped) {
   const unnamed = text.replace(NUMBERED.test(text) ? NUMBERED : NAMED, "");
-  const readings = [text, unnamed, text.replace(REMARK, ""), unnamed.replace(REMARK, "")].map((own) => {
-    const ordered = isSwapped
-      ? own.replace(/^([-+]?[\d.]+(?:,\d+(?=[; ]))?)[,; ]+([-+]?[\d.]+(?:,\d+$)?)(?:[,; ]+-?[\d.]+)?$/, "$2; $1")
-      : own;
-    return readPosition(ordered, language);
-  });
-  return readings.find(({ problem }) => problem !== "unreadable") ?? readings[0];
+  for (const own of new Set([text, unnamed, text.replace(REMARK, ""), unnamed.replace(REMARK, "")])) {
+    const reading = readPosition(isSwapped ? own.replace(TWO_NUMBERS, "$2; $1") : own, language);
+    if (reading.problem !== "unreadable") return reading;
+  }
+  return { problem: "unreadable" };
+}
+
+/** The pattern of the numbers or letters that count the rows, if they have any. The last row may repeat the first. */
+function counterOf(rows) {
+  const counted = rows.slice(0, Math.max(2, rows.length - 1));
+  const counts = (pattern, radix) => {
+    const numbers = counted.map((row) => parseInt(pattern.exec(row.text)?.[1], radix));
+    return numbers.length > 1 && numbers.every((own, index) => own === numbers[0] + index);
+  };
+  return counts(NUMBERED, 10) ? NUMBERED : counts(LETTERED, 36) && LETTERED;
 }
 
 /** Gives { points }, or a `problem`: "tooMany", or one of `readPosition` with the `line` that has it. */
@@ -74,13 +88,11 @@ export function readCornerList(text, language) {
   );
   const rows = all.slice(Math.max(0, first));
   const isSwapped = first > 0 && isLngFirst(all[first - 1].text);
-  const numbers = rows.map((row) => Number(NUMBERED.exec(row.text)?.[1]));
-  const isNumbered =
-    rows.length > 1 && numbers.slice(0, Math.max(2, rows.length - 1)).every((own, index) => own === numbers[0] + index);
+  const counter = counterOf(rows);
 
   const points = [];
   for (const row of rows) {
-    const { point, problem } = readRow(isNumbered ? row.text.replace(NUMBERED, "") : row.text, language, isSwapped);
+    const { point, problem } = readRow(counter ? row.text.replace(counter, "") : row.text, language, isSwapped);
     if (problem) return { problem, line: row.line };
     points.push(point);
   }

@@ -1,5 +1,6 @@
 // No format has circles. Drawing tools write a point with a radius, and our own exports a rim with its centre beside it.
-import { metersBetween, wrapBearing } from "../../../geo/geodesic.js";
+import { metersBetween } from "../../../geo/geodesic.js";
+import { wrapHeading } from "../../../math.js";
 import { kindOf, outlineOf } from "../../../geo/shape.js";
 import { parseDecimal } from "../../../tables/cells.js";
 import { LENGTH_UNITS } from "../../../units/units.js";
@@ -18,7 +19,7 @@ const UNITS = Object.entries({
 export const isRadiusKey = (key) => RADIUS_KEY.test(key);
 
 function circleOf(center, radiusM, values) {
-  const bearings = PART_CIRCLE_FIELDS.map((key) => wrapBearing(parseDecimal(values.get(key) ?? "")));
+  const bearings = PART_CIRCLE_FIELDS.map((key) => wrapHeading(parseDecimal(values.get(key) ?? "")));
   const isPart = bearings.every(Number.isFinite) && bearings[0] !== bearings[1];
   const circle = { kind: "circle", points: [center], radiusM, ...(isPart && { bearings }) };
   return kindOf(circle).isWhole(circle) ? circle : null;

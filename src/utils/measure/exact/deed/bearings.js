@@ -1,5 +1,5 @@
 // Finds a direction in plain wording (see wording.js).
-import { wrapBearing } from "../../../geo/geodesic.js";
+import { wrapHeading } from "../../../math.js";
 import { plainWording } from "./wording.js";
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
@@ -18,10 +18,10 @@ function degreesOf(...parts) {
 
 function inQuadrant(northSouth, eastWest, degrees) {
   const east = /^[el]/.test(eastWest) ? degrees : -degrees;
-  return degrees <= 90 ? wrapBearing(northSouth[0] === "n" ? east : 180 - east) : NaN;
+  return degrees <= 90 ? wrapHeading(northSouth[0] === "n" ? east : 180 - east) : NaN;
 }
 
-const azimuth = (degrees) => (degrees <= 360 ? wrapBearing(degrees) : NaN);
+const azimuth = (degrees) => (degrees <= 360 ? wrapHeading(degrees) : NaN);
 
 export const QUADRANT = new RegExp(
   String.raw`(?<![a-z])${NORTH_SOUTH}[., -]*${LOOSE_ANGLE}[., -]*${EAST_WEST}(?![a-z])\.?`,
@@ -34,12 +34,18 @@ const NOTATIONS = [
     ([d, m, s, northSouth, eastWest]) => inQuadrant(northSouth, eastWest, degreesOf(d, m, s)),
   ],
   [
+    new RegExp(String.raw`(?<![a-z])([ns])([ewo])[ :]*${MARKED_ANGLE}`),
+    ([northSouth, eastWest, ...parts]) => inQuadrant(northSouth, eastWest, degreesOf(...parts)),
+  ],
+  [
     new RegExp(String.raw`${START}${MARKED_ANGLE} (east|west) of (north|south)`),
     ([d, m, s, eastWest, northSouth]) => inQuadrant(northSouth, eastWest, degreesOf(d, m, s)),
   ],
   // A quadrant bearing that lacks a letter must not pass for an azimuth, nor must the angle of a turn.
   [
-    new RegExp(String.raw`(?<![a-z])${NORTH_SOUTH}[. ]*\d+ ?°|°[\d'". ]*(?:w|east|west|left|right)\b|angle (?:of )?\d`),
+    new RegExp(
+      String.raw`(?<![a-z])${NORTH_SOUTH}[. ]*\d+ ?°|°[\d'". ]*(?:w|east|west|left|right)\b|angle (?:of )?\d|^[ns][ewo] ?\d`,
+    ),
     () => NaN,
   ],
   [new RegExp(START + MARKED_ANGLE), (parts) => azimuth(degreesOf(...parts))],

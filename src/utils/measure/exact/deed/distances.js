@@ -23,8 +23,23 @@ const LENGTH = new RegExp(
   String.raw`(?<![\d.,/]|\b(?:an?|the|said) )${AMOUNT}(?:(?:,? and |,? ?|-)${AMOUNT}(?! iron| pipe| rebar))?`,
 );
 const BARE = new RegExp(String.raw`^[,;: -]*(?:(?:for )?(?:a )?dist[a-z.:=]* (?:of )?)?(${NUMBER})[.,; ]*(?:$|to )`);
-// A line may pass a marker on its way, and then gives its whole length last.
-const WHOLE = /\b(?:in all|total(?: distance)?)\b|\bcontinuing\b(?=.*\d)/;
+const ANY_AMOUNT = AMOUNT.replace(/\((?!\?)/g, "(?:");
+const SIDEWAYS = new RegExp(
+  String.raw`${ANY_AMOUNT} (?:distant |(?:north|south|east|west)[a-z]* )?(?:from|of|wide|in width|right[ -]of[ -]way|road|easement)\b`,
+  "g",
+);
+const PASSED = new RegExp(String.raw`\bat (?:a distance of )?${ANY_AMOUNT}`, "g");
+
+/** `text` from where a line's own length is told: not how far it lies from something else, or where it passes a marker. */
+function ownLengths(text) {
+  const beside = text.replace(SIDEWAYS, (amount, at) =>
+    /^[,;: -]*(?:for )?(?:a distance of )?$/.test(text.slice(0, at)) && /from$/.test(amount) ? amount : "",
+  );
+  const unpassed = beside.replace(PASSED, "");
+  const whole = unpassed.slice(Math.max(0, unpassed.search(/\b(?:in all|total)\b/)));
+  const stated = whole.slice(Math.max(0, whole.search(/\bdistance of\b/)));
+  return [stated, unpassed].find((own) => LENGTH.test(own)) ?? "";
+}
 
 const unitOf = (name) => NAMES.find(([, pattern]) => pattern.test(name))[0];
 
@@ -45,12 +60,12 @@ export function unitIn(text) {
   return found ? unitOf(found[2]) : null;
 }
 
-/** The first length in `text`, as `parseSize` gives it, or null. A number alone is in `unit`. */
-export function findDistance(text, { unit, decimalMark }) {
+/** The length that a call gives, as { value } or { error }, or null. A number alone is in `unit`. */
+export function findDistance(spaced, { unit, decimalMark }) {
+  const text = spaced.replace(/^([,;: -]*\d{1,3}) (?=\d{3}\b)/, "$1");
   const bare = BARE.exec(text);
   if (bare) return sizeOf(bare[1], unit, decimalMark);
-  const isPassing = /\b(?:pass(?:ing)?|at \d)/.test(text) || /\bin all\b|\btotal\b/.test(text);
-  const found = (isPassing && LENGTH.exec(text.slice(Math.max(0, text.search(WHOLE))))) || LENGTH.exec(text);
+  const found = LENGTH.exec(ownLengths(text));
   if (!found) return null;
   const [, digits, name, restDigits, restName] = found;
   const size = sizeOf(digits, unitOf(name), decimalMark);

@@ -6,6 +6,7 @@ import { plainWording } from "./wording.js";
 
 export const MAX_CALLS = 500;
 const LONGEST_TEXT = 100_000;
+const LONGEST_PHRASE = 3000;
 const LONGEST_CALL_M = 100_000;
 
 const THENCE = /\b(?:th[ea]nce|then|th\.|deste,? segue|da[ií],? segue|de all[ií])(?![a-z])[, ]*/;
@@ -71,21 +72,19 @@ function readCurve(phrase, style) {
   return { bearing: found.bearing, meters, curve: { radiusM, isRight: Boolean(hand[1]), isMajor } };
 }
 
+const UP_TO_CURVE = /\bto (?:a|an|the) (?:point|beginning) o[fn] (?:a |an |the )?(?:[a-z-]+ )?(?:curv|arc).*/;
+const CURVE = /\b(?:curve|arc)\b.*\b(?:radius|chord)\b|\bradius\b.*\b(?:arc|chord)\b/;
+// Where a call ends, its marker may have a size.
+const END_MARKER = /\bto (?:a|an|the) (?!.*\b(?:in all|total|distance of)\b).*/;
+
 function readCall(phrase, style) {
-  const line = phrase.replace(/\bto (?:a|an|the) (?:point|beginning) of (?:a )?(?:[a-z-]+ )?curv.*/, "");
-  if (
-    /\b(?:curve|arc)\b.*\b(?:radius|chord)\b|\bradius\b.*\b(?:arc|chord)\b/.test(line) &&
-    !/^[^,]*\d.* to an? .*curve/.test(line)
-  )
-    return readCurve(line, style);
-  const found = findBearing(
-    /\d/.test(line.replace(ASIDE, "")) && findBearing(line.replace(ASIDE, "")) ? line.replace(ASIDE, "") : line,
-  );
+  const line = phrase.replace(UP_TO_CURVE, "");
+  if (CURVE.test(line)) return readCurve(line, style);
+  const [own] = line.split(ASIDE);
+  // "Being" may also come before the call itself, as in "along the fence, being N 5° E".
+  const found = findBearing(own) ?? (/\bbears?\b/.test(line) ? null : findBearing(line));
   if (!(found?.bearing >= 0)) return { problem: "bearing" };
-  const lengthAfter = findDistance(
-    found.after.replace(/\bto (?:a|an|the) (?!.*\b(?:in all|total|distance of)\b).*/, "to "),
-    style,
-  );
+  const lengthAfter = findDistance(found.after.replace(END_MARKER, "to "), style);
   const { value, error } = lengthAfter ?? findDistance(found.before, style) ?? findDistance(found.after, style) ?? {};
   if (error === "ambiguous") return { problem: "ambiguous" };
   return value > 0 && value <= LONGEST_CALL_M ? { bearing: found.bearing, meters: value } : { problem: "distance" };
@@ -103,7 +102,8 @@ function decimalMarkIn(text) {
  */
 export function readDeed(text, { unit, decimalMark }) {
   const phrases = text.length > LONGEST_TEXT ? null : phrasesOf(text);
-  if (!phrases || phrases.length > MAX_CALLS) return { problem: "tooMany" };
+  if (!phrases || phrases.length > MAX_CALLS || phrases.some(({ length }) => length > LONGEST_PHRASE))
+    return { problem: "tooMany" };
   const units = phrases.map((phrase) => unitIn(findBearing(phrase)?.after ?? ""));
   const style = { unit: units.find(Boolean) ?? unit, decimalMark: decimalMarkIn(text) ?? decimalMark };
   let [ties, calls] = [[], []];

@@ -31,6 +31,10 @@ const withDigits = (text) =>
     )
     .replace(IN_WORDS, numberOf)
     .replace(PART, (_all, count, part) => `${count === "a" ? 1 : count}/${PARTS[part]}`)
+    .replace(
+      /(?<!\d |and )\b(\d)\/(\d) (?:of )?(?:a )?(?=mile|chain|rod\b)/g,
+      (_all, over, under) => `${over / under} `,
+    )
     .replace(/\b(\d+)(?: and |[ -])(\d+)\/(\d+)(?:ths?)?/g, (all, whole, over, under) =>
       Number(over) < Number(under) ? Number((Number(whole) + over / under).toFixed(6)) : all,
     );

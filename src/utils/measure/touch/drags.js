@@ -6,17 +6,23 @@
 // points) are only drawn, `faults` are the [from, to] of edges that cross, and `replaces` names the labels now stale.
 // Its `angle` is in degrees.
 // Its `trail`, if any, holds lists of lines that will not change again, and any `labels` stand in for those of the edges.
-import { bearingBetween, pointBetween } from "../../geo/geodesic.js";
+import { pointBetween } from "../../geo/geodesic.js";
+import { planeAround } from "../../geo/plane.js";
 import { kindOf, ringsOf } from "../../geo/shape.js";
-import { wrapLng } from "../../geo/viewport.js";
+import { RADIANS } from "../../math.js";
 import { activePoints, addAt, insertCorner, moveHandle, pointOf } from "../drawing.js";
 import { faultyLines, figuresOf, neighborsOf, watchFigures } from "../figures.js";
 import { edgeKey } from "../overlay/labelLayout.js";
 import { createAligner } from "./aligning.js";
+import { cross, dot } from "./vectors.js";
 
 export const EMPTY_PREVIEW = { edges: [], lines: [], faults: [], replaces: [] };
 
-const angleAt = (tip, a, b) => Math.abs(wrapLng(bearingBetween(tip, a) - bearingBetween(tip, b)));
+// The plane that touches the ground at the tip has the true angle there, and is quicker than two geodesics.
+function angleAt(tip, ...ends) {
+  const [a, b] = ends.map(planeAround([tip]));
+  return Math.abs(Math.atan2(cross(a, b), dot(a, b))) / RADIANS;
+}
 
 /** Gives a function from a corner's place to the angle there, or at the end of a line, to the angle at the bend before. */
 function watchAngle(drawing, corner, neighbors) {

@@ -26,15 +26,16 @@ export default function MoveRows({ pivotIndex, note }) {
   return (
     <>
       <HintStrip tone="premium" text={t("measure.move.hint")} className="rounded-button py-1" {...note} />
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row gap-1.5">
         <Button
           title={t("measure.move.turnBy")}
           icon="refresh"
           tone="neutral"
-          className="grow"
+          mostTextScale={1.1}
+          className="flex-1"
           onPress={() => setIsTyping(true)}
         />
-        <Button title={t("measure.done")} tone="neutral" className="grow" onPress={stopTool} />
+        <Button title={t("measure.done")} tone="neutral" mostTextScale={1.1} onPress={stopTool} />
       </View>
       <EntryModal
         isVisible={isTyping}

@@ -41,7 +41,7 @@ export default function CornersModal({ mapRef, ...dialog }) {
     <FieldsModal
       title={t("measure.tools.corners")}
       icon="clipboard-outline"
-      fields={[{ name: "list", label: t("saved.details.corners"), placeholder: EXAMPLE, multiline: true }]}
+      fields={[{ name: "list", label: t("saved.details.corners"), placeholder: EXAMPLE, multiline: true, rows: 5 }]}
       actionTitle={t("measure.paste.draw")}
       renderBelow={renderBelow}
       onSubmit={handleSubmit}

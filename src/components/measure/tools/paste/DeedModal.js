@@ -19,7 +19,7 @@ export default function DeedModal({ mapRef, ...dialog }) {
   const tapped = useDrawingStore((state) => state.present.points[0]);
   const read = useDeedReading();
   const fields = [
-    { name: "deed", label: t("measure.deed.label"), placeholder: EXAMPLE, multiline: true },
+    { name: "deed", label: t("measure.deed.label"), placeholder: EXAMPLE, multiline: true, rows: 5 },
     {
       name: "start",
       label: t("measure.deed.start"),

@@ -41,18 +41,19 @@ export default function RectangleRows({ mapRef, tapped }) {
         className="rounded-button py-1"
         text={t(first ? "measure.rectangle.opposite" : "measure.rectangle.first")}
       />
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row gap-1.5">
         <Button
           title={t("measure.rectangle.type")}
           icon="keypad-outline"
-          className="grow-[3]"
+          mostTextScale={1.1}
+          className="flex-1"
           onPress={() => setIsTyping(true)}
         />
-        <Button title={t("common.cancel")} tone="neutral" className="grow" onPress={stopTool} />
+        <Button title={t("common.cancel")} tone="neutral" mostTextScale={1.1} onPress={stopTool} />
       </View>
       <FieldsModal
         isVisible={isTyping}
-        title={t("measure.tools.rectangle")}
+        title={t("measure.rectangle.type")}
         icon="square-outline"
         fields={fields}
         onSubmit={handleSubmit}

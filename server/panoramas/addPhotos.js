@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
-import { wrapHeading } from "../../src/utils/gps/heading.js";
+import { wrapHeading } from "../../src/utils/math.js";
 import { UserError } from "../UserError.js";
 import { createPanoramas, DATABASE_FILE } from "./database.js";
 import { readPhotoTags } from "./photoTags.js";

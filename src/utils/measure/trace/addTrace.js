@@ -2,9 +2,11 @@
 import { closeLoop } from "../../geo/closeLoop.js";
 import { measureOutline, metersBetween } from "../../geo/geodesic.js";
 import { flatMapAround, gapBetween } from "../../geo/plane.js";
+import { barePoint } from "../../geo/point.js";
 import { clamp } from "../../math.js";
 import { activePoints, addPoints, isPolygon, roomIn } from "../drawing.js";
 import { thinPoints } from "../thinning.js";
+import { straighten } from "../walk/straighten.js";
 
 // In screen points.
 const TOLERANCE = { finest: 0.3, usual: 1, coarsest: 4 };
@@ -61,11 +63,19 @@ function roomFor(drawing, line) {
   return Math.min(room, Math.max(ROOM_SHARE.atLeast, Math.floor(room * ROOM_SHARE[isOpen ? "open" : "closed"])));
 }
 
+/** Corners that lie on a curve would each cut a sliver off it. Fewer than four cannot be placed to make up for that. */
+function keepingGround(line, { toleranceM, maxCount }) {
+  if (maxCount < 4) return thinPoints(line, { toleranceM, maxCount });
+  const loose = line.map((point) => ({ ...point, slackM: toleranceM }));
+  return straighten(loose, { maxCount }).map(barePoint);
+}
+
 export function addTrace(drawing, track, pixelM) {
   if (track.length === 0) return drawing;
   const { line: whole, shake } = steadied(track, pixelM);
   const line = isPolygon(drawing) ? fitted(whole, activePoints(drawing)) : whole;
   const steady = isPolygon(drawing) ? toleranceFor([...activePoints(drawing), ...line], pixelM) : TOLERANCE.usual;
   const toleranceM = clamp(shake, steady, TOLERANCE.coarsest) * pixelM;
-  return addPoints(drawing, thinPoints(line, { toleranceM, maxCount: roomFor(drawing, line) }));
+  const maxCount = roomFor(drawing, line);
+  return addPoints(drawing, (isPolygon(drawing) ? keepingGround : thinPoints)(line, { toleranceM, maxCount }));
 }

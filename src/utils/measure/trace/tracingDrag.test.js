@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { SAMPLE_ORIGIN, squareAt } from "../../../../test/sampleMeasurements";
+import { measureOutline } from "../../geo/geodesic.js";
 import { flatMapAround } from "../../geo/plane.js";
 import { beginCutOut, drawingOf, emptyDrawing } from "../drawing.js";
 import { figuresOf } from "../figures.js";
@@ -50,6 +51,17 @@ test.each([1, 2, 4])("a lake traced in halves by a finger that shakes %d points 
     expect(whole.points.slice(0, half.points.length)).toEqual(half.points);
     expect(whole.points.length).toBeLessThan(100);
     expectArea(whole, Math.PI * 150 * 200, 0.02);
+  }
+});
+
+test.each([
+  [150, 12],
+  [50, 40],
+  [25, 20],
+])("a quick, shaky stroke round a pond of %d by %d points loses no ground", (width, height) => {
+  for (let seed = 0; seed < 5; seed++) {
+    const track = oval({ width, height, to: 375, shakes: shakesOf(seed, 1) }).filter((_point, step) => step % 5 === 0);
+    expectArea(trace(emptyDrawing("area"), track).drawing, measureOutline(track.slice(0, 72), true).areaM2, 0.015);
   }
 });
 

@@ -58,6 +58,17 @@ test("the rows of release 1.0 move once, whole, even after a move that was cut s
   assert.equal(await control(page, /^Fence/).count(), 0);
 });
 
+test("the browser is asked to keep the data once there is work to keep, and not before", async () => {
+  const countAsks = () => (navigator.storage.persist = async () => (window.askCount = (window.askCount ?? 0) + 1));
+  const page = await suite.open({ records: PREMIUM_RECORDS, prepare: (own) => own.addInitScript(countAsks) });
+  await importFile(page, "parcels.geojson", parcels(2));
+  await control(page, /^Save 2/).waitFor();
+  assert.equal(await page.evaluate(() => window.askCount), undefined);
+  await tapControl(page, /^Save 2/);
+  await control(page, "Actions for Parcel 1").waitFor();
+  assert.equal(await page.evaluate(() => window.askCount), 1);
+});
+
 function parcels(count) {
   const ring = Array.from({ length: 100 }, (_, step) => pointAt(SAMPLE_ORIGIN, step * 3.6, 40 + (step % 3)));
   const features = Array.from({ length: count }, (_, number) => {

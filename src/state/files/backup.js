@@ -25,13 +25,21 @@ export async function shareBackup() {
   });
 }
 
-/** Reads a picked backup, storing nothing. `conflictCount` counts the measurements that are here in another version. */
+/** Reads a picked backup, storing nothing. `conflictCount` counts the records that are here in another version. */
 export async function openBackup(file) {
   const { readBackup } = await loadCodec();
   const backup = await readBackup(await readFileBytes(file, MAX_BACKUP_MB), FORMATS);
   const { measurements } = useMeasurementsStore.getState();
   const { added, conflictCount } = planMerge(measurements, backup.lists.measurements, "device");
-  return { ...backup, conflictCount, hasNewMeasurements: added.length > 0 };
+  const otherCounts = Object.entries(BACKUP_PARTS).map(
+    ([name, { list, plan }]) => plan?.(list(), backup.lists[name]).conflictCount ?? 0,
+  );
+  return {
+    ...backup,
+    conflictCount: otherCounts.reduce((sum, count) => sum + count, conflictCount),
+    hasNewMeasurements: added.length > 0,
+    hasChangedMeasurements: conflictCount > 0,
+  };
 }
 
 /**

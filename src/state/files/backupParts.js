@@ -4,6 +4,7 @@ import { RATE_FORMAT } from "../../utils/quantities/rate";
 import { FAVORITE_FORMAT } from "../../utils/saved/favorite";
 import { defineFormat, TEXT } from "../../utils/saved/format";
 import { GROUP_FORMAT } from "../../utils/saved/group";
+import { planRecords } from "../../utils/saved/mergeRecords";
 import { OWN_UNIT_FORMAT } from "../../utils/units/ownUnit";
 import { restoreRates, useRatesStore } from "../quantities/ratesStore";
 import { OWN_WEBCAM_FORMAT } from "../../utils/webcams/ownWebcam";
@@ -18,6 +19,7 @@ import { GRID_CHOICE_FORMAT, listGridChoices, restoreGridChoices } from "./gridC
 /**
  * By the list's name in the file, in the order of restoring. `key` is where it is stored, `list()` gives its records,
  * and `restore(records, { keep })` resolves to those that it wrote. `countKey` words how many a backup has.
+ * `plan(list, records)` counts, as `conflictCount`, the small records that are here in another version.
  */
 export const BACKUP_PARTS = {
   gridChoices: {
@@ -33,6 +35,7 @@ export const BACKUP_PARTS = {
     format: OWN_UNIT_FORMAT,
     list: () => useOwnUnitsStore.getState().ownUnits,
     restore: restoreOwnUnits,
+    plan: planRecords,
     icon: "resize-outline",
     countKey: "files.backup.ownUnits",
   },
@@ -41,6 +44,7 @@ export const BACKUP_PARTS = {
     format: RATE_FORMAT,
     list: () => useRatesStore.getState().rates,
     restore: restoreRates,
+    plan: planRecords,
     icon: "calculator-outline",
     countKey: "files.backup.rates",
   },
@@ -49,6 +53,7 @@ export const BACKUP_PARTS = {
     format: GROUP_FORMAT,
     list: () => useGroupsStore.getState().groups,
     restore: restoreGroups,
+    plan: planRecords,
     icon: "folder-outline",
     countKey: "files.backup.groups",
   },
@@ -57,6 +62,7 @@ export const BACKUP_PARTS = {
     format: FAVORITE_FORMAT,
     list: () => useFavoritesStore.getState().favorites,
     restore: restoreFavorites,
+    plan: planRecords,
     icon: "heart-outline",
     countKey: "files.backup.favorites",
   },

@@ -8,7 +8,7 @@ const store = createRecordStore("rate", RATE_FORMAT, "rates");
 export const useRatesStore = store.useStore;
 export const loadRates = store.load;
 export const saveRate = store.save;
-export const restoreRates = store.addMissing;
+export const restoreRates = store.restore;
 
 /** Shapes and groups keep the id, and so have the rate again after an undo or a restore. Resolves to `undo()`. */
 export const removeRate = ({ id }) => store.remove([id]);

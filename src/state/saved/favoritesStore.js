@@ -35,5 +35,5 @@ export function editFavorites(ids, changes) {
   return store.put((favorites) => favorites.filter(({ id }) => wanted.has(id)).map((own) => withChanges(own, changes)));
 }
 
-/** Adds those of a backup's favorites that are not here yet, and resolves to them. */
-export const restoreFavorites = (records) => store.put((favorites) => newPlaces(favorites, records));
+/** A place that is a favorite already, under another id, is not added again. */
+export const restoreFavorites = (records, options) => store.restore(records, options, newPlaces);

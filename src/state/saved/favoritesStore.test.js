@@ -1,5 +1,5 @@
 import { resetStores } from "zustand";
-import { addFavorites, loadFavorites, restoreFavorites, useFavoritesStore } from "./favoritesStore";
+import { addFavorites, editFavorites, loadFavorites, restoreFavorites, useFavoritesStore } from "./favoritesStore";
 
 const CAFE = { name: "Café", lat: 1, lng: 2, placeId: "n1" };
 const addFavorite = async (place) => (await addFavorites([place]))[0];
@@ -19,4 +19,15 @@ test("a backup adds what is missing, and nothing the second time", async () => {
   expect(await restoreFavorites(backup)).toMatchObject([{ name: "Farm" }]);
   expect(await restoreFavorites(backup)).toEqual([]);
   expect(names()).toEqual(["Café", "Farm"]);
+});
+
+test.each([
+  ["both", ["Old well", "Well"]],
+  ["backup", ["Well"]],
+])("a favorite renamed since the backup is not passed over when keeping %s", async (keep, expected) => {
+  const backedUp = await addFavorite({ name: "Well", lat: 1, lng: 2 });
+  await editFavorites([backedUp.id], { name: "Old well" });
+  await restoreFavorites([backedUp], { keep });
+  expect(await restoreFavorites([backedUp], { keep })).toEqual([]);
+  expect(names().sort()).toEqual(expected);
 });

@@ -89,10 +89,9 @@ export async function removeGroup(id, { withMembers }) {
   return () => Promise.all(undos.map((undo) => undo()));
 }
 
-/** Adds those of a backup's groups that are not here yet, and resolves to them. */
-export const restoreGroups = (records) =>
-  store.put((groups) => {
-    const ids = new Set(idsOf(groups));
+/** A backup's group whose name is taken gets a number. */
+export const restoreGroups = (records, options) =>
+  store.restore(records, options, (groups, missing) => {
     const claim = namerFor(groups);
-    return records.filter(({ id }) => !ids.has(id) && ids.add(id)).map((own) => ({ ...own, name: claim(own.name) }));
+    return missing.map((own) => ({ ...own, name: claim(own.name) }));
   });

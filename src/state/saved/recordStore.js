@@ -3,6 +3,7 @@ import { newId } from "../../services/app/ids";
 import { createCollection } from "../../services/storage/collection";
 import { createQueue } from "../../services/storage/queue";
 import { byCreation } from "../../utils/measurements/listing";
+import { planRecords } from "../../utils/saved/mergeRecords";
 
 /**
  * A zustand store of small records, each with an `id` and a `createdAt`, kept under the keys `prefix:id`. Its field
@@ -40,11 +41,14 @@ export function createRecordStore(prefix, format, listName) {
   const save = async (fields) =>
     (await put(() => [{ id: newId(), createdAt: new Date().toISOString(), ...fields }]))[0];
 
-  /** Adds those of a backup's records that are not here yet, and resolves to them. */
-  const addMissing = (records) =>
+  /**
+   * Merges a backup's records in, and resolves to those that it wrote. `keep` is as in `planRecords`, and
+   * `admit(list, missing)` gives what to store of those that are not here yet.
+   */
+  const restore = (records, { keep } = {}, admit = (_own, missing) => missing) =>
     put((own) => {
-      const ids = new Set(own.map(({ id }) => id));
-      return records.filter(({ id }) => !ids.has(id) && ids.add(id));
+      const { missing, changed } = planRecords(own, records, keep);
+      return [...changed, ...admit([...own, ...changed], missing)];
     });
 
   return {
@@ -52,7 +56,7 @@ export function createRecordStore(prefix, format, listName) {
     list,
     put,
     save,
-    addMissing,
+    restore,
     remove,
     load: () => inTurn(async () => show((await collection.readAll()).records)),
   };

@@ -7,5 +7,5 @@ const store = createRecordStore("ownUnit", OWN_UNIT_FORMAT, "ownUnits");
 export const useOwnUnitsStore = store.useStore;
 export const loadOwnUnits = store.load;
 export const saveOwnUnit = store.save;
-export const restoreOwnUnits = store.addMissing;
+export const restoreOwnUnits = store.restore;
 export const removeOwnUnit = ({ id }) => store.remove([id]);

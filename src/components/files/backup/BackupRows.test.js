@@ -98,6 +98,15 @@ test("an outline that was edited here is asked about, and stays", async () => {
   expect(names()).toEqual(["Edited here", ...ALL_NAMES.slice(1)]);
 });
 
+test("a favorite that was renamed here is asked about, and keeping both needs no Premium", async () => {
+  const [favorite] = VERSION_1.favorites;
+  await openSettings({ [`favorite:${favorite.id}`]: { ...favorite, name: "Renamed here" } });
+  await pick({ ...VERSION_1, measurements: [] });
+  expect(await screen.findByRole("radio", { name: "Keep both" })).toBeChecked();
+  await restore(1);
+  expect(useFavoritesStore.getState().favorites.map(({ name }) => name)).toEqual(["Renamed here", favorite.name]);
+});
+
 test("a free user restores the rest, and the measurements after a purchase", async () => {
   await openSettings();
   await pick();

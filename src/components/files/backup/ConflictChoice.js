@@ -5,7 +5,7 @@ import AppText from "../../common/AppText";
 import Icon from "../../common/Icon";
 import ListRow from "../../common/ListRow";
 
-/** Asks which version to keep of the `count` measurements that differ from the backup's. */
+/** Asks which version to keep of the `count` records that differ from the backup's. */
 export default function ConflictChoice({ count, value, onChange }) {
   const { t } = useTranslation();
   const question = t("files.backup.conflicts", { count });

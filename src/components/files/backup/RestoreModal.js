@@ -25,7 +25,7 @@ export default function RestoreModal({ backup, onDismiss }) {
   const [hasFailed, setHasFailed] = useState(false);
   const [keep, setKeep] = useState("both");
   const hasConflicts = backup.conflictCount > 0;
-  const isGated = !isPremium && (backup.hasNewMeasurements || (hasConflicts && keep === "both"));
+  const isGated = !isPremium && (backup.hasNewMeasurements || (backup.hasChangedMeasurements && keep === "both"));
   const parts = Object.entries(BACKUP_PARTS)
     .filter(([name]) => backup.lists[name].length > 0)
     .reverse();

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import sharp from "sharp";
 import { startCameraServer, writeCameraList } from "../server/testing/cameraServer.js";
+import { sampleFile } from "../server/webcams/samples/cameras.js";
 import { FLIGHT_MS, STAY_MS, STEP_DELAYS_MS } from "../src/utils/webcams/tour.js";
 import { recordUsage } from "./support/globe.js";
 import { countHeld, recordPlayers } from "./support/players.js";
@@ -15,14 +16,9 @@ const DEAD = ["b1", "b4"];
 
 const cameras = await startCameraServer();
 after(() => cameras.close());
-const panorama = await sharp({
-  create: { width: 3200, height: 400, channels: 3, noise: { type: "gaussian", mean: 128, sigma: 30 } },
-})
-  .jpeg()
-  .toBuffer();
-cameras.intercept("wide", (_request, response) =>
-  response.writeHead(200, { "last-modified": new Date().toUTCString() }).end(panorama),
-);
+const panorama = await sharp(sampleFile("peak", "jpg")).resize(3200, 400, { fit: "fill" }).toBuffer();
+const taken = { "last-modified": new Date().toUTCString() };
+cameras.intercept("wide", (_request, response) => response.writeHead(200, taken).end(panorama));
 const RECORDS = [
   ...Array.from({ length: 6 }, (_, n) => cameraRecord(`Bay ${n}`, cameras.streamUrl(`b${n}`), n)),
   cameraRecord("Wide bay", cameras.stillUrl("wide"), 6),

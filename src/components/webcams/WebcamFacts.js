@@ -5,15 +5,15 @@ import LocalTime from "./LocalTime";
 import { useWebcamLabels } from "./useWebcamLabels";
 
 /** A camera's title, place and local time. */
-export default function WebcamFacts({ camera, titleVariant = "strong", lines = 2, children }) {
+export default function WebcamFacts({ camera, titleVariant = "strong", titleLines = 2, children }) {
   const { t } = useTranslation();
   const { place, opens, time, timeIcon } = useWebcamLabels(camera);
   return (
     <View className="flex-1 gap-0.5">
-      <AppText variant={titleVariant} numberOfLines={lines}>
+      <AppText variant={titleVariant} numberOfLines={titleLines}>
         {camera.title}
       </AppText>
-      <AppText variant="caption" numberOfLines={lines}>
+      <AppText variant="caption" numberOfLines={2}>
         {place}
       </AppText>
       {opens && (

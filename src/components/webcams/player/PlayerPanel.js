@@ -21,20 +21,17 @@ export default function PlayerPanel({ queue, isWide, isMuted, isPaused, hasFaile
   const isVideo = camera.media === "video";
   const place = { name: camera.title, lat: camera.lat, lng: camera.lng };
 
-  const credit = Boolean(camera.credit) && (
-    <Credit camera={camera} className={isWide ? "max-w-40 pl-2" : "-mb-3 -mt-1"} />
-  );
+  const credit = Boolean(camera.credit) && <Credit camera={camera} className={isWide ? "w-56 px-3" : "-mb-3 -mt-1"} />;
   const stepButton = (step, icon, label) => (
     <RoundButton icon={icon} label={t(label)} isDisabled={!cameras[index + step]} onPress={() => move(step)} />
   );
   return (
-    <GlassPanel className={isWide ? "flex-row items-center gap-2 pr-2" : undefined}>
+    <GlassPanel className={isWide ? "flex-row items-center pr-2 pt-1" : undefined}>
       <View className={classes("flex-row items-start py-3 pl-4 pr-1", isWide && "flex-1 items-center py-2")}>
-        <WebcamFacts camera={camera} titleVariant={isWide ? "strong" : "section"} lines={isWide ? 1 : 2}>
+        <WebcamFacts camera={camera} titleVariant={isWide ? "strong" : "section"} titleLines={isWide ? 1 : 2}>
           <SunTime camera={camera} />
           {!isWide && credit}
         </WebcamFacts>
-        {isWide && credit}
         {!isOwn(camera) && (
           <RoundButton
             icon={isFavorite ? "heart" : "heart-outline"}
@@ -47,31 +44,34 @@ export default function PlayerPanel({ queue, isWide, isMuted, isPaused, hasFaile
           />
         )}
       </View>
-      <View
-        className={classes("flex-row items-center justify-between", !isWide && "border-t border-divider px-1 py-1.5")}
-      >
-        <RoundButton
-          icon={isMuted ? "volume-mute-outline" : "volume-high"}
-          label={t(isMuted ? "webcams.unmute" : "webcams.mute")}
-          isDisabled={!isVideo}
-          onPress={onToggleMuted}
-        />
-        {stepButton(-1, "play-skip-back", "webcams.previous")}
-        <RoundButton
-          icon={isPaused ? "play" : "pause"}
-          look="filled"
-          label={t(isPaused ? "webcams.play" : "webcams.pause")}
-          isDisabled={!isVideo || hasFailed}
-          onPress={onTogglePaused}
-        />
-        {stepButton(1, "play-skip-forward", "webcams.next")}
-        <RoundButton
-          icon="map-outline"
-          label={t("webcams.showOnMap")}
-          // The map would ask the backend about the spot.
-          isDisabled={isOwn(camera)}
-          onPress={() => navigation.popTo("Tabs", { screen: "Map", params: { place } })}
-        />
+      <View>
+        <View
+          className={classes("flex-row items-center justify-between", !isWide && "border-t border-divider px-1 py-1.5")}
+        >
+          <RoundButton
+            icon={isMuted ? "volume-mute-outline" : "volume-high"}
+            label={t(isMuted ? "webcams.unmute" : "webcams.mute")}
+            isDisabled={!isVideo}
+            onPress={onToggleMuted}
+          />
+          {stepButton(-1, "play-skip-back", "webcams.previous")}
+          <RoundButton
+            icon={isPaused ? "play" : "pause"}
+            look="filled"
+            label={t(isPaused ? "webcams.play" : "webcams.pause")}
+            isDisabled={!isVideo || hasFailed}
+            onPress={onTogglePaused}
+          />
+          {stepButton(1, "play-skip-forward", "webcams.next")}
+          <RoundButton
+            icon="map-outline"
+            label={t("webcams.showOnMap")}
+            // The map would ask the backend about the spot.
+            isDisabled={isOwn(camera)}
+            onPress={() => navigation.popTo("Tabs", { screen: "Map", params: { place } })}
+          />
+        </View>
+        {isWide && credit}
       </View>
     </GlassPanel>
   );

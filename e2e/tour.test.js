@@ -29,7 +29,7 @@ const suite = setUpSuite({ add: [writeCameraList(RECORDS)] });
 function recordTour(waits) {
   const startTimer = window.setTimeout;
   window.setTimeout = (callback, ms, ...values) => startTimer(callback, waits.includes(ms) ? ms / 20 : ms, ...values);
-  const tour = (window.tour = { switches: 0, gaps: 0, mostVideos: 0 });
+  const tour = (window.tour = { switches: 0, gaps: [], mostVideos: 0 });
   let shown;
   (function look() {
     requestAnimationFrame(look);
@@ -39,7 +39,8 @@ function recordTour(waits) {
     shown = new WeakRef(stage);
     const hasPicture =
       stage.querySelector("video")?.readyState >= 2 || stage.querySelector("img[alt$=bay]")?.naturalWidth > 0;
-    if (tour.switches > 0 && !hasPicture) tour.gaps++;
+    if (tour.switches > 0 && !hasPicture)
+      tour.gaps.push(`${stage.innerText} ${stage.querySelector("video")?.readyState}`);
     tour.mostVideos = Math.max(tour.mostVideos, document.querySelectorAll("video").length);
   })();
 }
@@ -66,7 +67,7 @@ test(`a tour of ${SWITCHES} switches passes dead cameras over, always shows a pi
   await tapControl(page, "Start a tour");
   await page.waitForFunction((count) => window.tour.switches >= count, SWITCHES, { timeout: 30_000 + SWITCHES * 8000 });
   const { gaps, mostVideos } = await page.evaluate(() => window.tour);
-  assert.deepEqual({ gaps, mostVideos }, { gaps: 0, mostVideos: 2 });
+  assert.deepEqual({ gaps, mostVideos }, { gaps: [], mostVideos: 2 });
   assert.ok(refusals >= DEAD.length);
 
   await tapControl(page, "Back");

@@ -1,8 +1,9 @@
 import { subsolarPoint } from "../../src/utils/geo/sun.js";
 import { waitFor } from "../../src/utils/webcams/twilight.js";
 
-// While the edge of night crosses an ocean, those whose turn comes next fill the list up to this.
-const FEWEST = 6;
+// While the edge of night crosses an ocean, it has too few for a tour. Those whose turn comes next then fill the list.
+const FEWEST = 2;
+const FILLED = 6;
 
 /** The working cameras among the indexes `matches` where `event` is now, the closest to its moment first. */
 export function atEdgeOfNight(matches, event, { lat, lng, liveUntil }, now) {
@@ -15,5 +16,5 @@ export function atEdgeOfNight(matches, event, { lat, lng, liveUntil }, now) {
   }
   const inOrder = (found) => found.sort((a, b) => a.gap - b.gap).map(({ at }) => at);
   const found = inOrder(present);
-  return found.length >= FEWEST ? found : [...found, ...inOrder(coming)].slice(0, FEWEST);
+  return found.length >= FEWEST ? found : [...found, ...inOrder(coming)].slice(0, FILLED);
 }

@@ -14,6 +14,7 @@ function found(event, lng, { dead = [], lat = lng.map(() => 0) } = {}) {
 
 test("working cameras along the edge of night come in the order of their sunset's nearness", () => {
   assert.deepEqual(found("sunset", [-30, -10, -5, 0, 2, 3, 6, 8, 12, 180], { dead: [2] }), [3, 0, 6, 8, -5, -10]);
+  assert.deepEqual(found("sunset", [100, 0, 3]), [3, 0]);
 });
 
 test("with none there, those whose turn comes next are given, but none where the sun stays down", () => {
@@ -22,10 +23,10 @@ test("with none there, those whose turn comes next are given, but none where the
 
 test("the list takes a sunset or a sunrise, and nothing else", async (t) => {
   const { app, get } = await openApi(t, scratchConfig());
-  const [all, sunsets] = [await get("?sun=sunset"), await get("?sun=sunset&offset=1&limit=2")];
+  const [all, sunsets] = [await get("?sun=sunset"), await get("?sun=sunset&offset=1&limit=1")];
   assert.deepEqual(
     sunsets.map(({ id }) => id),
-    all.slice(1, 3).map(({ id }) => id),
+    all.slice(1, 2).map(({ id }) => id),
   );
   assert.notDeepEqual(
     (await get("?sun=sunrise")).map(({ id }) => id),

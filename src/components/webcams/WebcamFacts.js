@@ -17,7 +17,7 @@ export default function WebcamFacts({ camera, titleVariant = "strong", titleLine
         {place}
       </AppText>
       {opens && (
-        <AppText variant="caption" numberOfLines={lines} className="text-action">
+        <AppText variant="caption" numberOfLines={2} className="text-action">
           {opens}
         </AppText>
       )}

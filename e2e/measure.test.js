@@ -96,12 +96,12 @@ test("figures and the crossing warning follow a drag, and the whole drag is one 
   const fingers = await drawShape(page);
   const area = await readFigure(page, "area");
   await fingers.down(SQUARE[2]);
-  for (const y of [330, 260, 160]) await fingers.move({ x: 150, y });
+  for (const y of [330, 260, 170]) await fingers.move({ x: 150, y });
   await seeText(page, "Edges cross; area may be wrong");
   // The corner is under the finger, and a loupe beside it shows the ground there.
   await eventually(async () => {
     const { x, y, width, height } = await page.getByTestId("crosshair").boundingBox();
-    assert.deepEqual([x + width / 2, y + height / 2].map(Math.round), [150, 160]);
+    assert.deepEqual([x + width / 2, y + height / 2].map(Math.round), [150, 170]);
   });
   await page.getByTestId("loupe").locator("img").waitFor({ state: "attached" });
   assert.notEqual(await readFigure(page, "area"), area);

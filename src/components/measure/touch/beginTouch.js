@@ -12,9 +12,8 @@ import {
 import { noteTap } from "../../../state/app/lastTapStore";
 import { postNotice } from "../../../state/app/noticeStore";
 import { setTappedEdge } from "../../../state/measure/tappedEdgeStore";
-import { labelAt } from "../../../utils/measure/overlay/labelLayout";
 import { addAt, removeCorner } from "../../../utils/measure/drawing";
-import { handleAt, handlesOf, layOutDrawing, targetOf } from "../../../utils/measure/touch/handles";
+import { handleAt, handlesOf, tappedLabel, targetOf } from "../../../utils/measure/touch/handles";
 import { placingDrag, splitEdge, dragForHandle } from "../../../utils/measure/touch/drags";
 import { createSnapper } from "../../../utils/measure/touch/snapping";
 import { isOnCredit } from "../../map/touchProps";
@@ -37,19 +36,14 @@ export function tappedPoint({ neighbors }, spot) {
   return snapped || viewport.unproject(spot);
 }
 
-/** A cut-out's corners go anywhere inside the outline, so labels take no taps while one is drawn. */
-function labelUnder({ labelOptions }, spot) {
-  const drawing = currentDrawing();
-  if (drawing.activeRing > 0 || !useMeasureOptionsStore.getState().showLabels) return null;
-  return labelAt(layOutDrawing(drawing, currentViewport(), labelOptions).labels, spot);
-}
-
 /** `onTap` and `onHold` for bare ground. A drag there is the map's, unless the finger held still first. */
 function onGround(scene, spot, start) {
   const viewport = currentViewport();
   return {
     onTap() {
-      const [point, label] = [tappedPoint(scene, spot), labelUnder(scene, spot)];
+      const point = tappedPoint(scene, spot);
+      const { showLabels } = useMeasureOptionsStore.getState();
+      const label = showLabels && tappedLabel(currentDrawing(), viewport, scene.labelOptions, spot);
       if (!label) return addPoint((drawing) => addAt(drawing, point, viewport));
       noteTap({ pageX: spot.x, pageY: spot.y });
       haptics.light();

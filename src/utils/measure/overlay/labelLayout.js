@@ -35,7 +35,7 @@ const usualSides = ({ outward = 1 }) => [{ side: outward }, { side: -outward }];
 
 /**
  * The places to try: beside the edge's middle, then beside the middle of the part in view. An edge may list its own
- * `sides`, as { side, clearance, isPassive }; a passive label takes no taps.
+ * `sides`, as { side, clearance, isPassive }; see `tappedLabel` for the last.
  */
 function placesFor(edge, size, viewport, scale) {
   const { a, b, sides = usualSides(edge) } = edge;
@@ -81,10 +81,7 @@ export function labelEdges(edges, viewport, { textOf, avoid = [], scale = 1 }) {
 export function labelAt(labels, spot) {
   const gapTo = ({ x, y, width, height }) =>
     Math.max(Math.abs(spot.x - x) - width / 2, Math.abs(spot.y - y) - height / 2);
-  return (
-    labels.filter((label) => !label.isPassive && gapTo(label) <= TAP_SLACK).sort((a, b) => gapTo(a) - gapTo(b))[0] ??
-    null
-  );
+  return labels.filter((label) => gapTo(label) <= TAP_SLACK).sort((a, b) => gapTo(a) - gapTo(b))[0] ?? null;
 }
 
 /** As `labelEdges`, for a whole shape. */

@@ -1,11 +1,15 @@
 // What a finger can take hold of. Each kind of shape gives its own handles, as { type, ring, index, x, y }.
 import { gapBetween } from "../../geo/plane.js";
 import { kindOf } from "../../geo/shape.js";
+import { addAt } from "../drawing.js";
+import { figuresOf } from "../figures.js";
 import { cornerNumbers } from "../overlay/cornerNumbers.js";
-import { labelEdges } from "../overlay/labelLayout.js";
+import { labelAt, labelEdges } from "../overlay/labelLayout.js";
 
 export const GRAB_RADIUS = 22;
 const CLOSING_CLEARANCE = 29;
+// Someone whose last few taps lay this close together will tap among their labels next.
+const [NEWEST_EDGES, CLOSE_STEP] = [3, 60];
 const HANDLE_SIZE = 10;
 // A dot as drawn, and a little more for a finger's aim.
 const DOT_RADIUS = 11;
@@ -24,17 +28,20 @@ function partsOf(drawing, viewport) {
 
 export const handlesOf = (drawing, viewport) => partsOf(drawing, viewport).handles;
 
+// A number is round, so a label may come nearer than its box.
+const roundBox = (box) => ({ ...box, height: 0.75 * box.height });
+
 /**
  * Keeps labels that take taps from where the next corner goes: outside the edge that closes the outline, beside that
- * edge's plus, or right by the last corner.
+ * edge's plus, or among the newest corners.
  */
 function outOfTheWay(edge, drawing) {
   const { ring, index, a, b, outward } = edge;
   const last = drawing.points.length - 1;
-  if (ring > 0 || last === 0 || index < last - 1) return edge;
+  if (ring > 0 || last === 0 || index < last - NEWEST_EDGES) return edge;
   const [outer, inner] = [outward, -outward].map((side) => ({ side, isPassive: true }));
   if (index === last) return { ...edge, sides: [{ side: -outward, clearance: CLOSING_CLEARANCE }, outer, inner] };
-  return gapBetween(a, b) < 2 * GRAB_RADIUS ? { ...edge, sides: [outer, inner] } : edge;
+  return gapBetween(a, b) < CLOSE_STEP ? { ...edge, sides: [outer, inner] } : edge;
 }
 
 /** The handles, labels and corner `numbers` of a drawing at rest, and its `guides`, such as a radius. */
@@ -43,8 +50,19 @@ export function layOutDrawing(drawing, viewport, { avoid = [], ...options }) {
   const boxes = handles.map(({ x, y }) => ({ x, y, width: HANDLE_SIZE, height: HANDLE_SIZE }));
   const numbers = cornerNumbers(handles, options.scale);
   const labelled = edges.map((edge) => outOfTheWay(edge, drawing));
-  const labels = labelEdges(labelled, viewport, { ...options, avoid: [...avoid, ...boxes, ...numbers] });
+  const labels = labelEdges(labelled, viewport, { ...options, avoid: [...avoid, ...boxes, ...numbers.map(roundBox)] });
   return { handles, labels, numbers, guides: edges.filter((edge) => edge.isGuide).map(({ from, to }) => [from, to]) };
+}
+
+/**
+ * The label that a tap at `spot` is meant for, or null. A passive one gives way to a new corner, unless that corner
+ * would spoil the outline. A cut-out's corners go anywhere inside the outline, so then all give way.
+ */
+export function tappedLabel(drawing, viewport, options, spot) {
+  const label = drawing.activeRing === 0 ? labelAt(layOutDrawing(drawing, viewport, options).labels, spot) : null;
+  if (!label?.isPassive) return label;
+  const isSound = (own) => figuresOf(own).problems.length === 0;
+  return isSound(drawing) && !isSound(addAt(drawing, viewport.unproject(spot))) ? label : null;
 }
 
 /** The handle nearest to `spot` within a finger's reach, or null. The reach is square, as a view over it is. */

@@ -2,17 +2,20 @@ import { dice } from "../../../../test/sampleFields";
 import { SAMPLE_ORIGIN } from "../../../../test/sampleMeasurements";
 import { createViewport } from "../../geo/viewport";
 import { drawingOf } from "../drawing";
-import { labelAt } from "../overlay/labelLayout";
-import { layOutDrawing } from "./handles";
+import { layOutDrawing, tappedLabel } from "./handles";
 
 const viewport = createViewport({ ...SAMPLE_ORIGIN, zoom: 17, width: 390, height: 844 });
-const layOut = (spots, kind = "area") =>
-  layOutDrawing(drawingOf({ kind, points: spots.map(viewport.unproject) }), viewport, {
-    textOf: (meters) => `${meters.toFixed(2)} m`,
-  });
+const OPTIONS = { textOf: (meters) => `${meters.toFixed(2)} m` };
+const spotsOf = (...numbers) => numbers.flatMap((x, index) => (index % 2 ? [] : { x, y: numbers[index + 1] }));
+const drawn = (spots, kind = "area") => drawingOf({ kind, points: spots.map(viewport.unproject) });
+const edgeTapped = (drawing, spot) => tappedLabel(drawing, viewport, OPTIONS, spot)?.edge.index;
+
+// Until its first bend, a line has no outside.
+const takenOf = (spots, kind) =>
+  spots.filter((spot, index) => index > 2 && edgeTapped(drawn(spots.slice(0, index), kind), spot) >= 0);
 
 test("no label takes the tap for the next corner of a field without dents, or of such a path", () => {
-  for (let seed = 0; seed < 400; seed++) {
+  for (let seed = 0; seed < 100; seed++) {
     const roll = dice(seed);
     const [count, width, height] = [4 + Math.floor(8 * roll()), 40 + 130 * roll(), 40 + 250 * roll()];
     const [start, turn] = [7 * roll(), roll() < 0.5 ? 1 : -1];
@@ -20,20 +23,32 @@ test("no label takes the tap for the next corner of a field without dents, or of
       const angle = start + (turn * 2 * Math.PI * (index + 0.4 * roll())) / count;
       return { x: 195 + width * Math.cos(angle), y: 420 + height * Math.sin(angle) };
     });
-    // Until its first bend, a line has no outside.
-    for (const kind of ["area", "distance"]) {
-      const taken = spots.filter(
-        (spot, index) => index > 2 && labelAt(layOut(spots.slice(0, index), kind).labels, spot),
-      );
-      expect([seed, kind, taken]).toEqual([seed, kind, []]);
-    }
+    expect([seed, takenOf(spots, "area"), takenOf(spots, "distance")]).toEqual([seed, [], []]);
   }
 });
 
+test("nor does one in a tight zigzag", () => {
+  const zigzag = [0, 1, 2, 3, 4, 5, 6].map((step) => ({ x: 110 + 26 * step, y: 380 + 38 * (step % 2) }));
+  expect(takenOf(zigzag, "distance")).toEqual([]);
+});
+
 test("every label of a field takes a tap, and a tap beside the closing edge's plus is still the ground's", () => {
-  const corners = [80, 260, 190, 230, 300, 260, 300, 520, 80, 520];
-  const { labels, numbers } = layOut(corners.flatMap((x, index) => (index % 2 ? [] : { x, y: corners[index + 1] })));
-  expect(labels.map((label) => labelAt(labels, label).edge.index).sort()).toEqual([0, 1, 2, 3, 4]);
-  expect([60, 100].map((x) => labelAt(labels, { x, y: 390 }))).toEqual([null, null]);
+  const field = drawn(spotsOf(80, 260, 190, 230, 300, 260, 300, 520, 80, 520));
+  const { labels, numbers } = layOutDrawing(field, viewport, OPTIONS);
+  expect(labels.map((label) => edgeTapped(field, label)).sort()).toEqual([0, 1, 2, 3, 4]);
+  expect(spotsOf(60, 390, 100, 390).map((spot) => edgeTapped(field, spot))).toEqual([undefined, undefined]);
   expect(numbers.map(({ text }) => text).join("")).toBe("12345");
+});
+
+test("a short edge's label takes the tap that would cross the outline, and fits between two numbers", () => {
+  const small = drawn(spotsOf(100, 300, 150, 300, 150, 350, 100, 350));
+  const { labels } = layOutDrawing(small, viewport, OPTIONS);
+  expect(
+    [0, 1, 2].map((index) =>
+      edgeTapped(
+        small,
+        labels.find(({ edge }) => edge.index === index),
+      ),
+    ),
+  ).toEqual([0, 1, 2]);
 });

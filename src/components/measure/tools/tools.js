@@ -19,15 +19,7 @@
 import { editDrawing } from "../../../state/measure/drawingStore";
 import { finishWalk, startWalk } from "../../../state/measure/walkStore";
 import { kindOf } from "../../../utils/geo/shape";
-import {
-  activePoints,
-  beginCutOut,
-  endCutOut,
-  isComplete,
-  isPolygon,
-  MAX_CORNERS,
-  roomIn,
-} from "../../../utils/measure/drawing";
+import { beginCutOut, endCutOut, isComplete, isPolygon, roomIn } from "../../../utils/measure/drawing";
 import { COMBINE_TOOLS, splitTool } from "../divide/divideTools";
 import PositionRows from "../gps/PositionRows";
 import WalkRows from "../gps/WalkRows";
@@ -71,8 +63,8 @@ export const TOOLS = [
     name: "walk",
     icon: "walk-outline",
     isOffered: hasCorners,
-    // A walk makes its own room among the corners of a full outline.
-    canUse: (drawing) => hasRoom(drawing) || activePoints(drawing).length === MAX_CORNERS,
+    // A walked outline is not held to the limit on corners.
+    canUse: (drawing) => hasRoom(drawing) || isPolygon(drawing),
     needsLocation: true,
     start: startWalk,
     stop: finishWalk,

@@ -13,6 +13,8 @@ import { legsOf } from "./walk.js";
 // Someone who comes back to a place stands about this near to it.
 const SAME_PLACE_M = 3;
 const IN_LINE_M = 0.05;
+// Fitting the limit on corners may change the perimeter by this much.
+const FITTING_SHARE = 0.01;
 const UNTANGLING_SHARES = [0.6, 1.5, 2.2, 3.3, 5];
 
 const pin = (point) => ({ ...point, isPinned: true });
@@ -81,14 +83,13 @@ function ringOf(line) {
   const { slackM, accuracyM } = line.at(-1);
   // A slow drift hardly shows from fix to fix, yet carries the end of a round far from its start.
   const apartM = clamp(1.3 * accuracyM, 2 * slackM, 8 * slackM);
-  let ring = untangled(closeLoop(line, apartM).map((point) => ({ slackM, ...point })));
-  // To fit the limit, what was drawn before gives way too, and at last the ends of gaps.
-  for (const staysPut of [({ isPinned, isDrawn }) => isPinned && !isDrawn, () => false]) {
-    if (ring.length <= MAX_CORNERS) break;
-    const freed = ring.map((point) => ({ ...point, slackM, isPinned: staysPut(point) }));
-    ring = straighten(freed, { isClosed: true, share: 0.01, maxCount: MAX_CORNERS });
-  }
-  return ring;
+  const ring = untangled(closeLoop(line, apartM).map((point) => ({ slackM, ...point })));
+  if (ring.length <= MAX_CORNERS) return ring;
+  // What was drawn before gives way too. A boundary that needs more corners keeps them, as an imported one does.
+  const freed = ring.map((point) => ({ ...point, slackM, isPinned: point.isPinned && !point.isDrawn }));
+  const fitted = straighten(freed, { isClosed: true, share: 0.01, maxCount: MAX_CORNERS });
+  const change = measureOutline(fitted, true).lengthM / measureOutline(ring, true).lengthM - 1;
+  return Math.abs(change) <= FITTING_SHARE ? fitted : ring;
 }
 
 /** Fixes that wander round one place get nowhere, and enclose next to nothing. */

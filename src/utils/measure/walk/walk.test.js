@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { along, dice, drifting, fixesAt, ground, route, shoelace } from "../../../../test/walks.js";
+import { closeLoop } from "../../geo/closeLoop.js";
 import { measureOutline, metersBetween } from "../../geo/geodesic.js";
 import { planeAround } from "../../geo/plane.js";
 import { measureShape } from "../../geo/shape.js";
@@ -178,7 +179,7 @@ test.each([
   expect(unrecordedEdges(drawing)).toEqual([]);
 });
 
-test("a winding shore keeps its area within the limit on corners, also over two goes", () => {
+test("a winding shore keeps its area and its length, past the limit on corners, also over two goes", () => {
   const shore = Array.from({ length: 3000 }, (_, step) => {
     const [turn, radius] = [(step / 3000) * 2 * Math.PI, 400 + 12 * Math.sin((step / 3000) * 80 * Math.PI)];
     return [radius * Math.cos(turn), radius * Math.sin(turn)];
@@ -186,7 +187,7 @@ test("a winding shore keeps its area within the limit on corners, also over two 
   const places = along([...shore, shore[0]], STEP_M);
   const first = walked("area", fixesAt(places.slice(0, 1500)));
   const drawing = withWalk(first, record(fixesAt(places.slice(1500))));
-  expect([first.points.length, drawing.points.length]).toEqual([100, 100]);
+  expectWithin(measureShape(drawing).lengthM, measureOutline(shore.map(ground), true).lengthM, 0.02);
   expectWithin(measureShape(drawing).areaM2, shoelace(shore), 0.001);
 });
 
@@ -202,5 +203,8 @@ const root = process.env.REAL_DATA_DIR;
   const places = hike.map(planeAround(hike)).map(({ x, y }) => [x, y]);
   expectWithin(lengthOf(fixesAt(places, { accuracyM: 10, everyS: 6 })), lengthM, 0.03);
   expectWithin(lengthOf(fixesAt(along(places, STEP_M), { accuracyM: 20 })), lengthM, 0.03);
+  // It comes and goes by one path, which is no part of the boundary.
+  const boundaryM = measureOutline(closeLoop(hike), true).lengthM;
+  expectWithin(measureShape(walked("area", fixesAt(along(places, STEP_M)))).lengthM, boundaryM, 0.01);
   expectWithin(lengthOf(fixesAt(drifting(along(places, STEP_M), { noiseM: 2 }))), lengthM, 0.03);
 });

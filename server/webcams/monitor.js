@@ -5,7 +5,7 @@ import { buildCatalogue } from "./catalogue.js";
 import { createChecker } from "./checker/checker.js";
 import { createHostWatch } from "./checker/hostWatch.js";
 import { createRoutine } from "./checker/routine.js";
-import { doubted, isFromTheFuture, NEVER_CHECKED } from "./checker/verdicts.js";
+import { doubted, isFromTheFuture, liveUntil, NEVER_CHECKED, withdrawn } from "./checker/verdicts.js";
 import { createWishQueues } from "./checker/wishes.js";
 import { each, runAtOnce, runInSlices } from "./slices.js";
 import { createStatusLink } from "./statusLink.js";
@@ -37,24 +37,28 @@ export function openMonitor(config, { pause, onDamaged, onProblem, ...clientOpti
     link.addCheck(id, check);
   }
 
-  function doubtHosts(hosts) {
+  function withdrawHosts(hosts, now) {
     for (const { id, host, check } of catalogue.cameras)
-      if (check?.isLive && check.doubtedAt === null && hosts.has(host)) record(id, doubted(check, Date.now()));
+      if (check && liveUntil(check) > now && hosts.has(host)) record(id, withdrawn(check, now));
+  }
+
+  // When a live camera turns out to be unreachable, the others on its host may be too.
+  function doubtHost(host, now) {
+    if (Math.abs(now - (hostAlarms.get(host) ?? -Infinity)) < HOST_ALARM_MS) return;
+    hostAlarms.set(host, now);
+    for (const { id, host: other, check } of catalogue.cameras)
+      if (other === host && check?.isLive && check.doubtedAt === null) record(id, doubted(check, now));
   }
 
   function onResult({ id, host, check: previous }, check, { isHostDown }) {
     record(id, check);
-    if (!isHostDown || !previous?.isLive || check.isLive) return;
-    // When a live camera turns out to be unreachable, the others on its host may be too.
-    if (Math.abs(check.triedAt - (hostAlarms.get(host) ?? -Infinity)) < HOST_ALARM_MS) return;
-    hostAlarms.set(host, check.triedAt);
-    doubtHosts(new Set([host]));
+    if (isHostDown && previous?.isLive && !check.isLive) doubtHost(host, check.triedAt);
   }
 
   const checker = createChecker({ client, pause, onResult, getCameras: () => catalogue.cameras });
   const stepWishes = createWishQueues(checker);
   const stepRoutine = createRoutine(checker, client.budget);
-  const hostWatch = createHostWatch(client, doubtHosts);
+  const hostWatch = createHostWatch(client, withdrawHosts);
 
   function* build(sources, job) {
     job.catalogue = yield* buildCatalogue(sources, config, onDamaged);

@@ -1,5 +1,5 @@
-// Finds hosts that have gone down, between the checks of their cameras. A round that fails starts the minute of doubt,
-// so with the caches in between, no label outlasts its host by two minutes.
+// Finds hosts that have gone down, between the checks of their cameras. With a round, a cache and the app's own
+// refresh added up, no label outlasts its host by two minutes.
 import PQueue from "p-queue";
 import { SHARE } from "../../net/budget.js";
 
@@ -17,7 +17,7 @@ function hostsOnAir({ cameras, columns: { liveUntil, isVideo } }, withStills, no
   return addresses;
 }
 
-/** `onDown(hosts)` gets a Set of those that take no connection. */
+/** `onDown(hosts, now)` gets a Set of those that take no connection. */
 export function createHostWatch(client, onDown) {
   const [queue, asked, down] = [new PQueue({ concurrency: AT_ONCE }), new Set(), new Set()];
   let [roundAt, visitedAt] = [-Infinity, -Infinity];
@@ -30,7 +30,7 @@ export function createHostWatch(client, onDown) {
 
   return {
     step(catalogue, hasVisitor, now) {
-      if (down.size > 0) onDown(down);
+      if (down.size > 0) onDown(down, now);
       down.clear();
       const wasVisited = Math.abs(now - visitedAt) < VISIT_MS;
       if (hasVisitor) visitedAt = now;

@@ -43,6 +43,9 @@ export const isCurrent = (check, now) =>
 /** A live result that must be confirmed now, or lapse. */
 export const doubted = (check, now) => ({ ...check, doubtedAt: now, nextAt: Math.max(check.holdUntil, now) });
 
+/** A live result that is no longer shown, unless it is confirmed. */
+export const withdrawn = (check, now) => ({ ...doubted(check, now), doubtedAt: now - DOUBT_MS });
+
 /** The clock was set back since this result, so its age is unknown. */
 export const isFromTheFuture = (check, now) => check.triedAt > now + CLOCK_SLACK_MS;
 

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
+import fs from "node:fs";
 import http from "node:http";
 import { after, before, test } from "node:test";
 import { SAMPLE_ORIGIN } from "../test/sampleMeasurements.js";
@@ -8,6 +9,7 @@ import { drawShape, readFigure } from "./support/measure.js";
 import { eventually, setUpSuite } from "./support/suite.js";
 
 const suite = setUpSuite();
+const PAGES = "assets/generated/pages";
 
 // Stands before the backend, so that the line can be cut and a new version released.
 const site = { isDown: false, release: "first" };
@@ -49,19 +51,25 @@ test("after one visit the app can be installed, and reloads and measures with no
   site.isDown = true;
   await page.context().setOffline(true);
   assert.equal(await releaseAfterReload(page), "first");
+  const pages = fs
+    .readdirSync(new URL(`../dist/web/${PAGES}`, import.meta.url))
+    .filter((name) => name.endsWith(".html"));
+  for (const name of pages) assert.ok(await page.evaluate(async (url) => (await fetch(url)).ok, `/${PAGES}/${name}`));
   await drawShape(page);
   assert.ok((await readFigure(page, "Area")) > 0);
 });
 
 test("a new version takes over at a reload, but not from under another tab", async () => {
   const page = await visit();
-  const other = await page.context().newPage();
-  await other.goto(page.url());
   site.release = "second";
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
   await eventually(async () =>
     assert.ok(await page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting)),
   );
+  const other = await page.context().newPage();
+  await other.goto(page.url());
+  await other.getByRole("tablist").waitFor();
+  assert.equal(await other.locator("html").getAttribute("data-release"), "first");
   assert.equal(await releaseAfterReload(page), "first");
 
   await other.close();

@@ -7,7 +7,9 @@ import { NavigationRoute, registerRoute } from "workbox-routing";
 // enough. While another tab is open, the old version stays: that tab may still ask for its code.
 async function openApp(options) {
   const { waiting } = self.registration;
-  const isOnlyTab = waiting && (await self.clients.matchAll()).filter(isTab).length <= 1;
+  // A tab that is only now opening is not yet among the clients, so the one that is counted would be another.
+  const isReload = ["no-cache", "reload"].includes(options.request.cache);
+  const isOnlyTab = waiting && isReload && (await self.clients.matchAll()).filter(isTab).length <= 1;
   if (!isOnlyTab) return createHandlerBoundToURL("index.html")(options);
   waiting.postMessage("takeOver");
   return new Response("", { headers: { "content-type": "text/html", refresh: "0" } });

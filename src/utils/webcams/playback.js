@@ -5,6 +5,8 @@ export const PROOF_S = 120;
 // A line is slow when one answer takes this long. A first picture takes several answers in a row.
 const SLOW_ANSWER_MS = 1000;
 const ANSWERS_PER_PICTURE = 6;
+// On a thin line a playlist comes at once, and no player tells of a first segment until it is whole.
+const FIRST_SEGMENT_MS = 45_000;
 // A larger step between two reports is a jump to the live edge.
 const LONGEST_STEP_S = 2;
 
@@ -29,6 +31,8 @@ export function createPlayback(onChange) {
   let lastCheck;
   let isConfirmed = false;
   let isRefuted = false;
+  // When the camera answered this device, during the present attempt.
+  let answeredAt;
   let stallTimer;
   let giveUpTimer;
   let giveUpAt = 0;
@@ -64,7 +68,7 @@ export function createPlayback(onChange) {
 
   function connect(phase) {
     stop();
-    [lastTime, lastBuffered] = [undefined, 0];
+    [lastTime, lastBuffered, answeredAt] = [undefined, 0, undefined];
     playedS = 0;
     giveUpIn(GIVE_UP_MS);
     set({ phase, attempt: ++attempts, hasFrame: false });
@@ -91,10 +95,21 @@ export function createPlayback(onChange) {
     if (state.phase === "buffering") set({ phase: "slow" });
   }
 
-  function reportAnswer(delayMs) {
-    if (delayMs < SLOW_ANSWER_MS || !isWaiting(state)) return;
-    waitLonger(GIVE_UP_MS + ANSWERS_PER_PICTURE * delayMs);
+  function blameLine(waitMs) {
+    if (!isWaiting(state)) return;
+    waitLonger(waitMs);
     if (state.phase !== "offline") set({ phase: "slow" });
+  }
+
+  // A camera that answers this device, and that the backend has just seen live, is not what holds the picture up.
+  function awaitFirstSegment() {
+    if (isConfirmed && answeredAt && playedS === 0) blameLine(answeredAt + FIRST_SEGMENT_MS - Date.now());
+  }
+
+  function reportAnswer(delayMs) {
+    answeredAt = Date.now();
+    if (delayMs >= SLOW_ANSWER_MS) blameLine(GIVE_UP_MS + ANSWERS_PER_PICTURE * delayMs);
+    awaitFirstSegment();
   }
 
   // The first answer tells of a check from before, since which the camera may have frozen. Only a later check counts.
@@ -106,6 +121,7 @@ export function createPlayback(onChange) {
     isConfirmed = status === "live";
     // The offline message stays until the picture moves, so that a failed try does not make it flicker.
     if (isConfirmed && state.phase === "offline" && state.attempt === null) connect("offline");
+    awaitFirstSegment();
   }
 
   function pause() {

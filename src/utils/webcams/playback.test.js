@@ -132,6 +132,17 @@ test("a camera that answers slowly is waited for, and one that answers at once w
   expect(state.phase).toBe("offline");
 });
 
+test("a first segment on a thin line is waited for, once the backend has seen the stream advance", () => {
+  playback.open();
+  playback.reportAnswer(200);
+  playback.reportVerdict({ status: "live", checkedAt: "second" });
+  jest.advanceTimersByTime(30_000);
+  expect(state.phase).toBe("slow");
+  playback.reportVerdict({ status: "live", checkedAt: "third" });
+  jest.advanceTimersByTime(15_000);
+  expect(state.phase).toBe("offline");
+});
+
 test("a stall is a slow connection for as long as data arrives", () => {
   play(1);
   for (let buffered = 2; buffered < 7; buffered++) {

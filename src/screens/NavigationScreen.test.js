@@ -7,6 +7,7 @@ import { longPressMap } from "react-native-maps";
 import { launchApp, press } from "../../test/launchApp";
 import { backendUrl } from "../services/backend/client";
 import { readRecord, writeRecord } from "../services/storage/records";
+import { useLocationStore } from "../state/gps/locationStore";
 import { pointAt } from "../utils/geo/geodesic";
 
 const HERE = { lat: 42.5, lng: 1.52 };
@@ -117,6 +118,11 @@ test("a lost signal is said until the next fix", async () => {
   expect(screen.getByText("—")).toBeOnTheScreen();
   await moveTo(HERE);
   expect(screen.queryByText(/^GPS signal lost/)).toBeNull();
+
+  // Time in another app drops the last fix.
+  await act(async () => useLocationStore.setState({ fix: null }));
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.getByText(/^GPS signal lost/)).toBeOnTheScreen();
 });
 
 test("a road that ends short says so before and at arrival", async () => {

@@ -26,7 +26,7 @@ export default function ManeuverBanner({ session, progress: { step, toStepM }, e
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
   const isOnline = useNetworkStore((state) => state.isOnline);
   const hasArrived = session.state === "arrived";
-  const isLost = useLocationStore((state) => state.isLost) && !hasArrived;
+  const isLost = useLocationStore((state) => state.isLost) && session.position !== null && !hasArrived;
   const distance = isLost ? "—" : format.travel(toStepM, lengthUnit);
   const [icon, angle] = SIGNS[hasArrived ? "arrive" : step.maneuver] ?? ["arrow-up", 0];
   const failure = [!isOnline && t("common.offline"), t("directions.rerouteFailed")].filter(Boolean).join(" · ");

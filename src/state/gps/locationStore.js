@@ -8,7 +8,7 @@ import { useIsInForeground } from "../app/useIsInForeground";
  * `permission` is null until read, then "granted", "denied", "undetermined", or "off" while the device's location is.
  * `isApproximate` says that only a position good to some kilometres was granted.
  * `fix` is the latest { lat, lng, accuracyM, altitudeM, speedMps, course, timestamp }, or null.
- * `isLost` says that no fix has followed it in time, as in a tunnel.
+ * `isLost` says that no fix has come in time, as in a tunnel.
  */
 export const useLocationStore = create(() => ({ permission: null, isApproximate: false, fix: null, isLost: false }));
 
@@ -40,7 +40,7 @@ function startWatching() {
   if (Date.now() - stoppedAt > LEFTOVER_FIX_MS) useLocationStore.setState({ fix: null, isLost: false });
   stopWatching = watchPosition(
     (fix) => useLocationStore.setState({ fix, isLost: false }),
-    () => useLocationStore.setState(({ fix }) => ({ isLost: fix !== null })),
+    () => useLocationStore.setState({ isLost: true }),
   );
 }
 

@@ -13,19 +13,29 @@ const FAMOUS_WEIGHT = 100_000;
 const chordTo = ({ x, y, z }, at, vector) =>
   Math.sqrt((x[at] - vector.x) ** 2 + (y[at] - vector.y) ** 2 + (z[at] - vector.z) ** 2);
 
+function firstInReach({ x, y, z }, at, groups) {
+  for (let index = 0; index < groups.length; index++) {
+    const { vector } = groups[index];
+    if (x[at] * vector.x + y[at] * vector.y + z[at] * vector.z >= 1 - REACH ** 2 / 2) return groups[index];
+  }
+  return null;
+}
+
 /** For each of `places`, the `candidates` that no earlier one has: those in a country, or within reach of a point. */
 function shareOut(columns, candidates, places) {
   const groups = places.map((place) => ({ place, vector: vectorOf(place), matches: [] }));
   const inCountry = places[0].kind === "country" ? groups[0] : null;
   const country = inCountry ? columns.countryCodes.indexOf(places[0].countryCode) : -1;
-  const byLatitude = Array.from({ length: 181 }, (_, band) =>
-    groups.filter((group) => group !== inCountry && Math.abs(group.place.lat + 89.5 - band) <= 0.5 + REACH_DEGREES),
-  );
+  const byLatitude = Array.from({ length: 181 }, () => []);
+  for (const group of groups.slice(inCountry ? 1 : 0)) {
+    const bands = [-REACH_DEGREES, REACH_DEGREES].map((step) => Math.floor(group.place.lat + step + 90));
+    for (const band of new Set(bands)) byLatitude[band]?.push(group);
+  }
   for (let step = 0; step < candidates.length; step++) {
     const at = candidates[step];
     const near = byLatitude[Math.floor(columns.lat[at] + 90)];
-    if (columns.country[at] === country) inCountry.matches.push(at);
-    else if (near.length > 0) near.find(({ vector }) => chordTo(columns, at, vector) <= REACH)?.matches.push(at);
+    const group = columns.country[at] === country ? inCountry : firstInReach(columns, at, near);
+    group?.matches.push(at);
   }
   return groups.map(({ place, matches }) => ({
     place,

@@ -28,7 +28,7 @@ test("a dragged corner snaps onto a saved field's edge, unless the switch is off
   const spots = [
     { x: 60, y: 300 },
     { x: 60, y: 450 },
-    { x: 130, y: 320 },
+    { x: 130, y: 380 },
   ];
   async function gapAfterDrag(name) {
     const fingers = await drawShape(page, spots);

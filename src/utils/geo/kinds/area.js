@@ -21,5 +21,5 @@ export const area = {
   geometry: ({ points, holes }) => ({ points, ...(holes?.length > 0 && { holes }), radiusM: null }),
   sizes,
   pin: (shape, middle) => pointInside(ringsOf(shape), middle),
-  nextStep: ({ points }) => ["firstCorner", "nextCorner", "nextOrLength"][points.length] ?? "adjust",
+  nextStep: ({ points }) => ["firstCorner", "nextCorner", "nextCorner", "nextOrLength"][points.length] ?? "adjust",
 };

@@ -1,7 +1,7 @@
 // What a finger can take hold of. Each kind of shape gives its own handles, as { type, ring, index, x, y }.
 import { gapBetween } from "../../geo/plane.js";
 import { kindOf } from "../../geo/shape.js";
-import { addAt } from "../drawing.js";
+import { addAt, isComplete } from "../drawing.js";
 import { figuresOf } from "../figures.js";
 import { cornerNumbers } from "../overlay/cornerNumbers.js";
 import { labelAt, labelEdges } from "../overlay/labelLayout.js";
@@ -40,6 +40,8 @@ function outOfTheWay(edge, drawing) {
   const last = drawing.points.length - 1;
   if (ring > 0 || last === 0 || index < last - NEWEST_EDGES) return edge;
   const [outer, inner] = [outward, -outward].map((side) => ({ side, isPassive: true }));
+  // The third corner of an area may go anywhere.
+  if (!isComplete(drawing)) return { ...edge, sides: [outer, inner] };
   if (index === last) return { ...edge, sides: [{ side: -outward, clearance: CLOSING_CLEARANCE }, outer, inner] };
   return gapBetween(a, b) < CLOSE_STEP ? { ...edge, sides: [outer, inner] } : edge;
 }

@@ -27,6 +27,12 @@ test("no label takes the tap for the next corner of a field without dents, or of
   }
 });
 
+test("nor does one take the tap for a triangle's third corner", () => {
+  const begun = drawn(spotsOf(60, 300, 60, 450));
+  const [label] = layOutDrawing(begun, viewport, OPTIONS).labels;
+  expect([edgeTapped(begun, label), edgeTapped(begun, { x: 130, y: 380 })]).toEqual([undefined, undefined]);
+});
+
 test("nor does one in a tight zigzag", () => {
   const zigzag = [0, 1, 2, 3, 4, 5, 6].map((step) => ({ x: 110 + 26 * step, y: 380 + 38 * (step % 2) }));
   expect(takenOf(zigzag, "distance")).toEqual([]);

@@ -19,7 +19,14 @@ export default {
   // The benchmark's peers have a package of their own, which the tests do not install.
   ignoreIssues: { "bench/**": ["unlisted"], "app.config.js": ["unlisted"] },
   // Read by path, or linked into the phone builds by Expo.
-  ignoreDependencies: ["expo-dev-client", "maplibre-gl", "three-globe", "world-atlas"],
+  ignoreDependencies: [
+    // server/fonts reads these by path.
+    /^@expo-google-fonts\/noto-/,
+    "expo-dev-client",
+    "maplibre-gl",
+    "three-globe",
+    "world-atlas",
+  ],
   ignoreUnresolved: ["babel-jest"],
   // A twin may give one function under two names.
   exclude: ["duplicates"],

@@ -1,4 +1,4 @@
-export const MAP_TEXT = { fontSize: 11, leading: 14, padding: 3 };
+const MAP_TEXT = { fontSize: 11, leading: 14, padding: 3 };
 
 // Widths of Inter SemiBold in ems, rounded up, since text on a screen cannot be measured before it is drawn.
 const WIDTHS = [

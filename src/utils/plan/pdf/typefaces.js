@@ -11,7 +11,7 @@ const PIECE = /[\u0900-\u097f][\u0900-\u097f\u200c\u200d]*|[^][\u0300-\u036f]*/g
 const NO_SUCH_LETTER = "□";
 
 /** The parts of a text that are never split. */
-export const piecesOf = (text) =>
+const piecesOf = (text) =>
   text
     .normalize()
     .replace(/[\0-\x1f\x7f]/g, " ")

@@ -1,4 +1,5 @@
 // Where a table keeps its shapes: whole in one column, or a corner a row.
+import { parseAmount } from "../../../tables/cells.js";
 import { foldText } from "../../../text/foldText.js";
 import { isNote } from "./remarks.js";
 import { rateShapeCell } from "./shapeCells.js";
@@ -18,8 +19,8 @@ const AXES = [
   },
   {
     isGrid: true,
-    x: namesOf("easting eastings rechtswert ostwert"),
-    y: namesOf("northing northings hochwert nordwert"),
+    x: namesOf("easting eastings rechtswert ostwert rechts rw sağa"),
+    y: namesOf("northing northings hochwert nordwert hoch hw yukarı"),
   },
   { hasPlainAxes: true, x: namesOf("x х"), y: namesOf("y у") },
   { x: namesOf("e east ost est este leste oost"), y: namesOf("n north nord norte noord") },
@@ -58,6 +59,21 @@ function shapeHeader(rows) {
   return { index, shapeAt, isNote, score: 1000 * best + (isWhole ? 500 : 0) + width };
 }
 
+const MAX_TWIN_COLUMNS = 255;
+const X_LETTER = /[xх]/g;
+const OTHER_PAIR = /min|max|cent|sigma|delta|std|err|acc|offset|^d.$/;
+
+/** Offices add any word to X and Y, as in "X_L93" or "Współrzędna X". Two names that differ only there are axes. */
+function twinHeader(cells, index, rows) {
+  const names = cells.slice(0, MAX_TWIN_COLUMNS).map((cell) => foldText(cell.slice(0, 80)));
+  const asY = (name) => name.replace(X_LETTER, (letter) => (letter === "x" ? "y" : "у"));
+  const twinOf = (name) => (asY(name) === name || OTHER_PAIR.test(name) ? -1 : names.indexOf(asY(name)));
+  const holdsNumbers = (at) => rows.slice(index + 1).some((row) => parseAmount(row[at] ?? "") > -Infinity);
+  const xAt = names.findIndex((name, at) => twinOf(name) >= 0 && holdsNumbers(at));
+  if (xAt < 0) return null;
+  return { index, isNote, score: 500 + filledCount(cells), xAt, yAt: twinOf(names[xAt]), hasPlainAxes: true };
+}
+
 function cornerHeader(cells, index, rows) {
   const names = cells.map(axisName);
   const placeOf = (wanted) => names.findIndex((name) => wanted.includes(name));
@@ -80,6 +96,6 @@ function cornerHeader(cells, index, rows) {
 
 /** For rows.js: a header with `shapeAt`, or with `xAt` and `yAt`, which are the same where one cell holds both. */
 export function findMapHeader(rows) {
-  const headers = [shapeHeader(rows), ...rows.map(cornerHeader)].filter(Boolean);
+  const headers = [shapeHeader(rows), ...rows.map(cornerHeader), ...rows.map(twinHeader)].filter(Boolean);
   return headers.sort((a, b) => b.score - a.score)[0] ?? null;
 }

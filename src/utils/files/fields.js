@@ -1,9 +1,12 @@
 import { KIND_NAMES, kindOf } from "../geo/shape.js";
 
 export const PART_CIRCLE_FIELDS = ["start_deg", "end_deg"];
+const PARCEL_PART_FIELDS = ["part_no", "part_count", "others_m2"];
+/** A table has columns for these only where a shape needs them. */
+export const RARE_FIELDS = [...PART_CIRCLE_FIELDS, ...PARCEL_PART_FIELDS];
 
 /** What every export says about a measurement, beside its name and notes. Sizes are in m and m². */
-export const FIELDS = ["kind", "area_m2", "length_m", "radius_m", "center_lat", "center_lng", ...PART_CIRCLE_FIELDS];
+export const FIELDS = ["kind", "area_m2", "length_m", "radius_m", "center_lat", "center_lng", ...RARE_FIELDS];
 
 const toMillimeters = (size) => Math.round(size * 1000) / 1000;
 
@@ -16,11 +19,25 @@ export const withPoints = (measurements, points = []) => [
   ...points.map((point) => ({ name: point.name, notes: "", group: point.group, point })),
 ];
 
+const partFieldsOf = ({ number, count, otherPartsM2 }) => ({
+  part_no: number,
+  part_count: count,
+  others_m2: toMillimeters(otherPartsM2),
+});
+
+/** The `part` that a Map of an export's fields gives, if it gives one. */
+export function statedPart(values) {
+  const [number, count, otherPartsM2] = PARCEL_PART_FIELDS.map((key) => Number(values.get(key)));
+  const isSound = number >= 1 && count >= number && otherPartsM2 >= 0 && Number.isFinite(count + otherPartsM2);
+  return isSound ? { number, count, otherPartsM2 } : undefined;
+}
+
 const shapeFieldsOf = (measurement) => ({
   kind: measurement.kind,
   ...(kindOf(measurement).hasArea && { area_m2: toMillimeters(measurement.areaM2) }),
   length_m: toMillimeters(measurement.lengthM),
   ...kindOf(measurement).fields(measurement),
+  ...(measurement.part && partFieldsOf(measurement.part)),
 });
 
 /** The `FIELDS` that apply to a record. */

@@ -1,5 +1,6 @@
 import { adoptShape } from "../../measurements/measurement.js";
 import { findTextProblems, fitName, MAX_NAME_LENGTH } from "../../measurements/names.js";
+import { statedPart } from "../fields.js";
 import { FileRefusal, MAX_FILE_MB, refuseAbove, refuseTooMany } from "../refusal.js";
 import { declareAreas } from "./labels/declaredAreas.js";
 import { columnsOf, labelsOf } from "./labels/labels.js";
@@ -73,6 +74,8 @@ export function createCollector({ fileName, createId, linesAsAreas, nameColumn, 
       yield;
     }
     numberParts(parts);
+    const part = parts.length === 1 && statedPart(labels.values);
+    if (part) parts[0].part = part;
     if (parts.length > 0) parcels.push({ parts, attributes: labels.attributes });
   }
 

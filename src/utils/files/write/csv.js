@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { kindOf } from "../../geo/shape.js";
-import { attributeKeysOf, attributesOf, FIELDS, fieldsOf, PART_CIRCLE_FIELDS, withPoints } from "../fields.js";
+import { attributeKeysOf, attributesOf, FIELDS, fieldsOf, RARE_FIELDS, withPoints } from "../fields.js";
 import { guardCell } from "../spreadsheetText.js";
 import { linesOf, pairsText } from "./rings.js";
 
@@ -37,8 +37,8 @@ export function spreadsheetOf(table, plainWords) {
 export function writeCsv(measurements, { points } = {}) {
   const records = withPoints(measurements, points);
   const keys = attributeKeysOf(records);
-  const hasPartCircle = measurements.some(({ bearings }) => bearings);
-  const fieldKeys = FIELDS.filter((key) => hasPartCircle || !PART_CIRCLE_FIELDS.includes(key));
+  const used = new Set(measurements.flatMap((measurement) => Object.keys(fieldsOf(measurement))));
+  const fieldKeys = FIELDS.filter((key) => used.has(key) || !RARE_FIELDS.includes(key));
   const columns = ["name", ...fieldKeys, "notes"];
   // The outline comes last: a long one overflows a spreadsheet's cell, and must not push the figures aside.
   const fields = [...columns, ...keys.map(guardCell), "WKT"];

@@ -1,4 +1,5 @@
 // Which attribute holds a parcel's declared area, and in what unit. Files seldom say, so the measured areas decide.
+import { compareWithDeclared } from "../../../measurements/declared.js";
 import { parseAmount } from "../../../tables/cells.js";
 import { foldText } from "../../../text/foldText.js";
 import { unitsNamed } from "../../../units/spellings.js";
@@ -10,7 +11,7 @@ const UNNAMED_UNITS = ["km2", "ft2", "m2", "ha", "acre", "are", "dekar"];
 // In a column's name, these are more likely something else.
 const OTHER_WORDS = /^(a|are|areas|ca|da|has|py|sq|squares?|tan|cong|sao|decimals?)$/;
 const AREA_KEY =
-  /area|surf|superf|fl(a|ae)che|gro(ss|ess)e|oppervl|powierz|contenance|pinta|size|alan|vymera|plosh|площ|面積|地積|면적|क्षेत्रफल|dien.?tich/;
+  /^declared|area|surf|superf|fl(a|ae)che|gro(ss|ess)e|oppervl|powierz|contenance|pinta|size|alan|vymera|plosh|площ|面積|地積|면적|क्षेत्रफल|dien.?tich/;
 const DECLARED_KEY = /decl|offic|amtl|regist|legal|deed/;
 // A GIS works this one out itself, often in a projection that stretches it.
 const COMPUTED_KEY = /^(shape|st|geom)\W*_*(st)?area/;
@@ -60,7 +61,7 @@ function likelyUnits(key, cells) {
   return [...new Set([...(inKey.length > 0 ? inKey : UNNAMED_UNITS), ...regional])];
 }
 
-const areaOf = ({ parts }) => parts.reduce((sum, { areaM2 }) => sum + (areaM2 ?? 0), 0);
+const areaOf = ({ parts }) => compareWithDeclared(parts[0]).totalM2;
 
 /** The reading of a column that fits the measured areas best. `error` is the usual factor between them, as a log. */
 function bestReading(key, parcels) {

@@ -7,7 +7,7 @@ import { linesOf } from "../rings.js";
 import { writeDbf } from "./dbf.js";
 import { LINE, POINT, POLYGON, writeShp } from "./shp.js";
 
-const decimalsOf = (key) => (/_m2?$/.test(key) ? 3 : 9);
+const decimalsOf = (key) => (key.startsWith("part_") ? 0 : /_m2?$/.test(key) ? 3 : 9);
 
 function columnsOf(measurements) {
   const column = (key, rows, decimals) => ({ key, decimals, values: rows.map((row) => row[key]) });

@@ -94,3 +94,31 @@ test("GDAL reads our Shapefile with the same shape and text, in WGS84 and in its
     assert.deepEqual(geometry.coordinates.map(toMillimeters), RINGS);
   }
 });
+
+const wktRing = (ring) => `(${ring.map((position) => position.join(" ")).join()})`;
+
+test("a parcel in two parts keeps them, and its declared area, through each format", async () => {
+  const parts = [gridSquare(100), gridSquare(100, 500)].map((ring) => `(${wktRing(ring)})`);
+  const at = folderOf({ "in.csv": `name;declared_ha;wkt\nA;2;"SRID=25832;MULTIPOLYGON(${parts.join()})"\n` });
+  const told = ({ part, declaredAreaM2, attributes }) => [part?.number, part?.count, declaredAreaM2, attributes.length];
+  for (const ending of ["geojson", "kml", "gpx", "csv", "zip"]) {
+    await measure(at("in.csv"), "--to", at(`out.${ending}`));
+    const expected = [1, 2].map((number) => [number, 2, 20_000, 1]);
+    assert.deepEqual((await measure(at(`out.${ending}`))).map(told), expected, ending);
+  }
+});
+
+test("--areas measures a closed line, and its pieces keep the grid", async () => {
+  const at = folderOf({ "in.csv": `name;wkt\nA;"SRID=25832;LINESTRING${wktRing(gridSquare(100))}"\n` });
+  assert.equal((await measure(at("in.csv")))[0].kind, "distance");
+  const halves = await measure(at("in.csv"), "--areas", "--split", "2", "--to", at("out.corners.csv"));
+  assert.deepEqual(
+    halves.map(({ areaM2, grid }) => [Math.round(areaM2 / 100), grid.definition]),
+    Array(2).fill([50, "EPSG:25832"]),
+  );
+  const [{ attributes }] = await measure(at("out.corners.csv"));
+  assert.deepEqual(
+    attributes.map(([key]) => key),
+    ["plot", "kind"],
+  );
+});

@@ -6,6 +6,7 @@ import { isNote, isSumOrRule } from "./remarks.js";
 
 // No plot is this many degrees wide, so such figures are a site's own metres.
 const MAX_PLOT_DEGREES = 2;
+const ROWS_PER_STEP = 100;
 
 const hasDigit = (cell = "") => /\p{Nd}/u.test(cell);
 
@@ -39,17 +40,19 @@ function positionReader({ header: { xAt, yAt, isDegrees, isGrid }, names, rows }
 }
 
 /**
- * The rows of a table of corners, each with its `position`. That is [] for a corner with no figures. Titles, units,
- * sums and notes are left out, and a corner that cannot be read refuses the table.
+ * Returns the rows of a table of corners, each with its `position`. That is [] for a corner with no figures. Titles,
+ * units, sums and notes are left out, and a corner that cannot be read refuses the table. Yields where it may pause.
  */
-export function readCorners(table) {
+export function* readCorners(table) {
   const { header, names, rows } = table;
   const columns = [header.xAt, header.yAt];
   for (const at of columns) checkColumn(table, at);
   const readPosition = positionReader(table);
   const corners = [];
   let heading;
-  for (const { number, cells } of rows.filter((row) => !isSumOrRule(row.cells))) {
+  for (const [index, { number, cells }] of rows.entries()) {
+    if (index % ROWS_PER_STEP === 0) yield;
+    if (isSumOrRule(cells)) continue;
     const position = readPosition(cells);
     const hasFigures = columns.some((at) => hasDigit(cells[at]));
     const isNumbered = cells.some((cell) => /^\p{L}?\d+$/u.test(cell));

@@ -21,11 +21,16 @@ const spelling = (text) =>
 export function groupCorners(corners, columns) {
   const groups = new Map();
   const lasts = columns.map(() => "");
+  let group;
   for (const corner of corners) {
-    columns.forEach(({ at }, index) => (lasts[index] = corner.cells[at] || lasts[index]));
-    const key = lasts.map(spelling).join("\n");
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(corner);
+    const { cells } = corner;
+    if (!group || columns.some(({ at }, index) => cells[at] && cells[at] !== lasts[index])) {
+      columns.forEach(({ at }, index) => (lasts[index] = cells[at] || lasts[index]));
+      const key = lasts.map(spelling).join("\n");
+      if (!groups.has(key)) groups.set(key, []);
+      group = groups.get(key);
+    }
+    group.push(corner);
   }
   return [...groups.values()];
 }

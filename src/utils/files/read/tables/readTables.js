@@ -33,6 +33,10 @@ export function* readTable(table) {
   const features = "shapeAt" in table.header ? shapeRows(table) : readPlots(table);
   let count = 0;
   for (const feature of features) {
+    if (!feature) {
+      yield {};
+      continue;
+    }
     const code =
       systemKey && /^(?:epsg\D*)?(\d{4,6})$/i.exec(feature.attributes.find(([key]) => key === systemKey)?.[1]);
     const system = code ? `EPSG:${code[1]}` : feature.system;

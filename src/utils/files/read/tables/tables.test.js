@@ -184,3 +184,33 @@ test("a table past the limit is refused before it is read", async () => {
 test("a site's own metres never pass for degrees", async () => {
   await expect(read("x,y\n0,0\n50,0\n50,30\n0,30")).rejects.toBeInstanceOf(Error);
 });
+
+test.each([
+  "X_L93;Y_L93",
+  "X Lambert 93;Y Lambert 93",
+  "RD_X;RD_Y",
+  "UTMX;UTMY",
+  "XCOORD;YCOORD",
+  "Współrzędna X;Współrzędna Y",
+  "Координата Х, м;Координата У, м",
+  "X좌표;Y좌표",
+  "Tọa độ X;Tọa độ Y",
+  "RW;HW",
+  "Rechts;Hoch",
+  "Sağa (Y);Yukarı (X)",
+])("reads corners under %s", async (axes) => {
+  const corners = ["500000;5500000", "500100;5500000", "500100;5500100", "500000;5500100"];
+  const text = `Nr;dX;dY;${axes}\n${corners.map((corner, at) => `${at + 1};0,01;0,02;${corner}`).join("\n")}`;
+  const options = { fileName: "Farm.csv", createId: String, grid: { definition: "EPSG:25832" } };
+  const [{ areaM2, points }] = (await inspectMapFile(bytesOf(text), options)).measurements;
+  expect([Math.round(areaM2), points[0].lng.toFixed(5)]).toEqual([10_008, "9.00000"]);
+});
+
+test("a long table of corners offers pauses before its first plot is known", async () => {
+  const plots = Array.from({ length: 400 }, (_, plot) => rows(EAST, (x, y) => `P${plot},${y},${x}`));
+  const shares = [];
+  const pacer = { isDue: () => true, pause: (share) => shares.push(share) };
+  const { features } = await readFeatures(bytesOf(`plot,lat,lon\n${plots.join("\n")}`), pacer);
+  expect(features).toHaveLength(400);
+  expect(shares.length - features.length).toBeGreaterThan(20);
+});

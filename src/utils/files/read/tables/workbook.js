@@ -50,7 +50,11 @@ export function* readWorkbook(bytes, sizes, unpacked) {
   if (!tables.some(Boolean)) throw new FileRefusal("noColumns");
   for (const [index, table] of tables.entries()) {
     if (!table) continue;
-    const items = [...readTable(table)];
+    const items = [];
+    for (const item of readTable(table)) {
+      if (item.feature) items.push(item);
+      yield {};
+    }
     // A sheet for each plot gives the plot its name.
     const name = items.length === 1 && tables.filter(Boolean).length > 1 ? sheets[index].sheet : undefined;
     for (const { feature } of items) yield { feature: { ...feature, name: feature.name ?? name } };

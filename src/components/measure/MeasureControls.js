@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { setMeasureView } from "../../state/measure/measureViewStore";
+import { reportLayout } from "../../state/measure/measureViewStore";
 import NoticeSpot from "../common/NoticeSpot";
 import ControlPanel from "./panel/ControlPanel";
 import MapKey from "./MapKey";
@@ -18,7 +18,7 @@ const COLUMN = "w-full max-w-md self-center px-2";
 const reportHeight =
   (name) =>
   ({ nativeEvent: { layout } }) =>
-    layout.height > 0 && setMeasureView({ [name]: layout.height });
+    layout.height > 0 && reportLayout({ [name]: layout.height });
 
 /** All that floats over the canvas. It lies beside the canvas, not in it, so a tap on a control never adds a point. */
 export default function MeasureControls({ mapRef, saved }) {

@@ -19,6 +19,20 @@ export const useMeasureViewStore = create(() => ({
 
 export const setMeasureView = (changes) => useMeasureViewStore.setState(changes);
 
+let laidOut = null;
+
+/** Sets `size`, `top` or `bottom`. A browser reports them one after another, and each would lay the labels out anew. */
+export function reportLayout(changes) {
+  if (!laidOut) {
+    setTimeout(() => {
+      const all = laidOut;
+      laidOut = null;
+      setMeasureView(all);
+    });
+  }
+  laidOut = { ...laidOut, ...changes };
+}
+
 export function settleViewpoint(viewpoint) {
   setMeasureView({ viewpoint, restingViewpoint: viewpoint });
   rememberViewpoint(viewpoint);

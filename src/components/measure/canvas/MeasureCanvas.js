@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { View } from "react-native";
 import { useDrawing } from "../../../state/measure/drawingStore";
 import { useLocationStore, useLocationUpdates } from "../../../state/gps/locationStore";
-import { setMeasureView, useMeasureViewStore } from "../../../state/measure/measureViewStore";
+import { reportLayout, useMeasureViewStore } from "../../../state/measure/measureViewStore";
 import { useToolStore } from "../../../state/measure/toolStore";
 import { shapeColor } from "../../../theme/shapeColor";
 import { mapShapesOf } from "../../../utils/measure/drawing";
@@ -20,7 +20,7 @@ import { useLabelOptions } from "../overlay/useLabelOptions";
 import { useCanvasViewpoint } from "./useCanvasViewpoint";
 
 // A hidden tab is laid out with no size on the web.
-const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && setMeasureView({ size: layout });
+const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && reportLayout({ size: layout });
 
 /** The map with the drawing on it. `saved` holds the saved `shapes` to draw and those `inView` to snap to. */
 export default function MeasureCanvas({ mapRef, pins, saved }) {

@@ -85,9 +85,9 @@ export async function openBareGlobe(context, { view, cameras = [], insets = { to
   return page;
 }
 
-/** For `addInitScript`: keeps `window.usage` of draw calls, waiting timers and WebGL contexts, in every frame. */
+/** For `addInitScript`: keeps `window.usage` of draw calls, textures' widths, waiting timers and WebGL contexts, in every frame. */
 export function recordUsage() {
-  const usage = (window.usage = { draws: 0, timers: new Set(), contexts: [] });
+  const usage = (window.usage = { draws: 0, textures: [], timers: new Set(), contexts: [] });
   const wrap = (owner, name, wrapper) => {
     const original = owner[name];
     owner[name] = function (...values) {
@@ -95,6 +95,10 @@ export function recordUsage() {
     };
   };
   wrap(WebGL2RenderingContext.prototype, "drawElements", (draw, ...values) => (usage.draws++, draw(...values)));
+  wrap(WebGL2RenderingContext.prototype, "texStorage2D", (store, ...values) => {
+    usage.textures.push(values[3]);
+    store(...values);
+  });
   wrap(HTMLCanvasElement.prototype, "getContext", (get, kind, options) => {
     const context = get(kind, options);
     if (kind === "webgl2" && window !== window.top) window.top.usage.contexts.push(context);

@@ -38,9 +38,8 @@ function recordTour(waits) {
     if (shown && stage !== shown.deref()) tour.switches++;
     shown = new WeakRef(stage);
     const hasPicture =
-      stage.querySelector("video")?.readyState >= 2 || stage.querySelector("img[alt$=bay]")?.naturalWidth > 0;
-    if (tour.switches > 0 && !hasPicture)
-      tour.gaps.push(`${stage.innerText} ${stage.querySelector("video")?.readyState}`);
+      stage.querySelector("video")?.played.length > 0 || stage.querySelector("img[alt$=bay]")?.naturalWidth > 0;
+    if (tour.switches > 0 && !hasPicture) tour.gaps.push(stage.innerText);
     tour.mostVideos = Math.max(tour.mostVideos, document.querySelectorAll("video").length);
   })();
 }

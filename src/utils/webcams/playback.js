@@ -16,6 +16,8 @@ const LONGEST_STEP_S = 2;
  */
 export const BEFORE_PLAYBACK = { phase: "connecting", attempt: null, hasFrame: false };
 
+export const isMoving = (phase) => ["live", "checking", "recording"].includes(phase);
+
 /** Whether a player exists, and waits for its picture. */
 export const isWaiting = ({ phase, attempt }) =>
   attempt !== null && ["connecting", "buffering", "slow", "offline"].includes(phase);

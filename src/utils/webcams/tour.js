@@ -10,7 +10,8 @@ export function nextTourStep({ current, upcoming, outcomes, hasStayed }) {
   if (!upcoming) return "startOver";
   const outcome = outcomes[upcoming.id];
   if (outcome === "failed" || standingOf(upcoming) === "offline") return "skip";
-  if (!outcome) return "giveUp";
+  // A first frame is not enough: a player may drop it again on its way to the live edge.
+  if (outcome !== "showing") return "giveUp";
   return hasStayed || outcomes[current.id] === "failed" ? "advance" : null;
 }
 

@@ -6,6 +6,7 @@ test.each([
   [{ a: "showing", b: "showing" }, false, null],
   [{ a: "showing", b: "showing" }, true, "advance"],
   [{ a: "failed", b: "showing" }, false, "advance"],
+  [{ a: "showing", b: "starting" }, true, "giveUp"],
   [{ a: "showing" }, true, "giveUp"],
   [{ a: "showing", b: "failed" }, false, "skip"],
 ])("with %j, having stayed %s, a tour's step is %s", (outcomes, hasStayed, step) => {

@@ -1,9 +1,20 @@
+import { useContext } from "react";
+import { View } from "react-native";
 import { useOwnWebcam } from "../../../state/webcams/useOwnWebcam";
 import { useFreshWebcam } from "../../../state/webcams/webcamQueries";
 import { isOwn } from "../../../utils/webcams/ownWebcam";
-import Stage from "./Stage";
+import Blur from "./Blur";
+import { StageLayout } from "./stageLayout";
 import StillPage from "./StillPage";
 import VideoPage from "./VideoPage";
+
+function ClosedPage({ camera }) {
+  return (
+    <View className="absolute overflow-hidden" style={useContext(StageLayout).frame}>
+      <Blur camera={camera} />
+    </View>
+  );
+}
 
 function MediaPage(page) {
   return page.camera.media === "still" ? <StillPage {...page} /> : <VideoPage {...page} />;
@@ -21,6 +32,6 @@ function OwnPage(page) {
 
 /** A camera in the pager. Only an open one holds a player; the others show their thumbnail. */
 export default function CameraPage({ isOpen, ...page }) {
-  if (!isOpen) return <Stage camera={page.camera} standing={null} />;
+  if (!isOpen) return <ClosedPage camera={page.camera} />;
   return isOwn(page.camera) ? <OwnPage {...page} /> : <ListedPage {...page} />;
 }

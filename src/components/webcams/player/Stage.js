@@ -1,45 +1,35 @@
-import { Image } from "expo-image";
 import { useContext } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { COLORS } from "../../../theme/tokens";
 import BadgeRow from "../BadgeRow";
 import { useWebcamLabels } from "../useWebcamLabels";
+import Blur from "./Blur";
 import { StageLayout } from "./stageLayout";
 import ZoomFrame from "./ZoomFrame";
 
-const blurOf = ({ thumbnailUrl }, radius, style) => (
-  <Image
-    source={thumbnailUrl}
-    blurRadius={radius}
-    cachePolicy="memory"
-    accessibilityLabel=""
-    style={[StyleSheet.absoluteFill, style]}
-  />
-);
-
 /**
- * One page of the player: the picture (`children`) with its badges, over a soft copy of the thumbnail. A thumbnail is
- * cropped, so it stands in only as a blur, until `hasPicture`. `standing` is what the badge says, unless `badges` do.
+ * One page of the player: the picture (`children`) with its badges, over a soft copy of the thumbnail. That stands in
+ * until `hasPicture`. `standing` is what the badge says, unless `badges` do.
  */
 export default function Stage({
   camera,
   standing,
   badges: ownBadges,
-  isCurrent = false,
-  hasPicture = false,
+  isCurrent,
+  hasPicture,
   aspect,
   message,
   children,
 }) {
   const { frame, room, badgeInset } = useContext(StageLayout);
-  const { badges } = useWebcamLabels(camera, standing ?? "connecting");
+  const { badges } = useWebcamLabels(camera, standing);
   return (
     <View className="flex-1 overflow-hidden bg-space">
       <View className="absolute overflow-hidden" style={frame}>
-        {blurOf(camera, 24, { opacity: 0.4 })}
+        <Blur camera={camera} radius={24} opacity={0.4} />
         <ZoomFrame aspect={aspect} isEnabled={isCurrent && hasPicture && !message}>
           {children}
-          {!hasPicture && blurOf(camera, 6)}
+          {!hasPicture && <Blur camera={camera} />}
         </ZoomFrame>
         <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
           {message && <View className="absolute inset-0 bg-backdrop" />}
@@ -48,9 +38,7 @@ export default function Stage({
               <ActivityIndicator color={COLORS.white} aria-hidden />
             </View>
           )}
-          {standing && !message && (
-            <BadgeRow role="status" badges={ownBadges ?? badges} className="absolute" style={badgeInset} />
-          )}
+          {!message && <BadgeRow role="status" badges={ownBadges ?? badges} className="absolute" style={badgeInset} />}
         </View>
       </View>
       {message && (

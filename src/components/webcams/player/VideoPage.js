@@ -1,4 +1,5 @@
 import { usePlayback } from "../../../state/webcams/usePlayback";
+import { isMoving } from "../../../utils/webcams/playback";
 import OfflineMessage from "./OfflineMessage";
 import Stage from "./Stage";
 import StreamView from "./StreamView";
@@ -16,7 +17,11 @@ export default function VideoPage({
   ...offline
 }) {
   const [{ phase, attempt, hasFrame }, playback] = usePlayback(camera.streamUrl, verdict, isPaused);
-  useReportOutcome(camera.id, phase === "offline" ? "failed" : hasFrame && "showing", onOutcome);
+  useReportOutcome(
+    camera.id,
+    phase === "offline" ? "failed" : isMoving(phase) ? "showing" : hasFrame && "starting",
+    onOutcome,
+  );
 
   function handleRetry() {
     playback.open();

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from "react";
 import { noteOutcome } from "../../../state/webcams/failedWebcamsStore";
 import { withChanges } from "../../../utils/saved/format";
 
-/** `[outcomes, onOutcome]`: by the id of each open camera, "showing" or "failed", and nothing while it is tried. */
+/** `[outcomes, onOutcome]`: by the id of each open camera, "starting" (a first frame), "showing" or "failed", and nothing before that. */
 export function useOutcomes() {
   const [outcomes, setOutcomes] = useState({});
   const onOutcome = useCallback((id, outcome) => {

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo } from "react";
+import { memo, useMemo } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useWebcamsAround } from "../../../state/webcams/webcamQueries";
@@ -27,13 +27,15 @@ const Shelves = memo(function Shelves({ cameras, index, onOpen, onTour }) {
   );
 });
 
-/** What comes next in the queue, and what is near the camera. A switch shows its picture first, and these after. */
-export default function MoreCameras({ queue, onTour }) {
+/** What comes next in the queue and what is near, as seen from the camera `id`. */
+export default function MoreCameras({ queue, id, onTour }) {
+  const found = queue.cameras.findIndex((camera) => camera.id === id);
+  const index = found < 0 ? queue.index : found;
   const startTour = useSteadyCallback(() => onTour());
   return (
     <Shelves
-      cameras={useDeferredValue(queue.cameras)}
-      index={useDeferredValue(queue.index)}
+      cameras={queue.cameras}
+      index={index}
       onOpen={useSteadyCallback(queue.detour)}
       onTour={onTour && startTour}
     />

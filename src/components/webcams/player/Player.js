@@ -17,6 +17,7 @@ import PlayerPanel from "./PlayerPanel";
 import { layOutStage, StageLayout } from "./stageLayout";
 import TopBar from "./TopBar";
 import { useFullScreen } from "./useFullScreen";
+import { useLeftId } from "./useLeftId";
 import { useOutcomes } from "./useOutcomes";
 import { usePreload } from "./usePreload";
 
@@ -30,7 +31,8 @@ export default function Player({ queue, startsTouring = false }) {
   const { id } = camera;
   const [outcomes, onOutcome] = useOutcomes();
   const { preloadStep, preloadToward } = usePreload(id, queue.direction, id in outcomes);
-  const rewind = useRewind(camera, isSeen);
+  const leftId = useLeftId(id);
+  const rewind = useRewind(camera, isSeen && !leftId);
   const [isFullScreen, toggleFullScreen] = useFullScreen();
   const [isTouring, setIsTouring] = useState(startsTouring);
   const [isMuted, setIsMuted] = useState(true);
@@ -47,6 +49,7 @@ export default function Player({ queue, startsTouring = false }) {
   const sides = { paddingLeft: insets.left + scaled(16), paddingRight: insets.right + scaled(16) };
   const paddingBottom = insets.bottom + scaled(16);
 
+  const isOpenBeside = (shown, step) => (leftId ? shown.id === leftId : step === (isMovingOn ? 1 : preloadStep));
   const renderCamera = (shown, step) =>
     step === 0 && rewind.past ? (
       isSeen && <PastPage camera={shown} rewind={rewind} />
@@ -54,7 +57,7 @@ export default function Player({ queue, startsTouring = false }) {
       <CameraPage
         camera={shown}
         isCurrent={step === 0}
-        isOpen={isSeen && (step === 0 || step === (isMovingOn ? 1 : preloadStep))}
+        isOpen={isSeen && (step === 0 || isOpenBeside(shown, step))}
         isMuted={isMuted || step !== 0}
         isPaused={shown.id === pausedId}
         onBlocked={() => step === 0 && setPausedId(id)}
@@ -116,7 +119,7 @@ export default function Player({ queue, startsTouring = false }) {
           contentContainerStyle={{ paddingBottom }}
         >
           {panel}
-          <MoreCameras queue={queue} onTour={isTouring ? undefined : () => setIsTouring(true)} />
+          <MoreCameras queue={queue} id={leftId ?? id} onTour={isTouring ? undefined : () => setIsTouring(true)} />
         </ScrollView>
       )}
     </View>

@@ -1,0 +1,16 @@
+import { useEffect, useState } from "react";
+
+const SWITCH_MS = 400;
+
+/**
+ * The id of the camera just left, until the pages have slid, and otherwise null. Closing its player, opening the next
+ * and drawing the shelves wait for that, so that the new picture moves first.
+ */
+export function useLeftId(currentId) {
+  const [restingId, setRestingId] = useState(currentId);
+  useEffect(() => {
+    const timer = setTimeout(setRestingId, SWITCH_MS, currentId);
+    return () => clearTimeout(timer);
+  }, [currentId]);
+  return restingId === currentId ? null : restingId;
+}

@@ -37,7 +37,7 @@ const joinPages = ({ pages }) => ({
 });
 
 /** A paged query whose data is `{ cameras, next }`. A null `query` asks for nothing. */
-export const useWebcamList = (query) =>
+export const useWebcamList = (query, options) =>
   useWithoutOldAnswer(
     useInfiniteQuery({
       ...useFreshWhileSeen(query !== null),
@@ -46,6 +46,7 @@ export const useWebcamList = (query) =>
       initialPageParam: query,
       getNextPageParam: (page) => page.next,
       select: joinPages,
+      ...options,
       // A refresh fetches every loaded page again.
       refetchInterval: ({ state }) =>
         isFirstLook(state)
@@ -123,7 +124,10 @@ export const useLinkedWebcam = (id) =>
 /** The cameras around `camera` that work, here too. Asking would give the position of the user's own away. */
 export function useWebcamsAround(camera, params) {
   const query = isOwn(camera) ? null : { ...aroundQuery(camera), ...params };
-  return useWebcamList(query).data?.cameras.filter(({ id }) => id !== camera.id && !hasJustFailed(id)) ?? [];
+  // Each camera of a long tour would otherwise leave a list behind.
+  return (
+    useWebcamList(query, { gcTime: 0 }).data?.cameras.filter(({ id }) => id !== camera.id && !hasJustFailed(id)) ?? []
+  );
 }
 
 /** Those of `ids` that the catalogue no longer has, or undefined until that is known. */

@@ -95,36 +95,6 @@ test("distances follow the length unit, a re-route sends the course, and the top
   await waitFor(async () => expect((await readRecord("gpsStats")).maxSpeedMps).toBe(20));
 });
 
-test("a chosen alternative stays chosen as the user moves along it, and arrival times move on", async () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 1, 10, 0) });
-  await askDirections();
-  const choices = () => screen.findAllByRole("radio", { name: /Arrive/ });
-  const chosen = () => screen.getByRole("radio", { name: /Arrive/, checked: true });
-  await press((await choices())[1].props.accessibilityLabel, "radio");
-  await moveTo(pointAt(HERE, 96, 330));
-  await waitFor(() => expect(routeStart().longitude).toBeGreaterThan(HERE.lng + 0.003));
-  expect(chosen()).toBe((await choices())[1]);
-  expect(chosen()).toHaveAccessibleName(/^39 min.*10:39/);
-  jest.setSystemTime(Date.now() + 19 * 60_000);
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
-  expect(chosen()).toHaveAccessibleName(/^39 min.*10:59/);
-});
-
-test("a lost signal is said until the next fix", async () => {
-  jest.useFakeTimers();
-  await startDriving();
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
-  expect(screen.getByText(/^GPS signal lost/)).toBeOnTheScreen();
-  expect(screen.getByText("—")).toBeOnTheScreen();
-  await moveTo(HERE);
-  expect(screen.queryByText(/^GPS signal lost/)).toBeNull();
-
-  // Time in another app drops the last fix.
-  await act(async () => useLocationStore.setState({ fix: null }));
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
-  expect(screen.getByText(/^GPS signal lost/)).toBeOnTheScreen();
-});
-
 test("a road that ends short says so before and at arrival", async () => {
   const END = pointAt(CITY, 270, 695);
   const path = backendUrl("/v1/routes", {
@@ -170,4 +140,35 @@ test("nonsense from the backend offers a retry, and offline says so", async () =
 test("without location, Directions explains and offers the settings", async () => {
   await askDirections("denied");
   expect(await screen.findByRole("button", { name: "Open settings" })).toBeOnTheScreen();
+});
+
+// These come last: under the Android preset, a test on real timers hangs after them.
+test("a chosen alternative stays chosen as the user moves along it, and arrival times move on", async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 1, 10, 0) });
+  await askDirections();
+  const choices = () => screen.findAllByRole("radio", { name: /Arrive/ });
+  const chosen = () => screen.getByRole("radio", { name: /Arrive/, checked: true });
+  await press((await choices())[1].props.accessibilityLabel, "radio");
+  await moveTo(pointAt(HERE, 96, 330));
+  await waitFor(() => expect(routeStart().longitude).toBeGreaterThan(HERE.lng + 0.003));
+  expect(chosen()).toBe((await choices())[1]);
+  expect(chosen()).toHaveAccessibleName(/^39 min.*10:39/);
+  jest.setSystemTime(Date.now() + 19 * 60_000);
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(chosen()).toHaveAccessibleName(/^39 min.*10:59/);
+});
+
+test("a lost signal is said until the next fix", async () => {
+  jest.useFakeTimers();
+  await startDriving();
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.getByText(/^GPS signal lost/)).toBeOnTheScreen();
+  expect(screen.getByText("—")).toBeOnTheScreen();
+  await moveTo(HERE);
+  expect(screen.queryByText(/^GPS signal lost/)).toBeNull();
+
+  // Time in another app drops the last fix.
+  await act(async () => useLocationStore.setState({ fix: null }));
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(screen.getByText(/^GPS signal lost/)).toBeOnTheScreen();
 });

@@ -4,8 +4,9 @@ import { FileRefusal } from "../../refusal.js";
 import { partsOf } from "../formats/geojson.js";
 import { isBlank } from "../shapes/positions.js";
 
+// A header such as "Surface (ha)" or "Polygon (name)" is no shape.
 const WKT =
-  /^(?:srid\s*=\s*(\d+)\s*;\s*)?((?:multi)?(?:point|linestring|polygon|surface|curve)|geometrycollection|(?:curve|compound)\w+?|circularstring)\s*(?:zm?|m)?\s*(?:\(|empty$)/i;
+  /^(?:srid\s*=\s*(\d+)\s*;\s*)?((?:multi)?(?:point|linestring|polygon)|multi(?:surface|curve)|geometrycollection|(?:curve|compound)\w+?|circularstring)\s*(?:zm?|m)?\s*(?:\((?!\s*(?!nan|null)\p{L}[\p{L} °.]*\))|empty$)/iu;
 const GEOSHAPE = /^-?\d+\.\d+(?: +[-\d.]+){1,3} *; *-?\d+\.\d+ +-?\d/;
 const GEOJSON = /^\{[^]{0,2000}"coordinates"/;
 const NUMBER = /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d+)?$/i;

@@ -28,6 +28,8 @@ test.each([...WITH_POINTS, "corners.csv"])("groups and colours come back from %s
 test.each(WITH_POINTS)("points come back from %s with their group, with shapes or alone", async (ending) => {
   for (const shapes of [SHAPES, []]) {
     const { points } = await read(await FORMATS[ending].write(shapes, { points: POINTS }), { acceptsPoints: true });
+    // KML lists them folder by folder.
+    points.sort((a, b) => a.name.localeCompare(b.name));
     expect(points).toMatchObject(POINTS.map((point) => ({ group: undefined, ...point, isOwn: true })));
   }
 });

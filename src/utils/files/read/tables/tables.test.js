@@ -215,7 +215,10 @@ test("a long table of corners offers pauses before its first plot is known", asy
   expect(shares.length - features.length).toBeGreaterThan(20);
 });
 
-test.each(["Surface (ha)", "Surface (m2)", "Polygon (name)", "Point (n°)"])("a column %s is not a shape", async (key) => {
-  expect(await sizesOf(`lat;lon;${key}\n${rows(EAST, (x, y) => `${y};${x};20`)}`)).toEqual([EAST_M2]);
-  expect(await sizesOf(`${key};wkt\n20;POLYGON ((${pairs(EAST)}))`)).toEqual([EAST_M2]);
-});
+test.each(["Surface (ha)", "Surface (m2)", "Polygon (name)", "Point (n°)"])(
+  "a column %s is not a shape",
+  async (key) => {
+    expect(await sizesOf(`lat;lon;${key}\n${rows(EAST, (x, y) => `${y};${x};20`)}`)).toEqual([EAST_M2]);
+    expect(await sizesOf(`${key};wkt\n20;POLYGON ((${pairs(EAST)}))`)).toEqual([EAST_M2]);
+  },
+);

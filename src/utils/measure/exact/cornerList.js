@@ -1,5 +1,6 @@
 // Reads a pasted list of corners: one position a line, perhaps numbered or named, or all in one line.
 import isEqual from "fast-deep-equal";
+import { findAxes } from "../../files/read/tables/axes.js";
 import { readPosition } from "../../geo/position/readPosition.js";
 import { tidy } from "../../geo/position/tidy.js";
 
@@ -13,21 +14,40 @@ const NUMBERED = /^#?(\d{1,4})(?:[.)-]? |[,;:)] ?)/;
 const LETTERED = /^([a-z])(?:[.)]? |[,;:)] ?)/;
 // A lone letter needs a mark after it, or it could be a hemisphere.
 const NAMED =
-  /^(?:[*•-] |[^\d:;,]*\b(?:corner|point|peg|post|pin|stake) (?=-?\d+[.°]\d)|[^\d:;,]{2,30}? ?#?\d{1,4}[a-z]?(?:[.)]? |[,;:] ?)|[a-z]-?\d{1,4}(?:[.)]? |[,;:] ?)|[^:;,]{1,30}[:;,)] ?)/;
+  /^(?:[*•-] |[ns][ew] (?=-?\d+\.\d)|[^\d:;,]*\b(?:corner|point|peg|post|pin|stake) (?=-?\d+[.°]\d)|[^\d:;,]{2,30}? ?#?\d{1,4}[a-z]?(?:[.)]? |[,;:] ?)|[a-z]-?\d{1,4}(?:[.)]? |[,;:] ?)|[^:;,]{1,30}[:;,)] ?)/;
 const REMARK = /[,; ]+[^\d\s,;°'"]{3}[^°]*$/;
 
-function isLngFirst(header) {
-  const [lat, lng] = [/\b(lat|breite|y\b)/, /\b(lon|lng|länge|x\b)/].map((word) => header.search(word));
-  return lng >= 0 && lng < lat;
+const CELL_GAPS = [";", ",", "|"];
+const LINK_START = /\s+(?=https?:\/\/|geo:)/;
+
+/** The columns that a header names, with the `gap` between its cells and their `count`. Else null. */
+function columnsOf(header) {
+  for (const gap of CELL_GAPS) {
+    const cells = header.split(gap);
+    const axes = findAxes(cells);
+    if (axes) return { ...axes, gap, count: cells.length };
+  }
+  // Among loose words, "east" and "north" are more likely a field's name.
+  const axes = findAxes(header.split(/[^\p{L}\p{M}]+/u));
+  return axes && (axes.isDegrees || axes.isGrid || axes.hasPlainAxes) ? axes : null;
+}
+
+/** A row's two coordinates, in the header's order, unless its cells do not match or hold hemispheres of their own. */
+function coordinatesIn(text, { gap, count, xAt, yAt }) {
+  const cells = gap ? text.split(gap).map((cell) => cell.trim()) : [];
+  const places = xAt < yAt ? [xAt, yAt] : [yAt, xAt];
+  const hasHemispheres = [1, -1].some((side) => places.every((at) => /^\p{L}+$/u.test(cells[at + side] ?? "")));
+  return cells.length === count && !hasHemispheres ? places.map((at) => cells[at]).join("; ") : null;
 }
 
 /** WKT, GeoJSON and KML put the longitude first. Gives one text for each corner, or null for any other list. */
 function geometryTexts(text) {
-  const isKml = /^(?:<coordinates>)? ?(?:-?[\d.]+,-?[\d.]+,0(?: |$|<\/coordinates>$)){2,}$/.test(text);
-  if (!isKml && !/^(?:srid=4326; ?)?(?:polygon|linestring)\b|"coordinates"/.test(text)) return null;
-  const body = isKml
-    ? text.replace(/,0(?= |$|<)/g, ";")
-    : text.replace(/^.*"coordinates"|^srid=4326/, "").replace(/\} ?[,}].*/, "");
+  const [, ...kmlRings] = /^(?:-?[\d.]+,-?[\d.]+,0(?: |$)){2,}$/.test(text) ? ["", text] : text.split("<coordinates>");
+  if (kmlRings.length > 1) return [text];
+  if (!kmlRings[0] && !/^(?:srid=4326; ?)?(?:polygon|linestring)\b|"coordinates"|^\[ ?\[ ?\[/.test(text)) return null;
+  const body =
+    kmlRings[0]?.replace(/<.*/, "").replace(/(,[-\d.]+),[-\d.]+(?= |$)/g, "$1;") ??
+    text.replace(/^.*"coordinates"|^srid=4326/, "").replace(/\} ?[,}].*/, "");
   // A second ring would be taken for more corners of the first.
   if (/\) ?, ?\(|\] ?\] ?, ?\[/.test(body)) return [text];
   return [...body.matchAll(COORDINATE)].map(([, lng, lat]) => `point(${lng} ${lat})`);
@@ -41,6 +61,11 @@ function splitLine(line) {
 
 const unquoted = (row) => row.replace(/(^|[,;\t])"([^"]*)"(?=$|[,;\t])/g, (_all, gap, cell) => `${gap && "; "}${cell}`);
 
+function rowPerLink(row) {
+  const links = row.text.split(LINK_START).filter((part) => /^(?:https?|geo):/.test(part));
+  return links.length > 1 ? links.map((link) => ({ ...row, text: link.replace(/[,;]$/, "") })) : row;
+}
+
 function rowsOf(text, language) {
   const geometry = geometryTexts(tidy(text));
   if (geometry) return geometry.map((own) => ({ text: own, line: 1 }));
@@ -51,6 +76,7 @@ function rowsOf(text, language) {
       text: /:\/\//.test(own) ? own.trim() : tidy(unquoted(own.trim()).replace(/\t+/g, "; ")),
       line: index + 1,
     }))
+    .flatMap(rowPerLink)
     .filter((row) => /[^\s,;]/.test(row.text));
   if (rows.length !== 1 || readPosition(rows[0].text, language).point) return rows;
   return splitLine(rows[0].text).flatMap((own) => (own ? { ...rows[0], text: own } : []));
@@ -58,11 +84,14 @@ function rowsOf(text, language) {
 
 const TWO_NUMBERS = /^([-+]?[\d.]+(?:,\d+(?=[°; ]))?)°?[,; ]+([-+]?[\d.]+(?:,\d+(?=$|[°; ]))?)°?(?:[,; ]+-?[\d.]+)?$/;
 
+/** Labels bare numbers as longitude and latitude. Hemispheres, grids and links have an order of their own. */
+const asLngFirst = (text) => (/\p{L}/u.test(text) ? text : `lon lat ${text.replace(TWO_NUMBERS, "$1; $2")}`);
+
 /** Tries the row as it is, and then without what may be its name and a remark. */
-function readRow(text, language, isSwapped) {
+function readRow(text, language, isLngFirst) {
   const unnamed = text.replace(NUMBERED.test(text) ? NUMBERED : NAMED, "");
   for (const own of new Set([text, unnamed, text.replace(REMARK, ""), unnamed.replace(REMARK, "")])) {
-    const reading = readPosition(isSwapped ? own.replace(TWO_NUMBERS, "$2; $1") : own, language);
+    const reading = readPosition(isLngFirst ? asLngFirst(own) : own, language);
     if (reading.problem !== "unreadable") return reading;
   }
   return { problem: "unreadable" };
@@ -87,12 +116,14 @@ export function readCornerList(text, language) {
     (row) => /\d[.,°]\d|\d\D+\d+\D+\d|\d{5}|\+/.test(row.text) || readPosition(row.text, language).point,
   );
   const rows = all.slice(Math.max(0, first));
-  const isSwapped = first > 0 && isLngFirst(all[first - 1].text);
+  const columns = all.slice(0, Math.max(0, first)).reduce((found, row) => columnsOf(row.text) ?? found, null) ?? {};
+  const read = (own) => readRow(own, language, columns.xAt < columns.yAt);
   const counter = counterOf(rows);
 
   const points = [];
   for (const row of rows) {
-    const { point, problem } = readRow(counter ? row.text.replace(counter, "") : row.text, language, isSwapped);
+    const picked = read(coordinatesIn(row.text, columns) ?? "");
+    const { point, problem } = picked.point ? picked : read(counter ? row.text.replace(counter, "") : row.text);
     if (problem) return { problem, line: row.line };
     points.push(point);
   }

@@ -16,6 +16,16 @@ test.each(
     ["a spreadsheet", "Point\tLatitude\tLongitude\n", (a, b, n) => `P${n}\t${comma(a)}\t${comma(b)}`, "\n"],
     ["longitude first", "id,lon,lat,height\n", (a, b, n) => `${n},${b},${a},12.5`, "\n"],
     ["longitude first with decimal commas", "X;Y\n", (a, b) => `${comma(b)};${comma(a)}`, "\n"],
+    ["longitude first with short names", "lon,lat,name\n", (a, b, n) => `${b},${a},${"ABCDEFGHIJKL"[n - 1]}`, "\n"],
+    ["a Russian header", "Долгота;Широта\n", (a, b) => `${comma(b)};${comma(a)}`, "\n"],
+    ["a Japanese header", "経度,緯度\n", (a, b) => `${b},${a}`, "\n"],
+    ["a header of loose words", "No Boylam Enlem\n", (a, b, n) => `${n} ${b} ${a}`, "\n"],
+    ["a title that is no header", "East field, north end\n", (a, b) => `${a}, ${b}`, "\n"],
+    ["compass names", "", (a, b) => `NW ${a} ${b}`, "\n"],
+    ["links in one line", "Corners: ", (a, b) => `https://maps.google.com/?q=${a},${b}`, ", "],
+    ["a bare GeoJSON ring", "[[", (a, b) => `[${b}, ${a}]`, ", ", "]]"],
+    ["KML with heights", "<LinearRing><coordinates>\n", (a, b) => `${b},${a},35.2`, " ", "</coordinates></LinearRing>"],
+    ["KML without them", "<coordinates>", (a, b) => `${b},${a}`, "\n", "\n</coordinates>"],
     ["quoted cells", "", (a, b, n) => `"${n}","${comma(a)}","${comma(b)}"`, "\n"],
     ["bare letters", "", (a, b, n) => `${"ABCDEFGHIJKL"[n - 1]} ${a} ${b}`, "\n"],
     ["named corners", "", (a, b) => `NW corner ${a}, ${b}`, "\n"],
@@ -39,6 +49,14 @@ test.each(
 test("grid references are read too", () => {
   const [corner] = readCornerList("1 31U 448252 5411933\n2 31U 448352 5411933", "en").points;
   expect(corner).toEqual({ lat: expect.closeTo(48.8582, 4), lng: expect.closeTo(2.2945, 4) });
+});
+
+test.each([
+  `Vértice Longitude Latitude\nV1 -47°30'36,00" -15°45'00,00"`,
+  "Longitude;Latitude\n47°30'36\" W;15°45' S",
+  "lat,ns,lon,ew\n15.75,S,47.51,W",
+])("the header's order holds for %s", (text) => {
+  expect(readCornerList(text, "en").points).toEqual([{ lat: -15.75, lng: expect.closeTo(-47.51, 9) }]);
 });
 
 test("a line that cannot be read is named, and never skipped", () => {

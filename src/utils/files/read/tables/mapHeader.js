@@ -1,45 +1,9 @@
 // Where a table keeps its shapes: whole in one column, or a corner a row.
 import { parseAmount } from "../../../tables/cells.js";
 import { foldText } from "../../../text/foldText.js";
+import { findAxes, findPositionColumn } from "./axes.js";
 import { isNote } from "./remarks.js";
 import { rateShapeCell } from "./shapeCells.js";
-
-const namesOf = (text) => text.split(" ").map(foldText);
-
-// The best kind first. `isGrid` is undefined where only the values can tell.
-const AXES = [
-  {
-    isDegrees: true,
-    x: namesOf(
-      "lon lng long longitude longitud longitudine länge laenge längengrad lengtegraad długość boylam долгота довгота 経度 경도 देशांतर kinhđộ",
-    ),
-    y: namesOf(
-      "lat latitude latitud latitudine breite breitengrad breedtegraad szerokość enlem широта 緯度 위도 अक्षांश vĩđộ",
-    ),
-  },
-  {
-    isGrid: true,
-    x: namesOf("easting eastings rechtswert ostwert rechts rw sağa"),
-    y: namesOf("northing northings hochwert nordwert hoch hw yukarı"),
-  },
-  { hasPlainAxes: true, x: namesOf("x х"), y: namesOf("y у") },
-  { x: namesOf("e east ost est este leste oost"), y: namesOf("n north nord norte noord") },
-];
-const POSITION = namesOf(
-  "coordinates coordinate coords position latlng latlon latlong latitudelongitude location gps koordinaten coordonnées coordenadas",
-);
-const FILLER =
-  /^(coord\w*|koord\w*|gps|gnss|wgs|etrs|utm|dd|dms|deg\w*|decimal|dec|point|vertex|corner|grid|geo\w*|m|meters|metres|ft|feet|座標)$/;
-
-/** What is left of a column's name without its unit and such words: "GPS_Latitude (°)" and "POINT_X" give an axis. */
-function axisName(name) {
-  const spaced = name
-    .slice(0, 80)
-    .replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2")
-    .replace(/[([].*?[)\]]|座標|°\s*[NESW]\b/g, " ");
-  const words = foldText(spaced).split(/[^\p{L}\p{M}]+/u);
-  return words.filter((word) => !FILLER.test(word)).join("") || words.join("");
-}
 
 const filledCount = (cells) => cells.filter(Boolean).length;
 
@@ -75,20 +39,10 @@ function twinHeader(cells, index, rows) {
 }
 
 function cornerHeader(cells, index, rows) {
-  const names = cells.map(axisName);
-  const placeOf = (wanted) => names.findIndex((name) => wanted.includes(name));
-  const axes = AXES.find(({ x, y }) => placeOf(x) >= 0 && placeOf(y) >= 0);
+  const axes = findAxes(cells);
   const header = { index, isNote, score: 1600 + filledCount(cells) };
-  if (axes)
-    return {
-      ...header,
-      xAt: placeOf(axes.x),
-      yAt: placeOf(axes.y),
-      isDegrees: axes.isDegrees,
-      isGrid: axes.isGrid,
-      hasPlainAxes: axes.hasPlainAxes,
-    };
-  const at = placeOf(POSITION);
+  if (axes) return { ...header, ...axes };
+  const at = findPositionColumn(cells);
   const holdsPairs =
     at >= 0 && rows.slice(index + 1).some((row) => /\d[.,°].*[\s,;].*\d[.,°]/.test(row[at]?.slice(0, 120)));
   return holdsPairs ? { ...header, score: filledCount(cells), xAt: at, yAt: at, isDegrees: true } : null;

@@ -8,7 +8,8 @@ const LOOSE_ANGLE = String.raw`(${NUMBER})(?:[° :-]+(${NUMBER})(?:[' :-]+(${NUM
 const MARKED_ANGLE = String.raw`(${NUMBER}) ?°(?: ?(\d\d?(?:[.,]\d+)?) ?'(?: ?(${NUMBER}) ?")?)?`;
 const START = String.raw`(?<![\d.,])`;
 const NORTH_SOUTH = "(n|s|north|south|norte|sur|sul)";
-const EAST_WEST = "(e|w|o|east|west|este|leste|oeste)";
+// A scan may have the letter O for a zero.
+const EAST_WEST = String.raw`(e|w|o(?!\d?[°'"])|east|west|este|leste|oeste)`;
 const CARDINALS = { n: 0, e: 90, s: 180, w: 270 };
 
 function degreesOf(...parts) {
@@ -55,7 +56,7 @@ const NOTATIONS = [
     ([d, , m, s]) => azimuth(degreesOf(d, m, s)),
   ],
   [
-    /(?:\bdue |^(?:running |run )?|(?:feet|ft\.?|m|rods|chains) )(north|east|south|west|[nesw])\b\.?(?=,? ?(?:\d|$|along|a distance|for|parallel|with|on|to\b))/,
+    /(?:\bdue |^(?:running |run )?|(?:feet|ft\.?|m|rods|chains) )(north|east|south|west|[nesw])\b\.?(?=,? ?(?:\d|$|(?:and )?(?:along|parallel)|at (?:a )?right|following|a distance|for|with|on|to\b))/,
     ([name]) => CARDINALS[name[0]],
     true,
   ],

@@ -1,4 +1,5 @@
 // Finds a length in plain wording (see wording.js).
+import { tidy } from "../../../geo/position/tidy.js";
 import { parseNumber } from "../../../units/typedSize.js";
 import { describeUnit, isImperial, LENGTH_UNITS } from "../../../units/units.js";
 
@@ -18,9 +19,9 @@ const NAMES = Object.entries({
 
 const NUMBER = String.raw`(?:\d+(?:[.,]\d+)*|\.\d+)`;
 const AMOUNT = String.raw`(${NUMBER}) ?(${NAMES.map(([, , names]) => names).join("|")})(?![a-z])\.?`;
-// "12 chains and 50 links", but not "a 60 foot road" or "a 2 inch pipe".
+// "12 chains and 50 links", but not "a 60 foot road", "a 2 inch pipe" or the end of a scan's "21O.5 ft".
 const LENGTH = new RegExp(
-  String.raw`(?<![\d.,/]|\b(?:an?|the|said) )${AMOUNT}(?:(?:,? and |,? ?|-)${AMOUNT}(?! iron| pipe| rebar))?`,
+  String.raw`(?<![\d.,/]|(?:\d|\b)[oil]|\b(?:an?|the|said) )${AMOUNT}(?:(?:,? and |,? ?|-)${AMOUNT}(?! iron| pipe| rebar))?`,
 );
 const BARE = new RegExp(String.raw`^[,;: -]*(?:(?:for )?(?:a )?dist[a-z.:=]* (?:of )?)?(${NUMBER})[.,; ]*(?:$|to )`);
 const ANY_AMOUNT = AMOUNT.replace(/\((?!\?)/g, "(?:");
@@ -58,6 +59,19 @@ function sizeOf(digits, unit, decimalMark) {
 export function unitIn(text) {
   const found = LENGTH.exec(text);
   return found ? unitOf(found[2]) : null;
+}
+
+const UNIT_NAME = `(${NAMES.map(([, , names]) => names).join("|")})(?![a-z])`;
+const STATED = [
+  String.raw`\b(?:dist[a-z]*|lengths?|units?|measurements?|dimensions?)(?: (?:are|shown|given|in))*[ .:_([]+${UNIT_NAME}`,
+  String.raw`\b(?:bearing|azimuth|direction)[,; ]+${UNIT_NAME}`,
+].map((own) => new RegExp(own));
+
+/** The unit that a table's header or a note gives to all lengths, as "Distance (ft)" does. */
+export function statedUnit(text) {
+  const tidied = tidy(text);
+  const found = STATED.map((pattern) => pattern.exec(tidied)).find(Boolean);
+  return found ? unitOf(found[1]) : null;
 }
 
 /** The length that a call gives, as { value } or { error }, or null. A number alone is in `unit`. */

@@ -1,6 +1,6 @@
 // Reads a deed's calls, each a bearing and a distance, from its prose or from a table.
 import { findBearing, QUADRANT } from "./bearings.js";
-import { findDistance, unitIn } from "./distances.js";
+import { findDistance, statedUnit, unitIn } from "./distances.js";
 import { isClosed, walkCalls } from "./traverse.js";
 import { plainWording } from "./wording.js";
 
@@ -98,14 +98,17 @@ function decimalMarkIn(text) {
 /**
  * Gives the boundary's `calls` ({ bearing, meters, curve }) and the `ties` that lead to it from a point of commencement.
  * Or else a `problem`: "tooMany", "twoTracts", or "bearing", "distance", "ambiguous" or "curve" with the `number` and
- * `phrase` of the call. Numbers alone are in the deed's other unit, or else in the user's `unit`.
+ * `phrase` of the call. Numbers alone are in the unit that the deed states or uses, or else in the user's `unit`.
  */
 export function readDeed(text, { unit, decimalMark }) {
   const phrases = text.length > LONGEST_TEXT ? null : phrasesOf(text);
   if (!phrases || phrases.length > MAX_CALLS || phrases.some(({ length }) => length > LONGEST_PHRASE))
     return { problem: "tooMany" };
   const units = phrases.map((phrase) => unitIn(findBearing(phrase)?.after ?? ""));
-  const style = { unit: units.find(Boolean) ?? unit, decimalMark: decimalMarkIn(text) ?? decimalMark };
+  const style = {
+    unit: statedUnit(text) ?? units.find(Boolean) ?? unit,
+    decimalMark: decimalMarkIn(text) ?? decimalMark,
+  };
   let [ties, calls] = [[], []];
   for (const [index, phrase] of phrases.entries()) {
     const isLast = index === phrases.length - 1;

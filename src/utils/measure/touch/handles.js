@@ -5,11 +5,14 @@ import { addAt, isComplete } from "../drawing.js";
 import { figuresOf } from "../figures.js";
 import { cornerNumbers } from "../overlay/cornerNumbers.js";
 import { labelAt, labelEdges } from "../overlay/labelLayout.js";
+import { between, directionOf, dot } from "./vectors.js";
 
 export const GRAB_RADIUS = 22;
 const CLOSING_CLEARANCE = 29;
 // Someone whose last few taps lay this close together will tap among their labels next.
 const [NEWEST_EDGES, CLOSE_STEP] = [3, 60];
+// How far fingers stray from a right angle: as its cosine, and in points.
+const [SQUARE_COSINE, SQUARE_SLACK] = [0.25, 12];
 const HANDLE_SIZE = 10;
 // A dot as drawn, and a little more for a finger's aim.
 const DOT_RADIUS = 11;
@@ -56,13 +59,24 @@ export function layOutDrawing(drawing, viewport, { avoid = [], ...options }) {
   return { handles, labels, numbers, guides: edges.filter((edge) => edge.isGuide).map(({ from, to }) => [from, to]) };
 }
 
+/** How far `spot` lies past `b`, in the direction from `a` to `b`. */
+const reachPast = (a, b, spot) => dot(between(b, spot), directionOf(a, b));
+
+/** Whether `spot` would make the second right angle in a row, as the next corner of a roof does. */
+function goesOnSquare({ points }, viewport, spot) {
+  const [a, b, c] = points.slice(-3).map(viewport.project);
+  if (!c || Math.abs(reachPast(a, b, c)) > SQUARE_COSINE * gapBetween(b, c)) return false;
+  return Math.abs(reachPast(b, c, spot)) <= SQUARE_SLACK;
+}
+
 /**
- * The label that a tap at `spot` is meant for, or null. A passive one gives way to a new corner, unless that corner
- * would spoil the outline. A cut-out's corners go anywhere inside the outline, so then all give way.
+ * The label that a tap at `spot` is meant for, or null. A passive one, or one where a square outline goes on, gives way
+ * to a new corner, unless that corner would spoil the outline. A cut-out's corners go anywhere inside the outline, so
+ * then all give way.
  */
 export function tappedLabel(drawing, viewport, options, spot) {
   const label = drawing.activeRing === 0 ? labelAt(layOutDrawing(drawing, viewport, options).labels, spot) : null;
-  if (!label?.isPassive) return label;
+  if (!label || !(label.isPassive || goesOnSquare(drawing, viewport, spot))) return label;
   const isSound = (own) => figuresOf(own).problems.length === 0;
   return isSound(drawing) && !isSound(addAt(drawing, viewport.unproject(spot))) ? label : null;
 }

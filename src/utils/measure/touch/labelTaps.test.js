@@ -33,6 +33,19 @@ test("nor does one take the tap for a triangle's third corner", () => {
   expect([edgeTapped(begun, label), edgeTapped(begun, { x: 130, y: 380 })]).toEqual([undefined, undefined]);
 });
 
+test("nor the inner corner of an L-shaped roof, wherever it is begun", () => {
+  for (let seed = 0; seed < 120; seed++) {
+    const roll = dice(seed);
+    const [width, height] = [130 + 120 * roll(), 130 + 120 * roll()];
+    const roof = spotsOf(0, 0, 1, 0, 1, 0.5, 0.5, 0.5, 0.5, 1, 0, 1).map(({ x, y }) => ({
+      x: 70 + x * width + 5 * roll(),
+      y: 250 + y * height + 5 * roll(),
+    }));
+    const spots = [...roof.slice(seed % 6), ...roof.slice(0, seed % 6)];
+    expect([seed, takenOf(spots, "area")]).toEqual([seed, []]);
+  }
+});
+
 test("nor does one in a tight zigzag", () => {
   const zigzag = [0, 1, 2, 3, 4, 5, 6].map((step) => ({ x: 110 + 26 * step, y: 380 + 38 * (step % 2) }));
   expect(takenOf(zigzag, "distance")).toEqual([]);

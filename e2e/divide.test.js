@@ -12,8 +12,8 @@ const suite = setUpSuite();
 const VIEWPOINT = { ...SAMPLE_ORIGIN, zoom: 17 };
 
 /** Draws a field of 200 by 100 m, and gives the page, the fingers and the screen spot of meters east and north. */
-async function drawField(records) {
-  const page = await suite.open({ records: { camera: { camera: VIEWPOINT }, ...records } });
+async function drawField(records, position) {
+  const page = await suite.open({ records: { camera: { camera: VIEWPOINT }, ...records }, position });
   const fingers = await openMeasure(page);
   const { project } = await viewportOn(page, VIEWPOINT);
   const at = (x, y) => project(pointIn(x, y));
@@ -25,6 +25,17 @@ async function drawField(records) {
 async function middleOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** The outlines of the pieces, as Share sends them. */
+async function sharedRings(page) {
+  await tapControl(page, "Share");
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    page.getByRole("button", { name: /^GeoJSON/ }).tap(),
+  ]);
+  const { features } = JSON.parse(fs.readFileSync(await download.path()));
+  return features.map(({ geometry }) => geometry.coordinates[0].map(([lng, lat]) => ({ lat, lng })));
 }
 
 test("a cut is dragged and turned with the areas live, and the shares are sent for free", async () => {
@@ -45,13 +56,7 @@ test("a cut is dragged and turned with the areas live, and the shares are sent f
   await fingers.drag(await middleOf(page.getByTestId("cut-turn")), at(-10, 110));
   await page.getByTestId("live-layer").waitFor({ state: "detached" });
 
-  await tapControl(page, "Share");
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    page.getByRole("button", { name: /^GeoJSON/ }).tap(),
-  ]);
-  const { features } = JSON.parse(fs.readFileSync(await download.path()));
-  const rings = features.map(({ geometry }) => geometry.coordinates[0].map(([lng, lat]) => ({ lat, lng })));
+  const rings = await sharedRings(page);
   assert.deepEqual(
     rings.map((points) => Math.round(referenceArea({ points }) / 50) * 50),
     [5000, 15_000],
@@ -83,4 +88,39 @@ test("a merged field is inset, and its strip and remainder are stored", async ()
   assertNear(referenceArea(strip), 720 * 3 - 5 * 9 + (9 * Math.PI) / 4, 1);
   expectArea(inner.areaM2, referenceArea(inner));
   assert.equal(stored.length, 3);
+});
+
+test("a bent line splits a field, and the way leads to the bend", async () => {
+  const { page, fingers, at } = await drawField({}, pointIn(0, 20));
+  await tapControl(page, "Split");
+  await tapControl(page, "Line", "radio");
+  for (const spot of [at(-50, 100), at(0, 50), at(-50, 0)]) await fingers.tap(spot);
+  await seeText(page, "1 · 0.75 ha");
+  await seeText(page, "2 · 1.25 ha");
+
+  await tapControl(page, "Result");
+  await tapControl(page, "Walk to a corner");
+  await seeText(page, /^Corner \d of 7 · (0|360)°/);
+  await seeText(page, "30 m");
+  const { lat, lng } = pointIn(0, 49.5);
+  await page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: 4 });
+  await seeText(page, "Within 5 m");
+  await tapControl(page, "Done");
+  await seeText(page, "2 · 1.25 ha");
+});
+
+test("a saved yard is subtracted, and the field's edge becomes a track with a width", async () => {
+  const yard = sampleMeasurement({ ...boxAt(50, -60, 80, 100), name: "Yard" });
+  const { page, fingers, at } = await drawField(measurementRecords([yard]));
+  await pickTool(page, "Subtract");
+  await seeText(page, /^Tap the saved shapes/);
+  await fingers.tap(at(75, -30));
+  await seeText(page, "1.80 ha");
+  await tapControl(page, "Leave this tool");
+
+  await tapControl(page, "Distance", "radio");
+  await pickTool(page, "Give it a width");
+  const [points] = await sharedRings(page);
+  // 500 m by 3 m, less what rounding takes from two square bends.
+  assertNear(referenceArea({ points }), 500 * 3 - 2 * 1.5 ** 2 * (1 - Math.PI / 4), 0.5);
 });

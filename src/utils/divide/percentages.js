@@ -17,6 +17,8 @@ export function parsePercentages(text, decimalMark) {
     .map((digits) => parseNumber(digits, digits.includes(",") ? "," : "."));
   const rest = typed.reduce((left, weight) => left - weight, 100);
   if (rest < -ROUNDING) return { error: "overHundred" };
+  // "1/3" and "2:1" are a fraction and a ratio.
+  if (rest > ROUNDING && /\d ?[:/]/.test(text.normalize("NFKC"))) return { error: "notPercentages" };
   const weights = rest > ROUNDING ? [...typed, rest] : typed;
   const isUsable = weights.length > 1 && weights.length <= MAX_SHARES && weights.every((weight) => weight > 0);
   return isUsable ? { weights } : { error: "notPercentages" };

@@ -19,6 +19,9 @@ test.each([
   ["half", "notPercentages"],
   ["50 0 20", "notPercentages"],
   ["-10 50", "notPercentages"],
+  ["1/3 2/3", "notPercentages"],
+  ["½", "notPercentages"],
+  ["2:1", "notPercentages"],
   ["60 50", "overHundred"],
 ])("“%s” is refused", (text, error) => {
   expect(parsePercentages(text, ".")).toEqual({ error });

@@ -61,6 +61,10 @@ function splitLine(line) {
 
 const unquoted = (row) => row.replace(/(^|[,;\t])"([^"]*)"(?=$|[,;\t])/g, (_all, gap, cell) => `${gap && "; "}${cell}`);
 
+/** A title or a total, such as "Field 7, 12.5 ha", with nothing in it that could be a position. */
+const isAreaNote = (text) =>
+  /\d ?(?:ha|hectares?|ac|acres?|m2|га)(?!\p{L})/u.test(text) && !/\d[.,]\d.*\d[.,]\d|\d{4}\D+\d{4}|[°+/]/.test(text);
+
 function rowPerLink(row) {
   const links = row.text.split(LINK_START).filter((part) => /^(?:https?|geo):/.test(part));
   return links.length > 1 ? links.map((link) => ({ ...row, text: link.replace(/[,;]$/, "") })) : row;
@@ -77,7 +81,7 @@ function rowsOf(text, language) {
       line: index + 1,
     }))
     .flatMap(rowPerLink)
-    .filter((row) => /[^\s,;]/.test(row.text));
+    .filter((row) => /[^\s,;]/.test(row.text) && !isAreaNote(row.text));
   if (rows.length !== 1 || readPosition(rows[0].text, language).point) return rows;
   return splitLine(rows[0].text).flatMap((own) => (own ? { ...rows[0], text: own } : []));
 }

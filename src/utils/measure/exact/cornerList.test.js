@@ -21,6 +21,7 @@ test.each(
     ["a Japanese header", "経度,緯度\n", (a, b) => `${b},${a}`, "\n"],
     ["a header of loose words", "No Boylam Enlem\n", (a, b, n) => `${n} ${b} ${a}`, "\n"],
     ["a title that is no header", "East field, north end\n", (a, b) => `${a}, ${b}`, "\n"],
+    ["a list between areas", "Field 7, 12.5 ha\n", (a, b) => `${a}, ${b}`, "\n", "\nTotal 30.9 acres"],
     ["compass names", "", (a, b) => `NW ${a} ${b}`, "\n"],
     ["links in one line", "Corners: ", (a, b) => `https://maps.google.com/?q=${a},${b}`, ", "],
     ["a bare GeoJSON ring", "[[", (a, b) => `[${b}, ${a}]`, ", ", "]]"],

@@ -43,7 +43,7 @@ const isSameFile = (a, b) => {
   return one && other && one.dev === other.dev && one.ino === other.ino;
 };
 
-/** Checks `target` before any work is done, and resolves to `save(measurements, originals)`. */
+/** Checks `target` before any work is done, and resolves to `save(measurements, originals, points)`. */
 export async function prepareOutput(target, { input, keepGrid, paper }) {
   const { FORMATS } = await import("../src/utils/files/write/formats.js");
   const endings = Object.keys(FORMATS).map((key) => `.${key}`);
@@ -53,13 +53,17 @@ export async function prepareOutput(target, { input, keepGrid, paper }) {
   if (paper && ending !== ".pdf") throw new UserError("--paper is for a plan: give --to FILE.pdf.");
   if (isSameFile(target, input)) throw new UserError(`--to would overwrite ${input}. Give another name.`);
 
-  return async (measurements, originals) => {
+  return async (measurements, originals, points) => {
     if (measurements.length === 0) throw new UserError(`No shape is left to write to ${target}.`);
     const grid = sharedGridOf(originals);
     if (keepGrid && !grid && originals.some((one) => one.grid)) {
       throw new UserError(`${input} has layers in several grids, so --keep-grid cannot choose one.`);
     }
-    const options = { title: path.basename(target).slice(0, -ending.length), grid: keepGrid ? grid : undefined };
+    const options = {
+      title: path.basename(target).slice(0, -ending.length),
+      grid: keepGrid ? grid : undefined,
+      points,
+    };
     if (ending === ".pdf")
       Object.assign(options, await (await import("./planOptions.js")).planOptions(measurements, paper));
     const { write } = FORMATS[ending.slice(1)];

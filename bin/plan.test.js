@@ -110,3 +110,12 @@ test("measure --to writes a plan on the paper that is asked for", async () => {
   assert.deepEqual(pdf.getPage(0).getSize(), { width: 612, height: 792 });
   assert.equal(pdf.getTitle(), "plan");
 });
+
+test("measure --to keeps the points of a group that the app exported", { skip }, () => {
+  const [source, copy, target] = ["farm.geojson", "farm.kml", "farm.pdf"].map((name) => path.join(folder, name));
+  fs.writeFileSync(source, FORMATS.geojson.write(blockOfFields(3), { points: [{ ...SAMPLE_ORIGIN, name: "Well" }] }));
+  const command = [path.join(import.meta.dirname, "map-explorer.js"), "measure"];
+  spawnSync(process.execPath, [...command, source, "--to", copy]);
+  spawnSync(process.execPath, [...command, copy, "--to", target]);
+  assert.match(pagesOf(fs.readFileSync(target)).join(""), /P1 +Well +42\.500000, 1\.520000/);
+});

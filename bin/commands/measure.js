@@ -25,7 +25,7 @@ export default async function measure(file, { json, areas, split, inset, grid, x
   const save =
     (to !== undefined || keepGrid || paper) && (await prepareOutput(to ?? "", { input: file, keepGrid, paper }));
   const options = { linesAsAreas: areas, grid: await chosenGrid(grid, xIs) };
-  const { measurements, skipped: skips, trimmed } = await read(file, options);
+  const { measurements, points, skipped: skips, trimmed } = await read(file, options);
   const skipped = skips.map(({ name, reason }) => ({ name, reason: SKIPS[reason] }));
   const warnings = [
     ...measurements.flatMap(({ name, problems = [] }) => problems.map((key) => ({ name, reason: PROBLEMS[key] }))),
@@ -39,6 +39,8 @@ export default async function measure(file, { json, areas, split, inset, grid, x
     ? (await import("../divide.js")).divide(measurements, { split, inset })
     : { measurements, skipped: [] };
   const result = { measurements: shown.measurements, skipped: [...skipped, ...shown.skipped], warnings };
-  if (save) await save(shown.measurements, measurements);
+  // Another program's points are often mere labels.
+  const favorites = points.filter(({ isOwn }) => isOwn);
+  if (save) await save(shown.measurements, measurements, favorites);
   console.log(json ? JSON.stringify(result) : measureTable(result));
 }

@@ -58,6 +58,11 @@ const lots = (count) =>
   }));
 const search = async (text) => fireEvent.changeText(await screen.findByLabelText("Search this file"), text);
 
+test("the preview's total says how much ground it counts twice", async () => {
+  await openPreview(null, "lots.json", geoJsonDocument(lots(2)));
+  expect(await screen.findByText(/^Overlaps: 1.00\sha is counted twice$/)).toBeOnTheScreen();
+});
+
 test("ticks hold across searches, and what is saved is not offered twice", async () => {
   const file = geoJsonDocument(lots(40));
   await openPreview(PREMIUM_RECORDS, "lots.json", file);

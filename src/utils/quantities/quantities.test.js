@@ -79,6 +79,9 @@ test.each([
   ["1:2", 26.565],
   ["100 %", 45],
   ["%50", 26.565],
+  ["30 Grad", 30],
+  ["30 градусов", 30],
+  ["30度", 30],
   ["５寸", 26.565],
 ])("a pitch of %s is %d°", (text, degrees) => expect(parsePitch(text)).toBeCloseTo(degrees, 3));
 

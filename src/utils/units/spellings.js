@@ -27,7 +27,7 @@ const AREA_WORDS = {
   tsubo: "tsubo* цубо 坪 쓰보",
   tan: "tan тан 反 단보",
   pyeong: "py pyeong* pyong пхён* пхьон* 평",
-  guntha: "gunth* gunta* гунт* गुंठा गुंठे",
+  guntha: "gunth* gunta* gts гунт* गुंठा गुंठे",
   cent: "cent cents decimal* dismil цент центов सेंट डिसमिल",
   kanal: "kanal* канал* कनाल",
   marla: "marla* marle марл* मरला मरले",

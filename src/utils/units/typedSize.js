@@ -10,9 +10,17 @@ const termOf = (name) => new RegExp(`(?:(?:(\\d+)[ -])?(\\d+)/(\\d+)|([\\d.,]*\\
 const TERMS = { length: termOf("\\D*"), area: termOf("\\D*(?:[^\\d\\s,+]2(?!\\d)\\D*)|\\D*") };
 const JOINER = /(\s(and|y|et|und|e|en|i|и|і|ve|và)|[,+]|(?<=')-)\s*$/;
 
-/** The number in `digits`, NaN if there is none, or null where a mark could be a decimal point or group thousands. */
-export function parseNumber(digits, decimalMark) {
-  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits) && !digits.includes(decimalMark)) return null;
+// Nobody gives these to a thousandth.
+const FINE_UNITS = new Set(["m2", "ft2", "yd2", "ft", "yd", "in", "cm", "mm"]);
+
+/**
+ * The number in `digits`, NaN if there is none, or null where a mark could be a decimal point or group thousands. It
+ * groups thousands in a figure that `hasNoThousandths`, such as a price, unless it is the `decimalMark`.
+ */
+export function parseNumber(digits, decimalMark, { hasNoThousandths = false } = {}) {
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits) && !digits.includes(decimalMark)) {
+    return hasNoThousandths ? Number(digits.replace(/\D/, "")) : null;
+  }
   if (/^-?(\d+[.,]?\d*|[.,]\d+)$/.test(digits)) return Number(digits.replace(",", "."));
   const groupMark = Object.keys(GROUPED).find((mark) => GROUPED[mark].test(digits));
   return groupMark ? Number(digits.split(groupMark).join("").replace(",", ".")) : NaN;
@@ -61,23 +69,30 @@ export function parseSize(text, unit, { decimalMark, known = [], readNumber = pa
 
   let [value, previous] = [0, null];
   for (const [, whole = 0, over, under, digits, typed] of terms) {
-    const number = digits ? readNumber(digits, decimalMark) : Number(whole) + over / under;
-    if (number === null) return { error: "ambiguous" };
     const name = typed.replace(JOINER, "").trim();
-    const found = name ? unitFor(name, dimension, [unit, ...known]) : { unit: impliedUnit(unit, previous, terms) };
+    const found = name
+      ? unitFor(name, dimension, [unit, ...known])
+      : { unit: impliedUnit(unit, { previous, digits, isAlone: terms.length === 1 }) };
     if (found.error) return /\p{L}/u.test(name) ? found : { error: "notANumber" };
     if (!found.unit || (previous && sizeOf(found.unit) >= sizeOf(previous))) return { error: "notANumber" };
+    const hasNoThousandths = FINE_UNITS.has(found.unit);
+    const number = digits ? readNumber(digits, decimalMark, { hasNoThousandths }) : Number(whole) + over / under;
+    if (number === null) return { error: "ambiguous" };
     value += number * sizeOf(found.unit);
     previous = found.unit;
   }
   return Number.isFinite(value) ? { value: minus ? -value : value } : { error: "notANumber" };
 }
 
-/** A number alone is in the field's unit. One after feet is inches, and one after the field's larger unit its smaller. */
-function impliedUnit(unit, previous, terms) {
+/**
+ * A number alone is in the field's unit. One after feet is inches, two digits after metres are centimetres ("2m40"),
+ * and one after the field's larger unit is in its smaller.
+ */
+function impliedUnit(unit, { previous, digits, isAlone }) {
   const [large, small] = partsOf(unit);
-  if (terms.length === 1) return large;
+  if (isAlone) return large;
   if (previous === "ft") return "in";
+  if (previous === "m" && /^\d\d$/.test(digits)) return "cm";
   return previous === large ? small : undefined;
 }
 

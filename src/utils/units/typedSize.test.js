@@ -1,7 +1,7 @@
 import { TRANSLATIONS } from "../../locales";
 import { LANGUAGES } from "../languages.js";
 import { createFormatter } from "./formatter.js";
-import { parseSize } from "./typedSize.js";
+import { parseNumber, parseSize } from "./typedSize.js";
 import { describeUnit, ownUnit, sizeOf, unitsOf } from "./units.js";
 
 const FT = 0.3048;
@@ -30,6 +30,8 @@ test.each([
   ["5 feet and 6 1/2 inches", 5 * FT + 6.5 * 0.0254],
   ["2½ yards", 7.5 * FT],
   ["1 km 200 m", 1200],
+  ["2m40", 2.4],
+  ["1,320 ft", 1320 * FT],
 ])("the length %s is %d m", (text, meters) => expect(read(text, "m")).toEqual(near(meters)));
 
 test.each([
@@ -42,6 +44,9 @@ test.each([
   ["1 ha 23 a 45 ca", 12_345],
   ["1 ha 500 m2", 10_500],
   ["1,20,000 sq. ft.", 120_000 * FT * FT],
+  ["12,000 sq ft", 12_000 * FT * FT],
+  ["1 ha 2,500 m²", 12_500],
+  ["3 Ac. 20 Gts", 3.5 * 43_560 * FT * FT],
   ["6 соток", 600],
   ["40 кв. м", 40],
   ["3 Dönüm", 3000],
@@ -71,8 +76,19 @@ test.each([
 test("the field's unit and the language's decimal mark apply", () => {
   expect(read("1,250", "km", { decimalMark: "," })).toEqual({ value: 1250 });
   expect(read("1.250", "m", { decimalMark: "," })).toEqual({ error: "ambiguous" });
+  expect(read("1.250", "m2", { decimalMark: "," })).toEqual({ value: 1250 });
+  expect(read("2 m 4", "m")).toEqual({ error: "notANumber" });
   expect(read("2 ac 14", "acre+guntha")).toEqual(near(9510.1125));
 });
+
+test.each([
+  ["25,000", ".", 25_000],
+  ["25.000", ",", 25_000],
+  ["1.459", ".", 1.459],
+  ["0,125", ".", 0.125],
+])("the price %s, with the decimal mark %s, is %d", (text, decimalMark, price) =>
+  expect(parseNumber(text, decimalMark, { hasNoThousandths: true })).toBe(price),
+);
 
 test("a name that differs by region is the user's own", () => {
   expect(read("1 bigha 2 katha", "ha", { known: ["bighaAssam"] })).toEqual(near(20_160 * FT * FT));

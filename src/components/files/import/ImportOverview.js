@@ -24,7 +24,7 @@ const pinOf = ({ lat, lng, name }, index) => ({
 });
 
 /** Where a file's shapes or `points` lie, and what they add up to. */
-export default function ImportOverview({ fileName, measurements, points = NONE }) {
+export default function ImportOverview({ fileName, measurements, points = NONE, warnings }) {
   const mapType = useMapType();
   const [size, setSize] = useState(null);
   const shapes = useMemo(
@@ -46,7 +46,7 @@ export default function ImportOverview({ fileName, measurements, points = NONE }
       <View className="aspect-[16/9] bg-track" onLayout={handleLayout}>
         {scene && <StillMap testID="import-map" {...scene} mapType={mapType} shapes={shapes} />}
       </View>
-      <SizesCaption shapes={measurements} drawnCount={shapes.length} title={fileName} />
+      <SizesCaption shapes={measurements} drawnCount={shapes.length} title={fileName} warnings={warnings} />
     </Card>
   );
 }

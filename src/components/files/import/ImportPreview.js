@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
+import { useOverlap } from "../../../state/saved/overlap";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
 import HintStrip from "../../common/HintStrip";
@@ -8,6 +9,7 @@ import LongList from "../../common/LongList";
 import SearchField from "../../common/SearchField";
 import { useSteadyCallback } from "../../common/useSteadyCallback";
 import DetailsModal from "../../measurements/DetailsModal";
+import { useOverlapText } from "../../measurements/useOverlapText";
 import ImportOptions from "./ImportOptions";
 import ImportOverview from "./ImportOverview";
 import ImportRow from "./ImportRow";
@@ -25,6 +27,7 @@ export default function ImportPreview({ fileName, found, isReading, options, onO
   const sorting = useImportSorting(found);
   const { measurements, points } = sorting;
   const doubtfulCount = measurements.filter(({ problems }) => problems).length;
+  const overlapText = useOverlapText()(useOverlap(found.measurements));
   const choice = useImportChoice(measurements);
   const [opened, setOpened] = useState(null);
   const toggle = useSteadyCallback(choice.toggle);
@@ -35,6 +38,7 @@ export default function ImportPreview({ fileName, found, isReading, options, onO
         fileName={fileName}
         measurements={measurements}
         points={measurements.length === 0 ? found.points : undefined}
+        warnings={overlapText ? [overlapText] : []}
       />
       <LeftOutCard skipped={sorting.skipped} trimmed={found.trimmed} />
       {measurements.length >= SEARCH_FROM && doubtfulCount > 0 && (

@@ -16,8 +16,8 @@ export function useRateFields() {
   const depth = useSizeEntry("length", isImperial(lengthUnit) ? "in" : "cm");
   const write = (value) => typedNumber(value, format.decimalMark);
 
-  function readNumber(text) {
-    const value = parseNumber(plainDigits(text), format.decimalMark);
+  function readNumber(text, options) {
+    const value = parseNumber(plainDigits(text), format.decimalMark, options);
     if (value > 0 && value < Infinity) return { value };
     return { error: t(`units.errors.${value === null ? "ambiguous" : value <= 0 ? "notPositive" : "notANumber"}`) };
   }
@@ -33,7 +33,7 @@ export function useRateFields() {
     spacingM: size(spacing),
     depthM: size(depth),
     pitchDeg: { read: readPitch, write: (degrees) => `${write(degrees)}°` },
-    price: { read: readNumber, write },
+    price: { read: (text) => readNumber(text, { hasNoThousandths: true }), write },
     wastePercent: { read: (text) => readNumber(text.replace("%", "")), write },
   };
 }

@@ -3,7 +3,7 @@ import { KIND_NAMES, kindOf } from "../geo/shape.js";
 export const PART_CIRCLE_FIELDS = ["start_deg", "end_deg"];
 const PARCEL_PART_FIELDS = ["part_no", "part_count", "others_m2"];
 /** A table has columns for these only where a shape needs them. */
-export const RARE_FIELDS = [...PART_CIRCLE_FIELDS, ...PARCEL_PART_FIELDS];
+export const RARE_FIELDS = [...PART_CIRCLE_FIELDS, ...PARCEL_PART_FIELDS, "deed_m2"];
 
 /** What every export says about a measurement, beside its name and notes. Sizes are in m and m². */
 export const FIELDS = ["kind", "area_m2", "length_m", "radius_m", "center_lat", "center_lng", ...RARE_FIELDS];
@@ -32,12 +32,19 @@ export function statedPart(values) {
   return isSound ? { number, count, otherPartsM2 } : undefined;
 }
 
+/** The declared area that a Map of an export's fields gives, if it gives one. */
+export function statedDeclaredArea(values) {
+  const areaM2 = Number(values.get("deed_m2"));
+  return areaM2 > 0 && areaM2 < Infinity ? areaM2 : undefined;
+}
+
 const shapeFieldsOf = (measurement) => ({
   kind: measurement.kind,
   ...(kindOf(measurement).hasArea && { area_m2: toMillimeters(measurement.areaM2) }),
   length_m: toMillimeters(measurement.lengthM),
   ...kindOf(measurement).fields(measurement),
   ...(measurement.part && partFieldsOf(measurement.part)),
+  ...(measurement.declaredAreaM2 > 0 && { deed_m2: toMillimeters(measurement.declaredAreaM2) }),
 });
 
 /** The `FIELDS` that apply to a record. */

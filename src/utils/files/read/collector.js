@@ -1,6 +1,6 @@
 import { adoptShape } from "../../measurements/measurement.js";
 import { findTextProblems, fitName, MAX_NAME_LENGTH } from "../../measurements/names.js";
-import { statedPart } from "../fields.js";
+import { statedDeclaredArea, statedPart } from "../fields.js";
 import { FileRefusal, MAX_FILE_MB, refuseAbove, refuseTooMany } from "../refusal.js";
 import { declareAreas } from "./labels/declaredAreas.js";
 import { columnsOf, labelsOf } from "./labels/labels.js";
@@ -76,7 +76,8 @@ export function createCollector({ fileName, createId, linesAsAreas, nameColumn, 
     numberParts(parts);
     const part = parts.length === 1 && statedPart(labels.values);
     if (part) parts[0].part = part;
-    if (parts.length > 0) parcels.push({ parts, attributes: labels.attributes });
+    const statedM2 = statedDeclaredArea(labels.values);
+    if (parts.length > 0) parcels.push({ parts, attributes: labels.attributes, statedM2 });
   }
 
   /** Takes what `readFeatures` and `findPlacers` found, and yields its progress wherever the caller may pause. */

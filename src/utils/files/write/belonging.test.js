@@ -9,7 +9,10 @@ const fieldAt = (name, eastM, fields) =>
   sampleMeasurement({ name, points: squareAt(pointAt(SAMPLE_ORIGIN, 90, eastM), 100), ...fields });
 
 const SHAPES = [
-  { ...fieldAt("North", 0, { color: "#84CC16" }), group: "=Müller & <Söhne>" },
+  {
+    ...fieldAt("North, behind the Schwarzwälder farm (let until 2027)", 0, { color: "#84CC16" }),
+    group: "=Müller & <Söhne>",
+  },
   { ...fieldAt("South", 200, { color: "#3B82F6" }), group: "=Müller & <Söhne>" },
   fieldAt("Loose", 400, { color: "#EF4444", attributes: [["Group", "B7"]] }),
 ];
@@ -32,6 +35,17 @@ test.each(WITH_POINTS)("points come back from %s with their group, with shapes o
     points.sort((a, b) => a.name.localeCompare(b.name));
     expect(points).toMatchObject(POINTS.map((point) => ({ group: undefined, ...point, isOwn: true })));
   }
+});
+
+test.each(WITH_POINTS)("a typed declared area comes back from %s, and outranks an imported column", async (ending) => {
+  const shapes = [
+    fieldAt("Typed", 0, { declaredAreaM2: 25_000.5 }),
+    fieldAt("Corrected", 200, { declaredAreaM2: 10_400, attributes: [["area_ha", "1.01"]] }),
+    fieldAt("None", 400),
+  ];
+  const { measurements } = await read(await FORMATS[ending].write(shapes, {}));
+  expect(measurements.map(({ declaredAreaM2 }) => declaredAreaM2)).toEqual([25_000.5, 10_400, undefined]);
+  expect(measurements[0].attributes).toBeUndefined();
 });
 
 test("another program's points are read, and its group column stays an attribute", async () => {

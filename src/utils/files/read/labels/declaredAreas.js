@@ -95,17 +95,18 @@ function guessReading(parcels, columns) {
 
 /**
  * Gives each part of `parcels` ({ parts, attributes }) the `declaredAreaM2` of its whole parcel, from the column
- * `chosen` or, where that is undefined, from the likeliest. Returns the column's key, or null.
+ * `chosen`. Where that is undefined, it is the `statedM2` of one of our exports, or else from the likeliest column.
+ * Returns the column's key, or null.
  */
 export function declareAreas(allParcels, columns, chosen) {
   const parcels = allParcels.filter((parcel) => areaOf(parcel) > 0);
   const reading =
     chosen === undefined ? guessReading(parcels, columns) : chosen !== null && bestReading(chosen, parcels);
-  if (!reading) return null;
-  for (const { parts, attributes } of parcels) {
-    const declaredAreaM2 = squareMeters(attributes.get(reading.key), reading);
+  for (const { parts, attributes, statedM2 } of parcels) {
+    const declaredAreaM2 =
+      (chosen === undefined && statedM2) || (reading && squareMeters(attributes.get(reading.key), reading));
     if (!(declaredAreaM2 > 0 && declaredAreaM2 < Infinity)) continue;
     for (const part of parts) if (part.areaM2 !== null) part.declaredAreaM2 = declaredAreaM2;
   }
-  return reading.key;
+  return reading ? reading.key : null;
 }

@@ -17,15 +17,19 @@ const ID_KEY = /(name|id|ref|code|nr|no|number|nummer)$/;
 const MAX_NAME_LENGTH = 32;
 
 const isDistinct = ({ samples }) => new Set(samples).size > 0.8 * samples.length;
-const isShort = ({ samples }) =>
-  samples.every((value) => value.length <= MAX_NAME_LENGTH && !/^-?\d+[.,]\d+$/.test(value));
+// A column that is called just "plot" or "field" holds names, however long.
+const isShort = ({ name, samples }) =>
+  PLOT_KEY.exec(name)?.[0] === name || samples.every((value) => value.length <= MAX_NAME_LENGTH);
+const hasDecimals = ({ samples }) => samples.some((value) => /^-?\d+[.,]\d+$/.test(value));
 // A row's number says less than the file's name with that number.
 const isCounter = ({ samples }) => samples.every((value) => /^(\d{1,3}|.*\.\d+|uuid:.*|[\dA-F]{20})$/.test(value));
 
 /** The keys of the columns to take a name from, best first: a feature may lack the best. */
 export function guessNameColumns(columns) {
   const plain = columns.map((column) => ({ ...column, name: plainName(column.key) }));
-  const telling = plain.filter((column) => isDistinct(column) && isShort(column) && !isAreaKey(column.key));
+  const telling = plain.filter(
+    (column) => isDistinct(column) && isShort(column) && !hasDecimals(column) && !isAreaKey(column.key),
+  );
   const ranked = [
     ...NAME_KEYS.flatMap((wanted) => plain.filter(({ name }) => name === wanted)),
     ...telling.filter(({ name }) => PLOT_KEY.test(name)),

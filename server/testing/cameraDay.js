@@ -20,9 +20,10 @@ export async function recordRounds(server, config, { rounds, watched, bytes = 20
   }
   for (const {
     id,
+    isVideo,
     record: { title },
   } of catalogue.cameras) {
-    server.intercept(title, send);
+    if (!isVideo) server.intercept(title, send);
     catalogue.setCheck(id, { ...NEVER_CHECKED, isLive: true, checkedAt: now });
     if (watched.includes(title)) await store.noteWatched(id, now + watched.indexOf(title));
   }

@@ -5,6 +5,7 @@ import { test } from "node:test";
 import sharp from "sharp";
 import { camerasFor, configWithCameras, openApi } from "../../testing/cameraCatalogue.js";
 import { greyAt, recordRounds } from "../../testing/cameraDay.js";
+import { hasFfmpeg } from "../pictures/videoFrame.js";
 
 const OPEN = { licence: "CC BY 4.0" };
 
@@ -47,6 +48,17 @@ test("frames are kept only where the licence or the list allows it", async (t) =
   const { counts, server } = await framesAfter(t, cameras, { rounds: 2, watched });
   assert.deepEqual(counts, { open: 2, listed: 2, unwatched: 0, unlicensed: 0, partly: 0, barred: 0, refused: 0 });
   assert.equal(server.requestCount("unlicensed"), 0);
+});
+
+test("a video camera's frames are pictures of its stream", async (t) => {
+  if (!(await hasFfmpeg())) return t.skip("ffmpeg is not installed");
+  const server = await camerasFor(t);
+  const config = await configWithCameras([{ title: "bay", url: server.masterUrl("bay"), ...OPEN }], { CHECKER: "0" });
+  await recordRounds(server, config, { rounds: 1, watched: ["bay"] });
+  const { app, get, byTitle } = await openApi(t, config);
+  const [{ url }] = await get(`/${(await byTitle()).bay.id}/frames`);
+  const { format, width, height } = await sharp((await app.inject(new URL(url).pathname)).rawPayload).metadata();
+  assert.deepEqual([format, width, height], ["jpeg", 640, 360]);
 });
 
 test("a short budget goes to the camera watched last", async (t) => {

@@ -54,6 +54,14 @@ function send(url, options, retries = DROPPED_RETRIES) {
   });
 }
 
+async function sendWithCookies(url, options, cookies) {
+  const cookie = cookies.getCookieStringSync(url.href);
+  const answer = await send(url, { ...options, headers: { ...options.headers, ...(cookie && { cookie }) } });
+  for (const line of [answer.headers["set-cookie"] ?? []].flat())
+    cookies.setCookieSync(line, url.href, { ignoreError: true });
+  return answer;
+}
+
 export function createOutgoing({ isLocalOnly }) {
   const dispatcher = new Agent({
     connect: { lookup: guardedLookup(isLocalOnly), timeout: SILENCE_MS },
@@ -63,14 +71,14 @@ export function createOutgoing({ isLocalOnly }) {
 
   /**
    * Resolves to `{ url, statusCode, headers, body }` of a successful answer, `url` being the one reached after redirects.
-   * `beforeHop(url)` is awaited before each request, and may throw to prevent it.
+   * `beforeHop(url)` is awaited before each request, and may throw to prevent it. `cookies` is a CookieJar to use and fill.
    */
-  async function open(address, { method = "GET", headers, signal, beforeHop } = {}) {
+  async function open(address, { method = "GET", headers, cookies, signal, beforeHop } = {}) {
     const options = { dispatcher, method, signal, headers: { "user-agent": USER_AGENT, ...headers } };
     let url = allowedUrl(address, undefined, isLocalOnly);
     for (let hops = 0; hops <= MAX_REDIRECTS; hops++) {
       await beforeHop?.(url);
-      const answer = await send(url, options);
+      const answer = await (cookies ? sendWithCookies(url, options, cookies) : send(url, options));
       if (answer.statusCode < 300 || answer.statusCode === NOT_MODIFIED)
         return { url: url.href, statusCode: answer.statusCode, headers: answer.headers, body: answer.body };
       await answer.body.dump();

@@ -9,9 +9,14 @@ const PATIENCE = 15;
 // Only a few answers past this size are held at once. The others wait with their sockets unread.
 const LARGE_BYTES = 1e6;
 const LARGE_AT_ONCE = 4;
+// "deflate" should start with zlib's header, but players also take it without one.
+const inflate = (bytes, options, done) =>
+  zlib.unzip(bytes, options, (error, result) =>
+    error?.code === "Z_DATA_ERROR" ? zlib.inflateRaw(bytes, options, done) : done(error, result),
+  );
 // Some servers pack their answers whether or not they were asked to.
 const UNPACKERS = new Map(
-  Object.entries({ gzip: zlib.unzip, "x-gzip": zlib.unzip, deflate: zlib.unzip, br: zlib.brotliDecompress }),
+  Object.entries({ gzip: zlib.unzip, "x-gzip": zlib.unzip, deflate: inflate, br: zlib.brotliDecompress }),
 );
 
 const tooLarge = () => new OutgoingError("content", "the answer is too large, or endless");
@@ -20,7 +25,8 @@ async function unpack(bytes, encoding, maxOutputLength) {
   const unpacker = bytes.length > 0 && UNPACKERS.get(String(encoding).toLowerCase());
   if (!unpacker) return bytes;
   // A body of which only the start was read has no end to check.
-  const finishFlush = unpacker === zlib.unzip ? zlib.constants.Z_SYNC_FLUSH : zlib.constants.BROTLI_OPERATION_FLUSH;
+  const finishFlush =
+    unpacker === zlib.brotliDecompress ? zlib.constants.BROTLI_OPERATION_FLUSH : zlib.constants.Z_SYNC_FLUSH;
   return promisify(unpacker)(bytes, { finishFlush, maxOutputLength }).catch((error) => {
     throw error.code === "ERR_BUFFER_TOO_LARGE" ? tooLarge() : new OutgoingError("content", "the answer is garbled");
   });
@@ -54,7 +60,7 @@ export function createTransfer({ outgoing, line, silenceMs }) {
    * `maxBytes`. `beforeRequest(url)` runs before each hop, and `onBytes(count)` for each piece of the body.
    */
   return async function transfer(address, options, digest) {
-    const { method, headers, maxBytes, keepBytes = Infinity, beforeRequest, onBytes } = options;
+    const { method, headers, cookies, maxBytes, keepBytes = Infinity, beforeRequest, onBytes } = options;
     const [abort, wasCrowded, startedAt, chunks] = [new AbortController(), line.watch(), performance.now(), []];
     let [size, release] = [0, null];
     const deadline = createDeadline(silenceMs, () =>
@@ -67,7 +73,13 @@ export function createTransfer({ outgoing, line, silenceMs }) {
 
     async function read() {
       const beforeHop = (url) => deadline.excusing(beforeRequest(url));
-      const { body, ...answer } = await outgoing.open(address, { method, headers, beforeHop, signal: abort.signal });
+      const { body, ...answer } = await outgoing.open(address, {
+        method,
+        headers,
+        cookies,
+        beforeHop,
+        signal: abort.signal,
+      });
       deadline.renew();
       for await (const chunk of body) {
         chunks.push(chunk);

@@ -1,5 +1,6 @@
 // Reads a camera's HLS playlists and segments through the polite client.
 import { Parser } from "m3u8-parser";
+import { CookieJar } from "tough-cookie";
 import { isLoopbackHost } from "../net/addresses.js";
 import { OutgoingError } from "../net/OutgoingError.js";
 
@@ -58,16 +59,26 @@ export async function loadVariant(client, url, priority) {
   return playlist;
 }
 
-/** Resolves to `work(playlist)` for the lightest variant with which it succeeds, as players pass over a broken one. */
+/** A client for one visit to a stream, which sends back the cookies that it is given, as a player does. */
+function asViewer(client) {
+  const cookies = new CookieJar();
+  return { get: (url, options, digest) => client.get(url, { ...options, cookies }, digest) };
+}
+
+/**
+ * Resolves to `work(playlist, viewer)` for the lightest variant with which it succeeds, as players pass over a broken one.
+ * `viewer` is the client for further requests.
+ */
 export async function withPlaylist(client, url, priority, work) {
-  const first = await load(client, url, priority);
-  if (!first.variants) return work(first);
+  const viewer = asViewer(client);
+  const first = await load(viewer, url, priority);
+  if (!first.variants) return work(first, viewer);
   const { variants } = first;
   let failure;
   // A stream with many variants is most likely to work in its best.
   for (const variant of new Set([...variants.slice(0, MAX_VARIANTS - 1), variants.at(-1)])) {
     try {
-      return await work(await loadVariant(client, variant, priority + 1));
+      return await work(await loadVariant(viewer, variant, priority + 1), viewer);
     } catch (error) {
       if (!error.kind || error.kind === "withheld" || error.retryAt) throw error;
       failure ??= error;

@@ -8,8 +8,8 @@ const SEGMENT_START_BYTES = 4096;
 
 /** A stream is live if its newest segment downloads and its playlist advances. */
 export const probeVideo = ({ client, url, priority, wait }) =>
-  withPlaylist(client, url, priority, async (first) => {
-    const pull = (piece) => loadSegment(client, piece, SEGMENT_START_BYTES, priority + 1);
+  withPlaylist(client, url, priority, async (first, viewer) => {
+    const pull = (piece) => loadSegment(viewer, piece, SEGMENT_START_BYTES, priority + 1);
     const targetMs = 1000 * Math.min(Math.max(first.targetDuration || 0, 1), MAX_TARGET_S);
     // Some servers move a viewer's playlist on only as its segments are fetched, so those come first, as in a player.
     if (first.init) await pull(first.init);
@@ -20,7 +20,7 @@ export const probeVideo = ({ client, url, priority, wait }) =>
     );
     for (const [round, share] of WAITS.entries()) {
       await wait(share * targetMs);
-      const { position, oldestSegment } = await loadVariant(client, first.url, priority + 1);
+      const { position, oldestSegment } = await loadVariant(viewer, first.url, priority + 1);
       if (position > first.position) {
         if (isEarly) await pull(first.segment);
         return { isLive: true };

@@ -20,10 +20,23 @@ const pulledBy = (ahead) => (file, state) => {
   if (file === `${state.step + ahead}.ts`) state.step += 1;
   return file.endsWith(".ts") ? SEGMENT : playlist(state.step);
 };
+const wantingCookie = (file, state, response) => {
+  if (file === "live.m3u8") response.setHeader("set-cookie", ["viewer=7; Path=/a; HttpOnly", "other=1; Path=/b"]);
+  else if (response.req.headers.cookie !== "viewer=7") return 403;
+  return withLightest(playlist(state.step))(file, state);
+};
 
 // Each gives the body for a file: nothing stands for a segment, and a number for that status.
 const STREAMS = {
   "gzipped unasked": packed("gzip", zlib.gzipSync),
+  deflated: packed("deflate", zlib.deflateSync),
+  "deflated with no header": packed("deflate", zlib.deflateRawSync),
+  "that wants its first playlist's cookie back": wantingCookie,
+  "that sets its cookie in a redirect": (file, state, response) => {
+    if (response.req.headers.cookie === "viewer=7") return file.endsWith(".ts") ? SEGMENT : playlist(state.step++);
+    response.setHeader("set-cookie", "viewer=7").setHeader("location", file);
+    return 302;
+  },
   "packed with Brotli": packed("br", zlib.brotliCompressSync),
   "whose lightest variant is gone": withLightest(404),
   "whose lightest variant is frozen": withLightest(playlist(0)),

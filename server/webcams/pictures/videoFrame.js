@@ -21,10 +21,10 @@ export const hasFfmpeg = () => (isInstalled ??= runFfmpeg(["-version"]).then(Boo
 /** A JPEG from the stream's newest segment, or null. */
 export async function loadVideoFrame(client, url, priority) {
   if (!(await hasFfmpeg())) return null;
-  return withPlaylist(client, url, priority, async ({ init, segment }) => {
+  return withPlaylist(client, url, priority, async ({ init, segment }, viewer) => {
     const pieces = [init, segment]
       .filter(Boolean)
-      .map((piece) => loadSegment(client, piece, SEGMENT_START_BYTES, priority));
+      .map((piece) => loadSegment(viewer, piece, SEGMENT_START_BYTES, priority));
     return firstFrame(Buffer.concat(await Promise.all(pieces)), init ? "mp4" : "mpegts");
   });
 }

@@ -3,6 +3,7 @@ import { POINT } from "../geo/point.js";
 import { defineFormat, MOMENT, TEXT } from "../saved/format.js";
 
 const WEB_ADDRESS = /^https?:\/\/[^\s/?#]+\S*$/i;
+const SIGNED = /[?&]([\w-]*(signature|hmac)|sig)=/i;
 
 /** A camera that the user added. Nothing of it may reach the backend: not its address, its id or its position. */
 export const OWN_WEBCAM_FORMAT = defineFormat(
@@ -66,8 +67,15 @@ export function judgeAnswer(url, answer) {
   return /^(multipart|video|audio)\/|json|xml/.test(type) ? { problem: "format" } : { media: mediaByEnding(url) };
 }
 
-/** A picture's address for one `turn`, which no cache answers. A query may be signed, so one that exists is left whole. */
-export const renewedAddress = (url, turn) => `${url.split("#")[0]}${url.includes("?") ? "#" : "?"}t=${turn}`;
+/**
+ * A picture's address for one `turn`, which no cache answers. A signed query must stay whole, so it gets a fragment,
+ * which is enough for phones. Browsers show the picture that they have.
+ */
+export function renewedAddress(url, turn) {
+  const [bare] = url.split("#");
+  if (!bare.includes("?")) return `${bare}?t=${turn}`;
+  return `${bare}${SIGNED.test(bare) ? "#" : "&"}_=${turn}`;
+}
 
 /** The `variant` that a master playlist names first, or the `position` of a playlist's newest segment. */
 export function readPlaylist(text) {

@@ -30,7 +30,12 @@ test("a playlist tells its variant, or how far it has come", () => {
   expect(readPlaylist("#EXTM3U\n#EXT-X-MEDIA-SEQUENCE:7\n#EXTINF:2,\na\n#EXTINF:2,\nb")).toEqual({ position: 9 });
 });
 
+test("renewing a picture changes its query, since a browser asks nothing for a new fragment", () => {
+  expect(renewedAddress("https://c.example/snap?t=1&ch=2#top", 5)).toBe("https://c.example/snap?t=1&ch=2&_=5");
+  expect(renewedAddress("https://c.example/a.jpg#what?", 5)).toBe("https://c.example/a.jpg?t=5");
+});
+
 test("renewing a picture leaves a signed query whole", () => {
   expect(renewedAddress("https://c.example/a.jpg", 5)).toBe("https://c.example/a.jpg?t=5");
-  expect(renewedAddress("https://c.example/a?sig=x", 5)).toBe("https://c.example/a?sig=x#t=5");
+  expect(renewedAddress("https://c.example/a?sig=x", 5)).toBe("https://c.example/a?sig=x#_=5");
 });

@@ -1,5 +1,10 @@
 import { landmarksNamed } from "./landmarks.js";
 
+// As well known as a town of so many people: "California" is not Califon, but "Washington" is still the capital.
+const STATE_WEIGHT = 1_000_000;
+// What people type around a place's name.
+const FILLER = /^the |\b(live ?)?(web ?)?cam(era)?s?\b( (in|near|at|of)\b)?( the\b)?/gi;
+
 const asKind =
   (kind) =>
   ({ name, countryCode, lat, lng, weight = Infinity }) => ({ kind, name, countryCode, lat, lng, weight });
@@ -7,6 +12,7 @@ const asKind =
 function findWhole(text, towns) {
   const spots = [
     ...towns.named(text).map(asKind("town")),
+    ...towns.standingForState(text).map((town) => asKind("town")({ ...town, weight: STATE_WEIGHT })),
     ...towns.inArea(text, landmarksNamed).map(asKind("landmark")),
   ];
   return [
@@ -21,8 +27,11 @@ function findWhole(text, towns) {
  * passed over: "Innsbruck, Tirol".
  */
 export function findPlaces(text, towns) {
-  const parts = text.split(",");
   const whole = findWhole(text, towns);
-  if (whole.length > 0 || parts.length === 1) return whole;
+  if (whole.length > 0) return whole;
+  const bare = text.replace(FILLER, "");
+  if (bare !== text) return findPlaces(bare, towns);
+  const parts = text.split(",");
+  if (parts.length === 1) return [];
   return findWhole(towns.countryNamed(parts.at(-1)) ? `${parts[0]} ${parts.at(-1)}` : parts[0], towns);
 }

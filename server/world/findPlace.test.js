@@ -18,8 +18,13 @@ const MEANT = {
   "town Paris US": ["Paris, Texas", "paris tx"],
   "town York GB": ["York"],
   "town Tokyo JP": ["東京"],
-  "town Chamonix-Mont-Blanc FR": ["Chamonix"],
-  "country United States US": ["USA", "U.S.", "États-Unis", "США"],
+  "town Chamonix-Mont-Blanc FR": ["Chamonix", "Chamonix webcam", "live cams in Chamonix, France"],
+  "town Cam Ranh VN": ["Cam Ranh"],
+  "town Los Angeles US": ["California"],
+  "town Washington, D.C. US": ["Washington"],
+  "landmark Mount Etna IT": ["Etna", "Mt. Etna"],
+  "landmark Mount Fuji JP": ["Mt Fuji", "富士山"],
+  "country United States US": ["USA", "the USA", "U.S.", "États-Unis", "США"],
   "country United Kingdom GB": ["UK", "Great Britain"],
   "country Switzerland CH": ["Schweiz", "スイス"],
   "landmark Eiffel Tower FR": ["Eiffel Tower", "the eiffel tower", "Tour Eiffel, France", "Eiffel Tower, Paris"],
@@ -36,6 +41,6 @@ test("a typed place is found by any of its names, with or without where it lies"
 });
 
 test("half a name, a code or a town in another country is no place", () => {
-  for (const text of ["", ",", "Innsbr", "harbour view", "ch", "Innsbruck, Japan"])
+  for (const text of ["", ",", "Innsbr", "harbour view", "webcams", "ch", "Innsbruck, Japan"])
     assert.deepEqual(findPlaces(text, towns), [], text);
 });

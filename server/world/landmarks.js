@@ -1,5 +1,6 @@
 import { foldText } from "../../src/utils/text/foldText.js";
 import { OPEN_PHOTOS } from "../panoramas/openPhotos.js";
+import { SUMMITS } from "./summits.js";
 import { plainWords } from "./words.js";
 
 // As well known as a town of so many people.
@@ -118,7 +119,7 @@ const PLACES = {
   ZA: [["Table Mountain", -33.9573, 18.4031]],
 };
 
-const keyOf = (name) => plainWords(name).replace(/^the /, "");
+const keyOf = (name) => plainWords(name).replace(/^the /, "").replace(/^mt /, "mount ");
 
 const idOf = (name) => foldText(name).replace(/\W+/g, "-");
 const byKey = new Map();
@@ -129,11 +130,15 @@ function listUnder(names, { name, countryCode, lat, lng }) {
   return landmark;
 }
 
-export const LANDMARKS = Object.entries(PLACES).flatMap(([countryCode, places]) =>
-  places.map(([name, lat, lng, others]) =>
-    listUnder([name, ...(others?.split(",") ?? [])], { name, countryCode, lat, lng }),
-  ),
-);
+const listAll = (table) =>
+  Object.entries(table).flatMap(([countryCode, places]) =>
+    places.map(([name, lat, lng, others]) =>
+      listUnder([name, ...(others?.split(",") ?? [])], { name, countryCode, lat, lng }),
+    ),
+  );
+
+export const LANDMARKS = listAll(PLACES);
+listAll(SUMMITS);
 for (const photo of OPEN_PHOTOS) listUnder([photo.name, photo.name.split(",")[0]], photo);
 
 /** The landmark that has `text` as one of its names, as a list of one or none. */

@@ -29,6 +29,8 @@ export function openTownNames(db, columns) {
     "SELECT countryCode, lat, lng FROM area_names JOIN countries USING (countryCode) WHERE key = ? AND standsAlone",
   );
 
+  const largestIn = db.prepare(`SELECT ${columns} FROM towns WHERE countryCode = ? AND state = ? ORDER BY id LIMIT 1`);
+
   const weighed = (rows) =>
     rows
       .map(({ isOwn, key, ...town }) => ({
@@ -64,6 +66,13 @@ export function openTownNames(db, columns) {
     begunBy(text) {
       const key = queryWords(text).join(" ");
       return key.length < MIN_START_LENGTH ? [] : weighed(starting.all({ key }));
+    },
+
+    /** The best-known town of the state that `text` names in full, as a list of one or none. */
+    standingForState(text) {
+      const key = queryWords(text).join(" ");
+      const states = areas.all(key).filter(({ state }) => state && state.toLowerCase() !== key);
+      return states.flatMap(({ countryCode, state }) => largestIn.all(countryCode, state));
     },
 
     /** Its position is that of the town nearest to the middle of all of its towns. */

@@ -5,6 +5,6 @@ const RESERVED_HOSTS = ["trafficnz.info", "tirol.gv.at", "foto-webcam.eu", "phen
 
 /** A host stands for its subdomains too. */
 export function isLinkOnly(hostname, { linkOnlyHosts = [] }) {
-  const covers = (host) => hostname === host || hostname.endsWith(`.${host}`);
+  const covers = (host) => `.${hostname.replace(/\.$/, "")}`.endsWith(`.${host}`);
   return RESERVED_HOSTS.some(covers) || linkOnlyHosts.some(covers);
 }

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { camerasFor, configWithCameras, openApi } from "../testing/cameraCatalogue.js";
 import { checkAll } from "./checkAll.js";
+import { isLinkOnly } from "./linkOnly.js";
 
 const titlesOf = (cameras) => cameras.map(({ title }) => title);
 
@@ -53,4 +54,11 @@ test("a link-only host is never asked for anything", async (t) => {
   await app.inject(`/v1/webcams/${listed[0].id}/thumbnail.jpg`);
   assert.equal((await app.inject(`/v1/webcams/${listed[0].id}/still.jpg`)).statusCode, 404);
   assert.equal(server.requestCount("a"), 0);
+});
+
+test("a link-only host is known with a final dot too, and not by the end of a longer name", () => {
+  const verdicts = ["cams.example.", "www.cams.example.", "webcams.example"].map((name) =>
+    isLinkOnly(name, { linkOnlyHosts: ["cams.example"] }),
+  );
+  assert.deepEqual(verdicts, [true, true, false]);
 });

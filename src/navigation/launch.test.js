@@ -7,7 +7,7 @@ import { measurementRecords, sampleMeasurement } from "../../test/sampleMeasurem
 import { storeRecords } from "../../test/storeRecords";
 
 const HEAVY =
-  /\/(generated\/pages|components\/(pages|webcams)|utils\/(globe|files\/(read|write))|node_modules\/(three|htmlparser2|fflate|papaparse))\//;
+  /\/(generated\/pages|components\/(pages|webcams\/(browser|player))|utils\/(globe|files\/(read|write))|node_modules\/(three|htmlparser2|fflate|papaparse))\//;
 
 beforeEach(resetStores);
 

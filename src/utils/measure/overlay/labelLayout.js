@@ -1,6 +1,6 @@
 // Places a pill with its length beside each edge. Pills never overlap: those that do not fit wait for a closer zoom.
 import { metersBetween } from "../../geo/geodesic.js";
-import { blend, gapBetween } from "../../geo/plane.js";
+import { blend, gapBetween, gapToSegment } from "../../geo/plane.js";
 import { clipToScreen, isOnScreen, middleOf } from "../../geo/screenEdges.js";
 import { kindOf } from "../../geo/shape.js";
 
@@ -46,7 +46,13 @@ function placesFor(edge, size, viewport, scale) {
   return [middleOf(edge, viewport), ...(visible ? [blend(...visible, 0.5)] : [])].flatMap(({ x, y }) =>
     sides.map(({ side, clearance = CLEARANCE * scale, isPassive }) => {
       const reach = (depth + clearance) * side;
-      return { x: x + normal.x * reach, y: y + normal.y * reach, ...size, isPassive };
+      return {
+        x: x + normal.x * reach,
+        y: y + normal.y * reach,
+        ...size,
+        isPassive,
+        isSetBack: clearance > CLEARANCE * scale,
+      };
     }),
   );
 }
@@ -67,9 +73,12 @@ export function labelEdges(edges, viewport, { textOf, avoid = [], scale = 1 }) {
   const labels = [];
   for (const { edge } of candidates) {
     const text = textOf(edge.meters ?? metersBetween(edge.from, edge.to));
+    // Set back from its own edge, a label could pass for another's.
+    const isMisleading = (box) =>
+      box.isSetBack && edges.some(({ a, b }) => gapToSegment(a, b, box) < gapToSegment(edge.a, edge.b, box));
     const isFree = (box) => {
       const overlaps = (other) => doBoxesOverlap(box, other);
-      return isWithin(box, viewport) && !labels.some(overlaps) && !avoid.some(overlaps);
+      return isWithin(box, viewport) && !labels.some(overlaps) && !avoid.some(overlaps) && !isMisleading(box);
     };
     const place = placesFor(edge, labelSize(text, scale), viewport, scale).find(isFree);
     if (place) labels.push({ key: edgeKey(edge), edge, text, ...place });

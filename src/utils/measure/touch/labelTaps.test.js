@@ -71,3 +71,9 @@ test("a short edge's label takes the tap that would cross the outline, and fits 
     ),
   ).toEqual([0, 1, 2]);
 });
+
+test("the closing edge's label stays outside where it would pass for another edge's", () => {
+  const field = drawn(spotsOf(118, 512, 243, 452, 317, 298, 257, 303, 95, 218, 72, 263, 107, 432));
+  const closing = layOutDrawing(field, viewport, OPTIONS).labels.find(({ edge }) => edge.index === 6);
+  expect(closing.x).toBeLessThan(107);
+});

@@ -22,6 +22,7 @@ export function useGlobeSights(query, isShown) {
     queryFn: ({ signal }) => listVillages(box, signal),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
+    gcTime: 0,
   });
 
   function onRest(rest) {

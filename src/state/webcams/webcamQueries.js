@@ -65,6 +65,8 @@ export const useWebcamsAt = (query, isEnabled) =>
       queryKey: ["webcams", "spots", query],
       queryFn: ({ signal }) => listWebcams({ ...query, pages: null }, signal),
       select: workingOnes,
+      // The globe seldom rests on the same view twice.
+      gcTime: 0,
       placeholderData: keepPreviousData,
       refetchInterval: ({ state }) => (isFirstLook(state) ? FIRST_LOOK.refreshMs : LIST_REFRESH_MS),
     }),

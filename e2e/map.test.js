@@ -60,7 +60,8 @@ test("a pan and a pinch keep a pin on its ground, and a tap on it opens its card
   await waitForGl(page);
   const fingers = await fingersOn(page);
   await fingers.drag({ x: 200, y: 500 }, { x: 230, y: 520 });
-  await fingers.pinch({ x: 200, y: 400 }, 160, 120);
+  // Far enough out for the field to show a pin, and not its name.
+  await fingers.pinch({ x: 200, y: 400 }, 200, 80);
   await eventually(async () => {
     const camera = await storedViewpoint(page);
     assert.ok(camera.zoom < 15.9);

@@ -58,6 +58,8 @@ async function gps({ page, tab, tap, see, stop }) {
   await see(/^118[.,]8/);
   await tap("gps.dms", "radio");
   await stop("gps");
+  // Silence from a moving device is a lost signal.
+  await device.send("Emulation.setGeolocationOverride", { ...fix, speed: 0 });
   await tap("gps.decimal", "radio");
 }
 

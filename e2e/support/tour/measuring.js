@@ -131,6 +131,9 @@ async function reopening({ tab, tap, see, stop, closeDialog }) {
   await tab("Saved");
   await tap(/Sample pasture[^\d]*$/);
   await tap("saved.editShape");
+  await see("saved.replace.title");
+  await stop("measure-replace");
+  await tap("saved.form.discard");
   await see("saved.size.net");
   await stop("measure-reopened");
 }

@@ -75,7 +75,7 @@ export function labelEdges(edges, viewport, { textOf, avoid = [], scale = 1 }) {
     const text = textOf(edge.meters ?? metersBetween(edge.from, edge.to));
     // Set back from its own edge, a label could pass for another's.
     const isMisleading = (box) =>
-      box.isSetBack && edges.some(({ a, b }) => gapToSegment(a, b, box) < gapToSegment(edge.a, edge.b, box));
+      box.isSetBack && edges.some(({ a, b }) => gapToSegment(a, b, box) < gapToSegment(edge.a, edge.b, box) / 2);
     const isFree = (box) => {
       const overlaps = (other) => doBoxesOverlap(box, other);
       return isWithin(box, viewport) && !labels.some(overlaps) && !avoid.some(overlaps) && !isMisleading(box);

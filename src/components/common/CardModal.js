@@ -54,7 +54,7 @@ function OpenCard({ title, icon, color = COLORS.action, onDismiss, footer, isScr
                   <Icon name={icon} size={18} color={COLORS.white} />
                 </View>
               )}
-              <AppText variant="section" role="heading" className="flex-1">
+              <AppText variant="section" role="heading" className="min-w-0 flex-1">
                 {title}
               </AppText>
               <RoundButton icon="close" label={t("common.close")} onPress={onDismiss} />

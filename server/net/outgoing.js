@@ -55,10 +55,13 @@ function send(url, options, retries = DROPPED_RETRIES) {
 }
 
 async function sendWithCookies(url, options, cookies) {
-  const cookie = cookies.getCookieStringSync(url.href);
+  const cookie = cookies.jar?.getCookieStringSync(url.href);
   const answer = await send(url, { ...options, headers: { ...options.headers, ...(cookie && { cookie }) } });
-  for (const line of [answer.headers["set-cookie"] ?? []].flat())
-    cookies.setCookieSync(line, url.href, { ignoreError: true });
+  for (const line of [answer.headers["set-cookie"] ?? []].flat()) {
+    // Few cameras set one, and the library takes 15 MB.
+    cookies.jar ??= new (await import("tough-cookie")).CookieJar();
+    cookies.jar.setCookieSync(line, url.href, { ignoreError: true });
+  }
   return answer;
 }
 
@@ -71,7 +74,8 @@ export function createOutgoing({ isLocalOnly }) {
 
   /**
    * Resolves to `{ url, statusCode, headers, body }` of a successful answer, `url` being the one reached after redirects.
-   * `beforeHop(url)` is awaited before each request, and may throw to prevent it. `cookies` is a CookieJar to use and fill.
+   * `beforeHop(url)` is awaited before each request, and may throw to prevent it. Calls that are given
+   * one `cookies` object, empty at first, share their cookies.
    */
   async function open(address, { method = "GET", headers, cookies, signal, beforeHop } = {}) {
     const options = { dispatcher, method, signal, headers: { "user-agent": USER_AGENT, ...headers } };

@@ -1,6 +1,5 @@
 // Reads a camera's HLS playlists and segments through the polite client.
 import { Parser } from "m3u8-parser";
-import { CookieJar } from "tough-cookie";
 import { isLoopbackHost } from "../net/addresses.js";
 import { OutgoingError } from "../net/OutgoingError.js";
 
@@ -61,7 +60,7 @@ export async function loadVariant(client, url, priority) {
 
 /** A client for one visit to a stream, which sends back the cookies that it is given, as a player does. */
 function asViewer(client) {
-  const cookies = new CookieJar();
+  const cookies = {};
   return { get: (url, options, digest) => client.get(url, { ...options, cookies }, digest) };
 }
 

@@ -9,7 +9,7 @@ export const MAX_PICTURE_BYTES = 12e6;
 const SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF[^]{4}WEBP)/;
 // A picture that needs more memory than `light` is decoded in a process of its own, one at a time, since the decoder's
 // threads keep what they once took. Past `most` it is not decoded at all.
-const MEMORY = { light: 16e6, most: 80e6 };
+const MEMORY = { light: 16e6, most: 72e6 };
 const HEAVY_PROGRAM = path.join(import.meta.dirname, "resizeProcess.js");
 const HEAVY_TIMEOUT_MS = 60_000;
 const heavy = new PQueue({ concurrency: 1 });

@@ -1,5 +1,5 @@
 // Each change rejects if the write fails.
-import { newId } from "../../services/app/ids";
+import { newCreationTime, newId } from "../../services/app/ids";
 import { coordinateText } from "../../utils/geo/coordinateText";
 import { FAVORITE_FIELDS, FAVORITE_FORMAT, isSamePlace, newPlaces } from "../../utils/saved/favorite";
 import { pickFields, withChanges } from "../../utils/saved/format";
@@ -18,7 +18,7 @@ export const findFavorite = (favorites, place) => favorites.find((favorite) => i
 
 /** Stores those `places` ({ lat, lng, name?, address?, placeId?, groupId? }) that are no favorites yet, and gives them. */
 export function addFavorites(places) {
-  const createdAt = new Date().toISOString();
+  const createdAt = newCreationTime();
   const toFavorite = (place, batchIndex) => ({
     ...pickFields(place, FAVORITE_FIELDS),
     name: place.name || place.address || coordinateText(place, "decimal"),

@@ -1,6 +1,6 @@
 // Each change rejects if a write fails. Groups need no premium.
 import { useMemo } from "react";
-import { newId } from "../../services/app/ids";
+import { newCreationTime, newId } from "../../services/app/ids";
 import { groupKeyOf } from "../../utils/measurements/classes";
 import { sortMeasurements } from "../../utils/measurements/listing";
 import { createNamer, fitName } from "../../utils/measurements/names";
@@ -42,7 +42,7 @@ function membersOf(id) {
 /** Resolves to a group for each of `drafts` ({ name, color? }): the one that has that name, or else a new one. */
 export async function ensureGroups(drafts) {
   const keyOf = ({ name }) => groupKeyOf(name);
-  const createdAt = new Date().toISOString();
+  const createdAt = newCreationTime();
   await store.put((groups) => {
     const taken = new Set(groups.map(keyOf));
     return drafts

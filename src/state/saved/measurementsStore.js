@@ -1,6 +1,6 @@
 // The store changes only after storage has, so it never shows a measurement that a restart would lose.
 import { create } from "zustand";
-import { newId } from "../../services/app/ids";
+import { newCreationTime, newId } from "../../services/app/ids";
 import { createCollection } from "../../services/storage/collection";
 import { createQueue } from "../../services/storage/queue";
 import { createMeasurement, reviseMeasurement } from "../../utils/measurements/measurement";
@@ -98,7 +98,7 @@ export const saveMeasurements = (drafts, { onProgress, replacing = [] } = {}) =>
   change(async (existing) => {
     requirePremium();
     const claim = createNamer(namesOf(existing.filter(({ id }) => !replacing.includes(id))));
-    const now = new Date().toISOString();
+    const now = newCreationTime();
     const records = await build(drafts, (draft, index) => {
       const own = { id: newId(), createdAt: now, updatedAt: now, batchIndex: drafts.length > 1 ? index : undefined };
       return createMeasurement({ ...draft, ...own, name: claim(fitName(draft.name)) });

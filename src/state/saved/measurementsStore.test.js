@@ -34,9 +34,12 @@ beforeEach(async () => {
   await restart();
 });
 
-test("saves made at once get their own numbers", async () => {
-  await Promise.all([saveMeasurements([square(" Field A ")]), saveMeasurements([square("Field A")])]);
-  expect(names()).toEqual(["Field A", "Field A (2)", "Field A (3)"]);
+test("saves made in one millisecond get their own numbers, and keep their order", async () => {
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now());
+  await Promise.all([" Field A ", ...Array(5).fill("Field A")].map((name) => saveMeasurements([square(name)])));
+  clock.mockRestore();
+  await restart();
+  expect(names()).toEqual(["Field A", ...[2, 3, 4, 5, 6, 7].map((number) => `Field A (${number})`)]);
 });
 
 test("a save waits for the stored measurements", async () => {

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { newId } from "../../services/app/ids";
+import { newCreationTime, newId } from "../../services/app/ids";
 import { createCollection } from "../../services/storage/collection";
 import { createQueue } from "../../services/storage/queue";
 import { byCreation } from "../../utils/measurements/listing";
@@ -39,7 +39,7 @@ export function createRecordStore(prefix, format, listName) {
 
   /** Stores one record, which is new if it has no id, and resolves to it. */
   const save = async (fields) =>
-    (await put(() => [{ id: newId(), createdAt: new Date().toISOString(), ...fields }]))[0];
+    (await put(() => [{ id: newId(), createdAt: newCreationTime(), ...fields }]))[0];
 
   /**
    * Merges a backup's records in, and resolves to those that it wrote. `keep` is as in `planRecords`, and

@@ -1,4 +1,4 @@
-import { newId } from "../../services/app/ids";
+import { newCreationTime, newId } from "../../services/app/ids";
 import { OWN_WEBCAM_FORMAT } from "../../utils/webcams/ownWebcam";
 import { createRecordStore } from "../saved/recordStore";
 
@@ -9,7 +9,7 @@ export const loadOwnWebcams = store.load;
 
 /** Adds a camera, or replaces the one whose `id` it has. Rejects if the write fails. */
 export const saveOwnWebcam = (fields) =>
-  store.put(() => [{ id: newId(), createdAt: new Date().toISOString(), ...fields }]);
+  store.put(() => [{ id: newId(), createdAt: newCreationTime(), ...fields }]);
 
 /** Resolves to `undo()`. */
 export const removeOwnWebcam = (id) => store.remove([id]);

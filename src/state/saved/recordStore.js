@@ -38,8 +38,7 @@ export function createRecordStore(prefix, format, listName) {
     });
 
   /** Stores one record, which is new if it has no id, and resolves to it. */
-  const save = async (fields) =>
-    (await put(() => [{ id: newId(), createdAt: newCreationTime(), ...fields }]))[0];
+  const save = async (fields) => (await put(() => [{ id: newId(), createdAt: newCreationTime(), ...fields }]))[0];
 
   /**
    * Merges a backup's records in, and resolves to those that it wrote. `keep` is as in `planRecords`, and

@@ -8,8 +8,7 @@ export const useOwnWebcamsStore = store.useStore;
 export const loadOwnWebcams = store.load;
 
 /** Adds a camera, or replaces the one whose `id` it has. Rejects if the write fails. */
-export const saveOwnWebcam = (fields) =>
-  store.put(() => [{ id: newId(), createdAt: newCreationTime(), ...fields }]);
+export const saveOwnWebcam = (fields) => store.put(() => [{ id: newId(), createdAt: newCreationTime(), ...fields }]);
 
 /** Resolves to `undo()`. */
 export const removeOwnWebcam = (id) => store.remove([id]);

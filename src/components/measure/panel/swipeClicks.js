@@ -1,2 +1,0 @@
-/** On a phone, a pan that starts cancels the press under it. */
-export const dropSwipeClicks = () => undefined;

@@ -29,8 +29,9 @@ const byKey = (a, b) => (keyOf(a) < keyOf(b) ? -1 : 1);
 /**
  * The map, filling its parent: Google Maps here, MapLibre in MapSurface.web.js, behind the same props.
  *
- * A viewpoint is { lat, lng, zoom } of the view's true centre. `shapes` are { id, …shape, color, isGlowing? } and `pins`
- * { id, lat, lng, color, icon?, count?, label }; a pin with `lines` and a `width` is written out instead.
+ * A viewpoint is { lat, lng, zoom } of the view's true centre. `shapes` are { id, …shape, color, isGlowing?, isEdited? },
+ * the last for one that changes often, and `pins` { id, lat, lng, color, icon?, count?, label }; a pin with `lines` and
+ * a `width` is written out instead.
  * The map is north-up and flat unless `buildings3d` is on; `isFlat`
  * overrules that and turns off zooming by double tap. `creditInset` lifts the credit above a panel.
  * The ref has flyTo(viewpoint), jumpTo(viewpoint), fitPoints(points, padding), setPanEnabled(flag) and snapshot().

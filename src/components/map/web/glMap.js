@@ -2,6 +2,7 @@ import { MAX_ZOOM, MIN_ZOOM, wrapLng } from "../../../utils/geo/viewport";
 import { FLIGHT_MS, TILT_DEGREES } from "../mapStyling";
 import { followTiles } from "./followTiles";
 import { SHAPE_SOURCE, shapeFeatures, withShapes } from "./shapeLayers";
+import { withholdTaps } from "./withholdTaps";
 
 // MapLibre's world is 512 points wide at zoom 0, and ours 256.
 const ZOOM_OFFSET = 1;
@@ -54,6 +55,8 @@ export function createGlMap(maplibre, container, { viewpoint, scene: firstScene,
   }
 
   applyGestures();
+  // A tap zooms a map that is not flat, and stops one that glides.
+  withholdTaps(map.getCanvas(), () => scene.isFlat && !map.isMoving());
   map.on("style.load", drawShapes);
   map.on("move", onMove);
   map.on("moveend", onIdle);
@@ -91,12 +94,12 @@ export function createGlMap(maplibre, container, { viewpoint, scene: firstScene,
       if (["isTilted", "isFlat", "isPanEnabled"].some((name) => next[name] !== previous[name])) applyGestures();
     },
     resize: () => map.resize(),
-    async snapshot() {
+    async drawnCanvas() {
       map.triggerRepaint();
       await Promise.race([map.once("idle"), new Promise((resolve) => setTimeout(resolve, SNAPSHOT_WAIT_MS))]);
       // The drawing buffer can be read only in the task that drew it.
       map.redraw();
-      return map.getCanvas().toDataURL("image/jpeg", 0.92);
+      return map.getCanvas();
     },
     destroy() {
       stopFollowingTiles();

@@ -1,36 +1,8 @@
-import { COLORS, SHAPE_FILL_OPACITY } from "../../../theme/tokens";
-import { drawnOutline } from "../../../utils/geo/drawnOutline";
+import { COLORS } from "../../../theme/tokens";
 import { createViewport, MAX_MAP_LAT, MAX_ZOOM, MIN_ZOOM, shiftViewpoint } from "../../../utils/geo/viewport";
 import { watchGestures } from "../../../utils/gestures/watchGestures";
 import { clamp } from "../../../utils/math";
-import { strokesOf } from "../mapStyling";
-
-const outlines = new WeakMap();
-
-function paintShape(context, viewport, shape) {
-  if (!outlines.has(shape)) outlines.set(shape, drawnOutline(shape));
-  const { lines, fill } = outlines.get(shape);
-  if (lines.length === 0) return;
-  const [startLng, startLat] = lines[0][0];
-  const startX = viewport.project({ lat: startLat, lng: startLng }).x;
-  const trace = (rings) => {
-    context.beginPath();
-    for (const ring of rings) {
-      ring.forEach(([lng, lat], index) => {
-        const x = startX + ((lng - startLng) / 360) * viewport.worldSize;
-        context[index === 0 ? "moveTo" : "lineTo"](x, viewport.project({ lat, lng }).y);
-      });
-    }
-  };
-  Object.assign(context, { fillStyle: shape.color, strokeStyle: shape.color, globalAlpha: SHAPE_FILL_OPACITY });
-  trace(fill);
-  context.fill("evenodd");
-  trace(lines);
-  for (const { width, opacity } of strokesOf(shape)) {
-    Object.assign(context, { lineWidth: width, globalAlpha: opacity, lineCap: "round", lineJoin: "round" });
-    context.stroke();
-  }
-}
+import { paintShapes } from "./shapePaths";
 
 /** A map with no ground: shapes on a 2D canvas that pans and zooms, so that measuring goes on without WebGL. */
 export function createPlainMap(container, { viewpoint: firstViewpoint, scene: firstScene, onMove, onIdle }) {
@@ -42,10 +14,9 @@ export function createPlainMap(container, { viewpoint: firstViewpoint, scene: fi
 
   function paint() {
     const context = canvas.getContext("2d");
-    context.setTransform(devicePixelRatio, 0, 0, devicePixelRatio, 0, 0);
-    Object.assign(context, { fillStyle: scene.isDark ? COLORS.ink : COLORS.page, globalAlpha: 1 });
-    context.fillRect(0, 0, size.width, size.height);
-    for (const shape of scene.shapes) paintShape(context, viewport(), shape);
+    context.fillStyle = scene.isDark ? COLORS.ink : COLORS.page;
+    context.fillRect(0, 0, canvas.width, canvas.height);
+    paintShapes(canvas, scene.shapes, viewport());
   }
 
   // Where MapLibre is at hand, it takes over before the first frame, and nothing is painted at all.
@@ -91,9 +62,9 @@ export function createPlainMap(container, { viewpoint: firstViewpoint, scene: fi
       paintSoon();
     },
     resize,
-    async snapshot() {
+    async drawnCanvas() {
       paint();
-      return canvas.toDataURL("image/jpeg", 0.92);
+      return canvas;
     },
     destroy() {
       cancelAnimationFrame(frame);

@@ -1,10 +1,11 @@
 import { REQUEST_TIMEOUT_MS } from "../../../services/backend/client";
 import { viewpointFitting } from "../../../utils/geo/bounds";
-import { metersPerPoint } from "../../../utils/geo/viewport";
+import { createViewport, metersPerPoint } from "../../../utils/geo/viewport";
 import { createGlMap } from "./glMap";
 import { loadMapLibre } from "./loadMapLibre";
 import { createPlainMap } from "./plainMap";
 import { followPresses } from "./presses";
+import { createShapeSheet } from "./shapeSheet";
 
 const WIDEST_ANCHOR = 4000;
 const LONGEST_SLIDE = 400;
@@ -25,6 +26,7 @@ function createLayer(parent, css = "") {
 export function createWebMap(firstViewpoint) {
   const element = createLayer(null, "overflow:hidden;touch-action:none;user-select:none;-webkit-user-select:none");
   const overlay = createLayer(null, "pointer-events:none;will-change:transform");
+  const sheet = createShapeSheet(overlay, LONGEST_SLIDE);
   let viewpoint = firstViewpoint;
   let scene, engine, host, placedAt, retryTimer;
   let size = { width: 0, height: 0 };
@@ -34,12 +36,15 @@ export function createWebMap(firstViewpoint) {
 
   const emit = (name, value) => listeners[name]?.(value);
   const currentScene = () => ({ ...scene, isPanEnabled: scene.isPanEnabled && !isHeld });
+  const viewportAt = (place) => createViewport({ ...place, ...size });
 
   function placeAnchors() {
     if (!engine) return;
     placedAt = viewpoint;
     overlay.style.transform = "";
+    sheet.draw(viewportAt(placedAt));
     for (const { dataset, style } of overlay.children) {
+      if (!dataset.lat) continue;
       const { x, y } = engine.project({ lat: Number(dataset.lat), lng: Number(dataset.lng) });
       style.transform = `translate(${x}px, ${y}px) translate(-50%, ${dataset.rise})`;
       if (!dataset.radius) continue;
@@ -163,9 +168,11 @@ export function createWebMap(firstViewpoint) {
     },
     /** `next` is { style, shapes, label, isDark, isTilted, isFlat, isPanEnabled }. */
     show(next) {
-      scene = next;
-      if (engine) engine.show(currentScene());
-      else {
+      scene = { ...next, shapes: sheet.take(next) };
+      if (engine) {
+        engine.show(currentScene());
+        sheet.draw(viewportAt(placedAt));
+      } else {
         // Later sizes come from the observer, as asking for one makes the browser lay the page out early.
         resize();
         switchEngine(createPlainMap);
@@ -183,7 +190,7 @@ export function createWebMap(firstViewpoint) {
         isHeld = !isEnabled;
         engine?.show(currentScene());
       },
-      snapshot: () => engine.snapshot(),
+      snapshot: async () => sheet.pictureOver(await engine.drawnCanvas(), viewportAt(viewpoint)),
     },
   };
 }

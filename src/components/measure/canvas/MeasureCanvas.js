@@ -22,6 +22,8 @@ import { useCanvasViewpoint } from "./useCanvasViewpoint";
 // A hidden tab is laid out with no size on the web.
 const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && reportLayout({ size: layout });
 
+const asEdited = (shape) => ({ ...shape, isEdited: true });
+
 /** The map with the drawing on it. `saved` holds the saved `shapes` to draw and those `inView` to snap to. */
 export default function MeasureCanvas({ mapRef, pins, saved }) {
   const drawing = useDrawing();
@@ -41,9 +43,11 @@ export default function MeasureCanvas({ mapRef, pins, saved }) {
   const color = shapeColor({ kind: drawing.kind });
   const own = useMemo(() => {
     const pieces = divisionShapes(drawing);
-    return [...mapShapesOf(drawing).map((shape) => ({ ...shape, color, isGlowing: pieces.length === 0 })), ...pieces];
+    const outlines = mapShapesOf(drawing).map((shape) => ({ ...shape, color, isGlowing: pieces.length === 0 }));
+    return [...outlines, ...pieces].map(asEdited);
   }, [drawing, color]);
-  const shapes = useMemo(() => [...saved.shapes, ...own, ...toolShapes], [saved.shapes, own, toolShapes]);
+  const tools = useMemo(() => toolShapes.map(asEdited), [toolShapes]);
+  const shapes = useMemo(() => [...saved.shapes, ...own, ...tools], [saved.shapes, own, tools]);
 
   return (
     <View

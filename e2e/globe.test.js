@@ -1,7 +1,7 @@
 // The globe inside the app, with the backend's sample cameras.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { drawsWhenQuiet, recordUsage, restingGlobe, tapGlobeAt, turnGlobeTo } from "./support/globe.js";
+import { drawsWhenQuiet, GLOBE_COLORS, recordUsage, restingGlobe, tapGlobeAt, turnGlobeTo } from "./support/globe.js";
 import { control, eventually, openTab, seeText, setUpSuite } from "./support/suite.js";
 
 const suite = setUpSuite();
@@ -35,6 +35,21 @@ test("start-up loads none of the globe", async () => {
   await openTab(page, "Webcams");
   await restingGlobe(page);
   assert.equal(requests.filter((url) => url.includes("/globe.")).length, 1);
+});
+
+test("the close view's files come only when it is near, and again after a failure", async () => {
+  const page = await suite.open();
+  const asked = [];
+  await page.route("**/pages/towns.*", (route) => (asked.push(route) > 1 ? route.continue() : route.abort()));
+  await openTab(page, "Webcams");
+  await restingGlobe(page);
+  assert.equal(asked.length, 0);
+  const message = JSON.stringify({ type: "start", colors: GLOBE_COLORS, view: { lat: 51, lng: 1.8, radius: 20_480 } });
+  await eventually(async () => {
+    await page.getByTestId("globe-page").evaluate((frame, text) => frame.contentWindow.postMessage(text), message);
+    await globeFrame(page).getByText("Calais").waitFor({ timeout: 2000 });
+  });
+  assert.equal(asked.length, 2);
 });
 
 test("after losing its WebGL context the globe comes back where it was, with its cameras", async () => {

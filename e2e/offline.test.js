@@ -9,7 +9,7 @@ import { drawShape, readFigure } from "./support/measure.js";
 import { eventually, setUpSuite } from "./support/suite.js";
 
 const suite = setUpSuite();
-const PAGES = "assets/generated/pages";
+const PAGES = ["assets/generated/pages/web", "pages"];
 
 // Stands before the backend, so that the line can be cut and a new version released.
 const site = { isDown: false, release: "first" };
@@ -51,10 +51,11 @@ test("after one visit the app can be installed, and reloads and measures with no
   site.isDown = true;
   await page.context().setOffline(true);
   assert.equal(await releaseAfterReload(page), "first");
-  const pages = fs
-    .readdirSync(new URL(`../dist/web/${PAGES}`, import.meta.url))
-    .filter((name) => name.endsWith(".html"));
-  for (const name of pages) assert.ok(await page.evaluate(async (url) => (await fetch(url)).ok, `/${PAGES}/${name}`));
+  const files = PAGES.flatMap((folder) =>
+    fs.readdirSync(new URL(`../dist/web/${folder}`, import.meta.url)).map((name) => `/${folder}/${name}`),
+  );
+  for (const file of files.filter((name) => !name.endsWith(".gz")))
+    assert.ok(await page.evaluate(async (url) => (await fetch(url)).ok, file));
   await drawShape(page);
   assert.ok((await readFigure(page, "Area")) > 0);
 });

@@ -95,8 +95,8 @@ export function recordUsage() {
     };
   };
   wrap(WebGL2RenderingContext.prototype, "drawElements", (draw, ...values) => (usage.draws++, draw(...values)));
-  wrap(WebGL2RenderingContext.prototype, "texStorage2D", (store, ...values) => {
-    usage.textures.push(values[3]);
+  wrap(WebGL2RenderingContext.prototype, "texImage2D", (store, ...values) => {
+    usage.textures.push(values.at(-1)?.width);
     store(...values);
   });
   wrap(HTMLCanvasElement.prototype, "getContext", (get, kind, options) => {

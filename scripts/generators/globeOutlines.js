@@ -1,4 +1,4 @@
-// Natural Earth's borders and coasts for the globe, as encoded polylines: the whole world's borders at two scales, and
+// Natural Earth's borders and coasts for the globe, as encoded polylines: the whole world's borders at three scales, and
 // the finest borders and land cut into tiles, so that a phone decodes only what it shows.
 import fs from "node:fs";
 import path from "node:path";
@@ -6,13 +6,18 @@ import polyline from "@googlemaps/polyline-codec";
 import { geoArea, geoEquirectangular } from "d3-geo";
 import { geoProject } from "d3-geo-projection";
 import { feature, mesh } from "topojson-client";
+import { vectorOf } from "../../src/utils/geo/sphere.js";
 import { clipRing, isTileEdge, OUTLINE_PRECISION, TILE_DEGREES } from "../../src/utils/globe/outlineTiles.js";
+import { createProjection } from "../../src/utils/globe/projection.js";
+import { keptIndexes } from "../../src/utils/measure/thinning.js";
 import { ROOT } from "../lib/run.js";
 
 export const inputs = ["src/utils/globe/outlineTiles.js"];
 
 // A straight step is drawn as a chord. Steps this short follow a parallel to well within a pixel.
 const STEP_DEGREES = 0.125;
+// From orbit, a border may stray by this share of the Earth's radius: half a point on a phone.
+const ORBIT_TOLERANCE = 0.5 / 180;
 
 const readAtlas = (name) => JSON.parse(fs.readFileSync(path.join(ROOT, `node_modules/world-atlas/${name}.json`)));
 const encode = (points) => polyline.encode(points, OUTLINE_PRECISION);
@@ -24,6 +29,13 @@ function bordersAt(scale) {
   const atlas = readAtlas(`countries-${scale}`);
   const { coordinates } = mesh(atlas, atlas.objects.countries, (a, b) => a !== b);
   return coordinates.map((line) => line.map(([lng, lat]) => [lat, lng]));
+}
+
+function thinForOrbit(line) {
+  const [lat, lng] = line[line.length >> 1];
+  const { project } = createProjection({ lat, lng, radius: 1 }, { x: 0, y: 0, width: 0, height: 0 });
+  const spots = line.map(([lat, lng]) => project(vectorOf({ lat, lng })));
+  return keptIndexes(spots, ORBIT_TOLERANCE).map((index) => line[index]);
 }
 
 /** Rings of [lat, lng], cut at the antimeridian and closed around the South Pole. */
@@ -90,8 +102,10 @@ function cutTiles() {
 }
 
 export default function globeOutlines() {
+  const coarsest = bordersAt("110m");
+  const far = { orbit: coarsest.map(thinForOrbit).map(encode), far: coarsest.map(encode) };
   const near = { middle: bordersAt("50m").map(encode), tiles: cutTiles() };
-  fs.mkdirSync(path.join(ROOT, "generated/globe"), { recursive: true });
-  fs.writeFileSync(path.join(ROOT, "generated/globe/farBorders.json"), JSON.stringify(bordersAt("110m").map(encode)));
-  fs.writeFileSync(path.join(ROOT, "generated/globe/nearOutlines.txt"), JSON.stringify(near));
+  fs.mkdirSync(path.join(ROOT, "generated/globe/near"), { recursive: true });
+  fs.writeFileSync(path.join(ROOT, "generated/globe/farBorders.json"), JSON.stringify(far));
+  fs.writeFileSync(path.join(ROOT, "generated/globe/near/outlines.txt"), JSON.stringify(near));
 }

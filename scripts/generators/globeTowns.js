@@ -35,6 +35,6 @@ export default async function globeTowns() {
   const rows = [...named]
     .sort(([, a], [, b]) => a - b)
     .map(([{ name, lat, lng }, radius]) => [name, lat.toFixed(2), lng.toFixed(2), radius].join("\t"));
-  fs.mkdirSync(path.join(ROOT, "generated/globe"), { recursive: true });
-  fs.writeFileSync(path.join(ROOT, "generated/globe/towns.txt"), rows.join("\n"));
+  fs.mkdirSync(path.join(ROOT, "generated/globe/near"), { recursive: true });
+  fs.writeFileSync(path.join(ROOT, "generated/globe/near/towns.txt"), rows.join("\n"));
 }

@@ -6,7 +6,7 @@ import { filesIn } from "./stale.js";
 
 // All the code, the fonts, the icons and the Earth from afar. The globe's and the panorama's pages are code too: after a
 // release the backend no longer has those that a kept version asks for.
-const SHELL = /^(icons\/.*|earth\/\w+\/[0-2]\/.*|.*\.(html|m?js|css|svg|ttf|woff2|webmanifest))$/;
+const SHELL = /^((icons|pages)\/.*|earth\/\w+\/[0-2]\/.*|.*\.(html|m?js|css|svg|ttf|woff2|webmanifest))$/;
 
 /** Writes the service worker into the web build in `folder`, with the list of the files that it keeps. */
 export async function writeServiceWorker(folder) {

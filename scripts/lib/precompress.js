@@ -5,7 +5,7 @@ import { brotliCompress, constants, gzip } from "node:zlib";
 import { ROOT } from "./run.js";
 import { filesIn } from "./stale.js";
 
-const COMPRESSIBLE = /\.(m?js|css|html|ttf|json)$/;
+const COMPRESSIBLE = /\.(m?js|css|html|ttf|json|txt)$/;
 // Brotli is a fifth smaller and far slower to make, so it is kept for the code that the first map waits for.
 const FIRST_LOAD = /(\b(index|__common)-\w+\.js|\.mjs)$/;
 

@@ -1,7 +1,8 @@
 // The webcam globe. components/webcams/Globe.js is the other end of its messages.
 import { vectorOf } from "../../utils/geo/sphere.js";
 import { subsolarPoint } from "../../utils/geo/sun.js";
-import { clusterMarkers, clustersAt, levelAt } from "../../utils/globe/clusters.js";
+import { clustersAt, levelAt } from "../../utils/globe/clusters.js";
+import { readTree } from "../../utils/globe/clusterTree.js";
 import { clusterUnder, layOutMarkers } from "../../utils/globe/markerLayout.js";
 import { approach } from "../../utils/globe/motion.js";
 import { openCluster, viewAround } from "../../utils/globe/picking.js";
@@ -13,18 +14,21 @@ import { PAGE_STATUS } from "../../utils/pages/messages.js";
 import { send } from "../shared/bridge.js";
 import { watchGestures } from "../../utils/gestures/watchGestures.js";
 import { startPage } from "../shared/startPage.js";
+import { inWorker } from "./inWorker.js";
 import { createScene } from "./scene.js";
 
 /** The clock tells roughly where the user is, with no need to ask: the sun crosses a degree in four minutes. */
 const homeView = () => ({ lat: 28, lng: -new Date().getTimezoneOffset() / 4 });
 
+const giveUp = () => send({ type: PAGE_STATUS.unavailable });
+
 function setUpGlobe(stage) {
   const scene = createScene(stage);
   const isCalm = matchMedia("(prefers-reduced-motion: reduce)").matches;
   const pilot = createPilot({ size: stage, start: homeView(), isCalm });
-  let clusters = clusterMarkers({ lat: [], lng: [], flags: [] });
+  let clusters = { cameras: [], levels: [] };
   let [placedMarkers, selectedClusters] = [[], []];
-  let [selected, focus, level, lastMs] = [null, null, null, null];
+  let [selected, focus, level, lastMs, awaitedMarkers] = [null, null, null, null, null];
   let isHeld = false;
 
   const surroundings = () => ({ cameras: clusters.cameras, homeRadius: pilot.homeRadius });
@@ -40,7 +44,7 @@ function setUpGlobe(stage) {
 
     const isMoving = isFlying || level !== goalLevel;
     lastMs = isMoving ? nowMs : null;
-    if (!isMoving && !isHeld) {
+    if (!isMoving && !isHeld && !awaitedMarkers) {
       const spots = pictureSpots(placedMarkers, projection, vectorOf(subsolarPoint(new Date()))).join(";");
       send({ type: "rest", view, spots, box: villageBox(view, projection) });
       stage.canvas.dataset.rest = JSON.stringify({ view, frame });
@@ -59,6 +63,14 @@ function setUpGlobe(stage) {
   function select(point) {
     selected = point;
     selectedClusters = point ? clustersAt(clusters, point) : [];
+  }
+
+  function takeTree(tree) {
+    [clusters, awaitedMarkers, placedMarkers] = [readTree(awaitedMarkers, tree), null, []];
+    select(selected);
+    // A country's cameras arrive after the flight to it has begun.
+    if (focus) pilot.flyTo(viewAround(focus, surroundings()));
+    stage.requestDraw();
   }
 
   /** The same handlers, each asking for a new picture. */
@@ -92,13 +104,10 @@ function setUpGlobe(stage) {
   );
 
   // The app's messages are taken while the pictures are still being decoded.
-  scene.loading.then(
-    () => {
-      stage.onDraw = draw;
-      stage.requestDraw();
-    },
-    () => send({ type: PAGE_STATUS.unavailable }),
-  );
+  scene.loading.then(() => {
+    stage.onDraw = draw;
+    stage.requestDraw();
+  }, giveUp);
 
   return redrawing({
     start({ colors, view }) {
@@ -111,11 +120,8 @@ function setUpGlobe(stage) {
       if (selected && isShown) pilot.reveal(selected);
     },
     markers({ markers }) {
-      clusters = clusterMarkers(markers);
-      placedMarkers = [];
-      select(selected);
-      // A country's cameras arrive after the flight to it has begun.
-      if (focus) pilot.flyTo(viewAround(focus, surroundings()));
+      awaitedMarkers = markers;
+      inWorker("cluster", markers).then((tree) => markers === awaitedMarkers && takeTree(tree), giveUp);
     },
     pictures: ({ pictures }) => scene.setPictures(pictures),
     villages: ({ villages }) => scene.setVillages(villages),

@@ -1,53 +1,51 @@
 import {
-  BufferAttribute,
-  BufferGeometry,
-  CustomBlending,
-  DoubleSide,
-  GLSL3,
-  Matrix3,
-  Mesh,
-  OneFactor,
-  RawShaderMaterial,
-  Sphere,
-  Vector2,
-} from "three";
+  createBufferInfoFromArrays,
+  createProgramInfo,
+  createVertexArrayInfo,
+  drawBufferInfo,
+  setAttribInfoBufferFromArray,
+  setUniforms,
+} from "twgl.js";
 import viewShader from "./shaders/view.glsl";
 
-/** There is no depth buffer: layers are painted in this order. */
-export const ORDER = { stars: 0, landMask: 1, halo: 2, earth: 3, lines: 4, markers: 5 };
+/**
+ * A pair of shaders, which are compiled when first needed. Fragment shaders give colours that are already multiplied by
+ * their opacity. There is no depth buffer: layers are painted over each other.
+ */
+export function createLayer(gl, { vertex, fragment, mode = gl.TRIANGLES }) {
+  let program;
+  function compile() {
+    const sources = [vertex, fragment].map((source) => `#version 300 es\n${viewShader}${source}`);
+    return (program ??= createProgramInfo(gl, sources));
+  }
 
-/** What every shader knows of the view. See view.glsl. */
-export const viewUniforms = {
-  axes: { value: new Matrix3() },
-  center: { value: new Vector2() },
-  screen: { value: new Vector2() },
-  radius: { value: 1 },
-  pixelRatio: { value: 1 },
-  closeness: { value: 0 },
-};
-
-/** Fragment shaders give colours that are already multiplied by their opacity. */
-export const createMaterial = ({ vertex, fragment, uniforms, ...settings }) =>
-  new RawShaderMaterial({
-    glslVersion: GLSL3,
-    vertexShader: viewShader + vertex,
-    fragmentShader: viewShader + fragment,
-    uniforms: { ...viewUniforms, ...uniforms },
-    blending: CustomBlending,
-    blendSrc: OneFactor,
-    side: DoubleSide,
-    depthTest: false,
-    ...settings,
-  });
-
-/** `attributes` are { name: [numbers, how many a vertex] }. */
-export function createGeometry(attributes, indices) {
-  const geometry = new BufferGeometry();
-  for (const [name, [numbers, size]] of Object.entries(attributes))
-    geometry.setAttribute(name, new BufferAttribute(new Float32Array(numbers), size));
-  // The shaders place the vertices, so three.js need not measure them.
-  geometry.boundingSphere = new Sphere();
-  return geometry.setIndex(indices ? new BufferAttribute(new Uint32Array(indices), 1) : null);
+  return {
+    compile,
+    /** `arrays` are twgl's: the attributes by name, and `indices`. */
+    createShape(arrays) {
+      const buffers = createBufferInfoFromArrays(gl, arrays);
+      const binding = createVertexArrayInfo(gl, compile(), buffers);
+      return {
+        binding,
+        refill: (name, numbers) => setAttribInfoBufferFromArray(gl, buffers.attribs[name], numbers),
+        dispose() {
+          gl.deleteVertexArray(binding.vertexArrayObject);
+          for (const { buffer } of Object.values(buffers.attribs)) gl.deleteBuffer(buffer);
+          gl.deleteBuffer(buffers.indices ?? null);
+        },
+      };
+    },
+    /** Draws `shapes`, or only the first `count` indices of each. */
+    draw(shapes, uniforms, count) {
+      gl.useProgram(compile().program);
+      setUniforms(program, uniforms);
+      for (const { binding } of shapes) {
+        gl.bindVertexArray(binding.vertexArrayObject);
+        drawBufferInfo(gl, binding, mode, count);
+      }
+      gl.bindVertexArray(null);
+    },
+  };
 }
 
 const QUAD = [0, 1, 2, 2, 1, 3];
@@ -59,5 +57,5 @@ export function quadIndices(count) {
   return indices;
 }
 
-export const createLayer = (geometry, material, renderOrder, Kind = Mesh) =>
-  Object.assign(new Kind(geometry, material), { renderOrder, frustumCulled: false });
+/** Red, green and blue from 0 to 1, for a colour such as "#070B18". */
+export const channelsOf = (color) => [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16) / 255);

@@ -1,49 +1,55 @@
-import { Camera, Color, LinearSRGBColorSpace, MathUtils, Scene } from "three";
+import { dot, vectorOf } from "../../utils/geo/sphere.js";
+import { subsolarPoint } from "../../utils/geo/sun.js";
 import { createEarth } from "./earth.js";
-import { viewUniforms } from "./layer.js";
+import { channelsOf } from "./layer.js";
 import { createMarkers } from "./markers.js";
 import { createOutlines } from "./outlines.js";
-import { createStars } from "./stars.js";
+import { createSky } from "./sky.js";
 import { createThumbnails } from "./thumbnails.js";
 import { createTownNames } from "./townNames.js";
 
-// Between these radii the picture's coasts turn soft, and vector ones take over.
-const CLOSE_UP = { from: 1400, to: 2300 };
-
-function setViewUniforms({ right, up, front, radius }, frame, pixelRatio) {
-  viewUniforms.axes.value.set(right.x, right.y, right.z, up.x, up.y, up.z, front.x, front.y, front.z);
-  viewUniforms.center.value.set(frame.x, frame.height - frame.y).multiplyScalar(pixelRatio);
-  viewUniforms.screen.value.set(frame.width, frame.height).multiplyScalar(pixelRatio);
-  viewUniforms.radius.value = radius * pixelRatio;
-  viewUniforms.pixelRatio.value = pixelRatio;
-  viewUniforms.closeness.value = MathUtils.smoothstep(radius, CLOSE_UP.from, CLOSE_UP.to);
+/** What every shader knows of the view. See view.glsl. */
+function uniformsOf({ right, up, front, radius }, frame, pixelRatio) {
+  const sun = vectorOf(subsolarPoint(new Date()));
+  return {
+    axes: [right.x, up.x, front.x, right.y, up.y, front.y, right.z, up.z, front.z],
+    center: [frame.x * pixelRatio, (frame.height - frame.y) * pixelRatio],
+    screen: [frame.width * pixelRatio, frame.height * pixelRatio],
+    radius: radius * pixelRatio,
+    pixelRatio,
+    sun: [dot(sun, right), dot(sun, up), dot(sun, front)],
+  };
 }
 
 /** All that is seen. It can be drawn once `loading` has resolved. */
 export function createScene(stage) {
+  const { gl } = stage;
   const earth = createEarth(stage);
-  const [outlines, markers, townNames] = [createOutlines(), createMarkers(), createTownNames()];
-  const thumbnails = createThumbnails(stage);
-  const scene = new Scene().add(createStars(), earth.object, outlines.object, markers.object);
-  // The shaders project by themselves.
-  const unusedCamera = new Camera();
+  const [sky, outlines, markers] = [createSky(gl), createOutlines(stage), createMarkers(stage)];
+  const [thumbnails, townNames] = [createThumbnails(stage), createTownNames(stage)];
+  gl.enable(gl.BLEND);
+  gl.blendFunc(gl.ONE, gl.ONE_MINUS_SRC_ALPHA);
 
   return {
     loading: earth.loading,
     setPictures: thumbnails.set,
     setVillages: townNames.setVillages,
     setColors({ space, categories }) {
-      stage.renderer.setClearColor(new Color().setStyle(space, LinearSRGBColorSpace));
+      gl.clearColor(...channelsOf(space), 1);
       markers.setColors(categories);
     },
     draw({ projection, frame, placedMarkers, selectedClusters }) {
-      setViewUniforms(projection, frame, stage.pixelRatio);
-      earth.update();
-      outlines.update(projection);
+      const view = { ...uniformsOf(projection, frame, stage.pixelRatio), closeness: outlines.update(projection) };
       thumbnails.update(placedMarkers, projection);
-      markers.update(placedMarkers, selectedClusters);
       townNames.update(projection, placedMarkers);
-      stage.renderer.render(scene, unusedCamera);
+
+      gl.viewport(0, 0, gl.drawingBufferWidth, gl.drawingBufferHeight);
+      gl.clear(gl.COLOR_BUFFER_BIT | gl.STENCIL_BUFFER_BIT);
+      sky.draw(view);
+      if (view.closeness > 0) outlines.markLand(view);
+      earth.draw(view, projection);
+      outlines.draw(view, projection);
+      markers.draw(view, placedMarkers, selectedClusters);
     },
   };
 }

@@ -1,6 +1,7 @@
-import readTownRows from "../../../generated/globe/towns.txt";
+import readTownRows from "../../../generated/globe/near/towns.txt";
 import { vectorOf } from "../../utils/geo/sphere.js";
 import { layOutTowns, TOWNS } from "../../utils/globe/townLayout.js";
+import { onDemand } from "./onDemand.js";
 
 const STYLE = `position: absolute; left: 0; top: 0; pointer-events: none; white-space: nowrap; will-change: transform;
   font: 600 12px/16px system-ui, sans-serif; color: #fff; text-shadow: 0 0 2px #000, 0 1px 3px #000c`;
@@ -12,7 +13,8 @@ function readTown(row) {
 }
 
 /** Names of towns, so that a close view has bearings. They are the page's own text, which stays sharp. */
-export function createTownNames() {
+export function createTownNames(stage) {
+  const allTowns = onDemand(stage, async () => (await readTownRows()).split("\n").map(readTown));
   let towns = null;
   let villages = [];
   let close = null;
@@ -37,9 +39,9 @@ export function createTownNames() {
       close = null;
     },
     update(projection, markers) {
-      if (projection.radius >= TOWNS.fromRadius) towns ??= readTownRows().split("\n").map(readTown);
+      if (projection.radius >= TOWNS.fromRadius) towns ??= allTowns();
       const next = new Map();
-      const candidates = projection.radius > TOWNS.toRadius ? (close ??= closeTowns()) : (towns ?? []);
+      const candidates = towns && projection.radius > TOWNS.toRadius ? (close ??= closeTowns()) : (towns ?? []);
       for (const { town, x, y } of layOutTowns(candidates, markers, projection)) {
         if (next.has(town.name)) continue;
         const label = shown.get(town.name) ?? createLabel(town);

@@ -1,5 +1,5 @@
 // The 360° viewer. It takes { type: "show", panorama }, and says "shown" or "failed" for it, and "step" for an arrow.
-import { MathUtils, PerspectiveCamera, Scene } from "three";
+import { LinearSRGBColorSpace, MathUtils, PerspectiveCamera, Scene, WebGLRenderer } from "three";
 import { dragLook, focalLength, lookTowards } from "../../utils/panoramas/look.js";
 import { send } from "../shared/bridge.js";
 import { watchGestures } from "../../utils/gestures/watchGestures.js";
@@ -10,6 +10,9 @@ import { loadPhotoSphere } from "./photoSphere.js";
 const { degToRad, radToDeg } = MathUtils;
 
 startPage((stage) => {
+  const renderer = new WebGLRenderer({ canvas: stage.canvas, context: stage.gl });
+  // Colours pass through unconverted, so a texture's `colorSpace` stays unset.
+  renderer.outputColorSpace = LinearSRGBColorSpace;
   const scene = new Scene();
   const camera = new PerspectiveCamera();
   const arrows = createArrows((panoId) => send({ type: "step", panoId }));
@@ -23,7 +26,8 @@ startPage((stage) => {
     camera.fov = 2 * radToDeg(Math.atan(stage.height / 2 / focalLength(look, stage)));
     camera.rotation.set(degToRad(look.pitch), -degToRad(look.heading), 0, "YXZ");
     camera.updateProjectionMatrix();
-    stage.renderer.render(scene, camera);
+    renderer.setViewport(0, 0, stage.canvas.width, stage.canvas.height);
+    renderer.render(scene, camera);
     arrows.turnTo(look.heading);
   };
 

@@ -1,17 +1,14 @@
-import { LinearSRGBColorSpace, WebGLRenderer } from "three";
-
 // A third device pixel a point costs twice the power, and can hardly be seen.
 const MAX_PIXEL_RATIO = 2;
 
 /**
  * A canvas that fills the page and draws only on demand. Set `stage.onDraw = (nowMs) => isStillMoving`, and call
- * `requestDraw()` after a change. `width` and `height` are in points. Colours pass through unconverted, so leave a
- * texture's `colorSpace` unset. Throws where there is no WebGL 2.
+ * `requestDraw()` after a change. `width` and `height` are in points. Throws where there is no WebGL 2.
  */
-export function createStage({ onLost, ...rendererOptions }) {
-  const renderer = new WebGLRenderer({ depth: false, ...rendererOptions });
-  renderer.outputColorSpace = LinearSRGBColorSpace;
-  const canvas = document.body.appendChild(renderer.domElement);
+export function createStage({ onLost, ...contextOptions }) {
+  const canvas = document.body.appendChild(document.createElement("canvas"));
+  const gl = canvas.getContext("webgl2", { alpha: false, antialias: false, depth: false, ...contextOptions });
+  if (!gl) throw new Error("WebGL 2 is not available");
   let frame = null;
   let isActive = true;
 
@@ -24,18 +21,18 @@ export function createStage({ onLost, ...rendererOptions }) {
     if (width === 0 || height === 0) return;
     if (width === stage.width && height === stage.height && pixelRatio === stage.pixelRatio) return;
     Object.assign(stage, { width, height, pixelRatio });
-    renderer.setDrawingBufferSize(width, height, pixelRatio);
+    Object.assign(canvas, { width: Math.floor(width * pixelRatio), height: Math.floor(height * pixelRatio) });
   }
 
   function draw() {
     frame = null;
-    if (!canDraw()) return;
+    if (!canDraw() || gl.isContextLost()) return;
     fitWindow();
     if (stage.onDraw?.(performance.now())) stage.requestDraw();
   }
 
   const stage = {
-    renderer,
+    gl,
     canvas,
     width: 1,
     height: 1,
@@ -55,6 +52,6 @@ export function createStage({ onLost, ...rendererOptions }) {
   document.addEventListener("visibilitychange", stage.requestDraw);
   canvas.addEventListener("webglcontextlost", onLost);
   // Browsers allow few contexts at once, and would otherwise hold this one until it is collected.
-  window.addEventListener("pagehide", () => renderer.forceContextLoss());
+  window.addEventListener("pagehide", () => gl.getExtension("WEBGL_lose_context")?.loseContext());
   return stage;
 }

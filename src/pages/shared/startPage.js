@@ -6,9 +6,9 @@ import { createStage } from "./stage.js";
  * Starts a page. `setUp(stage)` gives (or resolves to) its message handlers, by type.
  * A lost WebGL context is mended like a lost process: the app loads the page afresh and sends its state again.
  */
-export async function startPage(setUp, rendererOptions) {
+export async function startPage(setUp, contextOptions) {
   try {
-    const stage = createStage({ ...rendererOptions, onLost: () => send({ type: PAGE_STATUS.lost }) });
+    const stage = createStage({ ...contextOptions, onLost: () => send({ type: PAGE_STATUS.lost }) });
     listen(await setUp(stage));
     send({ type: PAGE_STATUS.ready });
   } catch (error) {

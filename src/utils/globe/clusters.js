@@ -1,15 +1,14 @@
 // Cameras are clustered once for each halving of the globe's size. Level 0 is the closest view.
 // A cluster is a unit vector with { count, live, tally, best, members, parent }. It stands on one of its own cameras, so it
 // is never out at sea. `tally` counts by category, and `members` are clusters of the level below, or cameras.
-// `best` is its camera of the highest standing.
+// `best` is its camera of the highest standing. clusterTree.js makes them.
 import { vectorOf } from "../geo/sphere.js";
 import { clamp } from "../math.js";
-import { groupVectors } from "./grouping.js";
 import { MAX_RADIUS } from "./projection.js";
 
 // The least distance between markers on screen, in points: a thumb's width.
 export const MARKER_SPACING = 44;
-const TOP_LEVEL = 10;
+export const TOP_LEVEL = 10;
 const UNITS_PER_DEGREE = 1e4;
 // Only video is live. A still that works has the next bit instead, and a link the one after.
 const [LIVE_FLAG, STILL_FLAG, LINK_FLAG] = [4, 8, 16];
@@ -29,40 +28,12 @@ export const spotKey = ({ lat, lng }) => `${Math.round(lat * UNITS_PER_DEGREE)},
 export const radiusOfLevel = (level) => MAX_RADIUS / 2 ** level;
 export const levelAt = (radius) => clamp(Math.ceil(Math.log2(MAX_RADIUS / radius) - 1e-6), 0, TOP_LEVEL);
 
-function cameraAt(markers, index) {
+/** The camera at `index` in the backend's columns of `{ lat, lng, flags }`. */
+export function cameraAt(markers, index) {
   const [lat, lng] = [markers.lat[index] / UNITS_PER_DEGREE, markers.lng[index] / UNITS_PER_DEGREE];
   const { x, y, z } = vectorOf({ lat, lng });
   const flags = markers.flags[index];
-  return { x, y, z, lat, lng, category: flags % LIVE_FLAG, standing: standingOf(flags), parent: null };
-}
-
-function clusterOf(members) {
-  const { x, y, z } = members[0];
-  const cluster = { x, y, z, count: 0, live: 0, tally: [0, 0, 0, 0], best: null, members, parent: null };
-  for (const member of members) {
-    member.parent = cluster;
-    cluster.count += member.count ?? 1;
-    cluster.live += member.live ?? Number(member.standing === STANDING.live);
-    const best = member.best ?? member;
-    if (cluster.best === null || best.standing > cluster.best.standing) cluster.best = best;
-    if (!member.tally) cluster.tally[member.category]++;
-    else
-      for (let category = 0; category < cluster.tally.length; category++)
-        cluster.tally[category] += member.tally[category];
-  }
-  return cluster;
-}
-
-/** `{ cameras, levels }` for the backend's columns of `{ lat, lng, flags }`. */
-export function clusterMarkers(markers) {
-  const cameras = markers.flags.map((_flags, index) => cameraAt(markers, index));
-  const levels = [];
-  for (let level = 0; level <= TOP_LEVEL; level++) {
-    const groups = groupVectors(levels.at(-1) ?? cameras, MARKER_SPACING / radiusOfLevel(level));
-    // The largest lead at the next level, which keeps a marker where most of its cameras are.
-    levels.push(groups.map(clusterOf).sort((a, b) => b.count - a.count));
-  }
-  return { cameras, levels };
+  return { x, y, z, lat, lng, category: flags % LIVE_FLAG, standing: standingOf(flags) };
 }
 
 export const camerasOf = (cluster) => (cluster.members ? cluster.members.flatMap(camerasOf) : [cluster]);

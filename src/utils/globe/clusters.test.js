@@ -2,7 +2,8 @@
 import fc from "fast-check";
 import { wrapLng } from "../geo/viewport";
 import { clamp } from "../math";
-import { camerasOf, clusterMarkers, clustersAt, levelAt, MARKER_SPACING, radiusOfLevel } from "./clusters";
+import { camerasOf, clustersAt, levelAt, MARKER_SPACING, radiusOfLevel } from "./clusters";
+import { buildTree, readTree } from "./clusterTree";
 import { clusterUnder, layOutMarkers } from "./markerLayout";
 import { openCluster, viewAround } from "./picking";
 import { pictureSpots } from "./pictureSpots";
@@ -11,6 +12,7 @@ import { createProjection, MAX_RADIUS } from "./projection";
 const FRAME = { x: 195, y: 422, width: 390, height: 844 };
 const HOME_RADIUS = 180;
 
+const clusterMarkers = (markers) => readTree(markers, buildTree(markers));
 const clustersOf = (cameras) =>
   clusterMarkers({
     lat: cameras.map(([lat]) => Math.round(lat * 1e4)),

@@ -45,9 +45,9 @@ function place(clusters, projection, { opacity, towardsParent }) {
  */
 export function layOutMarkers(levels, level, projection) {
   const [finer, share] = [Math.floor(level), level % 1];
-  const members = place(levels[finer], projection, { opacity: 1 - share ** 2, towardsParent: share });
+  const members = place(levels[finer] ?? [], projection, { opacity: 1 - share ** 2, towardsParent: share });
   if (share === 0) return members;
-  return [...members, ...place(levels[finer + 1], projection, { opacity: share ** 2, towardsParent: 0 })];
+  return [...members, ...place(levels[finer + 1] ?? [], projection, { opacity: share ** 2, towardsParent: 0 })];
 }
 
 /** The cluster that a finger at `point` means, among the markers that can be seen, or null. */

@@ -1,11 +1,11 @@
-in vec3 position;
-in float brightness;
+in vec4 star; // Its direction and brightness.
 out float light;
 
 void main() {
-  // Stars are behind the globe and far away, so they drift against its turn.
-  vec3 seen = axes * position;
-  light = brightness;
-  gl_PointSize = (1.6 + 1.4 * brightness) * pixelRatio;
-  gl_Position = seen.z < -0.1 ? clipOf(center - seen.xy / seen.z * 0.6 * max(screen.x, screen.y)) : vec4(2.0, 2.0, 2.0, 1.0);
+  // Stars are behind the globe and far away, so they drift against its turn. Each also stands for its opposite.
+  vec3 seen = axes * star.xyz;
+  vec2 offset = -seen.xy / seen.z * 0.6 * max(screen.x, screen.y);
+  light = star.w;
+  gl_PointSize = (1.6 + 1.4 * light) * pixelRatio;
+  gl_Position = abs(seen.z) > 0.1 && length(offset) > radius ? clipOf(center + offset) : vec4(2.0, 2.0, 2.0, 1.0);
 }

@@ -1,19 +1,22 @@
 // `npm test` runs every stage; `npm test -- jest backend` runs some.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { availableParallelism } from "node:os";
+import { availableParallelism, constants, setPriority } from "node:os";
 import { buildWeb, exportApp, generateAssets } from "./lib/build.js";
 import { installChromium } from "./lib/chromium.js";
 import { installPackages } from "./lib/install.js";
 import { run, runTool } from "./lib/run.js";
 import { filesIn } from "./lib/stale.js";
 
-// The browser's stage has half of the cores, and the others take turns on the other half.
-const WORKERS = Math.max(1, Math.floor(availableParallelism() / 2));
+const coresBy = (share) => Math.max(1, Math.floor(availableParallelism() * share));
 
-function nodeTests(...folders) {
+// Lanes run side by side. No stage of the last has a time limit, so it takes the CPU that the tests leave.
+const SPARE_TIME = ["lint", "format", "unused", "phones"];
+const LANES = [["browser"], ["backend", "jest"], SPARE_TIME];
+
+function nodeTests(folders, workers) {
   const files = filesIn(...folders).filter((file) => file.endsWith(".test.js"));
-  const args = ["--test", "--test-reporter=spec", `--test-concurrency=${WORKERS}`, ...files];
+  const args = ["--test", "--test-reporter=spec", `--test-concurrency=${workers}`, ...files];
   run(process.execPath, args, { env: { LOCAL_ONLY: "1" } });
 }
 
@@ -21,12 +24,13 @@ const STAGES = {
   lint: () => runTool("eslint", [".", "--max-warnings", "0"]),
   format: () => runTool("prettier", ["--check", "."]),
   unused: () => runTool("knip", []),
-  jest: () => runTool("jest", [`--maxWorkers=${WORKERS}`]),
-  backend: () => nodeTests("server", "bin"),
+  jest: () => runTool("jest", [`--maxWorkers=${coresBy(1 / 2)}`]),
+  backend: () => nodeTests(["server", "bin"], coresBy(1 / 2)),
   async browser() {
     await installChromium();
     await buildWeb();
-    nodeTests("e2e");
+    // These tests spend about a third of their time waiting.
+    nodeTests(["e2e"], coresBy(3 / 4));
   },
   phones: () => ["ios", "android"].forEach((platform) => exportApp(platform)),
 };
@@ -37,6 +41,7 @@ async function runLane(names) {
   for (const name of names) {
     const [startedAt, output] = [Date.now(), []];
     const stage = spawn(process.execPath, [import.meta.filename, name], { stdio: ["ignore", "pipe", "pipe"] });
+    if (SPARE_TIME.includes(name)) setPriority(stage.pid, constants.priority.PRIORITY_LOW);
     for (const stream of [stage.stdout, stage.stderr]) stream.on("data", (bytes) => output.push(bytes));
     const [code] = await once(stage, "close");
     const seconds = Math.round((Date.now() - startedAt) / 1000);
@@ -59,7 +64,7 @@ if (wanted.length === 1) {
   await STAGES[wanted[0]]();
 } else {
   console.log(`Running ${wanted.join(", ")}. Each stage prints when it ends.`);
-  const lanes = [wanted.filter((name) => name === "browser"), wanted.filter((name) => name !== "browser")];
+  const lanes = LANES.map((lane) => lane.filter((name) => wanted.includes(name)));
   const failed = (await Promise.all(lanes.map(runLane))).flat();
   console.log(failed.length > 0 ? `Failed: ${failed.join(", ")}` : "Every stage passed.");
   process.exitCode = failed.length > 0 ? 1 : 0;

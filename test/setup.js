@@ -40,3 +40,6 @@ jest.mock("@exodus/bytes/encoding.js", () => {
     globalThis.Buffer = Buffer;
   }
 });
+
+// React takes a stack trace for each element that it makes, and Jest's are 100 frames deep.
+Error.stackTraceLimit = 10;

@@ -19,4 +19,8 @@ export function run(command, args, { env, ...options } = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-export const runTool = (tool, args, options) => run("npx", ["--no", "--", tool, ...args], options);
+// Babel and React make much short-lived garbage, which a larger young heap collects less often.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
+
+export const runTool = (tool, args, options) =>
+  run("npx", ["--no", "--", tool, ...args], { env: { NODE_OPTIONS }, ...options });

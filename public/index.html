@@ -28,6 +28,13 @@
       #root {
         display: flex;
       }
+      canvas,
+      iframe,
+      img,
+      svg,
+      video {
+        display: block;
+      }
       /* Inter lacks these scripts, and its weights are separate families, so the system's font must be told the weight. */
       :is(:lang(ja), :lang(ko), :lang(hi)) :is(.font-semibold, .font-bold) {
         font-weight: bold;

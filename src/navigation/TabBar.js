@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import AppText from "../components/common/AppText";
 import Icon from "../components/common/Icon";
@@ -7,31 +8,33 @@ import { COLORS } from "../theme/tokens";
 
 const ICONS = { Map: "map", Measure: "shapes", Webcams: "earth", Gps: "compass", Saved: "bookmark" };
 
-export default function TabBar({ state, navigation, insets }) {
+const Tab = memo(function Tab({ name, isCurrent, navigation }) {
   const { t } = useTranslation();
+  const color = isCurrent ? COLORS.action : COLORS.subtle;
+  const title = t(`common.tabs.${name}`);
+  return (
+    <Tappable
+      role="tab"
+      label={title}
+      aria-selected={isCurrent}
+      onPress={() => navigation.navigate(name)}
+      className="grow items-center py-1.5"
+    >
+      <Icon name={isCurrent ? ICONS[name] : `${ICONS[name]}-outline`} size={23} color={color} />
+      <AppText variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.1} style={{ color }}>
+        {title}
+      </AppText>
+    </Tappable>
+  );
+});
+
+export default function TabBar({ state, navigation, insets }) {
   return (
     <View className="border-t border-divider bg-white" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-2xl flex-row self-center">
-        {state.routes.map(({ key, name }, index) => {
-          const isCurrent = index === state.index;
-          const color = isCurrent ? COLORS.action : COLORS.subtle;
-          const title = t(`common.tabs.${name}`);
-          return (
-            <Tappable
-              key={key}
-              role="tab"
-              label={title}
-              aria-selected={isCurrent}
-              onPress={() => navigation.navigate(name)}
-              className="grow items-center py-1.5"
-            >
-              <Icon name={isCurrent ? ICONS[name] : `${ICONS[name]}-outline`} size={23} color={color} />
-              <AppText variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.1} style={{ color }}>
-                {title}
-              </AppText>
-            </Tappable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab key={key} name={name} isCurrent={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

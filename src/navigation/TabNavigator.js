@@ -3,12 +3,15 @@ import CrashBoundary from "../components/common/CrashBoundary";
 import MapScreen from "../screens/MapScreen";
 import AfterStartup from "./AfterStartup";
 import TabBar from "./TabBar";
+import TabScene from "./TabScene";
 
 const Tabs = createBottomTabNavigator();
 
 const renderTabBar = (props) => <TabBar {...props} />;
 const guardScreen = ({ children, route }) => (
-  <CrashBoundary>{route.name === "Map" ? children : <AfterStartup>{children}</AfterStartup>}</CrashBoundary>
+  <TabScene>
+    <CrashBoundary>{route.name === "Map" ? children : <AfterStartup>{children}</AfterStartup>}</CrashBoundary>
+  </TabScene>
 );
 
 export default function TabNavigator() {

@@ -7,7 +7,10 @@ import Icon from "../common/Icon";
 export default function MapPin({ color, icon = "ellipse", count }) {
   return (
     <View collapsable={false} className="size-11 items-center justify-end">
-      <View className="absolute bottom-0.5 size-3 rotate-45" style={{ backgroundColor: color }} />
+      <View
+        className="absolute bottom-0.5 size-3"
+        style={{ backgroundColor: color, transform: [{ rotate: "45deg" }] }}
+      />
       <View
         className="mb-1.5 h-8 min-w-8 items-center justify-center rounded-full border-2 border-white px-1"
         style={{ backgroundColor: color, boxShadow: "0 1px 3px rgba(0,0,0,0.4)" }}

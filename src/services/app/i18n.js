@@ -20,10 +20,18 @@ function createTranslator(language, countries) {
   const locale = deviceLanguageTags().find((tag) => baseLanguage(tag) === baseLanguage(language)) ?? language;
   const format = createFormatter(locale, (unit) => t(`units.symbol.${unit}`));
 
+  // A look-up in i18n-js takes longer than rendering the text does.
+  const texts = new Map();
+  function textOf(key, count) {
+    if (count !== undefined) return i18n.t(key, { locale: language, count });
+    if (!texts.has(key)) texts.set(key, i18n.t(key, { locale: language }));
+    return texts.get(key);
+  }
+
   // Values are filled in here because i18n-js fills them one after another, and so would read "%{…}" in users' text.
   function t(key, values = {}) {
     const valueOf = (_match, name) => (name === "count" ? format.number(values.count) : values[name]);
-    return i18n.t(key, { locale: language, count: values.count }).replace(/%\{(\w+)\}/g, valueOf);
+    return textOf(key, values.count).replace(/%\{(\w+)\}/g, valueOf);
   }
 
   return { language, t, format, countryName: (code) => everydayName(countries[code] ?? code) };

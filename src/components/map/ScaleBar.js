@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
@@ -7,7 +8,7 @@ import AppText from "../common/AppText";
 
 const WIDEST_BAR = 84;
 
-export default function ScaleBar({ viewpoint }) {
+export default memo(function ScaleBar({ viewpoint }) {
   const { format } = useTranslation();
   const lengthUnit = useSettingsStore((state) => state.lengthUnit);
   const { meters, unit, width } = scaleLength(viewpoint, scaled(WIDEST_BAR), lengthUnit);
@@ -19,4 +20,4 @@ export default function ScaleBar({ viewpoint }) {
       <View className="h-1.5 border-2 border-t-0 border-ink" style={{ width }} />
     </View>
   );
-}
+});

@@ -5,18 +5,24 @@ import { useWorkingGroup } from "../../state/saved/savedViewStore";
 import ScaleBar from "../map/ScaleBar";
 import ShapeLegend from "../measurements/ShapeLegend";
 import { viewpointFor } from "./canvas/framing";
+import { useNeighbors } from "./canvas/useNeighbors";
 
-/** The scale, and the legend of the saved `measurements` in view, which makes way for a drawing or a group's total. */
-export default function MapKey({ mapRef, measurements }) {
+function Legend({ mapRef }) {
+  const { inView } = useNeighbors();
+  const handlePick = (id) => mapRef.current.flyTo(viewpointFor(inView.find((own) => own.id === id)));
+  return <ShapeLegend measurements={inView} onPick={handlePick} />;
+}
+
+/** The scale, and the legend of the saved measurements in view, which makes way for a drawing or a group's total. */
+export default function MapKey({ mapRef }) {
   const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const isBlank = useDrawingStore((state) => state.present.points.length === 0);
   const isToolAlone = useToolStore((state) => Boolean(state.tool?.isExclusive));
   const hasGroupStrip = Boolean(useWorkingGroup());
-  const handlePick = (id) => mapRef.current.flyTo(viewpointFor(measurements.find((own) => own.id === id)));
   return (
     <>
       <ScaleBar viewpoint={viewpoint} />
-      {isBlank && !hasGroupStrip && !isToolAlone && <ShapeLegend measurements={measurements} onPick={handlePick} />}
+      {isBlank && !hasGroupStrip && !isToolAlone && <Legend mapRef={mapRef} />}
     </>
   );
 }

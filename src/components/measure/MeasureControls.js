@@ -1,7 +1,8 @@
+import { memo } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { reportLayout } from "../../state/measure/measureViewStore";
 import NoticeSpot from "../common/NoticeSpot";
+import { onFirstUse } from "../common/onFirstUse";
 import ControlPanel from "./panel/ControlPanel";
 import MapKey from "./MapKey";
 import GroupStrip from "./group/GroupStrip";
@@ -9,31 +10,28 @@ import MeasureHeader from "./header/MeasureHeader";
 import UnrecordedStrip from "./gps/UnrecordedStrip";
 import ProblemStrip from "./header/ProblemStrip";
 import SideButtons from "./SideButtons";
-import ToolMenu from "./tools/ToolMenu";
 import ToolModals from "./tools/ToolModals";
 import { useToolMenu } from "./tools/useToolMenu";
+import { useReportedLayout } from "./useReportedLayout";
+
+const ToolMenu = onFirstUse(() => require("./tools/ToolMenu").default);
 
 const COLUMN = "w-full max-w-md self-center px-2";
 
-const reportHeight =
-  (name) =>
-  ({ nativeEvent: { layout } }) =>
-    layout.height > 0 && reportLayout({ [name]: layout.height });
+const asTop = ({ height }) => ({ top: height });
+const asBottom = ({ height }) => ({ bottom: height });
 
 /** All that floats over the canvas. It lies beside the canvas, not in it, so a tap on a control never adds a point. */
-export default function MeasureControls({ mapRef, saved }) {
+export default memo(function MeasureControls({ mapRef }) {
   const insets = useSafeAreaInsets();
   const menu = useToolMenu();
+  const topProps = useReportedLayout(asTop);
+  const bottomProps = useReportedLayout(asBottom);
   const isMenuOpen = menu.open === "menu";
 
   return (
     <View pointerEvents="box-none" className="absolute inset-0">
-      <View
-        pointerEvents="box-none"
-        className={COLUMN}
-        style={{ paddingTop: insets.top + 6 }}
-        onLayout={reportHeight("top")}
-      >
+      <View pointerEvents="box-none" className={COLUMN} style={{ paddingTop: insets.top + 6 }} {...topProps}>
         <MeasureHeader />
         <GroupStrip />
       </View>
@@ -42,7 +40,7 @@ export default function MeasureControls({ mapRef, saved }) {
           <View pointerEvents="box-none" className="flex-1 items-start gap-1">
             <ProblemStrip />
             <UnrecordedStrip />
-            <MapKey mapRef={mapRef} measurements={saved.inView} />
+            <MapKey mapRef={mapRef} />
             <NoticeSpot className="mb-8 mt-auto" />
           </View>
           <SideButtons mapRef={mapRef} />
@@ -56,10 +54,10 @@ export default function MeasureControls({ mapRef, saved }) {
           </>
         )}
       </View>
-      <View pointerEvents="box-none" className={`${COLUMN} pb-1.5`} onLayout={reportHeight("bottom")}>
+      <View pointerEvents="box-none" className={`${COLUMN} pb-1.5`} {...bottomProps}>
         <ControlPanel mapRef={mapRef} isMoreOpen={isMenuOpen} onMore={menu.toggle} onPick={menu.pick} />
       </View>
       <ToolModals open={menu.open} mapRef={mapRef} onDismiss={menu.close} />
     </View>
   );
-}
+});

@@ -1,11 +1,11 @@
 import { Dimensions } from "react-native";
 import { create } from "zustand";
 import { createViewport } from "../../utils/geo/viewport";
-import { rememberViewpoint, useViewpointStore } from "../map/viewpointStore";
+import { isSameViewpoint, rememberViewpoint, useViewpointStore } from "../map/viewpointStore";
 
 /**
  * What Measure's map shows. `viewpoint` changes on every frame, and `restingViewpoint` when the map stops. `top` and
- * `bottom` are the heights that the header and the panel cover; they and `size` are estimates until laid out.
+ * `bottom` are the heights that the header and the panel cover; they and `size` are estimates until it `isLaidOut`.
  */
 export const useMeasureViewStore = create(() => ({
   viewpoint: useViewpointStore.getState().viewpoint,
@@ -13,27 +13,38 @@ export const useMeasureViewStore = create(() => ({
   size: Dimensions.get("window"),
   top: 110,
   bottom: 170,
+  isLaidOut: false,
   // A touch of ours moves the map, and settles it on the lift. Until then the touched handle must stay as it is.
   isSteered: false,
 }));
 
 export const setMeasureView = (changes) => useMeasureViewStore.setState(changes);
 
+/** Sets `size`, `top` or `bottom`. A size that is as it was stays the same object. */
+export function takeLayout({ size, ...heights }) {
+  const { width, height } = useMeasureViewStore.getState().size;
+  const isResized = size && (size.width !== width || size.height !== height);
+  setMeasureView({ ...heights, ...(isResized && { size }), isLaidOut: true });
+}
+
 let laidOut = null;
 
-/** Sets `size`, `top` or `bottom`. A browser reports them one after another, and each would lay the labels out anew. */
+/** As `takeLayout`, in a moment. A browser reports the sizes one after another, and each would lay the labels out anew. */
 export function reportLayout(changes) {
   if (!laidOut) {
     setTimeout(() => {
       const all = laidOut;
       laidOut = null;
-      setMeasureView(all);
+      takeLayout(all);
     });
   }
   laidOut = { ...laidOut, ...changes };
 }
 
-export function settleViewpoint(viewpoint) {
+export function settleViewpoint(reached) {
+  // A map also reports where it already was, and what is laid out for that can stay.
+  const { restingViewpoint } = useMeasureViewStore.getState();
+  const viewpoint = isSameViewpoint(reached, restingViewpoint) ? restingViewpoint : reached;
   setMeasureView({ viewpoint, restingViewpoint: viewpoint });
   rememberViewpoint(viewpoint);
 }

@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { View } from "react-native";
 import { useDrawing } from "../../../state/measure/drawingStore";
 import { useLocationStore, useLocationUpdates } from "../../../state/gps/locationStore";
-import { reportLayout, useMeasureViewStore } from "../../../state/measure/measureViewStore";
+import { useMeasureViewStore } from "../../../state/measure/measureViewStore";
 import { useToolStore } from "../../../state/measure/toolStore";
 import { shapeColor } from "../../../theme/shapeColor";
 import { mapShapesOf } from "../../../utils/measure/drawing";
@@ -19,9 +19,6 @@ import { useCanvasTouches } from "../touch/useCanvasTouches";
 import { useLabelOptions } from "../overlay/useLabelOptions";
 import { useCanvasViewpoint } from "./useCanvasViewpoint";
 
-// A hidden tab is laid out with no size on the web.
-const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && reportLayout({ size: layout });
-
 const asEdited = (shape) => ({ ...shape, isEdited: true });
 
 /** The map with the drawing on it. `saved` holds the saved `shapes` to draw and those `inView` to snap to. */
@@ -35,6 +32,7 @@ export default function MeasureCanvas({ mapRef, pins, saved }) {
   const isFocused = useIsFocused();
   const fix = useLocationStore((state) => (isFocused ? state.fix : null));
   const bottom = useMeasureViewStore((state) => state.bottom);
+  const isLaidOut = useMeasureViewStore((state) => state.isLaidOut);
   const labelOptions = useLabelOptions();
   const viewpointProps = useCanvasViewpoint(mapRef);
   const touchProps = useCanvasTouches(mapRef, tool, saved.inView, labelOptions);
@@ -54,7 +52,7 @@ export default function MeasureCanvas({ mapRef, pins, saved }) {
       testID="measure-canvas"
       collapsable={false}
       className="absolute inset-0 overflow-hidden"
-      onLayout={handleLayout}
+
       {...touchProps}
     >
       <MapSurface
@@ -69,7 +67,7 @@ export default function MeasureCanvas({ mapRef, pins, saved }) {
         {...viewpointProps}
       />
       {isFocused && mapType !== "standard" && <StatusBar style="light" />}
-      <RestingLayer drawing={drawing} tool={tool} color={color} labelOptions={labelOptions} />
+      {isLaidOut && <RestingLayer drawing={drawing} tool={tool} color={color} labelOptions={labelOptions} />}
       <LiveLayer color={color} />
     </View>
   );

@@ -11,10 +11,12 @@ import { kindOf } from "../../../utils/geo/shape";
 import { endCutOut, isComplete } from "../../../utils/measure/drawing";
 import { figuresOf } from "../../../utils/measure/figures";
 import { sizeOf, smallerUnit } from "../../../utils/units/units";
-import CutHandles from "./canvas/CutHandles";
+import { onFirstUse } from "../../common/onFirstUse";
 import { layOutDivision } from "./canvas/layOutDivision";
 import { touchDivision } from "./canvas/touchDivision";
-import DividePanel from "./panel/DividePanel";
+
+const CutHandles = onFirstUse(() => require("./canvas/CutHandles").default);
+const DividePanel = onFirstUse(() => require("./panel/DividePanel").default);
 
 const USUAL_STRIP_M = 3;
 const hasArea = (drawing) => kindOf(drawing).hasArea;

@@ -6,13 +6,15 @@ import { shapeColor } from "../../../theme/shapeColor";
 import { KIND_NAMES, kindOf } from "../../../utils/geo/shape";
 import { nextStep } from "../../../utils/measure/drawing";
 import HintStrip from "../../common/HintStrip";
+import { onFirstUse } from "../../common/onFirstUse";
 import RoundButton from "../../common/RoundButton";
 import SegmentedControl from "../../common/SegmentedControl";
-import FindLandRows from "../find/FindLandRows";
 import { useIsLandUnfound } from "../find/useLandSearch";
-import RadiusButton from "../tools/RadiusButton";
 import { useUsableTools } from "../tools/useUsableTools";
 import QuickTools from "./QuickTools";
+
+const FindLandRows = onFirstUse(() => require("../find/FindLandRows").default);
+const RadiusButton = onFirstUse(() => require("../tools/RadiusButton").default);
 
 const ICONS = { area: "shapes-outline", distance: "analytics-outline", circle: "disc-outline" };
 const TONES = { adjust: "success", radius: "success", full: "caution" };

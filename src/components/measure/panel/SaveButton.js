@@ -6,8 +6,10 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { stopTool } from "../../../state/measure/toolStore";
 import { isComplete, shapeOf } from "../../../utils/measure/drawing";
 import Button from "../../common/Button";
-import SaveMeasurementModal from "../../measurements/SaveMeasurementModal";
+import { onFirstUse } from "../../common/onFirstUse";
 import { useReopened } from "../useReopened";
+
+const SaveMeasurementModal = onFirstUse(() => require("../../measurements/SaveMeasurementModal").default);
 
 /** A new measurement needs premium; changing one that is already saved does not. */
 export default function SaveButton() {
@@ -48,14 +50,16 @@ export default function SaveButton() {
         isDisabled={!canSave}
         onPress={handlePress}
       />
-      <SaveMeasurementModal
-        isVisible={shape !== null}
-        shape={shape}
-        details={details}
-        measurementId={reopened?.id}
-        onSaved={handleSaved}
-        onDismiss={() => setShape(null)}
-      />
+      {shape && (
+        <SaveMeasurementModal
+          isVisible
+          shape={shape}
+          details={details}
+          measurementId={reopened?.id}
+          onSaved={handleSaved}
+          onDismiss={() => setShape(null)}
+        />
+      )}
     </>
   );
 }

@@ -5,8 +5,10 @@ import { currentViewport } from "../../../state/measure/measureViewStore";
 import { choosePeg, startPegging, usePegStore } from "../../../state/measure/pegStore";
 import { gapBetween } from "../../../utils/geo/plane";
 import { nearestPeg } from "../../../utils/measure/peg/peg";
-import PegMarks from "./PegMarks";
-import PegRows from "./PegRows";
+import { onFirstUse } from "../../common/onFirstUse";
+
+const PegMarks = onFirstUse(() => require("./PegMarks").default);
+const PegRows = onFirstUse(() => require("./PegRows").default);
 
 // Nothing else here takes a tap, so a thumb may miss by this much.
 const REACH = 44;

@@ -1,12 +1,14 @@
 // The rows of the tool table that make a shape exact.
 import { kindOf } from "../../../utils/geo/shape";
 import { activePoints, isComplete } from "../../../utils/measure/drawing";
-import PartCircleModal from "./circle/PartCircleModal";
+import { onFirstUse } from "../../common/onFirstUse";
 import { duplicateTool } from "./move/duplicateTool";
 import { moveTool } from "./move/moveTool";
-import CornersModal from "./paste/CornersModal";
-import DeedModal from "./paste/DeedModal";
 import { rectangleTool } from "./rectangle/rectangleTool";
+
+const PartCircleModal = onFirstUse(() => require("./circle/PartCircleModal").default);
+const CornersModal = onFirstUse(() => require("./paste/CornersModal").default);
+const DeedModal = onFirstUse(() => require("./paste/DeedModal").default);
 
 const hasCorners = (drawing) => kindOf(drawing).hasCorners;
 

@@ -20,15 +20,18 @@ import { editDrawing } from "../../../state/measure/drawingStore";
 import { finishWalk, startWalk } from "../../../state/measure/walkStore";
 import { kindOf } from "../../../utils/geo/shape";
 import { beginCutOut, endCutOut, isComplete, isPolygon, roomIn } from "../../../utils/measure/drawing";
+import { onFirstUse } from "../../common/onFirstUse";
 import { COMBINE_TOOLS, splitTool } from "../divide/divideTools";
-import PositionRows from "../gps/PositionRows";
-import WalkRows from "../gps/WalkRows";
 import { pegTool } from "../peg/pegTool";
-import { DrawingDetailsModal, DrawingShareModal } from "./DrawingModals";
 import { EXACT_TOOLS } from "./exactTools";
 import { pointTool } from "./point/pointTool";
 import { touchToTrace } from "./trace/touchToTrace";
-import TypedPointModal from "./typed/TypedPointModal";
+
+const PositionRows = onFirstUse(() => require("../gps/PositionRows").default);
+const WalkRows = onFirstUse(() => require("../gps/WalkRows").default);
+const TypedPointModal = onFirstUse(() => require("./typed/TypedPointModal").default);
+const DrawingDetailsModal = onFirstUse(() => require("./DrawingModals").DrawingDetailsModal);
+const DrawingShareModal = onFirstUse(() => require("./DrawingModals").DrawingShareModal);
 
 const hasRoom = (drawing) => roomIn(drawing) > 0;
 const hasCorners = (drawing) => kindOf(drawing).hasCorners;

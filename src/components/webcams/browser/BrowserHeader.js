@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslation } from "../../../state/app/languageStore";
@@ -25,7 +25,7 @@ import { CATEGORY_ICONS } from "../categoryIcons";
 import FiltersModal, { FILTER_SWITCHES } from "./FiltersModal";
 
 /** The choice of view and the filters that both views share. The category chips double as the globe's legend. */
-export default function BrowserHeader({ onLayout }) {
+export default memo(function BrowserHeader({ onHeight }) {
   const { t, format, countryName } = useTranslation();
   const insets = useSafeAreaInsets();
   const view = useWebcamBrowserStore((state) => state.view);
@@ -42,7 +42,7 @@ export default function BrowserHeader({ onLayout }) {
   return (
     <View
       pointerEvents="box-none"
-      onLayout={onLayout}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       className="w-full max-w-2xl gap-1.5 self-center pb-1.5"
       style={{ paddingTop: insets.top + scaled(10) }}
     >
@@ -91,4 +91,4 @@ export default function BrowserHeader({ onLayout }) {
       <FiltersModal isVisible={showFilters} onDismiss={() => setShowFilters(false)} />
     </View>
   );
-}
+});

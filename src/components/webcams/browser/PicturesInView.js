@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useWatchWebcam } from "../../../state/webcams/useWatchWebcam";
@@ -6,7 +7,7 @@ import AppText from "../../common/AppText";
 import PictureStrip, { TILE } from "../PictureStrip";
 
 /** `cameras` is undefined while unknown. The height never changes, since that would move the globe and so the view. */
-export default function PicturesInView({ cameras }) {
+export default memo(function PicturesInView({ cameras }) {
   const { t } = useTranslation();
   const watch = useWatchWebcam();
   return (
@@ -28,4 +29,4 @@ export default function PicturesInView({ cameras }) {
       )}
     </View>
   );
-}
+});

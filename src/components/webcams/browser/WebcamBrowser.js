@@ -13,10 +13,12 @@ import {
 } from "../../../state/webcams/webcamBrowserStore";
 import { useWebcamMarkers } from "../../../state/webcams/webcamQueries";
 import { classes } from "../../../theme/classes";
+import { onFirstUse } from "../../common/onFirstUse";
 import Globe from "../Globe";
 import BrowserHeader from "./BrowserHeader";
 import GlobeFooter from "./GlobeFooter";
-import ListView from "./ListView";
+
+const ListView = onFirstUse(() => require("./ListView").default);
 
 const NO_MARKERS = { lat: [], lng: [], flags: [] };
 
@@ -59,7 +61,7 @@ export default function WebcamBrowser() {
         pointerEvents={showsGlobe ? "box-none" : "auto"}
         className={classes("flex-1 justify-between", showsGlobe ? "bg-transparent" : "bg-page")}
       >
-        <BrowserHeader onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} />
+        <BrowserHeader onHeight={setHeaderHeight} />
         {showsGlobe ? (
           <View
             pointerEvents="box-none"

@@ -1,7 +1,7 @@
 import { haptics } from "../../../../services/device/haptics";
 import { useTranslation } from "../../../../state/app/languageStore";
 import { currentDrawing, editDrawing } from "../../../../state/measure/drawingStore";
-import { setTappedEdge, useTappedEdgeStore } from "../../../../state/measure/tappedEdgeStore";
+import { setTappedEdge } from "../../../../state/measure/tappedEdgeStore";
 import { metersBetween } from "../../../../utils/geo/geodesic";
 import { kindOf } from "../../../../utils/geo/shape";
 import { addAt, roomIn } from "../../../../utils/measure/drawing";
@@ -14,7 +14,8 @@ import { useTypedLength } from "../useTypedLength";
 
 const dismiss = () => setTappedEdge(null);
 
-function OpenEdge({ edge, point, mapRef }) {
+/** Asks for the length of the `edge` whose label was tapped, at `point`. */
+export default function EdgeLengthModal({ edge, point, mapRef }) {
   const { t, format } = useTranslation();
   const { unit, symbol, read } = useTypedLength();
   const drawing = currentDrawing();
@@ -61,10 +62,4 @@ function OpenEdge({ edge, point, mapRef }) {
       onDismiss={dismiss}
     />
   );
-}
-
-/** Asks for the length of the edge whose label was tapped. */
-export default function EdgeLengthModal({ mapRef }) {
-  const tapped = useTappedEdgeStore((state) => state.tapped);
-  return tapped && <OpenEdge {...tapped} mapRef={mapRef} />;
 }

@@ -7,10 +7,12 @@ import { endCutOut, isComplete } from "../../../../utils/measure/drawing";
 import { rotatingDrag, shiftingDrag } from "../../../../utils/measure/exact/carryDrags";
 import { cornerNumbers } from "../../../../utils/measure/overlay/cornerNumbers";
 import { handleAt } from "../../../../utils/measure/touch/handles";
+import { onFirstUse } from "../../../common/onFirstUse";
 import Knob, { isKnob } from "../../overlay/Knob";
 import { withDrag } from "../../touch/withDrag";
 import { moveHandles } from "./moveHandles";
-import MoveRows from "./MoveRows";
+
+const MoveRows = onFirstUse(() => require("./MoveRows").default);
 
 function touchToMove(scene, spot, { pivotIndex, note }) {
   const drawing = currentDrawing();

@@ -1,7 +1,9 @@
 import { haptics } from "../../../../services/device/haptics";
 import { currentViewport } from "../../../../state/measure/measureViewStore";
-import PointRows from "./PointRows";
+import { onFirstUse } from "../../../common/onFirstUse";
 import { usePlacedPoint } from "./usePlacedPoint";
+
+const PointRows = onFirstUse(() => require("./PointRows").default);
 
 /** Marks a gate or a well as a favorite, and leaves the drawing as it is. */
 export const pointTool = {

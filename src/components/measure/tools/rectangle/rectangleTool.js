@@ -4,9 +4,11 @@ import { currentViewport, useMeasureViewStore } from "../../../../state/measure/
 import { startTool, stopTool } from "../../../../state/measure/toolStore";
 import { activePoints, isPolygon, withActivePoints } from "../../../../utils/measure/drawing";
 import { rectangleBetween } from "../../../../utils/measure/exact/rectangle";
+import { onFirstUse } from "../../../common/onFirstUse";
 import { isOnCredit } from "../../../map/touchProps";
 import { tappedPoint } from "../../touch/beginTouch";
-import RectangleRows from "./RectangleRows";
+
+const RectangleRows = onFirstUse(() => require("./RectangleRows").default);
 
 // In screen points. A thinner one is a slip of the finger.
 const THINNEST = 6;

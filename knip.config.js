@@ -10,7 +10,7 @@ export default {
     "src/services/app/serviceWorker.js",
     "server/**/{build*,*Process,*Worker}.js",
     "bin/commands/*.js",
-    "scripts/{*,generators/*,grids/*,sample-street/make,sampleCameras/encode}.js",
+    "scripts/{*,generators/*,gazetteer/make,grids/*,sample-street/make,sampleCameras/encode}.js",
     "bench/{*,suites/*,growth/parts/*,support/*}.js",
     "plugins/*.cjs",
     "metro.config.cjs",

@@ -1,7 +1,7 @@
 import { readConfig } from "../../server/config.js";
 import { clearStaging } from "../../server/sources/store.js";
 import { prepareCachedDatabases } from "../../server/world/cachedDatabase.js";
-import { TOWNS, WORLD_MAP } from "../../server/world/databases.js";
+import { GAZETTEER, TOWNS, WORLD_MAP } from "../../server/world/databases.js";
 import { offerFirstDownloads, printMissingData } from "../firstStart.js";
 
 export default async function serve() {
@@ -15,7 +15,7 @@ export default async function serve() {
   // On a first start, the world is indexed while the backend's code loads.
   const [{ createApp }] = await Promise.all([
     import("../../server/http/app.js"),
-    prepareCachedDatabases(config.dataDir, [TOWNS, WORLD_MAP]),
+    prepareCachedDatabases(config.dataDir, [TOWNS, GAZETTEER, WORLD_MAP]),
   ]);
   const app = await createApp(config);
   try {

@@ -6,6 +6,7 @@ import serveStatic from "@fastify/static";
 import Fastify, { LogController } from "fastify";
 import fonts from "../fonts/routes.js";
 import panoramas from "../panoramas/routes.js";
+import { openAtlas } from "../regions/atlas.js";
 import regions from "../regions/routes.js";
 import { keepSetAside } from "../sources/setAside.js";
 import webcams from "../webcams/routes.js";
@@ -61,8 +62,9 @@ export async function createApp(config) {
     // It stays 200, or one bad source would take every replica out of a load balancer.
     return setAside.length > 0 ? { status: "degraded", setAside } : { status: "ok" };
   });
-  await app.register(regions);
-  await app.register(webcams);
+  const atlas = openAtlas(app);
+  await app.register(regions, { atlas });
+  await app.register(webcams, { atlas });
   await app.register(panoramas);
   await app.register(fonts);
 

@@ -40,6 +40,10 @@ export function openPlaces(db) {
   const inBox = nearestFirst(`${matching} AND lng BETWEEN @west AND @east AND place_words.rowid
     BETWEEN (SELECT id FROM places WHERE lat >= @south ORDER BY lat, id LIMIT 1)
     AND (SELECT id FROM places WHERE lat <= @north ORDER BY lat DESC, id DESC LIMIT 1)`);
+  const sights = db.prepare(
+    `SELECT ${COLUMNS} FROM (SELECT rowid AS id FROM place_words WHERE place_words MATCH @match LIMIT ${SORTED_AT_ONCE})
+    CROSS JOIN places USING (id) WHERE kind IN ('town', 'attraction', 'park', 'place') ORDER BY length(name) LIMIT @count`,
+  );
   const countMatches = db
     .prepare(`SELECT count(*) FROM (SELECT 1 FROM place_words WHERE place_words MATCH ? LIMIT ${SORTED_AT_ONCE})`)
     .pluck();
@@ -91,6 +95,10 @@ export function openPlaces(db) {
         []
       );
     },
+
+    /** Towns, sights, peaks and the like that have all of `words`, which are plain, in one of their names. */
+    sightsMatching: (words, count) =>
+      sights.all({ match: `name: (${words.map((word) => `"${word}"`).join(" AND ")})`, count }),
 
     /** Towns and districts, however far away. */
     townsMatching(origin, text, count) {

@@ -19,11 +19,11 @@ const gzip = promisify(zlib.gzip);
 const jsonOf = ({ lat, lng, flags }) => `{"lat":[${lat}],"lng":[${lng}],"flags":[${flags}]}`;
 const digestOf = ({ lat, lng, flags }) => createHash("sha1").update(lat).update(lng).update(flags).digest("base64url");
 
-export default async function globeRoute(app, { catalogue, towns }) {
+export default async function globeRoute(app, { catalogue, atlas }) {
   const packed = new LRUCache({ max: CACHED_ANSWERS });
 
   app.get("/v1/webcams/globe", { ...withQuery(FILTER_PARAMETERS), compress: false }, async (request, reply) => {
-    const markers = listMarkers(catalogue(), towns, request.query, Date.now());
+    const markers = listMarkers(catalogue(), atlas, request.query, Date.now());
     const etag = `W/"${digestOf(markers)}"`;
     reply.headers({ etag, "cache-control": sharedFor(15), vary: "accept-encoding" });
     if (request.headers["if-none-match"] === etag) return reply.code(304).send();
@@ -40,7 +40,7 @@ export default async function globeRoute(app, { catalogue, towns }) {
     if (north - south > MAX_TOWN_BOX.height || width > MAX_TOWN_BOX.width)
       throw httpError(400, 'Parameter "box" is too large');
     return [-360, 0, 360]
-      .flatMap((turn) => towns.labelsIn({ south, north, west: west + turn, east: west + width + turn }))
+      .flatMap((turn) => atlas.towns.labelsIn({ south, north, west: west + turn, east: west + width + turn }))
       .sort((a, b) => a.rank - b.rank)
       .slice(0, MAX_TOWNS)
       .map(({ name, lat, lng }) => ({ name, lat, lng }));

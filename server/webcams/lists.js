@@ -19,8 +19,8 @@ function rankingFor({ near, shuffle }, origin, columns) {
   return origin ? rankByDistance(columns, origin) : rankEqually;
 }
 
-function allSelected(catalogue, towns, query, now) {
-  const groups = selectCameras(catalogue, towns, query, now);
+function allSelected(catalogue, atlas, query, now) {
+  const groups = selectCameras(catalogue, atlas, query, now);
   return groups.length === 1 ? groups[0].matches : groups.flatMap(({ matches }) => [...matches]);
 }
 
@@ -28,16 +28,16 @@ function allSelected(catalogue, towns, query, now) {
  * `{ camera, origin }` pairs, where `origin` is the searched place that the camera is near. Live cameras come first and
  * links last, except that those named by `ids` keep that order.
  */
-export function listPage(catalogue, towns, query, now) {
+export function listPage(catalogue, atlas, query, now) {
   const { cameras, byId, columns } = catalogue;
   if (query.sun) {
-    const found = atEdgeOfNight(allSelected(catalogue, towns, query, now), query.sun, columns, now);
+    const found = atEdgeOfNight(allSelected(catalogue, atlas, query, now), query.sun, columns, now);
     return found.slice(query.offset, query.offset + query.limit).map((at) => ({ camera: cameras[at] }));
   }
   const named = query.ids?.split(",").flatMap((id) => byId.get(id)?.index ?? []);
   const page = [];
   let { offset } = query;
-  for (const { matches: all, origin } of selectCameras(catalogue, towns, query, now, named && [...new Set(named)])) {
+  for (const { matches: all, origin } of selectCameras(catalogue, atlas, query, now, named && [...new Set(named)])) {
     const matches = query.spots ? oneAtEachSpot(columns, all, query.spots, now) : all;
     const limit = query.limit - page.length;
     if (limit === 0) break;
@@ -53,11 +53,11 @@ export function listPage(catalogue, towns, query, now) {
 }
 
 /** The place whose cameras head the list for this query, or null. */
-export function searchedPlace(catalogue, towns, query, now) {
-  const [{ place } = {}] = selectCameras(catalogue, towns, query, now);
+export function searchedPlace(catalogue, atlas, query, now) {
+  const [{ place } = {}] = selectCameras(catalogue, atlas, query, now);
   if (!place) return null;
-  const { kind, name, countryCode, lat, lng } = place;
-  return { kind, name, countryCode, lat, lng };
+  const { kind, name, countryCode, lat, lng, radiusM } = place;
+  return { kind, name, countryCode, lat, lng, radiusM: radiusM || undefined };
 }
 
 // A country's picture is of a view in daylight if it has one, and stays the same so that it is seldom fetched.
@@ -70,7 +70,7 @@ function coverMerit({ x, y, z, isRoad, lot }, at, sun) {
  * Each country's counts, the middle of its cameras, and a working one as its `cover`. Only video counts as `live`;
  * `stills` are those that work.
  */
-export function listCountries(catalogue, towns, query, now) {
+export function listCountries(catalogue, atlas, query, now) {
   const { cameras, columns } = catalogue;
   const { x, y, z, country, countryCodes, liveUntil, isVideo, isPage } = columns;
   const sun = vectorOf(subsolarPoint(new Date(now)));
@@ -80,7 +80,7 @@ export function listCountries(catalogue, towns, query, now) {
     cover: null,
     merit: -Infinity,
   }));
-  for (const at of allSelected(catalogue, towns, query, now)) {
+  for (const at of allSelected(catalogue, atlas, query, now)) {
     const sum = sums[country[at]];
     sum.counts.total += 1;
     sum.counts.pages += isPage[at];
@@ -103,9 +103,9 @@ export function listCountries(catalogue, towns, query, now) {
     );
 }
 
-export function listMarkers(catalogue, towns, query, now) {
+export function listMarkers(catalogue, atlas, query, now) {
   const { lat, lng, category, liveUntil, isVideo, isPage } = catalogue.columns;
-  const matches = allSelected(catalogue, towns, query, now);
+  const matches = allSelected(catalogue, atlas, query, now);
   const [lats, lngs, flags] = [Int32Array, Int32Array, Uint8Array].map((Type) => new Type(matches.length));
   for (let step = 0; step < matches.length; step++) {
     const at = matches[step];

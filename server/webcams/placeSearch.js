@@ -1,47 +1,49 @@
 // What a typed text finds: the cameras around each place of that name, and then those that have it in their own.
-import { vectorOf } from "../../src/utils/geo/sphere.js";
-import { findPlaces } from "../world/findPlace.js";
+import { EARTH_RADIUS_M, vectorOf } from "../../src/utils/geo/sphere.js";
+import { RADIANS } from "../../src/utils/math.js";
+import { findPlaces, guessPlaces } from "../world/findPlace.js";
 import { plainWords } from "../world/words.js";
 import { filterCameras } from "./filters.js";
 
-// As a chord of the unit sphere: 30 km.
-const REACH = 30 / 6371;
-const REACH_DEGREES = 0.3;
+// As an angle, and near enough as a chord of the unit sphere.
+const REACH = 30_000 / EARTH_RADIUS_M;
 // A text that names a place as well known as this means that place, even where cameras have it in their names.
 const FAMOUS_WEIGHT = 100_000;
 
 const chordTo = ({ x, y, z }, at, vector) =>
   Math.sqrt((x[at] - vector.x) ** 2 + (y[at] - vector.y) ** 2 + (z[at] - vector.z) ** 2);
 
-function firstInReach({ x, y, z }, at, groups) {
-  for (let index = 0; index < groups.length; index++) {
-    const { vector } = groups[index];
-    if (x[at] * vector.x + y[at] * vector.y + z[at] * vector.z >= 1 - REACH ** 2 / 2) return groups[index];
+/** `holds(at)` says whether a camera is in or around the place, which reaches `degrees` north and south at most. */
+function surroundingsOf(place, { x, y, z, lat, lng, country, countryCodes }) {
+  if (place.kind === "country") {
+    const index = countryCodes.indexOf(place.countryCode);
+    return { degrees: 180, holds: (at) => country[at] === index };
   }
-  return null;
+  const { covers, radiusM = 0 } = place;
+  const extent = Math.max(REACH, radiusM / EARTH_RADIUS_M);
+  const least = Math.cos(covers ? REACH : extent);
+  const middle = vectorOf(place);
+  const isNear = (at) => x[at] * middle.x + y[at] * middle.y + z[at] * middle.z >= least;
+  return {
+    degrees: extent / RADIANS,
+    holds: covers ? (at) => covers(lat[at], lng[at]) || isNear(at) : isNear,
+  };
 }
 
-/** For each of `places`, the `candidates` that no earlier one has: those in a country, or within reach of a point. */
+/** For each of `places`, the `candidates` in or around it that no earlier one has. */
 function shareOut(columns, candidates, places) {
-  const groups = places.map((place) => ({ place, vector: vectorOf(place), matches: [] }));
-  const inCountry = places[0].kind === "country" ? groups[0] : null;
-  const country = inCountry ? columns.countryCodes.indexOf(places[0].countryCode) : -1;
-  const byLatitude = Array.from({ length: 181 }, () => []);
-  for (const group of groups.slice(inCountry ? 1 : 0)) {
-    const bands = [-REACH_DEGREES, REACH_DEGREES].map((step) => Math.floor(group.place.lat + step + 90));
-    for (const band of new Set(bands)) byLatitude[band]?.push(group);
-  }
+  const groups = places.map((place) => ({ place, matches: [], ...surroundingsOf(place, columns) }));
+  const byLatitude = Array.from({ length: 181 }, (_, band) =>
+    groups.filter(({ place, degrees }) => Math.abs(band - 89.5 - place.lat) <= degrees + 0.5),
+  );
   for (let step = 0; step < candidates.length; step++) {
     const at = candidates[step];
     const near = byLatitude[Math.floor(columns.lat[at] + 90)];
-    const group = columns.country[at] === country ? inCountry : firstInReach(columns, at, near);
-    group?.matches.push(at);
+    let index = 0;
+    while (index < near.length && !near[index].holds(at)) index++;
+    if (index < near.length) near[index].matches.push(at);
   }
-  return groups.map(({ place, matches }) => ({
-    place,
-    matches,
-    origin: matches === inCountry?.matches ? null : place,
-  }));
+  return groups.map(({ place, matches }) => ({ place, matches, origin: place.kind === "country" ? null : place }));
 }
 
 /** The nearest of `candidates`, however far, and those not much farther. */
@@ -63,9 +65,11 @@ function eachCameraOnce(groups, cameraCount) {
  * The cameras that a query selects, as groups of `{ matches, place?, origin? }`, the likeliest meaning first.
  * `origin` is the point that distances are from. `among` is as for `filterCameras`.
  */
-export function selectCameras({ columns }, towns, query, now, among = null) {
+export function selectCameras({ columns }, atlas, query, now, among = null) {
   let named = filterCameras(columns, query, now, among);
-  const places = query.text ? findPlaces(query.text, towns) : [];
+  if (!query.text) return [{ matches: named }];
+  let places = findPlaces(query.text, atlas);
+  if (places.length === 0 && named.length === 0) places = guessPlaces(query.text, atlas);
   if (places.length === 0) return [{ matches: named }];
 
   const [place] = places;

@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { addSource } from "../sources/add.js";
 import { configWithCameras, openApi } from "../testing/cameraCatalogue.js";
+import { samplePoint, writeSampleRegion } from "../testing/sampleRegion.js";
+import { scratchDir } from "../testing/scratch.js";
 
 const RECORDS = [
   ["Nordkette", 47.31, 11.38],
@@ -46,4 +49,34 @@ test("a place gives the cameras around it, then its namesakes' and those named s
 
   assert.equal((await get("?spots=460200,77500;515000,-1200;1,1")).length, 2);
   assert.equal((await get("/towns?box=45.9,7.6,46.1,7.9"))[0].name, "Zermatt");
+});
+
+test("an area gives the cameras in and around it, and its size", async (t) => {
+  const records = [
+    ["Harbour", 57.48, -4.22],
+    ["Tweed", 55.6, -2.43],
+    ["Tyne", 54.97, -1.61],
+    ["Pier", 46.78, -92.09],
+    ["Inland", 45, -93.2],
+  ].map(([title, lat, lng], index) => ({ title, lat, lng, url: `https://cams.example/${index}.jpg` }));
+  const { get } = await openApi(t, await configWithCameras(records, { CHECKER: "0" }));
+  const titles = async (text) => (await get(`?text=${text}`)).map(({ title }) => title).join("|");
+  assert.equal(await titles("Scotland"), "Harbour|Tweed");
+  assert.equal(await titles("Lake Superior"), "Pier");
+  assert.equal(await titles("Isle of Skye"), "Harbour");
+  const { place } = await get("/place?text=Lake Superior");
+  assert.deepEqual([place.kind, place.countryCode, Math.round(place.radiusM / 100_000)], ["lake", null, 4]);
+});
+
+test("a sight of an added region is found where nothing else has the name", async (t) => {
+  const config = await configWithCameras(
+    [{ title: "Square", ...samplePoint(0, 0), url: "https://cams.example/a.jpg" }],
+    { CHECKER: "0" },
+  );
+  await addSource(config, writeSampleRegion(scratchDir()).file);
+  const { get } = await openApi(t, config);
+  for (const text of ["sample museum", "見本博物館"])
+    assert.equal((await get(`/place?text=${encodeURIComponent(text)}`)).place.name, "Sample Museum", text);
+  assert.ok((await get("?text=Sample Museum"))[0].distanceM < 1000);
+  assert.deepEqual(await get("/place?text=Sample Snacks"), { place: null });
 });

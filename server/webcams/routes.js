@@ -3,7 +3,6 @@ import { sharedFor } from "../http/caching.js";
 import { httpError, withQuery } from "../http/parameters.js";
 import { PRIORITY } from "../net/priority.js";
 import { watchSources } from "../sources/watch.js";
-import { openTowns } from "../world/towns.js";
 import globeRoute from "./globeRoute.js";
 import linkRoutes from "./linkRoutes.js";
 import { listCountries, listPage, searchedPlace } from "./lists.js";
@@ -33,11 +32,9 @@ function startMonitor(app) {
   return monitor;
 }
 
-export default async function webcams(app) {
+export default async function webcams(app, { atlas }) {
   const { catalogue, client, wishFor, noteVisitor } = startMonitor(app);
   app.addHook("onRequest", async () => noteVisitor());
-  const towns = openTowns(app.config.dataDir);
-  app.addHook("onClose", async () => towns.close());
 
   function cameraOf(request) {
     const camera = catalogue().byId.get(request.params.id);
@@ -47,7 +44,7 @@ export default async function webcams(app) {
 
   app.get("/v1/webcams", withQuery({ ...FILTER_PARAMETERS, ...PAGE_PARAMETERS }), async (request) => {
     const [origin, now] = [originOf(request), Date.now()];
-    const page = listPage(catalogue(), towns, request.query, now);
+    const page = listPage(catalogue(), atlas, request.query, now);
     wishFor(
       page.slice(0, LOOKED_AT_PER_PAGE).map(({ camera }) => camera),
       PRIORITY.listed,
@@ -58,13 +55,13 @@ export default async function webcams(app) {
     }));
   });
   app.get("/v1/webcams/countries", withQuery(FILTER_PARAMETERS), async (request) =>
-    listCountries(catalogue(), towns, request.query, Date.now()).map(({ cover, ...country }) => ({
+    listCountries(catalogue(), atlas, request.query, Date.now()).map(({ cover, ...country }) => ({
       ...country,
       thumbnailUrl: cover && thumbnailUrlOf(cover, originOf(request)),
     })),
   );
   app.get("/v1/webcams/place", withQuery(FILTER_PARAMETERS, ["text"]), async ({ query }) => ({
-    place: searchedPlace(catalogue(), towns, query, Date.now()),
+    place: searchedPlace(catalogue(), atlas, query, Date.now()),
   }));
   app.get("/v1/webcams/:id", withQuery(CAMERA_PARAMETERS), async (request, reply) => {
     const isRetry = request.query.retry === "1";
@@ -73,7 +70,7 @@ export default async function webcams(app) {
     reply.header("cache-control", isRetry ? "no-store" : sharedFor(1));
     return presentCamera(cameraOf(request), originOf(request), Date.now());
   });
-  await app.register(globeRoute, { catalogue, towns });
+  await app.register(globeRoute, { catalogue, atlas });
   await app.register(pictureRoutes, { pictures: createPictureCache(client), cameraOf, wishFor });
   await app.register(rewindRoutes, { catalogue, client, cameraOf, originOf });
   await app.register(sampleRoutes);

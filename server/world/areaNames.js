@@ -3,12 +3,14 @@ import countries from "i18n-iso-countries";
 import { baseLanguage, LANGUAGES } from "../../src/utils/languages.js";
 
 const EVERYDAY_NAMES = {
-  GB: "Britain,England,Scotland,Wales,Northern Ireland",
+  GB: "Britain",
   KR: "Korea",
   NL: "Holland",
   US: "America",
   VA: "Vatican",
 };
+
+export const PARTS_OF_THE_UK = ["England", "Scotland", "Wales", "Northern Ireland"];
 
 export const US_STATES =
   `AL Alabama,AK Alaska,AZ Arizona,AR Arkansas,CA California,CO Colorado,CT Connecticut,DE Delaware,

@@ -1,8 +1,8 @@
 // The tables that lead from a whole name, in any language, to a town or a country.
 import { vectorOf } from "../../src/utils/geo/sphere.js";
-import { namesOfCountry, US_STATES } from "./areaNames.js";
+import { namesOfCountry, PARTS_OF_THE_UK, US_STATES } from "./areaNames.js";
 import { BEST_KNOWN_TOWNS } from "./townNames.js";
-import { plainWords } from "./words.js";
+import { firstPartOf, plainWords } from "./words.js";
 
 // GeoNames adds machine-made spellings in lower case, and airport codes, which only a metropolis goes by.
 const isUsed = (name, id) => !/^[a-z]/.test(name) && (id < BEST_KNOWN_TOWNS || !/^[A-Z]{3}$/.test(name));
@@ -26,6 +26,7 @@ function writeAreas(db, towns) {
     for (const name of namesOfCountry(code)) insertName.run(plainWords(name), code, "", 1);
     insertName.run(plainWords(code), code, "", 0);
   }
+  for (const name of PARTS_OF_THE_UK) insertName.run(plainWords(name), "GB", "", 0);
   for (const { state, name } of US_STATES)
     for (const text of [state, name]) insertName.run(plainWords(text), "US", state, 0);
 }
@@ -38,7 +39,7 @@ export function writeNames(db, towns) {
   CREATE TABLE area_names (key, countryCode, state, standsAlone, PRIMARY KEY (key, countryCode, state)) WITHOUT ROWID;`);
   const keys = towns.map(({ key, name: own, otherNames }, id) => {
     const others = otherNames.split(",").filter((name) => name !== own && isUsed(name, id));
-    return [...new Set([key, ...others.map(plainWords)])];
+    return [...new Set([key, ...[...others, firstPartOf(own) ?? own].map(plainWords)])];
   });
   // Sorted rows fill their pages.
   db.prepare(

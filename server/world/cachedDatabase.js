@@ -53,6 +53,30 @@ export function openCachedDatabase(dataDir, { name, script }) {
   return openToRead(locate(name, files));
 }
 
+/** The functions that `queriesOn(db)` gives for a cached database, and `close`. They outlast damage to its file. */
+export function openQueries(dataDir, database, queriesOn) {
+  function open() {
+    const db = openCachedDatabase(dataDir, database);
+    return { ...queriesOn(db), close: () => db.close() };
+  }
+  let queries = open();
+
+  function ask(name, ...args) {
+    try {
+      return queries[name](...args);
+    } catch (error) {
+      if (!/^SQLITE_(CORRUPT|NOTADB|IOERR)/.test(error.code)) throw error;
+      // Opening checks the file, and makes it again if it was damaged under us.
+      const spoilt = queries;
+      queries = open();
+      spoilt.close();
+      return queries[name](...args);
+    }
+  }
+
+  return Object.fromEntries(Object.keys(queries).map((name) => [name, (...args) => ask(name, ...args)]));
+}
+
 /** Makes those of `databases` that are missing, side by side, so that opening them does not wait for each in turn. */
 export function prepareCachedDatabases(dataDir, databases) {
   return Promise.all(

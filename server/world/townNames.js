@@ -7,6 +7,8 @@ export const BEST_KNOWN_TOWNS = 1000;
 const MIN_START_LENGTH = 4;
 // Other names include former ones: Toronto was York. So they count for less, yet "Londres" is still London.
 const OTHER_NAME_SHARE = 0.05;
+// One that starts as its own does is the same name in another language: Geneva is Genève.
+const SPELLING = { letters: 4, share: 0.5 };
 const CAPITAL_WEIGHT = 4;
 
 /** How well known a town is. */
@@ -15,6 +17,13 @@ export const weightOf = ({ population, isCapital }) => population * (isCapital ?
 // "Washington" and "Saint Louis" are those cities' own names as much as "Washington, D.C." and "St. Louis".
 const spelledOut = (words) => `${words} `.replace(/^st /, "saint ");
 const isFormOf = (name, key) => spelledOut(plainWords(name)).startsWith(spelledOut(key));
+
+const startOf = (words) => words.slice(0, SPELLING.letters);
+
+function shareOf(key, name) {
+  if (isFormOf(name, key)) return 1;
+  return startOf(plainWords(name)) === startOf(key) ? SPELLING.share : OTHER_NAME_SHARE;
+}
 
 export function openTownNames(db, columns) {
   const towns = (names, where) =>
@@ -29,20 +38,24 @@ export function openTownNames(db, columns) {
     "SELECT countryCode, lat, lng FROM area_names JOIN countries USING (countryCode) WHERE key = ? AND standsAlone",
   );
 
-  const largestIn = db.prepare(`SELECT ${columns} FROM towns WHERE countryCode = ? AND state = ? ORDER BY id LIMIT 1`);
-
   const weighed = (rows) =>
     rows
       .map(({ isOwn, key, ...town }) => ({
         ...town,
-        weight: weightOf(town) * (isOwn || isFormOf(town.name, key) ? 1 : OTHER_NAME_SHARE),
+        weight: weightOf(town) * (isOwn ? 1 : shareOf(key, town.name)),
       }))
       .sort((a, b) => b.weight - a.weight);
 
+  /** Gives `holds(place)`: whether `key` names its country or its state. */
+  function areaCalled(key) {
+    const named = areas.all(key);
+    return ({ countryCode, countryCodes = [countryCode], state }) =>
+      named.some((area) => countryCodes.includes(area.countryCode) && (!area.state || area.state === state));
+  }
+
   /** Whether `words` name the place's country or state, or one after the other. */
   function liesIn(place, words) {
-    const holds = ({ countryCode, state }) => countryCode === place.countryCode && (!state || state === place.state);
-    const isArea = (count) => areas.all(words.slice(0, count).join(" ")).some(holds);
+    const isArea = (count) => areaCalled(words.slice(0, count).join(" "))(place);
     return words.length === 0 || words.some((_, at) => isArea(at + 1) && liesIn(place, words.slice(at + 1)));
   }
 
@@ -58,6 +71,10 @@ export function openTownNames(db, columns) {
 
   return {
     inArea,
+    areaCalled,
+
+    /** The towns that have `key`, in plain words, as a name, the likeliest first, each with its `weight`. */
+    called: (key) => weighed(called.all(key)),
 
     /** The towns that `text` names in full, the likeliest first, each with its `weight`. */
     named: (text) => weighed(inArea(text, (key) => called.all(key))),
@@ -66,13 +83,6 @@ export function openTownNames(db, columns) {
     begunBy(text) {
       const key = queryWords(text).join(" ");
       return key.length < MIN_START_LENGTH ? [] : weighed(starting.all({ key }));
-    },
-
-    /** The best-known town of the state that `text` names in full, as a list of one or none. */
-    standingForState(text) {
-      const key = queryWords(text).join(" ");
-      const states = areas.all(key).filter(({ state }) => state && state.toLowerCase() !== key);
-      return states.flatMap(({ countryCode, state }) => largestIn.all(countryCode, state));
     },
 
     /** Its position is that of the town nearest to the middle of all of its towns. */

@@ -1,5 +1,5 @@
 import Flatbush from "flatbush";
-import { openCachedDatabase } from "./cachedDatabase.js";
+import { openQueries } from "./cachedDatabase.js";
 import { TOWNS } from "./databases.js";
 import { boxesAround, findNearest, NEAREST_FIRST, withDistance } from "./nearest.js";
 import { openTownNames, weightOf } from "./townNames.js";
@@ -71,28 +71,8 @@ function queriesOn(db) {
 
     /** The towns that a map tile of this box and zoom names. */
     labelsIn: (box, zoom) => labels(box, { zoom }),
-
-    close: () => db.close(),
   };
 }
 
 /** The world's towns of 1,000 people or more, from GeoNames. The first call on a machine builds their index. */
-export function openTowns(dataDir) {
-  const open = () => queriesOn(openCachedDatabase(dataDir, TOWNS));
-  let queries = open();
-
-  function ask(name, ...args) {
-    try {
-      return queries[name](...args);
-    } catch (error) {
-      if (!/^SQLITE_(CORRUPT|NOTADB|IOERR)/.test(error.code)) throw error;
-      // Opening checks the file, and makes it again if it was damaged under us.
-      const spoilt = queries;
-      queries = open();
-      spoilt.close();
-      return queries[name](...args);
-    }
-  }
-
-  return Object.fromEntries(Object.keys(queries).map((name) => [name, (...args) => ask(name, ...args)]));
-}
+export const openTowns = (dataDir) => openQueries(dataDir, TOWNS, queriesOn);

@@ -24,3 +24,6 @@ export const INDEXED_PREFIX_LENGTH = 3;
 
 /** The typed words to search for. They hold nothing that a query would have to escape. */
 export const queryWords = (text) => wordsOf(text).slice(0, MAX_QUERY_WORDS);
+
+/** What a double name is called for short, as Garmisch-Partenkirchen and Provence-Alpes-Côte d'Azur are, if anything. */
+export const firstPartOf = (name) => /^(?!Saint|Sankt|Castil|Centre|Hauts|Nouvel)\p{L}{5,}(?=-)/u.exec(name)?.[0];

@@ -55,6 +55,7 @@ test("About makes the no-ads promise and credits the data", async () => {
     /^© OpenStreetMap/,
     /Natural Earth/,
     /GeoNames/,
+    /Wikivoyage/,
     /NASA/,
     /OpenTrafficCamMap/,
     /^Inter/,

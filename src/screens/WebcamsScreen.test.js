@@ -183,6 +183,13 @@ test("a place's cameras tell their distance, a link opens in the browser, and th
   expect(openURL).toHaveBeenCalledWith(link.pageUrl);
   await press("Sydney, Australia, Show on globe");
   expect(messagesTo(page)).toContainEqual({ type: "focus", point: { lat: -33.87, lng: 151.21, isSpot: true } });
+
+  const sea = { lat: -37, lng: 160, radiusM: 900_000 };
+  fetch.backend.answer("/v1/webcams/place", { place: { kind: "sea", name: "Tasman Sea", countryCode: null, ...sea } });
+  await press("By country", "radio");
+  fireEvent.changeText(screen.getByLabelText("Search countries and cameras"), "Tasman Sea");
+  await press("Tasman Sea, Show on globe");
+  expect(messagesTo(page)).toContainEqual({ type: "focus", point: { ...sea, isSpot: true } });
 });
 
 test("without WebGL the list opens instead", async () => {

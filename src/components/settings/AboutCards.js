@@ -9,6 +9,8 @@ const CREDITS = {
   streets: "© OpenStreetMap contributors · ODbL · openstreetmap.org/copyright",
   world: "Natural Earth · naturalearthdata.com",
   cities: "GeoNames · CC BY 4.0 · geonames.org",
+  places:
+    "Wikidata, Detourmap, Open Peaks (CC0) · Wikivoyage (CC BY-SA) · GMBA Mountain Inventory (CC BY 4.0) · Unicode CLDR",
   grids: "EPSG Dataset © IOGP · epsg.org",
   earth: "NASA Earth Observatory: Blue Marble, Earth at Night · three-globe",
   cameras: "WebcamMap (© OpenStreetMap contributors, ODbL) · OpenTrafficCamMap (MIT)",

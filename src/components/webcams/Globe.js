@@ -59,7 +59,10 @@ export default function Globe({
   useEffect(() => {
     if (starts === 0 || focus === shownFocus.current) return;
     shownFocus.current = focus;
-    post({ type: "focus", point: focus ? { lat: focus.lat, lng: focus.lng, isSpot: focus.isSpot } : null });
+    post({
+      type: "focus",
+      point: focus ? { lat: focus.lat, lng: focus.lng, isSpot: focus.isSpot, radiusM: focus.radiusM } : null,
+    });
   }, [starts, focus]);
 
   return (

@@ -41,7 +41,13 @@ const Country = v.object({
 });
 
 const Village = v.object({ name: v.string(), ...POINT });
-const Place = v.object({ kind: v.string(), name: v.string(), countryCode: COUNTRY_CODE, ...POINT });
+const Place = v.object({
+  kind: v.string(),
+  name: v.string(),
+  countryCode: v.nullable(COUNTRY_CODE),
+  ...POINT,
+  radiusM: v.optional(v.pipe(v.number(), v.minValue(0))),
+});
 
 // Tens of thousands of numbers: one plain loop costs a fraction of a schema run for each.
 const column = (low, high) =>

@@ -1,6 +1,8 @@
 // Points as unit vectors, which order by distance and average without trouble at the antimeridian.
 import { clamp, RADIANS } from "../math.js";
 
+export const EARTH_RADIUS_M = 6_371_000;
+
 /** A point on the unit sphere: y is north, and z passes through 0°, 0°. */
 export function vectorOf({ lat, lng }) {
   const ring = Math.cos(lat * RADIANS);

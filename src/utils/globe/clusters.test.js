@@ -129,6 +129,12 @@ test("a town's view is of its valley, or wide enough for the nearest camera", ()
   expect(radiusWith([47, 7])).toBeCloseTo((0.85 * HOME_RADIUS) / Math.sin(Math.PI / 180));
 });
 
+test("a flight to an area shows all of it", () => {
+  const area = { lat: 46, lng: 7, isSpot: true, radiusM: 637_100 };
+  const { radius } = viewAround(area, { ...clustersOf([[46, 7]]), homeRadius: HOME_RADIUS });
+  expect(radius).toBeCloseTo((0.85 * HOME_RADIUS) / Math.sin(0.1));
+});
+
 test("the pictures in view are of working cameras first, one for each marker before any second, and never of links", () => {
   const [STILL, LINK] = [8, 16];
   const clusters = clustersOf([

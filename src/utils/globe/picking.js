@@ -1,5 +1,5 @@
 import { boundsOf } from "../geo/bounds.js";
-import { angleBetween, vectorOf } from "../geo/sphere.js";
+import { angleBetween, EARTH_RADIUS_M, vectorOf } from "../geo/sphere.js";
 import { wrapLng } from "../geo/viewport.js";
 import { clamp, RADIANS } from "../math.js";
 import { camerasOf, radiusOfLevel } from "./clusters.js";
@@ -9,8 +9,8 @@ import { MAX_RADIUS } from "./projection.js";
 const FIT = 0.85;
 // A country's far islands would otherwise shrink its mainland to a speck.
 const FOCUS = { reach: 30 * RADIANS, share: 0.9, maxRadius: 4000 };
-// The angle around a town that a flight to it shows: 25 km.
-const SPOT_REACH = 25 / 6371;
+// The angle around a town that a flight to it shows.
+const SPOT_REACH = 25_000 / EARTH_RADIUS_M;
 
 const radiusToFit = (angle, homeRadius) => (FIT * homeRadius) / Math.sin(clamp(angle, 1e-6, Math.PI / 2));
 
@@ -42,14 +42,14 @@ export function openCluster(cluster, { cameras, homeRadius }) {
   };
 }
 
-function viewOfSpot({ lat, lng }, { cameras, homeRadius }) {
+function viewOfSpot({ lat, lng, radiusM = 0 }, { cameras, homeRadius }) {
   const axis = vectorOf({ lat, lng });
   const nearest = cameras.reduce((least, camera) => Math.min(least, angleBetween(axis, camera)), Infinity);
-  const spread = cameras.length > 0 ? Math.max(SPOT_REACH, nearest) : SPOT_REACH;
+  const spread = Math.max(SPOT_REACH, radiusM / EARTH_RADIUS_M, cameras.length > 0 ? nearest : 0);
   return { lat, lng, radius: clamp(radiusToFit(spread, homeRadius), homeRadius, MAX_RADIUS) };
 }
 
-/** The view of `point` that holds most of the `cameras` in its part of the world or, if it `isSpot`, the nearest. */
+/** The view of `point` that holds most of the `cameras` in its part of the world or, if it `isSpot`, the nearest and its `radiusM`. */
 export function viewAround(point, { cameras, homeRadius }) {
   if (point.isSpot) return viewOfSpot(point, { cameras, homeRadius });
   const axis = vectorOf(point);

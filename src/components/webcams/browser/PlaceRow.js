@@ -8,11 +8,12 @@ import ListRow from "../../common/ListRow";
 export default function PlaceRow({ place }) {
   const { t, countryName } = useTranslation();
   const hasGlobe = useWebcamBrowserStore((state) => state.hasGlobe);
-  const country = countryName(place.countryCode);
+  // A sea or a range may be in no one country.
+  const country = place.countryCode && countryName(place.countryCode);
   return (
     <ListRow
       icon="location"
-      title={place.kind === "country" ? country : `${place.name}, ${country}`}
+      title={place.kind === "country" ? country : [place.name, country].filter(Boolean).join(", ")}
       detail={t(hasGlobe ? "webcams.showOnGlobe" : "webcams.nearby")}
       trailing={hasGlobe && <Icon name="earth" color={COLORS.action} />}
       onPress={hasGlobe ? showFocusOnGlobe : undefined}

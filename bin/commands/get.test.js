@@ -11,8 +11,9 @@ test("with no name, it lists what is on offer", async () => {
 
 // LOCAL_ONLY refuses each download before any look-up.
 test("every download is tried though others fail, and the failure shows in the exit code", async () => {
-  const { code, stderr } = await runCommand(["get", "Webcams", "landmarks", "europe/andorra"]);
+  const { code, stdout, stderr } = await runCommand(["get", "Webcams", "landmarks", "europe/andorra"]);
   const failed = [...stderr.matchAll(/^Could not add (\S+): .*LOCAL_ONLY/gm)].map(([, label]) => label);
   assert.deepEqual(failed, [...OPEN_LISTS.map(({ name }) => name), "landmarks", "europe/andorra"]);
+  assert.match(stdout, /^Added observatories-and-cities \(webcams\): 2 video cameras, 111 still cameras$/m);
   assert.equal(code, 1);
 });

@@ -2,17 +2,30 @@
 // `add(config, progress)` resolves to the new source.
 import { OPEN_PHOTOS } from "../panoramas/openPhotos.js";
 import { findExtract } from "../regions/findExtract.js";
+import { UNLISTED_ROWS } from "../webcams/importing/unlisted.js";
 import { OPEN_LISTS } from "../webcams/openLists.js";
-import { addSource } from "./add.js";
+import { addSource, importSource } from "./add.js";
+
+const UNLISTED = "observatories-and-cities";
 
 export const OFFERS = {
   webcams: {
     title: "Openly licensed camera lists",
-    parts: OPEN_LISTS.map(({ name, url, description }) => ({
-      label: name,
-      description,
-      add: (config, progress) => addSource(config, url, { name, progress }),
-    })),
+    parts: [
+      ...OPEN_LISTS.map(({ name, url, description }) => ({
+        label: name,
+        description,
+        add: (config, progress) => addSource(config, url, { name, progress }),
+      })),
+      {
+        label: UNLISTED,
+        description: `${UNLISTED_ROWS.length} cameras of observatories, volcanoes, Venice and Vienna (CC BY or public domain), with no download`,
+        async add(config, progress) {
+          const { importerOfRows } = await import("../webcams/importer.js");
+          return importSource(config, importerOfRows(UNLISTED_ROWS), { input: UNLISTED, name: UNLISTED, progress });
+        },
+      },
+    ],
   },
   landmarks: {
     title: "360° photos of landmarks",

@@ -46,8 +46,8 @@ function refuseToEmpty(name, skipped, { dataDir }) {
   throw new UserError(`The file has no usable camera (${reasons.join(", ")}), so ${name} stays as it was.`);
 }
 
-async function build({ input, name = path.basename(input), directory, config, progress }) {
-  const rows = await readRows(input, name);
+async function build({ input, name = path.basename(input), directory, config, progress }, read = readRows) {
+  const rows = await read(input, name);
   if (rows.length > MAX_ROWS) throw new UserError(`A list may have ${MAX_ROWS} rows, and this has ${rows.length}.`);
   if (!rows.some((row) => Object.keys(ADDRESS_FIELDS).some((name) => row[name]))) {
     throw new UserError('The file lists no camera address. Each camera needs one, as "streamUrl" or "url".');
@@ -68,5 +68,8 @@ async function build({ input, name = path.basename(input), directory, config, pr
   }
   return { kept, skipped, notes };
 }
+
+/** For a list that is ours, and so is in no file. */
+export const importerOfRows = (rows) => ({ kind: SOURCE_KIND, build: (job) => build(job, () => rows) });
 
 export default { kind: SOURCE_KIND, build };

@@ -13,15 +13,18 @@ function valuesOf(record) {
   return new Map(Object.entries(flat).map(([name, value]) => [plainName(name), value]));
 }
 
-function toRow(values, { fields, skipIf = {}, credit, licence }) {
+function toRow(values, { fields, skipIf = {}, video, credit, licence }) {
   const valueOf = (name) => values.get(plainName(name));
   if (Object.entries(skipIf).some(([name, value]) => valueOf(name) === value))
     return { skipped: "cameras that their publisher hides" };
   const fill = (pattern) => pattern.replace(PLACEHOLDER, (_, name) => textOf(valueOf(name))).trim();
   const row = Object.fromEntries(Object.entries(fields).map(([key, pattern]) => [key, fill(pattern)]));
   // Half an address would be one of our own making.
-  const isWhole = [...fields.url.matchAll(PLACEHOLDER)].every(([, name]) => textOf(valueOf(name)));
-  return { ...row, url: isWhole ? row.url : "", media: "still", credit, licence, isOpenList: true };
+  const isWhole = (pattern) => [...pattern.matchAll(PLACEHOLDER)].every(([, name]) => textOf(valueOf(name)));
+  const still = { ...row, url: isWhole(fields.url) ? row.url : "", media: "still", credit, licence, isOpenList: true };
+  const hasVideo =
+    video && isWhole(video.url) && Object.entries(video.if).every(([name, value]) => valueOf(name) === value);
+  return hasVideo ? { ...still, url: fill(video.url), media: "video", poster: still.url } : still;
 }
 
 /** The rows of `data` if it is a publisher's list, or else null. One added under a publisher's `name` must be theirs. */

@@ -1,6 +1,7 @@
 /**
  * Publishers' own open lists. In `fields`, {name} stands for that field of the publisher's record. A file is known by
- * having the fields of `knownBy`, and a record with any value of `skipIf` is left out.
+ * having the fields of `knownBy`, and a record with any value of `skipIf` is left out. One with every value of
+ * `video.if` has a stream at `video.url`, and its still serves as the thumbnail.
  */
 export const PUBLISHERS = [
   {
@@ -85,6 +86,11 @@ export const PUBLISHERS = [
       url: "{STILL_IMAGE_URL}",
       category: "traffic",
       country: "NO",
+    },
+    // The list says which cameras have a stream, but not where. Several open projects give this address alike.
+    video: {
+      if: { VIDEO_SERVICE_LEVEL: 1, VIDEO_ENCODING_STANDARD: "hls" },
+      url: "https://kamera.vegvesen.no/public/{CAMERA_ID}/manifest.m3u8",
     },
   },
 ];

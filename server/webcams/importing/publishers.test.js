@@ -26,6 +26,27 @@ test("a publisher's list that has changed is refused, and its last version stays
   assert.equal(catalogueIn(config).cameras[0].record.title, "Ford");
 });
 
+test("a Norwegian camera that is said to have a stream plays it, with its still as the thumbnail", async () => {
+  const feature = (id, level) => ({
+    geometry: { coordinates: [10.67, 60.93] },
+    properties: {
+      CAMERA_ID: id,
+      STILL_IMAGE_URL: `https://cams.example/${id}`,
+      STILL_IMAGE_SERVICE_LEVEL: 1,
+      VIDEO_SERVICE_LEVEL: level,
+      VIDEO_ENCODING_STANDARD: "hls",
+    },
+  });
+  const { records } = await importedFrom("cameras", { features: [feature("0129010_1", 1), feature("b", 0)] });
+  assert.deepEqual(
+    records.map(({ media, url, posterUrl }) => [media, url, posterUrl]),
+    [
+      ["video", "https://kamera.vegvesen.no/public/0129010_1/manifest.m3u8", "https://cams.example/0129010_1"],
+      ["still", "https://cams.example/b", null],
+    ],
+  );
+});
+
 const real = realData("webcams/publishers");
 test("the samples of all publishers' lists import", { skip: real.skip }, async () => {
   const credits = new Set();

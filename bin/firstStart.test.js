@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { PassThrough } from "node:stream";
 import { test } from "node:test";
 import { scratchConfig } from "../server/testing/scratch.js";
-import { OPEN_LISTS } from "../server/webcams/openLists.js";
+import { OPEN_LISTS } from "../server/webcams/importing/openLists.js";
 import { offerFirstDownloads } from "./firstStart.js";
 
 // LOCAL_ONLY refuses each download before any look-up, so its error shows what would have been fetched.

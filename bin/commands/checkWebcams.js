@@ -1,5 +1,5 @@
 import { readConfig } from "../../server/config.js";
-import { checkAll } from "../../server/webcams/checkAll.js";
+import { checkAll } from "../../server/webcams/checker/checkAll.js";
 import { withProgress } from "../report.js";
 
 const number = (count) => count.toLocaleString("en");

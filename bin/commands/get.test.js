@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { runCommand } from "../../server/testing/commandLine.js";
-import { OPEN_LISTS } from "../../server/webcams/openLists.js";
+import { OPEN_LISTS } from "../../server/webcams/importing/openLists.js";
 
 test("with no name, it lists what is on offer", async () => {
   const { code, stdout } = await runCommand(["get"]);

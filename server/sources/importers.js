@@ -3,5 +3,5 @@
 export async function importerFor(input, stats) {
   if (stats.isDirectory()) return (await import("../panoramas/importer.js")).default;
   if (/\.pbf$/i.test(input)) return (await import("../regions/importer.js")).default;
-  return (await import("../webcams/importer.js")).default;
+  return (await import("../webcams/importing/importer.js")).default;
 }

@@ -3,7 +3,7 @@
 import { OPEN_PHOTOS } from "../panoramas/openPhotos.js";
 import { findExtract } from "../regions/findExtract.js";
 import { UNLISTED_ROWS } from "../webcams/importing/unlisted.js";
-import { OPEN_LISTS } from "../webcams/openLists.js";
+import { OPEN_LISTS } from "../webcams/importing/openLists.js";
 import { addSource, importSource } from "./add.js";
 
 const UNLISTED = "observatories-and-cities";
@@ -21,7 +21,7 @@ export const OFFERS = {
         label: UNLISTED,
         description: `${UNLISTED_ROWS.length} cameras of observatories, volcanoes, Venice and Vienna (CC BY or public domain), with no download`,
         async add(config, progress) {
-          const { importerOfRows } = await import("../webcams/importer.js");
+          const { importerOfRows } = await import("../webcams/importing/importer.js");
           return importSource(config, importerOfRows(UNLISTED_ROWS), { input: UNLISTED, name: UNLISTED, progress });
         },
       },

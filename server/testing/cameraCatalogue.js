@@ -5,8 +5,8 @@ import path from "node:path";
 import { createApp } from "../http/app.js";
 import { addSource } from "../sources/add.js";
 import { listSources } from "../sources/store.js";
-import { buildCatalogue } from "../webcams/catalogue.js";
-import { runAtOnce } from "../webcams/slices.js";
+import { buildCatalogue } from "../webcams/catalogue/catalogue.js";
+import { runAtOnce } from "../webcams/catalogue/slices.js";
 import { startCameraServer, writeCameraList } from "./cameraServer.js";
 import { scratchConfig, scratchDir } from "./scratch.js";
 

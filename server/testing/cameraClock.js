@@ -2,8 +2,8 @@
 import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 import { listSources } from "../sources/store.js";
-import { isLive } from "../webcams/catalogue.js";
-import { openMonitor } from "../webcams/monitor.js";
+import { isLive } from "../webcams/catalogue/catalogue.js";
+import { openMonitor } from "../webcams/status/monitor.js";
 
 /** Until `close`, the clock is Date.now for the whole process, cameras included. `options` go to the monitor. */
 export function monitorOnClock(config, options) {

@@ -3,18 +3,18 @@ import { sharedFor } from "../http/caching.js";
 import { httpError, withQuery } from "../http/parameters.js";
 import { PRIORITY } from "../net/priority.js";
 import { watchSources } from "../sources/watch.js";
-import globeRoute from "./globeRoute.js";
-import linkRoutes from "./linkRoutes.js";
-import { listCountries, listPage, searchedPlace } from "./lists.js";
-import { openMonitor, STEP_MS } from "./monitor.js";
-import { CAMERA_PARAMETERS, FILTER_PARAMETERS, PAGE_PARAMETERS } from "./parameters.js";
+import globeRoute from "./api/globeRoute.js";
+import linkRoutes from "./api/linkRoutes.js";
+import { listCountries, listPage, searchedPlace } from "./lists/lists.js";
+import { openMonitor, STEP_MS } from "./status/monitor.js";
+import { CAMERA_PARAMETERS, FILTER_PARAMETERS, PAGE_PARAMETERS } from "./api/parameters.js";
 import { createPictureCache } from "./pictures/pictureCache.js";
 import pictureRoutes from "./pictures/routes.js";
-import { presentCamera, thumbnailUrlOf } from "./present.js";
-import { nextResult } from "./retry.js";
+import { presentCamera, thumbnailUrlOf } from "./api/present.js";
+import { nextResult } from "./api/retry.js";
 import rewindRoutes from "./rewind/routes.js";
 import sampleRoutes from "./samples/routes.js";
-import { SOURCE_KIND } from "./sourceFile.js";
+import { SOURCE_KIND } from "./catalogue/sourceFile.js";
 
 // A screen shows no more of a page than this at first. Rows further down ask for their thumbnails as they appear.
 const LOOKED_AT_PER_PAGE = 24;

@@ -10,7 +10,7 @@ import { scratchConfig } from "../testing/scratch.js";
 import { NEVER_CHECKED, nextCheck } from "./checker/verdicts.js";
 import { RETRY_GAP_MS } from "./checker/wishes.js";
 import { sampleFile } from "./samples/cameras.js";
-import { openStatusStore } from "./statusStore.js";
+import { openStatusStore } from "./status/statusStore.js";
 import { eventually } from "../testing/eventually.js";
 
 const RECORDS = [

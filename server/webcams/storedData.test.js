@@ -6,7 +6,7 @@ import { test } from "node:test";
 import { listSources } from "../sources/store.js";
 import { addList, openApi } from "../testing/cameraCatalogue.js";
 import { scratchConfig } from "../testing/scratch.js";
-import { checkAll } from "./checkAll.js";
+import { checkAll } from "./checker/checkAll.js";
 import { judgeAddress } from "./importing/streamAddress.js";
 
 function copyOfFixture(t) {

@@ -1,5 +1,5 @@
 import { OutgoingError } from "../../net/OutgoingError.js";
-import { isPlaylist } from "../hls.js";
+import { isPlaylist } from "./hls.js";
 import { isPicture } from "../pictures/decode.js";
 
 const LIMITS = { keepBytes: 1024, maxBytes: 32e6 };

@@ -1,5 +1,5 @@
 import { OutgoingError } from "../../net/OutgoingError.js";
-import { loadSegment, loadVariant, withPlaylist } from "../hls.js";
+import { loadSegment, loadVariant, withPlaylist } from "./hls.js";
 
 // In target durations. They add up to 3.5, which is where Android's player gives up on a playlist.
 const WAITS = [1, 1, 1.5];

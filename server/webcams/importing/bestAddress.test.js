@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { camerasFor, configWithCameras, importedFrom, openApi } from "../../testing/cameraCatalogue.js";
-import { checkAll } from "../checkAll.js";
+import { checkAll } from "../checker/checkAll.js";
 
 const [VIDEO, STILL, PAGE] = ["a/live.m3u8", "a.jpg", "map/101"].map((path) => `https://cams.example/${path}`);
 const HERE = { lat: 46.02, lng: 7.75 };

@@ -1,6 +1,6 @@
 import timeZoneAt from "@photostructure/tz-lookup";
 import { countryAt } from "../../world/countries.js";
-import { joinCredits } from "../merge.js";
+import { joinCredits } from "../catalogue/merge.js";
 import { bestAddress } from "./bestAddress.js";
 import { classify } from "./classify.js";
 import { statedCountry } from "./statedCountry.js";

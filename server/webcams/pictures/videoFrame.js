@@ -1,7 +1,7 @@
 // One frame of a stream, by ffmpeg where it is installed. It may open nothing but its pipes and is told the container,
 // so that a segment cannot pose as a playlist and make it fetch something.
 import PQueue from "p-queue";
-import { loadSegment, withPlaylist } from "../hls.js";
+import { loadSegment, withPlaylist } from "../checker/hls.js";
 import { pipeThrough } from "./pipeThrough.js";
 
 const SEGMENT_START_BYTES = 600_000;

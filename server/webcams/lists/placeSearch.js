@@ -1,8 +1,8 @@
 // What a typed text finds: the cameras around each place of that name, and then those that have it in their own.
-import { EARTH_RADIUS_M, vectorOf } from "../../src/utils/geo/sphere.js";
-import { RADIANS } from "../../src/utils/math.js";
-import { findPlaces, guessPlaces } from "../world/findPlace.js";
-import { plainWords } from "../world/words.js";
+import { EARTH_RADIUS_M, vectorOf } from "../../../src/utils/geo/sphere.js";
+import { RADIANS } from "../../../src/utils/math.js";
+import { findPlaces, guessPlaces } from "../../world/findPlace.js";
+import { plainWords } from "../../world/words.js";
 import { filterCameras } from "./filters.js";
 
 // As an angle, and near enough as a chord of the unit sphere.

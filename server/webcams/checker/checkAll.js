@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { wholeSources } from "../sources/store.js";
-import { isLive } from "./catalogue.js";
-import { openMonitor, STEP_MS } from "./monitor.js";
-import { SOURCE_KIND } from "./sourceFile.js";
+import { wholeSources } from "../../sources/store.js";
+import { isLive } from "../catalogue/catalogue.js";
+import { openMonitor, STEP_MS } from "../status/monitor.js";
+import { SOURCE_KIND } from "../catalogue/sourceFile.js";
 
 function summarize(cameras, startedAt, { isLocalOnly }) {
   const summary = { live: 0, offline: {}, unchecked: {} };

@@ -1,13 +1,13 @@
 // The catalogue together with its check results, kept in step with the status database.
-import { createPoliteClient } from "../net/politeClient.js";
-import { PRIORITY } from "../net/priority.js";
-import { buildCatalogue } from "./catalogue.js";
-import { createChecker } from "./checker/checker.js";
-import { createHostWatch } from "./checker/hostWatch.js";
-import { createRoutine } from "./checker/routine.js";
-import { doubted, isFromTheFuture, liveUntil, NEVER_CHECKED, withdrawn } from "./checker/verdicts.js";
-import { createWishQueues } from "./checker/wishes.js";
-import { each, runAtOnce, runInSlices } from "./slices.js";
+import { createPoliteClient } from "../../net/politeClient.js";
+import { PRIORITY } from "../../net/priority.js";
+import { buildCatalogue } from "../catalogue/catalogue.js";
+import { createChecker } from "../checker/checker.js";
+import { createHostWatch } from "../checker/hostWatch.js";
+import { createRoutine } from "../checker/routine.js";
+import { doubted, isFromTheFuture, liveUntil, NEVER_CHECKED, withdrawn } from "../checker/verdicts.js";
+import { createWishQueues } from "../checker/wishes.js";
+import { each, runAtOnce, runInSlices } from "../catalogue/slices.js";
 import { createStatusLink } from "./statusLink.js";
 
 /** How often to call `step`. */

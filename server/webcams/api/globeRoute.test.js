@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
-import { configWithCameras, openApi } from "../testing/cameraCatalogue.js";
-import { eventually } from "../testing/eventually.js";
-import { NEVER_CHECKED, nextCheck } from "./checker/verdicts.js";
-import { openStatusStore } from "./statusStore.js";
+import { configWithCameras, openApi } from "../../testing/cameraCatalogue.js";
+import { eventually } from "../../testing/eventually.js";
+import { NEVER_CHECKED, nextCheck } from "../checker/verdicts.js";
+import { openStatusStore } from "../status/statusStore.js";
 
 test("the globe's markers are kept, by us and by the client, only until one of them changes", async (t) => {
   const config = await configWithCameras([{ url: "http://127.0.0.1:9/a.m3u8", category: "city" }], { CHECKER: "0" });

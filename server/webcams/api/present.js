@@ -1,5 +1,5 @@
-import { isLive } from "./catalogue.js";
-import { isCurrent } from "./checker/verdicts.js";
+import { isLive } from "../catalogue/catalogue.js";
+import { isCurrent } from "../checker/verdicts.js";
 
 // Phones cache a picture by its address alone, so the address changes when the picture is due to.
 const THUMBNAIL_PERIOD_MS = 10 * 60_000;

@@ -1,15 +1,15 @@
 import path from "node:path";
-import { listSources } from "../sources/store.js";
-import { UserError } from "../UserError.js";
-import { openTowns } from "../world/towns.js";
-import { ADDRESS_FIELDS } from "./importing/fields.js";
-import { createPositionReader } from "./importing/position.js";
-import { readRows } from "./importing/readRows.js";
-import { toCamera } from "./importing/toCamera.js";
-import { isLinkOnly } from "./linkOnly.js";
-import { mergeCameras } from "./merge.js";
-import { runAtOnce } from "./slices.js";
-import { SOURCE_KIND, writeCameras } from "./sourceFile.js";
+import { listSources } from "../../sources/store.js";
+import { UserError } from "../../UserError.js";
+import { openTowns } from "../../world/towns.js";
+import { ADDRESS_FIELDS } from "./fields.js";
+import { createPositionReader } from "./position.js";
+import { readRows } from "./readRows.js";
+import { toCamera } from "./toCamera.js";
+import { isLinkOnly } from "../catalogue/linkOnly.js";
+import { mergeCameras } from "../catalogue/merge.js";
+import { runAtOnce } from "../catalogue/slices.js";
+import { SOURCE_KIND, writeCameras } from "../catalogue/sourceFile.js";
 
 const MAX_ROWS = 200_000;
 const CAMERA_NOTES = {

@@ -3,10 +3,10 @@ import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import Database from "better-sqlite3";
-import { PRIORITY } from "../net/priority.js";
-import { camerasFor, configWithCameras } from "../testing/cameraCatalogue.js";
-import { monitorOnClock } from "../testing/cameraClock.js";
-import { changingStill } from "../testing/cameraStills.js";
+import { PRIORITY } from "../../net/priority.js";
+import { camerasFor, configWithCameras } from "../../testing/cameraCatalogue.js";
+import { monitorOnClock } from "../../testing/cameraClock.js";
+import { changingStill } from "../../testing/cameraStills.js";
 import { STATUS_FILE } from "./statusFile.js";
 
 const [SECOND, MINUTE, HOUR] = [1000, 60_000, 3_600_000];

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { scratchDir } from "../testing/scratch.js";
+import { scratchDir } from "../../testing/scratch.js";
 import { runAtOnce, runInSlices, sorted } from "./slices.js";
 import { readCameras, writeCameras } from "./sourceFile.js";
 

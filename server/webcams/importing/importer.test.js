@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
-import { addSource } from "../sources/add.js";
-import { removeSource } from "../sources/store.js";
-import { addList, catalogueIn, importedFrom } from "../testing/cameraCatalogue.js";
-import { realData, scratchConfig } from "../testing/scratch.js";
+import { addSource } from "../../sources/add.js";
+import { removeSource } from "../../sources/store.js";
+import { addList, catalogueIn, importedFrom } from "../../testing/cameraCatalogue.js";
+import { realData, scratchConfig } from "../../testing/scratch.js";
 
 const URL_A = "https://cams.example/bondi/live.m3u8";
 const BONDI = { title: "Bondi Beach", lat: -33.89, lng: 151.27, streamUrl: URL_A };

@@ -4,9 +4,9 @@ import { createHash } from "node:crypto";
 import { promisify } from "node:util";
 import zlib from "node:zlib";
 import { LRUCache } from "lru-cache";
-import { sharedFor } from "../http/caching.js";
-import { httpError, withQuery } from "../http/parameters.js";
-import { listMarkers } from "./lists.js";
+import { sharedFor } from "../../http/caching.js";
+import { httpError, withQuery } from "../../http/parameters.js";
+import { listMarkers } from "../lists/lists.js";
 import { FILTER_PARAMETERS, PAGE_PARAMETERS, parseBox } from "./parameters.js";
 
 const CACHED_ANSWERS = 8;

@@ -1,5 +1,5 @@
-import { subsolarPoint } from "../../src/utils/geo/sun.js";
-import { waitFor } from "../../src/utils/webcams/twilight.js";
+import { subsolarPoint } from "../../../src/utils/geo/sun.js";
+import { waitFor } from "../../../src/utils/webcams/twilight.js";
 
 // While the edge of night crosses an ocean, it has too few for a tour. Those whose turn comes next then fill the list.
 const FEWEST = 2;

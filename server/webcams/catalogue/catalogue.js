@@ -1,11 +1,11 @@
 // All cameras, in memory and in browsing order.
-import { foldText } from "../../src/utils/text/foldText.js";
-import { isAllowedHost } from "../net/addresses.js";
-import { liveUntil } from "./checker/verdicts.js";
+import { foldText } from "../../../src/utils/text/foldText.js";
+import { isAllowedHost } from "../../net/addresses.js";
+import { liveUntil } from "../checker/verdicts.js";
 import { columnsOf } from "./columns.js";
 import { isLinkOnly } from "./linkOnly.js";
 import { mergeCameras } from "./merge.js";
-import { SAMPLE_CAMERAS } from "./samples/cameras.js";
+import { SAMPLE_CAMERAS } from "../samples/cameras.js";
 import { each, sorted } from "./slices.js";
 import { readCameras } from "./sourceFile.js";
 

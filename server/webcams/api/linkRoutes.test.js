@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { openApi } from "../testing/cameraCatalogue.js";
-import { scratchConfig } from "../testing/scratch.js";
+import { openApi } from "../../testing/cameraCatalogue.js";
+import { scratchConfig } from "../../testing/scratch.js";
 
 test("a shared link leads to the web app, and phones are told which apps may take it", async (t) => {
   const { app } = await openApi(t, scratchConfig({ IOS_APP_ID: "TEAM.app.mapexplorer", ANDROID_CERT_SHA256: "AB:CD" }));

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { RETRY_GAP_MS } from "./checker/wishes.js";
-import { STEP_MS } from "./monitor.js";
+import { RETRY_GAP_MS } from "../checker/wishes.js";
+import { STEP_MS } from "../status/monitor.js";
 
 // The app gives up on an answer after 10 s.
 const LONGEST_WAIT_MS = 8000;

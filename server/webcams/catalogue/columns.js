@@ -1,8 +1,8 @@
 // What the lists and the schedule scan, as one typed array for each field, indexed like the catalogue. Reading 50,000
 // scattered objects instead takes several times as long.
 import { crc32 } from "node:zlib";
-import { vectorOf } from "../../src/utils/geo/sphere.js";
-import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
+import { vectorOf } from "../../../src/utils/geo/sphere.js";
+import { WEBCAM_CATEGORIES } from "../../../src/utils/webcams/categories.js";
 import { each } from "./slices.js";
 
 const TYPES = [

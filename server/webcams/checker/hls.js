@@ -1,7 +1,7 @@
 // Reads a camera's HLS playlists and segments through the polite client.
 import { Parser } from "m3u8-parser";
-import { isLoopbackHost } from "../net/addresses.js";
-import { OutgoingError } from "../net/OutgoingError.js";
+import { isLoopbackHost } from "../../net/addresses.js";
+import { OutgoingError } from "../../net/OutgoingError.js";
 
 const MAX_PLAYLIST_BYTES = 2e6;
 const MAX_SEGMENT_BYTES = 32e6;

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addSource } from "../sources/add.js";
-import { configWithCameras, openApi } from "../testing/cameraCatalogue.js";
-import { samplePoint, writeSampleRegion } from "../testing/sampleRegion.js";
-import { scratchDir } from "../testing/scratch.js";
+import { addSource } from "../../sources/add.js";
+import { configWithCameras, openApi } from "../../testing/cameraCatalogue.js";
+import { samplePoint, writeSampleRegion } from "../../testing/sampleRegion.js";
+import { scratchDir } from "../../testing/scratch.js";
 
 const RECORDS = [
   ["Nordkette", 47.31, 11.38],

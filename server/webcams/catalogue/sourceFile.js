@@ -1,7 +1,7 @@
 // The cameras of one source, as the importer leaves them in its folder.
 import fs from "node:fs";
 import path from "node:path";
-import { UserError } from "../UserError.js";
+import { UserError } from "../../UserError.js";
 
 export const SOURCE_KIND = "webcams";
 const VERSION = 1;

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import path from "node:path";
 import { test } from "node:test";
 import { Worker } from "node:worker_threads";
-import { scratchDir } from "../testing/scratch.js";
+import { scratchDir } from "../../testing/scratch.js";
 import { openStatusStore } from "./statusStore.js";
 
 const MAKE_SLOWLY = `

@@ -1,6 +1,6 @@
-import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
-import { SUN_EVENTS } from "../../src/utils/webcams/twilight.js";
-import { httpError, parseDegrees, SEARCH_TEXT } from "../http/parameters.js";
+import { WEBCAM_CATEGORIES } from "../../../src/utils/webcams/categories.js";
+import { SUN_EVENTS } from "../../../src/utils/webcams/twilight.js";
+import { httpError, parseDegrees, SEARCH_TEXT } from "../../http/parameters.js";
 
 const SWITCH = { type: "string", enum: ["0", "1"] };
 const listOf = (item) => ({ type: "string", maxLength: 8000, pattern: `^((${item})(,(${item}))*)?$` });

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { openApi } from "../testing/cameraCatalogue.js";
-import { scratchConfig } from "../testing/scratch.js";
+import { openApi } from "../../testing/cameraCatalogue.js";
+import { scratchConfig } from "../../testing/scratch.js";
 import { atEdgeOfNight } from "./edgeOfNight.js";
 
 // At the equinox the sun then sets on the equator at about 2.7° east, and rises at 179° west.

@@ -1,8 +1,8 @@
-import { vectorOf } from "../../src/utils/geo/sphere.js";
-import { subsolarPoint, SUNRISE_SINE } from "../../src/utils/geo/sun.js";
-import { foldText } from "../../src/utils/text/foldText.js";
-import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
-import { parseBox } from "./parameters.js";
+import { vectorOf } from "../../../src/utils/geo/sphere.js";
+import { subsolarPoint, SUNRISE_SINE } from "../../../src/utils/geo/sun.js";
+import { foldText } from "../../../src/utils/text/foldText.js";
+import { WEBCAM_CATEGORIES } from "../../../src/utils/webcams/categories.js";
+import { parseBox } from "../api/parameters.js";
 
 // The globe's positions are rounded to 1e-4°, and a box drawn around them must hold the cameras themselves.
 const BOX_MARGIN = 0.6e-4;

@@ -1,5 +1,5 @@
 // Picks one page out of many matches without sorting them all.
-import { vectorOf } from "../../src/utils/geo/sphere.js";
+import { vectorOf } from "../../../src/utils/geo/sphere.js";
 
 // Standing (2 bits), rank (30) and index (21) are packed in one double, so that a typed array can sort them.
 const RANKS = 2 ** 30;

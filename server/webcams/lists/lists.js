@@ -1,8 +1,8 @@
 // The views of the catalogue: a page of cameras, the countries, and the globe's markers.
-import { pointTowards, vectorOf } from "../../src/utils/geo/sphere.js";
-import { subsolarPoint } from "../../src/utils/geo/sun.js";
-import { WEBCAM_CATEGORIES } from "../../src/utils/webcams/categories.js";
-import { parsePoint } from "../http/parameters.js";
+import { pointTowards, vectorOf } from "../../../src/utils/geo/sphere.js";
+import { subsolarPoint } from "../../../src/utils/geo/sun.js";
+import { WEBCAM_CATEGORIES } from "../../../src/utils/webcams/categories.js";
+import { parsePoint } from "../../http/parameters.js";
 import { atEdgeOfNight } from "./edgeOfNight.js";
 import { oneAtEachSpot } from "./filters.js";
 import { pageInOrder, rankByChance, rankByDistance, rankEqually } from "./ordering.js";

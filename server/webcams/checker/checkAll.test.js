@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { camerasFor, configWithCameras, openApi } from "../testing/cameraCatalogue.js";
-import { runCommand } from "../testing/commandLine.js";
+import { camerasFor, configWithCameras, openApi } from "../../testing/cameraCatalogue.js";
+import { runCommand } from "../../testing/commandLine.js";
 import { checkAll } from "./checkAll.js";
 
 const HEAD = "#EXTM3U\n#EXT-X-TARGETDURATION:1\n";

@@ -1,6 +1,6 @@
 // Check results, what people are looking at and the day's spending, shared by every process that uses one DATA_DIR.
-import { currentSlot, oldestSlot } from "../net/budget.js";
-import { NEVER_CHECKED } from "./checker/verdicts.js";
+import { currentSlot, oldestSlot } from "../../net/budget.js";
+import { NEVER_CHECKED } from "../checker/verdicts.js";
 import { openStatusFile } from "./statusFile.js";
 
 const COLUMNS = ["id", ...Object.keys(NEVER_CHECKED)];

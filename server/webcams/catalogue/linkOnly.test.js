@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { camerasFor, configWithCameras, openApi } from "../testing/cameraCatalogue.js";
-import { checkAll } from "./checkAll.js";
+import { camerasFor, configWithCameras, openApi } from "../../testing/cameraCatalogue.js";
+import { checkAll } from "../checker/checkAll.js";
 import { isLinkOnly } from "./linkOnly.js";
 
 const titlesOf = (cameras) => cameras.map(({ title }) => title);

@@ -1,4 +1,4 @@
-import { PUBLISHERS } from "./importing/publishers.js";
+import { PUBLISHERS } from "./publishers.js";
 
 /** What `get webcams` downloads. The first two licences cover the lists, not the cameras' pictures. */
 export const OPEN_LISTS = [

@@ -3,14 +3,14 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
 import { describe, test } from "node:test";
-import { camerasFor } from "../testing/cameraCatalogue.js";
-import { makeCertificate, needsOpenssl } from "../testing/cameraCertificate.js";
-import { writeCameraList } from "../testing/cameraServer.js";
-import { runCommand, startBackend } from "../testing/commandLine.js";
-import { eventually } from "../testing/eventually.js";
-import { scratchDir, scratchEnv } from "../testing/scratch.js";
-import { placeholderFor } from "./pictures/placeholder.js";
-import { hasFfmpeg } from "./pictures/videoFrame.js";
+import { camerasFor } from "../../testing/cameraCatalogue.js";
+import { makeCertificate, needsOpenssl } from "../../testing/cameraCertificate.js";
+import { writeCameraList } from "../../testing/cameraServer.js";
+import { runCommand, startBackend } from "../../testing/commandLine.js";
+import { eventually } from "../../testing/eventually.js";
+import { scratchDir, scratchEnv } from "../../testing/scratch.js";
+import { placeholderFor } from "../pictures/placeholder.js";
+import { hasFfmpeg } from "../pictures/videoFrame.js";
 
 const recordAt = (url, title) => ({ url, title, lat: 46.02, lng: 7.75, category: "mountain" });
 

@@ -163,6 +163,27 @@ test("the map pans and zooms under the drawing without adding points, and labels
   assert.equal(await readFigure(page, "distance"), length);
 });
 
+test("the outline stays under its corners through a pan, a pinch and an undo", async () => {
+  const page = await open();
+  const fingers = await drawShape(page);
+  const boxesOf = (locator) => locator.evaluateAll((all) => all.map((own) => own.getBoundingClientRect().toJSON()));
+  const seeAligned = (isReady) =>
+    eventually(async () => {
+      const [fill] = await boxesOf(page.getByTestId("measure-map").getByTestId("shape-sheet").locator("path"));
+      const [numbers] = await boxesOf(page.getByTestId("corner-numbers"));
+      assert.ok(isReady(fill));
+      assertNear(fill.x + fill.width / 2, numbers.x + numbers.width / 2, 1);
+      assertNear(fill.y + fill.height / 2, numbers.y + numbers.height / 2, 1);
+      assertNear(numbers.width - fill.width, 20, 2);
+    });
+  await fingers.dragInJerks({ x: 100, y: 450 }, { x: 160, y: 500 });
+  await seeAligned(({ x }) => x > SQUARE[0].x + 30);
+  await fingers.pinch({ x: 195, y: 480 }, 200, 130);
+  await seeAligned(({ width }) => width < 130);
+  for (let count = 0; count < 4; count++) await tapControl(page, "Undo");
+  await page.getByTestId("shape-sheet").locator("path").first().waitFor({ state: "detached" });
+});
+
 test("the map scrolls while a drag rests at the screen's edge", async () => {
   const page = await open();
   const fingers = await drawShape(page, SQUARE.slice(2), "Distance");

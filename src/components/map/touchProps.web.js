@@ -1,4 +1,5 @@
 // Pointer events cover fingers and the mouse alike.
+import { flushSync } from "react-dom";
 import { usePreviewStore } from "../../state/measure/previewStore";
 
 /** The web's map stops panning the moment it is told to. */
@@ -26,7 +27,8 @@ function followMoves(element, reader) {
     }
     window.addEventListener(type, hear, { capture: true, passive: false, signal: listening.signal });
   }
-  listen("pointermove", (event) => reader.move(spotOf(event)));
+  // React would leave a move for a later task, and so for the next frame.
+  listen("pointermove", (event) => flushSync(() => reader.move(spotOf(event))));
   // Chromium takes an unclaimed quick drag for a fling, and swallows the next tap on a button to stop it.
   listen("touchmove", (event) => event.preventDefault());
   // A tap would otherwise be played to the map a second time, as a mouse's move, press, release and click.

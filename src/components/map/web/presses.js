@@ -1,8 +1,8 @@
 import { createTouchReader } from "../../../utils/gestures/touchReader";
 import { locatorFor } from "../../../utils/gestures/watchGestures";
 
-/** Reports taps and holds (or right clicks) on the map's ground, as positions inside `element`. */
-export function followPresses(element, { onPress, onLongPress }) {
+/** Reports taps and holds (or right clicks) on the map's ground, as positions inside `element`, while `isHeard()`. */
+export function followPresses(element, { isHeard, onPress, onLongPress }) {
   const reader = createTouchReader();
   const locate = locatorFor(element);
   let wasHeld = false;
@@ -14,7 +14,7 @@ export function followPresses(element, { onPress, onLongPress }) {
 
   element.addEventListener("pointerdown", (event) => {
     wasHeld = false;
-    if (event.button === 1 || event.target.closest("[role=button]")) return reader.cancel();
+    if (!isHeard() || event.button === 1 || event.target.closest("[role=button]")) return reader.cancel();
     const isRightClick = event.button === 2;
     reader.listen((position) => ({
       onTap: () => (isRightClick ? onLongPress : onPress)(position),

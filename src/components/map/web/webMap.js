@@ -141,6 +141,7 @@ export function createWebMap(firstViewpoint) {
 
   const resizes = new ResizeObserver(resize);
   const cancelPress = followPresses(element, {
+    isHeard: () => Boolean(listeners.onPress || listeners.onLongPress),
     onPress: (position) => emit("onPress", engine.unproject(position)),
     onLongPress: (position) => emit("onLongPress", engine.unproject(position)),
   });

@@ -1,7 +1,7 @@
-import { Path } from "react-native-svg";
 import { COLORS } from "../../../theme/tokens";
 import { linesPath } from "../../../utils/measure/overlay/svgPaths";
 import { unrecordedEdges } from "../../../utils/measure/walk/unrecorded";
+import { Path } from "../overlay/elements";
 
 /** Breaks up the map's solid line wherever a walk was not recorded. */
 export default function UnrecordedEdges({ drawing, viewport }) {

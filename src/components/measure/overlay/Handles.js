@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { Path } from "react-native-svg";
 import { COLORS } from "../../../theme/tokens";
 import { discsPath, plusesPath } from "../../../utils/measure/overlay/svgPaths";
+import { Path } from "./elements";
 import { OVERLAY_SCALE } from "./useLabelOptions";
 
 const MANY_CORNERS = 40;

@@ -1,7 +1,7 @@
-import { Circle, G, Path } from "react-native-svg";
 import { usePreviewStore } from "../../../state/measure/previewStore";
 import { COLORS } from "../../../theme/tokens";
 import { RADIANS } from "../../../utils/math";
+import { Circle, G, Path } from "./elements";
 import { OVERLAY_SCALE } from "./useLabelOptions";
 
 const ARROWS = {

@@ -1,6 +1,5 @@
 import { useMemo } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import Svg, { G, Path } from "react-native-svg";
 import { useShallow } from "zustand/react/shallow";
 import { useMeasureOptionsStore } from "../../../state/measure/measureOptionsStore";
 import { useMeasureViewStore, viewportOf } from "../../../state/measure/measureViewStore";
@@ -12,6 +11,7 @@ import { layOutDrawing } from "../../../utils/measure/touch/handles";
 import { NEEDS_SHIELDS } from "../../map/touchProps";
 import UnrecordedEdges from "../gps/UnrecordedEdges";
 import TouchShields from "../touch/TouchShields";
+import { G, Path, Svg } from "./elements";
 import CornerNumbers from "./CornerNumbers";
 import EdgeLabels from "./EdgeLabels";
 import FollowMap from "./FollowMap";

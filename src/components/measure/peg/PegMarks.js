@@ -1,10 +1,10 @@
 import { useMemo } from "react";
-import { Path } from "react-native-svg";
 import { useLocationStore } from "../../../state/gps/locationStore";
 import { usePegStore } from "../../../state/measure/pegStore";
 import { COLORS } from "../../../theme/tokens";
 import { isOnScreen } from "../../../utils/geo/screenEdges";
 import { discsPath, linesPath } from "../../../utils/measure/overlay/svgPaths";
+import { Path } from "../overlay/elements";
 
 /** A dot on each corner, a ring round the goal, and the straight way to it. */
 export default function PegMarks({ viewport }) {

@@ -49,14 +49,19 @@ function outOfTheWay(edge, drawing) {
   return gapBetween(a, b) < CLOSE_STEP ? { ...edge, sides: [outer, inner] } : edge;
 }
 
-/** The handles, labels and corner `numbers` of a drawing at rest, and its `guides`, such as a radius. */
-export function layOutDrawing(drawing, viewport, { avoid = [], ...options }) {
-  const { edges, handles } = partsOf(drawing, viewport);
+function layOut(drawing, viewport, { edges, handles }, { avoid = [], ...options }) {
   const boxes = handles.map(({ x, y }) => ({ x, y, width: HANDLE_SIZE, height: HANDLE_SIZE }));
   const numbers = cornerNumbers(handles, options.scale);
   const labelled = edges.map((edge) => outOfTheWay(edge, drawing));
   const labels = labelEdges(labelled, viewport, { ...options, avoid: [...avoid, ...boxes, ...numbers.map(roundBox)] });
   return { handles, labels, numbers, guides: edges.filter((edge) => edge.isGuide).map(({ from, to }) => [from, to]) };
+}
+
+/** The handles, labels and corner `numbers` of a drawing at rest, and its `guides`, such as a radius. */
+export function layOutDrawing(drawing, viewport, options) {
+  const parts = partsOf(drawing, viewport);
+  if (parts.options !== options) Object.assign(parts, { options, layout: layOut(drawing, viewport, parts, options) });
+  return parts.layout;
 }
 
 /** How far `spot` lies past `b`, in the direction from `a` to `b`. */

@@ -1,7 +1,7 @@
 import { memo } from "react";
-import Svg, { Path } from "react-native-svg";
 import { COLORS } from "../../../../theme/tokens";
 import { crosshairPath } from "../../../../utils/measure/overlay/svgPaths";
+import { Path, Svg } from "../elements";
 import { OVERLAY_SCALE } from "../useLabelOptions";
 
 /** Fills a square of `radius`: white over a dark edge, so that it shows on any ground. A snap turns it green. */

@@ -6,26 +6,34 @@ import { StyleSheet, View } from "react-native";
 import { usePreviewStore } from "../../../../state/measure/previewStore";
 import { COLORS } from "../../../../theme/tokens";
 import { CROSSHAIR_RADIUS } from "../../../../utils/measure/overlay/liveLabels";
+import { Box } from "../elements";
 import { OVERLAY_SCALE } from "../useLabelOptions";
 import Bars from "./Bars";
 import Crosshair from "./Crosshair";
 import LivePill from "./LivePill";
 import Loupe from "./Loupe";
-import { movedTo, squareOf } from "./moving";
+import { movedTo, MOVING, squareOf } from "./moving";
+import { useLive } from "./useLive";
 
 const RADIUS = CROSSHAIR_RADIUS * OVERLAY_SCALE;
-const styles = StyleSheet.create({ crosshair: squareOf(RADIUS) });
+const CROSSHAIR = squareOf(RADIUS);
+const GROUP = { ...MOVING, width: "100%", height: "100%" };
+const CORNER = { x: 0, y: 0 };
+
+const whole = (preview) => preview;
 
 const Trail = memo(function Trail({ trail, ...look }) {
   return trail.map((lines, number) => <Bars key={number} lines={lines} {...look} />);
 });
 
 function LiveMarks({ color }) {
-  const preview = usePreviewStore((state) => state.preview);
+  const preview = useLive(whole);
   if (!preview) return null;
   const { viewport, edges, lines, trail, faults, marks, aim, loupe, labels, hasSnapped } = preview;
   // A white core sets a line apart from the shape as it was, and a dark one tells a fault without relying on colour.
   const look = { viewport, color, core: COLORS.white };
+  // The crosshair, the loupe and its label mostly keep their places to each other, and so move as one.
+  const origin = aim || CORNER;
   return (
     <>
       {trail && <Trail trail={trail} {...look} />}
@@ -50,15 +58,17 @@ function LiveMarks({ color }) {
           testID="snap-mark"
         />
       )}
-      {aim && (
-        <View testID="crosshair" style={[styles.crosshair, movedTo(aim)]}>
-          <Crosshair radius={RADIUS} hasSnapped={hasSnapped} />
-        </View>
-      )}
-      {loupe && <Loupe preview={preview} />}
-      {labels.map((label) => (
-        <LivePill key={label.key} label={label} />
-      ))}
+      <Box style={{ ...GROUP, transform: movedTo(origin) }}>
+        {aim && (
+          <Box testID="crosshair" style={CROSSHAIR}>
+            <Crosshair radius={RADIUS} hasSnapped={hasSnapped} />
+          </Box>
+        )}
+        {loupe && <Loupe preview={preview} />}
+        {labels.map((label) => (
+          <LivePill key={label.key} label={label} origin={origin} />
+        ))}
+      </Box>
     </>
   );
 }

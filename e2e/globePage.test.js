@@ -5,6 +5,10 @@ import http from "node:http";
 import { after, afterEach, before, test } from "node:test";
 import sharp from "sharp";
 import { generateAssets } from "../scripts/lib/build.js";
+import { startBackend } from "../server/testing/commandLine.js";
+import { encodeOsm } from "../server/testing/osmFile.js";
+import { writeExtract } from "../server/testing/regionBackend.js";
+import { samplePoint, sketchRegion } from "../server/testing/sampleRegion.js";
 import { launchBrowser, SCREENS } from "./support/browser.js";
 import { dragAndStop, drawsWhenQuiet, markersOf, openBareGlobe, recordUsage, restingGlobe } from "./support/globe.js";
 import { eventually } from "./support/suite.js";
@@ -33,7 +37,13 @@ async function open({ time, device, ...options } = {}) {
   problems = [];
   context.on("weberror", (error) => problems.push(error.error()));
   context.on("console", (message) => message.type() === "error" && problems.push(message.text()));
-  context.on("request", (request) => /^http/.test(request.url()) && problems.push(request.url()));
+  context.on(
+    "request",
+    (request) =>
+      /^http/.test(request.url()) &&
+      !request.url().startsWith(options.tilesUrl ?? "none") &&
+      problems.push(request.url()),
+  );
   await context.addInitScript(recordUsage);
   if (time) await context.clock.setFixedTime(time);
   const page = await openBareGlobe(context, { view: HOME, ...options });
@@ -150,22 +160,52 @@ test("close up a coast is sharp, and towns are named", async () => {
   await page.getByText("Calais").waitFor();
 });
 
-test("a marker shows the picture of its camera, and a valley its villages", async () => {
+test("a marker shows the picture of its camera", async () => {
   const view = { lat: 46.02, lng: 7.75, radius: 60_000 };
   const { page, locate } = await open({ view, cameras: [view] });
   assert.equal(page.said.findLast(({ type }) => type === "rest").spots, "460200,77500");
   const red = await sharp({ create: { width: 2, height: 2, channels: 3, background: "red" } })
     .png()
     .toBuffer();
-  await page.post(
-    { type: "pictures", pictures: [{ ...view, url: `data:image/png;base64,${red.toString("base64")}` }] },
-    { type: "villages", villages: [{ name: "Randa", lat: 46.1, lng: 7.78 }] },
-  );
-  await page.getByText("Randa").waitFor();
+  await page.post({
+    type: "pictures",
+    pictures: [{ ...view, url: `data:image/png;base64,${red.toString("base64")}` }],
+  });
   const { x, y } = locate(view);
   await eventually(async () =>
     assert.deepEqual(await colorAt(page, { x: x + 18, y }), { red: 255, green: 0, blue: 0 }),
   );
+});
+
+test("close up a lake is water, by day and by night", async () => {
+  const [lake, shore] = [
+    { lat: 46.45, lng: 6.55 },
+    { lat: 46.6, lng: 6.55 },
+  ];
+  const { page, locate } = await open({ time: "2027-06-21T12:00Z", view: { ...lake, radius: 15_000 } });
+  for (const time of ["2027-06-21T12:00Z", "2027-06-21T23:30Z"]) {
+    await context.clock.setFixedTime(time);
+    await page.post({ type: "select", point: null });
+    await restingGlobe(page);
+    await eventually(async () => {
+      const [water, land] = [await colorAt(page, locate({ ...lake, lat: 46.47 })), await colorAt(page, locate(shore))];
+      assert.ok(water.blue > 2 * water.red && land.blue < 1.5 * land.red, JSON.stringify([time, water, land]));
+    });
+  }
+});
+
+test("a valley shows an added region's water and names, from a backend on another origin", async (t) => {
+  const { elements, node, box } = sketchRegion();
+  box([-3000, -3000, 6000, 6000], { highway: "primary", name: "Ring Road" });
+  box([-2500, -2500, 2000, 2000], { natural: "water" });
+  node([2000, 2000], { natural: "peak", name: "Sample Top", ele: "900" });
+  const backend = await startBackend({ add: [writeExtract(encodeOsm(elements))], env: { CHECKER: "0" } });
+  t.after(() => backend.stop());
+  const view = { ...samplePoint(0, 0), radius: 81_920 };
+  const { page, locate } = await open({ time: "2027-06-21T12:00Z", view, tilesUrl: `${backend.url}/v1/tiles` });
+  await page.getByText("Sample Top").waitFor();
+  await page.getByText("Saint-Amand-Montrond").waitFor();
+  assert.deepEqual(await colorAt(page, locate(samplePoint(-1500, -1500))), { red: 0x25, green: 0x63, blue: 0xab });
 });
 
 test("a focus is flown to, and framed again when its cameras arrive", async () => {

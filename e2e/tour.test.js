@@ -92,6 +92,25 @@ test("a shared link opens its camera from a cold start", async () => {
   assert.equal(new URL(page.url()).search, "");
 });
 
+test("a double tap zooms in where it lands and out again, even if the second tap is a little off", async () => {
+  const page = await suite.open();
+  await watchByCountry(page, "Wide bay");
+  const picture = currentCamera(page).getByAltText("Wide bay").last();
+  const fingers = await fingersOn(page);
+  const doubleTap = (x, slip) => Promise.all([fingers.tap({ x: x - slip, y: 200 }), fingers.tap({ x, y: 200 })]);
+  await control(page, "Look around").waitFor();
+  const whole = await picture.boundingBox();
+  const showsAt = (x, width) =>
+    eventually(async () => {
+      const box = await picture.boundingBox();
+      assert.ok(Math.abs(box.width - width) < 2 && Math.abs((x - box.x) / width - x / whole.width) < 0.01);
+    });
+  await doubleTap(120, 0);
+  await showsAt(120, 8 * 0.8 * whole.width);
+  await doubleTap(120, 28);
+  await showsAt(120, whole.width);
+});
+
 test("a panorama shows whole, and once zoomed a drag pans it and stays on its camera", async () => {
   const page = await suite.open();
   await watchByCountry(page, "Wide bay");

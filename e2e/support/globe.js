@@ -65,7 +65,7 @@ export async function tapGlobeAt(page, point) {
  * Opens the page as a phone does: from a file, with the WebView's bridge. `page.post(message)` speaks as Android's
  * WebView does, and what the page says collects in `page.said`.
  */
-export async function openBareGlobe(context, { view, cameras = [], insets = { top: 0, bottom: 0 } } = {}) {
+export async function openBareGlobe(context, { view, tilesUrl, cameras = [], insets = { top: 0, bottom: 0 } } = {}) {
   const page = await context.newPage();
   page.said = [];
   await page.exposeFunction("tellApp", (text) => page.said.push(JSON.parse(text)));
@@ -78,7 +78,7 @@ export async function openBareGlobe(context, { view, cameras = [], insets = { to
   await page.goto(pathToFileURL(GLOBE_FILE).href);
   await eventually(() => assert.ok(page.said.length > 0));
   await page.post(
-    { type: "start", colors: GLOBE_COLORS, view },
+    { type: "start", colors: GLOBE_COLORS, view, tilesUrl },
     { type: "layout", isShown: true, insets },
     { type: "markers", markers: markersOf(cameras) },
   );

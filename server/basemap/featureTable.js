@@ -22,17 +22,26 @@ export function createFeatureWriter(db) {
   };
 }
 
+const asFeature = ({ key, layer, type, properties, lines }, minStep) => ({
+  type: "Feature",
+  key,
+  layer,
+  properties: JSON.parse(properties),
+  geometry: { type, coordinates: COORDINATES[type](unpackLines(lines, minStep)) },
+});
+
+const selectWhere = (db, condition) =>
+  db.prepare(`SELECT key, layer, type, properties, lines FROM feature_boxes CROSS JOIN features USING (id)
+    WHERE ${IN_BOX} AND ${condition}`);
+
 /** Gives `featuresIn(box, zoom, minStep)`: GeoJSON features, each with its `key` and `layer`. */
 export function openFeatures(db) {
-  const select =
-    db.prepare(`SELECT key, layer, type, properties, lines FROM feature_boxes CROSS JOIN features USING (id)
-    WHERE ${IN_BOX} AND fromZoom <= @zoom AND beforeZoom > @zoom`);
-  return (box, zoom, minStep) =>
-    select.all({ ...box, zoom }).map(({ key, layer, type, properties, lines }) => ({
-      type: "Feature",
-      key,
-      layer,
-      properties: JSON.parse(properties),
-      geometry: { type, coordinates: COORDINATES[type](unpackLines(lines, minStep)) },
-    }));
+  const select = selectWhere(db, "fromZoom <= @zoom AND beforeZoom > @zoom");
+  return (box, zoom, minStep) => select.all({ ...box, zoom }).map((row) => asFeature(row, minStep));
+}
+
+/** Gives `pointsFrom(box, zoom)`: the points that are first drawn at that zoom. Their boxes alone tell them from lines. */
+export function openPoints(db) {
+  const select = selectWhere(db, "fromZoom = @zoom AND north - south + east - west < 1e-4 AND type = 'Point'");
+  return (box, zoom) => select.all({ ...box, zoom }).map((row) => asFeature(row, 0));
 }

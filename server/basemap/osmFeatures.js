@@ -42,7 +42,7 @@ const LINE_ZOOMS = {
   ...{ rail: 10, runway: 10, lift: 13, river: 9, stream: 13, barrier: 15, border: 10 },
 };
 export const TOWN_ZOOMS = { city: 9, town: 9, village: 10, district: 13, hamlet: 13 };
-const PLACE_ZOOMS = {
+export const PLACE_ZOOMS = {
   peak: 12,
   attraction: 14,
   park: 15,

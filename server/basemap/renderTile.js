@@ -37,7 +37,7 @@ function townLabel({ name, rank, population, isCapital, lat, lng }) {
 }
 
 /** A vector tile of the world's features and towns and of `regions`, each `{ featuresIn, covers }`, the first winning. */
-export function renderTile(tile, { worldMap, towns, regions }) {
+export function renderTile(tile, { worldMap, towns, regions, landformsIn }) {
   const { z, x, y } = tile;
   const box = boxOfTile(tile);
   const minStep = z < MAX_TILE_ZOOM ? ((box.north - box.south) * TOLERANCE) / EXTENT : 0;
@@ -48,7 +48,8 @@ export function renderTile(tile, { worldMap, towns, regions }) {
   for (const town of towns.labelsIn(box, z)) if (!isNamedByExtract(town)) features.push(townLabel(town));
 
   const layers = {};
-  for (const feature of [seaOver(box), ...features]) (layers[feature.layer] ??= []).push(feature);
+  for (const feature of [seaOver(box), ...features, ...landformsIn(box, z)])
+    (layers[feature.layer] ??= []).push(feature);
   const options = { extent: EXTENT, buffer: BUFFER, tolerance: TOLERANCE, maxZoom: MAX_TILE_ZOOM, clip: true };
   const cut = ([name, list]) => [name, geoJSONToTile({ type: "FeatureCollection", features: list }, z, x, y, options)];
   return fromGeojsonVt(Object.fromEntries(Object.entries(layers).map(cut)), { version: 2, extent: EXTENT });

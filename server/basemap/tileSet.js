@@ -4,7 +4,7 @@ import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
 import { LRUCache } from "lru-cache";
 import { createWorkQueue } from "../http/workQueue.js";
-import { TOWNS, WORLD_MAP } from "../world/databases.js";
+import { GAZETTEER, TOWNS, WORLD_MAP } from "../world/databases.js";
 
 const CACHE_BYTES = 24 * 1024 * 1024;
 const CACHED_TILES = 4000;
@@ -14,7 +14,13 @@ const { version } = createRequire(import.meta.url)("../../package.json");
 
 // The same on every replica and after a restart, so that caches keep their tiles.
 function etagOf(regions) {
-  const inputs = [version, TOWNS.name, WORLD_MAP.name, ...regions.map(({ name, addedAt }) => `${name}@${addedAt}`)];
+  const inputs = [
+    version,
+    TOWNS.name,
+    GAZETTEER.name,
+    WORLD_MAP.name,
+    ...regions.map(({ name, addedAt }) => `${name}@${addedAt}`),
+  ];
   return `"${createHash("sha1").update(inputs.join()).digest("base64url")}"`;
 }
 

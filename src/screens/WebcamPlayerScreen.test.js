@@ -45,6 +45,11 @@ const swipe = (translationX) =>
     fireGestureHandler(getByGestureTestId("camera-swipe"), [{ translationX: 0 }, { translationX }, { translationX }]),
   );
 
+test("a double tap allows for a second tap that lands a thumb's width from the first", async () => {
+  await watchBeach();
+  expect(getByGestureTestId("picture-double-tap").config).toMatchObject({ numberOfTaps: 2, maxDist: 48 });
+});
+
 test("acceptance check 11: a camera chosen by country plays, muted, and is LIVE only once it moves", async () => {
   await openCamera("Australia", "Test beach");
   await pass(1000);
@@ -56,6 +61,11 @@ test("acceptance check 11: a camera chosen by country plays, muted, and is LIVE 
   expect(playerOf("w1").muted).toBe(true);
   await press("Turn sound on");
   expect([playerOf("w1").muted, playerOf("w2").muted]).toEqual([false, true]);
+});
+
+test("a double tap allows for a second tap that lands a thumb's width from the first", async () => {
+  await watchBeach();
+  expect(getByGestureTestId("picture-double-tap").config).toMatchObject({ numberOfTaps: 2, maxDist: 48 });
 });
 
 test("acceptance check 11: an error says that the camera is offline, and offers the nearest live one", async () => {

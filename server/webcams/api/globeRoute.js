@@ -5,13 +5,11 @@ import { promisify } from "node:util";
 import zlib from "node:zlib";
 import { LRUCache } from "lru-cache";
 import { sharedFor } from "../../http/caching.js";
-import { httpError, withQuery } from "../../http/parameters.js";
+import { withQuery } from "../../http/parameters.js";
 import { listMarkers } from "../lists/lists.js";
-import { FILTER_PARAMETERS, PAGE_PARAMETERS, parseBox } from "./parameters.js";
+import { FILTER_PARAMETERS } from "./parameters.js";
 
 const CACHED_ANSWERS = 8;
-const MAX_TOWNS = 150;
-const MAX_TOWN_BOX = { height: 4, width: 12 };
 // The default level takes over twice as long over digits, to save a twentieth.
 const GZIP = { level: 1 };
 
@@ -32,17 +30,5 @@ export default async function globeRoute(app, { catalogue, atlas }) {
     if (!packed.has(etag)) packed.set(etag, gzip(jsonOf(markers), GZIP));
     reply.header("content-encoding", "gzip");
     return packed.get(etag);
-  });
-
-  // The globe brings the names of cities with it, and asks for those of villages.
-  app.get("/v1/webcams/towns", withQuery({ box: PAGE_PARAMETERS.box }, ["box"]), async ({ query }) => {
-    const { south, north, west, width } = parseBox(query.box);
-    if (north - south > MAX_TOWN_BOX.height || width > MAX_TOWN_BOX.width)
-      throw httpError(400, 'Parameter "box" is too large');
-    return [-360, 0, 360]
-      .flatMap((turn) => atlas.towns.labelsIn({ south, north, west: west + turn, east: west + width + turn }))
-      .sort((a, b) => a.rank - b.rank)
-      .slice(0, MAX_TOWNS)
-      .map(({ name, lat, lng }) => ({ name, lat, lng }));
   });
 }

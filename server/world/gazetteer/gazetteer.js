@@ -56,6 +56,9 @@ function queriesOn(db) {
       rowsFor(code, true)
         .filter((row) => row.kind === kind)
         .map((row) => toPlace(row, CODE_WEIGHT)),
+
+    /** The `{ name, lat, lng, weight }` of every place of a `kind`. */
+    ofKind: (kind) => db.prepare("SELECT name, lat, lng, weight FROM places WHERE kind = ?").all(kind),
   };
 }
 

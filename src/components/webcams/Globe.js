@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { backendUrl } from "../../services/backend/client";
 import { useTranslation } from "../../state/app/languageStore";
 import { useIsInForeground } from "../../state/app/useIsInForeground";
 import { COLORS, WEBCAM_COLORS } from "../../theme/tokens";
 import { WEBCAM_CATEGORIES } from "../../utils/webcams/categories";
+import { OPEN_MAP_CREDIT } from "../map/mapCredit";
 import LocalPage from "../pages/LocalPage";
 
 const PAGE_COLORS = { space: COLORS.space, categories: WEBCAM_CATEGORIES.map((category) => WEBCAM_COLORS[category]) };
@@ -10,14 +12,13 @@ const PAGE_COLORS = { space: COLORS.space, categories: WEBCAM_CATEGORIES.map((ca
 /**
  * The Earth with its cameras. It flies to each new `focus` object and frames the markers around it, rings `selected`, and
  * centres itself between the `insets`. `onPick` gets { lat, lng, count, box }, or null for a tap on no camera.
- * `onRest` gets the `spots` that want a picture and the `box` that wants names, which `pictured` and `villages` answer.
+ * `onRest` gets the `spots` that want a picture, which `pictured` answers.
  */
 export default function Globe({
   markers,
   focus,
   selected,
   pictured,
-  villages,
   isActive = true,
   insets,
   onPick,
@@ -35,7 +36,13 @@ export default function Globe({
   const { lat, lng } = selected ?? {};
 
   function start() {
-    page.current.post({ type: "start", colors: PAGE_COLORS, view: lastView.current });
+    page.current.post({
+      type: "start",
+      colors: PAGE_COLORS,
+      view: lastView.current,
+      tilesUrl: backendUrl("/v1/tiles"),
+      credit: OPEN_MAP_CREDIT,
+    });
     setStarts((count) => count + 1);
   }
 
@@ -54,7 +61,6 @@ export default function Globe({
     const pictures = pictured?.map(({ lat, lng, thumbnailUrl }) => ({ lat, lng, url: thumbnailUrl }));
     if (pictures) post({ type: "pictures", pictures });
   }, [starts, pictured]);
-  useEffect(() => void (villages && post({ type: "villages", villages })), [starts, villages]);
   useEffect(() => void post({ type: "select", point: lat === undefined ? null : { lat, lng } }), [starts, lat, lng]);
   useEffect(() => {
     if (starts === 0 || focus === shownFocus.current) return;

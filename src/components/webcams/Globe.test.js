@@ -30,7 +30,7 @@ test("after a loss the page returns to where the user left it, not to the last f
   ])
     await say(message);
   expect(heard()).toMatchObject([
-    { type: "start", view },
+    { type: "start", view, tilesUrl: "/v1/tiles" },
     { type: "layout" },
     { markers: MARKERS },
     { type: "select", point: PARIS },

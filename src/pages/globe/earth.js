@@ -29,7 +29,7 @@ export function createEarth(stage) {
   function drawSides(shapes, uniforms) {
     gl.enable(gl.STENCIL_TEST);
     for (const isLand of [0, 1]) {
-      gl.stencilFunc(gl.EQUAL, isLand, 1);
+      gl.stencilFunc(isLand ? gl.EQUAL : gl.NOTEQUAL, 1, 0xff);
       close.draw(shapes, { ...uniforms, isLand });
     }
     gl.disable(gl.STENCIL_TEST);

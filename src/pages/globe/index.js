@@ -1,5 +1,5 @@
 // The webcam globe. components/webcams/Globe.js is the other end of its messages.
-import { vectorOf } from "../../utils/geo/sphere.js";
+import { dot, vectorOf } from "../../utils/geo/sphere.js";
 import { subsolarPoint } from "../../utils/geo/sun.js";
 import { clustersAt, levelAt } from "../../utils/globe/clusters.js";
 import { readTree } from "../../utils/globe/clusterTree.js";
@@ -9,7 +9,6 @@ import { openCluster, viewAround } from "../../utils/globe/picking.js";
 import { pictureSpots } from "../../utils/globe/pictureSpots.js";
 import { createPilot, FRAME_MS } from "../../utils/globe/pilot.js";
 import { createProjection } from "../../utils/globe/projection.js";
-import { villageBox } from "../../utils/globe/townLayout.js";
 import { PAGE_STATUS } from "../../utils/pages/messages.js";
 import { send } from "../shared/bridge.js";
 import { watchGestures } from "../../utils/gestures/watchGestures.js";
@@ -45,8 +44,10 @@ function setUpGlobe(stage) {
     const isMoving = isFlying || level !== goalLevel;
     lastMs = isMoving ? nowMs : null;
     if (!isMoving && !isHeld && !awaitedMarkers) {
-      const spots = pictureSpots(placedMarkers, projection, vectorOf(subsolarPoint(new Date()))).join(";");
-      send({ type: "rest", view, spots, box: villageBox(view, projection) });
+      const sun = vectorOf(subsolarPoint(new Date()));
+      scene.chart.follow({ view, frame, pixelRatio: stage.pixelRatio, sunHeight: dot(sun, projection.front) });
+      const spots = pictureSpots(placedMarkers, projection, sun).join(";");
+      send({ type: "rest", view, spots });
       stage.canvas.dataset.rest = JSON.stringify({ view, frame });
     }
     return isMoving;
@@ -110,7 +111,9 @@ function setUpGlobe(stage) {
   }, giveUp);
 
   return redrawing({
-    start({ colors, view }) {
+    start({ colors, view, tilesUrl, credit }) {
+      scene.setCredit(credit);
+      scene.chart.setSource(tilesUrl);
       scene.setColors(colors);
       if (view) pilot.jumpTo(view);
     },
@@ -124,7 +127,6 @@ function setUpGlobe(stage) {
       inWorker("cluster", markers).then((tree) => markers === awaitedMarkers && takeTree(tree), giveUp);
     },
     pictures: ({ pictures }) => scene.setPictures(pictures),
-    villages: ({ villages }) => scene.setVillages(villages),
     select({ point }) {
       select(point);
       if (point) pilot.reveal(point);

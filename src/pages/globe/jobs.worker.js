@@ -1,5 +1,6 @@
 // What would hold up the page, and on the web the whole app. Each job gives its result, and the parts to hand over.
 import { buildTree } from "../../utils/globe/clusterTree.js";
+import { paintChart } from "./chart/paint.js";
 
 function blobOf(base64) {
   const letters = atob(base64);
@@ -12,6 +13,10 @@ const JOBS = {
   cluster(markers) {
     const tree = buildTree(markers);
     return [tree, tree.flatMap(({ rows, parents }) => [rows.buffer, parents.buffer])];
+  },
+  async chart(job) {
+    const chart = await paintChart(job);
+    return [chart, [chart.bitmap]];
   },
   async decode({ file, width }) {
     const bitmap = await createImageBitmap(typeof file === "string" ? blobOf(file) : file, {

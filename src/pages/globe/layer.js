@@ -56,6 +56,3 @@ export function quadIndices(count) {
   for (let at = 0; at < indices.length; at++) indices[at] = 4 * Math.floor(at / 6) + QUAD[at % 6];
   return indices;
 }
-
-/** Red, green and blue from 0 to 1, for a colour such as "#070B18". */
-export const channelsOf = (color) => [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16) / 255);

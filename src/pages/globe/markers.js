@@ -1,6 +1,7 @@
 import { createTexture } from "twgl.js";
 import { STANDING } from "../../utils/globe/clusters.js";
-import { channelsOf, createLayer, quadIndices } from "./layer.js";
+import { channelsOf } from "./colors.js";
+import { createLayer, quadIndices } from "./layer.js";
 import fragment from "./shaders/marker.frag.glsl";
 import vertex from "./shaders/marker.vert.glsl";
 

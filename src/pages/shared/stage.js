@@ -42,7 +42,9 @@ export function createStage({ onLost, ...contextOptions }) {
       if (canDraw()) frame ??= requestAnimationFrame(draw);
     },
     setActive(value) {
-      isActive = value;
+      // A browser holds back the frames of a page that is covered, so none is left waiting.
+      cancelAnimationFrame(frame);
+      [isActive, frame] = [value, null];
       stage.requestDraw();
     },
   };

@@ -40,7 +40,6 @@ const Country = v.object({
   ...POINT,
 });
 
-const Village = v.object({ name: v.string(), ...POINT });
 const Place = v.object({
   kind: v.string(),
   name: v.string(),
@@ -90,6 +89,3 @@ export const getWebcamMarkers = (params, signal) => getJson("/v1/webcams/globe",
 /** Resolves to the place that the search text in `params` names, or null. */
 export const findWebcamPlace = async (params, signal) =>
   (await getJson("/v1/webcams/place", { params, schema: v.object({ place: v.nullable(Place) }), signal })).place;
-
-export const listVillages = (box, signal) =>
-  getJson("/v1/webcams/towns", { params: { box }, schema: v.array(Village), signal });

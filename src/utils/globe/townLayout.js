@@ -1,9 +1,7 @@
 import { dot } from "../geo/sphere.js";
-import { RADIANS } from "../math.js";
 
 // The page's own names are for globes between these sizes, and keep this many points from each other.
 export const TOWNS = { fromRadius: 1280, toRadius: 20_480, spacing: 96 };
-const VILLAGE_BOX = { step: 0.05, halfHeight: 1.9, halfWidth: 5.9 };
 // The room that a name keeps clear of other names.
 const ELBOW_ROOM = 14;
 const LABEL = { halfHeight: 8, halfLetter: 3.4, gap: 2 };
@@ -12,7 +10,8 @@ const overlaps = (label, { x, y, radius, halfWidth = radius, halfHeight = radius
   Math.abs(label.x - x) < label.halfWidth + halfWidth && Math.abs(label.y - y) < label.halfHeight + halfHeight;
 
 /**
- * Where to centre the names of `towns` (vectors with a `name` and a `fromRadius`, the first to appear first).
+ * Where to centre the names of `towns` (vectors with a `name` and a `fromRadius`, the first to appear first), each
+ * its `drop` below its place.
  * A name steps below or above a marker that stands on it, and is left out if it still has no room.
  */
 export function layOutTowns(towns, markers, projection) {
@@ -21,7 +20,8 @@ export function layOutTowns(towns, markers, projection) {
   for (const town of towns) {
     if (town.fromRadius > projection.radius) break;
     if (dot(town, projection.front) < minDepth) continue;
-    const { x, y } = projection.project(town);
+    const spot = projection.project(town);
+    const [x, y] = [spot.x, spot.y + (town.drop ?? 0)];
     const label = { town, x, y, halfWidth: town.name.length * LABEL.halfLetter, halfHeight: LABEL.halfHeight };
     if (!projection.isOnScreen(label, label.halfWidth)) continue;
     const cover = markers.find((marker) => overlaps(label, marker));
@@ -34,15 +34,4 @@ export function layOutTowns(towns, markers, projection) {
       labels.push({ ...free, halfWidth: free.halfWidth + ELBOW_ROOM, halfHeight: free.halfHeight + ELBOW_ROOM });
   }
   return labels;
-}
-
-/** The box whose villages a close view names, as "S,W,N,E", or null from farther out. */
-export function villageBox(view, projection) {
-  if (view.radius <= TOWNS.toRadius) return null;
-  const { step, halfHeight, halfWidth } = VILLAGE_BOX;
-  const reach = projection.reach() / RADIANS + step;
-  const [height, width] = [Math.min(reach, halfHeight), Math.min(reach / Math.cos(view.lat * RADIANS), halfWidth)];
-  return [Math.max(view.lat - height, -90), view.lng - width, Math.min(view.lat + height, 90), view.lng + width]
-    .map((degrees) => (Math.round(degrees / step) * step).toFixed(2))
-    .join();
 }

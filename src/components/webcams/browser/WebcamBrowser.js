@@ -49,7 +49,6 @@ export default function WebcamBrowser() {
             isActive={isFocused && isInForeground && showsGlobe}
             insets={{ top: headerHeight, bottom: footerHeight }}
             pictured={sights.cameras}
-            villages={sights.villages}
             onRest={sights.onRest}
             onPick={pickMarker}
             onTrouble={setPageTrouble}

@@ -5,7 +5,8 @@ import { useSpring } from "../../common/spring";
 
 // Less than a swipe needs, so that a zoomed picture takes the drag before the pager does.
 const PAN_START = 6;
-const TAP_SLACK = 16;
+// Phones measure a double tap from where its first tap landed, and a thumb seldom lands twice on one spot.
+const SLACK = { tap: 16, doubleTap: 48 };
 const SETTLE = { overshootClamping: true };
 
 function createMover(springs, onZoomed) {
@@ -43,12 +44,20 @@ export function useZoom(box, isEnabled, onTap) {
     .minDistance(PAN_START)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => move((view) => panned(view, changeX, changeY, box)));
-  const tap = () => Gesture.Tap().runOnJS(true).maxDistance(TAP_SLACK);
+  const tap = () => Gesture.Tap().runOnJS(true);
   const taps = Gesture.Exclusive(
-    tap().numberOfTaps(2).maxDelay(250).enabled(isEnabled).onStart(toggle),
     tap()
+      .withTestId(isEnabled ? "picture-double-tap" : undefined)
+      .maxDistance(SLACK.doubleTap)
+      .numberOfTaps(2)
+      .maxDelay(250)
+      .enabled(isEnabled)
+      .onStart(toggle),
+    tap()
+      .maxDistance(SLACK.tap)
       .enabled(Boolean(onTap))
-      .onStart(() => onTap()),
+      // iOS switches a tap back on whenever it resets one.
+      .onStart(() => onTap?.()),
   );
 
   return {

@@ -36,6 +36,8 @@ vec3 groundBesideCoast() {
     vec3 ground = texture(picture, tapAround(tap)).rgb;
     float blue = ground.b - ground.r;
     float weight = isLand > 0.5 ? 1.0 - smoothstep(-0.03, 0.12, blue) : smoothstep(0.45, 0.75, blue / (ground.b + 0.004));
+    // A lake's black would stain both sides.
+    weight *= smoothstep(0.04, 0.12, max(ground.g, ground.b));
     sum += vec4(ground, 1.0) * weight;
   }
   return sum.rgb / sum.a;
@@ -57,7 +59,8 @@ vec3 surface(float height) {
   sea = mix(sea, 1.0 - isLand, closeness);
 #endif
   // Lakes are black in the picture.
-  sea = max(sea, 1.0 - smoothstep(0.03, 0.115, max(ground.r, ground.g) + 2.0 * max(ground.g - ground.b - 0.04, 0.0)));
+  float lake = 1.0 - smoothstep(0.03, 0.115, max(ground.r, ground.g) + 2.0 * max(ground.g - ground.b - 0.04, 0.0));
+  sea = max(sea, lake * (1.0 - closeness));
   ground = mix(ground * (1.55 - 0.55 * ground) + 0.02, DEEP_SEA + ground * vec3(0.55, 0.85, 0.68), sea);
 
 #ifdef CLOSE_UP

@@ -1,4 +1,4 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import AsyncStorage, { storageDevice } from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { emitPosition, resetLocation } from "expo-location";
 import { sweep } from "../../test/fingers";
@@ -149,11 +149,12 @@ test("merged neighbours replace their originals, all or none", async () => {
   await press("Result");
   await press(/^Replace the original/, "switch");
 
-  AsyncStorage.multiSet.mockRejectedValueOnce(new Error("The disk is full"));
+  storageDevice.dieAfter(0);
   await press("Save");
   await screen.findByText(/^Could not write to this device/);
   expect(saved()).toHaveLength(2);
 
+  storageDevice.recover();
   await press("Save");
   await screen.findByText("Saved 1 piece");
   await launchApp();

@@ -1,10 +1,7 @@
-import { useState } from "react";
 import { useTranslation } from "../../../state/app/languageStore";
 import { updateSettings, useSettingsStore } from "../../../state/app/settingsStore";
 import { useViewpointStore } from "../../../state/map/viewpointStore";
-import { COLORS } from "../../../theme/tokens";
-import Icon from "../../common/Icon";
-import ListRow from "../../common/ListRow";
+import PickerRow from "../../common/PickerRow";
 import UnitModal from "./UnitModal";
 import { useUnitDefinition } from "./useUnitDefinition";
 
@@ -15,28 +12,17 @@ export default function UnitRow({ dimension, icon }) {
   const unit = useSettingsStore((state) => state[setting]);
   const near = useViewpointStore((state) => state.viewpoint);
   const define = useUnitDefinition();
-  const [isOpen, setIsOpen] = useState(false);
-  const title = t(`settings.${setting}`);
   return (
-    <>
-      <ListRow
-        icon={icon}
-        title={title}
-        detail={define(unit).title}
-        trailing={<Icon name="chevron-forward" size={18} color={COLORS.subtle} />}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <UnitModal
-          title={title}
-          dimension={dimension}
-          near={near}
-          value={unit}
-          describe={define}
-          onChoose={(chosen) => updateSettings({ [setting]: chosen })}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <PickerRow
+      icon={icon}
+      title={t(`settings.${setting}`)}
+      detail={define(unit).title}
+      Picker={UnitModal}
+      dimension={dimension}
+      near={near}
+      value={unit}
+      describe={define}
+      onChoose={(chosen) => updateSettings({ [setting]: chosen })}
+    />
   );
 }

@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import NoticeSpot from "../components/common/NoticeSpot";
+import { useSteadyCallback } from "../components/common/useSteadyCallback";
 import LocateButton from "../components/map/LocateButton";
 import MapHeader from "../components/home/MapHeader";
 import MapSurface from "../components/map/MapSurface";
@@ -37,6 +38,10 @@ export default function MapScreen({ route }) {
   useLocationUpdates(isFocused);
   useFirstPosition(map, route.params ? null : fix, STREET_ZOOM);
   const hasSheet = Boolean(place || measurement);
+  const openMeasurement = useSteadyCallback(selection.openMeasurement);
+  const showFix = useSteadyCallback(({ lat, lng }) =>
+    map.current.flyTo({ lat, lng, zoom: Math.max(viewpoint.zoom, STREET_ZOOM) }),
+  );
 
   return (
     <View className="flex-1 bg-page" onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
@@ -61,12 +66,10 @@ export default function MapScreen({ route }) {
         <View pointerEvents="box-none" className="mb-11 mt-2 grow flex-row items-end gap-2 px-3">
           <View pointerEvents="box-none" className="flex-1 items-start gap-2">
             <NoticeSpot />
-            {!hasSheet && <ShapeLegend measurements={inView} onPick={selection.openMeasurement} />}
+            {!hasSheet && <ShapeLegend measurements={inView} onPick={openMeasurement} />}
             <ScaleBar viewpoint={viewpoint} />
           </View>
-          <LocateButton
-            onLocate={({ lat, lng }) => map.current.flyTo({ lat, lng, zoom: Math.max(viewpoint.zoom, STREET_ZOOM) })}
-          />
+          <LocateButton onLocate={showFix} />
         </View>
         {hasSheet && (
           <View

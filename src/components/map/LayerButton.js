@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "../../state/app/languageStore";
+import { onFirstUse } from "../common/onFirstUse";
 import RoundButton from "../common/RoundButton";
-import LayersModal from "./LayersModal";
+
+const LayersModal = onFirstUse(() => require("./LayersModal").default);
 
 export default function LayerButton({ ownChoice }) {
   const { t } = useTranslation();
@@ -9,7 +11,7 @@ export default function LayerButton({ ownChoice }) {
   return (
     <>
       <RoundButton look="glass" icon="layers-outline" label={t("map.layers")} onPress={() => setIsOpen(true)} />
-      <LayersModal ownChoice={ownChoice} isVisible={isOpen} onDismiss={() => setIsOpen(false)} />
+      {isOpen && <LayersModal ownChoice={ownChoice} onDismiss={() => setIsOpen(false)} />}
     </>
   );
 }

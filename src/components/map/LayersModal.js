@@ -13,7 +13,7 @@ import { useLayers } from "./useLayers";
 const MAP_TYPES = ["standard", "satellite", "hybrid"];
 
 /** `ownChoice` ({ mapType, freeType, onChoose }) is for a map that keeps its type apart from the settings. */
-export default function LayersModal({ ownChoice, isVisible, onDismiss }) {
+export default function LayersModal({ ownChoice, onDismiss }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPremium = useIsPremium();
@@ -31,7 +31,7 @@ export default function LayersModal({ ownChoice, isVisible, onDismiss }) {
   }
 
   return (
-    <CardModal isVisible={isVisible} title={t("map.layers")} icon="layers" onDismiss={onDismiss}>
+    <CardModal isVisible title={t("map.layers")} icon="layers" onDismiss={onDismiss}>
       <View role="radiogroup" aria-label={t("map.layers")} className="flex-row gap-2">
         {MAP_TYPES.map((type) => (
           <MapTypeTile

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { memo, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "../../state/app/languageStore";
 import { requestLocation, useLocationStore, useLocationUpdates } from "../../state/gps/locationStore";
 import { postNotice } from "../../state/app/noticeStore";
@@ -11,7 +11,7 @@ import RoundButton from "../common/RoundButton";
 const GIVE_UP_MS = 15_000;
 
 /** Asks for location if need be, waits for a fix, and hands it to `onLocate`. It is round without a `title`. */
-export default function LocateButton({ title, onLocate }) {
+export default memo(function LocateButton({ title, onLocate }) {
   const { t } = useTranslation();
   const [isWaiting, setIsWaiting] = useState(false);
   const [isRefused, setIsRefused] = useState(false);
@@ -67,4 +67,4 @@ export default function LocateButton({ title, onLocate }) {
       </CardModal>
     </>
   );
-}
+});

@@ -14,43 +14,45 @@ import { useIsLandUnfound, useLandSearch } from "./find/useLandSearch";
 
 const AREA_LAYERS = { freeType: "satellite", onChoose: (areaMapType) => setMeasureOptions({ areaMapType }) };
 
-/** The buttons that float at the right. The last one finds land, finds the drawing, or hides its labels. */
-export default function SideButtons({ mapRef }) {
+/** Finds land, finds the drawing, or hides its labels. */
+function DrawingButton({ mapRef }) {
   const { t } = useTranslation();
-  const isArea = useDrawingStore((state) => isPolygon(state.present));
   const isBlank = useDrawingStore((state) => state.present.points.length === 0);
-  const mapType = useCanvasMapType();
   const isUnfound = useIsLandUnfound();
   const search = useLandSearch();
+  const showLabels = useMeasureOptionsStore((state) => state.showLabels);
   const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const size = useMeasureViewStore((state) => state.size);
-  const showLabels = useMeasureOptionsStore((state) => state.showLabels);
   const viewport = viewportOf(viewpoint, size);
   const isInView = useDrawingStore(({ present }) =>
     present.points.some((point) => isOnScreen(viewport.project(point), viewport)),
   );
 
+  if (isBlank)
+    return !isUnfound && <RoundButton look="glass" icon="search" label={t("places.search")} onPress={search} />;
+  if (!isInView) {
+    const showDrawing = () => mapRef.current.flyTo(viewpointFor(currentDrawing()));
+    return <RoundButton look="glass" icon="scan-outline" label={t("measure.showDrawing")} onPress={showDrawing} />;
+  }
+  return (
+    <RoundButton
+      look="glass"
+      icon={showLabels ? "eye-outline" : "eye-off-outline"}
+      label={t(showLabels ? "measure.hideLabels" : "measure.showLabels")}
+      onPress={() => setMeasureOptions({ showLabels: !showLabels })}
+    />
+  );
+}
+
+/** The buttons that float at the right. */
+export default function SideButtons({ mapRef }) {
+  const isArea = useDrawingStore((state) => isPolygon(state.present));
+  const mapType = useCanvasMapType();
   return (
     <View pointerEvents="box-none" className="gap-2">
       <LocateButton onLocate={(fix) => mapRef.current.flyTo(viewpointAt(fix))} />
       <LayerButton ownChoice={isArea ? { mapType, ...AREA_LAYERS } : undefined} />
-      {isBlank ? (
-        !isUnfound && <RoundButton look="glass" icon="search" label={t("places.search")} onPress={search} />
-      ) : !isInView ? (
-        <RoundButton
-          look="glass"
-          icon="scan-outline"
-          label={t("measure.showDrawing")}
-          onPress={() => mapRef.current.flyTo(viewpointFor(currentDrawing()))}
-        />
-      ) : (
-        <RoundButton
-          look="glass"
-          icon={showLabels ? "eye-outline" : "eye-off-outline"}
-          label={t(showLabels ? "measure.hideLabels" : "measure.showLabels")}
-          onPress={() => setMeasureOptions({ showLabels: !showLabels })}
-        />
-      )}
+      <DrawingButton mapRef={mapRef} />
     </View>
   );
 }

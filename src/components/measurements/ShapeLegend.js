@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
 import { classes } from "../../theme/classes";
@@ -13,7 +13,7 @@ import { useSizeSummary } from "./useSizeSummary";
 const TALLEST_SHARE = 0.3;
 
 /** The saved `measurements` in view, folded to their number until asked for. A tap on one calls `onPick(id)`. */
-export default function ShapeLegend({ measurements, onPick }) {
+export default memo(function ShapeLegend({ measurements, onPick }) {
   const { t } = useTranslation();
   const summary = useSizeSummary();
   const { height } = useWindowDimensions();
@@ -61,4 +61,4 @@ export default function ShapeLegend({ measurements, onPick }) {
       </Tappable>
     </View>
   );
-}
+});

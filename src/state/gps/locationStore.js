@@ -44,6 +44,13 @@ function startWatching() {
   );
 }
 
+function stopUnlessWatched() {
+  if (watcherCount > 0 || !stopWatching) return;
+  stopWatching();
+  stopWatching = null;
+  stoppedAt = Date.now();
+}
+
 /** Keeps `fix` current while `isActive` and the app is in front. It never prompts. All callers share one GPS watch. */
 export function useLocationUpdates(isActive) {
   const isWanted = useIsInForeground() && isActive;
@@ -60,11 +67,12 @@ export function useLocationUpdates(isActive) {
 
   useEffect(() => {
     if (!isWanted || !isGranted) return undefined;
-    if (watcherCount++ === 0) startWatching();
+    watcherCount++;
+    if (!stopWatching) startWatching();
     return () => {
-      if (--watcherCount > 0) return;
-      stopWatching();
-      stoppedAt = Date.now();
+      watcherCount--;
+      // A screen lets go just before the next one takes hold, and the watch goes on from one to the other.
+      Promise.resolve().then(stopUnlessWatched);
     };
   }, [isWanted, isGranted]);
 }

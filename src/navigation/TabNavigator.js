@@ -1,17 +1,14 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import CrashBoundary from "../components/common/CrashBoundary";
 import MapScreen from "../screens/MapScreen";
 import AfterStartup from "./AfterStartup";
+import { createTabs } from "./createTabs";
 import TabBar from "./TabBar";
-import TabScene from "./TabScene";
 
-const Tabs = createBottomTabNavigator();
+const Tabs = createTabs();
 
 const renderTabBar = (props) => <TabBar {...props} />;
 const guardScreen = ({ children, route }) => (
-  <TabScene>
-    <CrashBoundary>{route.name === "Map" ? children : <AfterStartup>{children}</AfterStartup>}</CrashBoundary>
-  </TabScene>
+  <CrashBoundary>{route.name === "Map" ? children : <AfterStartup>{children}</AfterStartup>}</CrashBoundary>
 );
 
 export default function TabNavigator() {

@@ -48,13 +48,7 @@ export default function MeasureCanvas({ mapRef, pins, saved }) {
   const shapes = useMemo(() => [...saved.shapes, ...own, ...tools], [saved.shapes, own, tools]);
 
   return (
-    <View
-      testID="measure-canvas"
-      collapsable={false}
-      className="absolute inset-0 overflow-hidden"
-
-      {...touchProps}
-    >
+    <View testID="measure-canvas" collapsable={false} className="absolute inset-0 overflow-hidden" {...touchProps}>
       <MapSurface
         ref={mapRef}
         testID="measure-map"

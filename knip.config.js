@@ -6,6 +6,7 @@ export default {
     "{src,test,server,bin,e2e}/**/*.test.js",
     "test/__mocks__/**/*.js",
     "src/pages/*/index.js",
+    "src/pages/shared/aside.js",
     "src/utils/divide/geometry.js",
     "src/services/app/serviceWorker.js",
     "server/**/{build*,*Process,*Worker}.js",

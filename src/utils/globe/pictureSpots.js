@@ -22,9 +22,11 @@ export function pictureSpots(markers, projection, sun) {
   let clusters = markers
     .filter((marker) => marker.opacity === 1 && projection.isOnScreen(marker, 0))
     .map(({ cluster }) => cluster);
-  while (clusters.length > 0 && spots.size < most) {
+  while (clusters.length > 0) {
     const playable = clusters.filter(({ best }) => best.standing > STANDING.link);
     for (const { best } of playable.sort((a, b) => merit(b) - merit(a) || b.count - a.count)) spots.add(spotKey(best));
+    // Reading a level below makes all of it.
+    if (spots.size >= most) break;
     clusters = playable.flatMap(({ members }) => (members[0].members ? members : []));
   }
   return [...spots].slice(0, most);

@@ -10,6 +10,7 @@ import { mergePlaces } from "./merge.js";
 import { peaks, ranges } from "./mountains.js";
 import { naturalFeatures } from "./naturalEarth.js";
 import { regions } from "./regions.js";
+import { shortNamesOf } from "./shortNames.js";
 import { notablePlaces } from "./wikidata.js";
 import { destinations } from "./wikivoyage.js";
 
@@ -37,7 +38,7 @@ const sources = [
 const places = mergePlaces(sources.flat()).map(
   ({ kind, names, countries, lat, lng, radiusKm = 0, weight, footprint }) => ({
     kind,
-    names,
+    names: [...names, ...shortNamesOf({ kind, names })],
     countries: countries ?? countryAt({ lat, lng }) ?? "",
     lat: rounded(lat, radiusKm),
     lng: rounded(lng, radiusKm),

@@ -23,8 +23,11 @@ const keysOf = ({ names, kind }) =>
 function isSame(known, place) {
   const [reach, own] = [known.radiusKm ?? 0, place.radiusKm ?? 0];
   if (metersBetween(known, place) / 1000 > Math.max(SAME_SPOT_KM, reach, own)) return false;
-  const isSameName = keyOf(plainWords(place.names[0])) === keyOf(plainWords(known.names[0]));
+  const key = keyOf(plainWords(place.names[0]));
+  const isSameName = key === keyOf(plainWords(known.names[0]));
   if ((place.isVague || known.isVague) && isSameName) return true;
+  // A guide may call a province by its local name: Graubünden for Grisons.
+  if (place.isVague && place.kind === "sight" && known.kind === "region" && keysOf(known).includes(key)) return true;
   const isAlike = known.kind === place.kind || [known, place].every(({ kind }) => GROUND.includes(kind));
   // Neighbouring peaks and churches share words.
   if (!reach && !own && !known.isRough && !isSameName && metersBetween(known, place) > SAME_SIGHT_M) return false;

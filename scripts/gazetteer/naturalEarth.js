@@ -15,6 +15,8 @@ const KINDS = [
 const MARGIN_KM = { lake: 8, sea: 10, island: 3, park: 8 };
 const WEIGHTS = { lake: 50_000, sea: 300_000, island: 200_000, range: 300_000, area: 100_000, mountain: 100_000 };
 const OTHER_WEIGHT = 100_000;
+// A small island that is well known gets its weight from the other sources.
+const ISLET_WEIGHT = 80_000;
 // The regional lists of lakes go down to ponds, which have no names in other languages.
 const MINOR = { rank: 10, weight: 10_000 };
 const SHORT_FORMS = {
@@ -59,19 +61,17 @@ function toPlace(parts, usualKind) {
           parts.map((part) => part.geometry),
           { marginKm: MARGIN_KM[kind] ?? 0, isDetailed: !isMinor },
         );
-  return {
-    kind,
-    names: namesOf(feature, kind),
-    ...extent,
-    weight: isMinor ? MINOR.weight : (WEIGHTS[kind] ?? OTHER_WEIGHT),
-  };
+  const weight = kind === "island" && !extent.footprint ? ISLET_WEIGHT : (WEIGHTS[kind] ?? OTHER_WEIGHT);
+  return { kind, names: namesOf(feature, kind), ...extent, weight: isMinor ? MINOR.weight : weight };
 }
 
 function layer(name, usualKind, isWanted = () => true) {
   const features = readFeatures(`ne_10m_${name}`).filter((feature) => feature.name && isWanted(feature));
   // An ocean or a lake on a border comes in pieces.
-  const pieceOf = (feature) =>
-    feature.geometry.type !== "Point" && feature.wikidataid ? feature.wikidataid + feature.name : feature;
+  function pieceOf(feature) {
+    if (feature.featurecla === "ocean") return feature.name_en;
+    return feature.geometry.type !== "Point" && feature.wikidataid ? feature.wikidataid + feature.name : feature;
+  }
   return groupBy(features, pieceOf).map((parts) => toPlace(parts, usualKind));
 }
 

@@ -10,7 +10,9 @@ import { plainWords, WORD_INDEX } from "./words.js";
 
 const CAPITAL = "PPLC";
 const DISTRICT = "PPLX";
+// Some of these are lived in still, as Fgura is, so they are found by name but never label or place anything.
 const GONE = ["PPLH", "PPLQ", "PPLW", "PPLCH"];
+const NO_LABEL = 255;
 // A town is labelled from the first zoom at which it is this large, and the largest in its part of the tile.
 const MIN_WEIGHT_BY_ZOOM = [Infinity, Infinity, 8e6, 1.5e6, 400e3, 100e3, 30e3, 8e3, 2e3, 0];
 const CELLS_PER_TILE = 6;
@@ -22,6 +24,7 @@ const takenCells = MIN_WEIGHT_BY_ZOOM.map(() => new Set());
 
 function claimLabelZoom(city) {
   let minZoom = MIN_WEIGHT_BY_ZOOM.length;
+  if (GONE.includes(city.featureCode)) return NO_LABEL;
   if (city.featureCode === DISTRICT) return minZoom + 1;
   const { lng, lat } = city;
   for (let zoom = minZoom - 1; weightOf(city) >= MIN_WEIGHT_BY_ZOOM[zoom]; zoom--) {
@@ -49,14 +52,14 @@ writeCachedDatabase((db) => {
   );
 
   // Ids count from the best-known town down, so that an index gives its matches in that order with no sorting.
-  const towns = cities.filter((city) => !GONE.includes(city.featureCode)).sort((a, b) => weightOf(b) - weightOf(a));
+  const towns = cities.toSorted((a, b) => weightOf(b) - weightOf(a));
   // SQLite's own R*Tree takes seconds to fill.
   const positions = new Flatbush(towns.length);
   const labelZooms = new Uint8Array(towns.length);
   for (const [id, city] of towns.entries()) {
     const { geonameId, name, countryCode, population, featureCode, isCapital, lat, lng } = city;
     const state = countryCode === "US" ? city.adminCode : "";
-    const flags = [isCapital, featureCode === DISTRICT].map(Number);
+    const flags = [isCapital, featureCode === DISTRICT || GONE.includes(featureCode)].map(Number);
     insertTown.run(id, geonameId, name, countryCode, state, population, ...flags, lat, lng);
     positions.add(lng, lat);
     labelZooms[id] = claimLabelZoom(city);

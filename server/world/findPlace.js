@@ -1,28 +1,32 @@
+import { barerForms } from "./filler.js";
 import { liesWithin } from "./gazetteer/gazetteer.js";
-import { withoutKindWords } from "./gazetteer/kindWords.js";
 import { landmarksNamed } from "./landmarks.js";
 import { readWhereabouts } from "./whereabouts.js";
-import { plainWords, queryWords } from "./words.js";
+import { nameWords, plainWords } from "./words.js";
 
-// What people type around a place's name.
-const FILLER = /^the |\b(live ?)?(web ?)?cam(era)?s?\b( (in|near|at|of)\b)?( the\b)?/gi;
 // A village does not hide the state that it shares a name with.
-const WEIGHTS = { seat: 20_000, city: 60_000 };
+const WEIGHTS = { seat: 20_000, city: 60_000, famous: 500_000 };
 const NAMED_FOR_M = 60_000;
-// Words that more of an extract's places have than this are no name.
-const RARE = 3;
-const MAX_GUESSES = 10;
+// A province's weight counts the travel guides that lead to it, and a city's does not.
+const CITY_FAME = 2;
+// Of the people in a country's towns, this share makes a city as well known by one of its names abroad.
+const COUNTRY_SHARE = 0.5;
 
 const asKind = (kind) => (place) => ({ ...place, kind });
+const byWeight = (a, b) => b.weight - a.weight;
 
 /**
  * A place comes after the town that it is named for, as Banff's park and Salzburg's province do. So it does after any
- * city, if `key` is only one of its other names: Vitória is in Brazil before it is the Portuguese for Victoria.
+ * city, if `key` is only one of its other names: Vitória is in Brazil before it is the Portuguese for Victoria. And a
+ * lesser province comes after a city that is about as well known, as Colombia's Santander does after Spain's.
  */
 function afterItsTown(place, key, namesakes) {
   const isOtherName = plainWords(place.name) !== key;
+  const isProvince = place.kind === "region" && place.weight < WEIGHTS.famous;
+  const isCityFirst = ({ weight }) =>
+    weight >= WEIGHTS.city && (isOtherName || (isProvince && weight * CITY_FAME > place.weight));
   const isNamedFor = (town) => (place.isBare || town.weight >= WEIGHTS.seat) && liesWithin(town, place, NAMED_FOR_M);
-  const town = namesakes.find((own) => (isOtherName && own.weight >= WEIGHTS.city) || isNamedFor(own));
+  const town = namesakes.find((own) => isCityFirst(own) || isNamedFor(own));
   return town ? { ...place, weight: Math.min(place.weight, town.weight) } : place;
 }
 
@@ -32,25 +36,57 @@ function calledBy(key, { towns, gazetteer }) {
   return [...namesakes, ...landmarksNamed(key).map(asKind("landmark")), ...others];
 }
 
-/** The places that the longest start of `text` names, whose rest says where they lie. */
+/** Each way to read `text` as the words of a name and of where it lies: as its comma says, name first, and name last. */
+function readingsOf(text) {
+  const words = nameWords(text);
+  const cutAt = (count) => [words.slice(0, count), words.slice(count)];
+  const counts = words.map((_, at) => at + 1);
+  const nameFirst = new Set([nameWords(text.split(",")[0]).length, ...counts.toReversed()]);
+  return [...[...nameFirst].map(cutAt), ...counts.map((count) => cutAt(count).reverse())].filter(
+    ([name]) => name.length > 0,
+  );
+}
+
+/** The places of the first reading that has any. */
 function inWhereabouts(text, atlas) {
-  const words = queryWords(text);
-  for (let count = words.length; count > 0; count--) {
-    const places = calledBy(words.slice(0, count).join(" "), atlas);
-    const agreements = places.map(readWhereabouts(words.slice(count), atlas));
+  const agreement = readWhereabouts(atlas);
+  for (const [name, whereabouts] of readingsOf(text)) {
+    const places = calledBy(name.join(" "), atlas);
+    const agreements = places.map((place) => agreement(place, whereabouts));
     const best = Math.max(0, ...agreements);
-    if (best > 0) return places.filter((_, at) => agreements[at] === best);
+    if (best === 0) continue;
+    // "San Luis, Mexico" may be outside the state of México too.
+    const likeliest = places.filter((_, at) => agreements[at] === best);
+    const least = Math.min(...likeliest.map(({ weight }) => weight));
+    const others = places.filter((_, at) => agreements[at] > 0 && agreements[at] < best).sort(byWeight);
+    return [...likeliest, ...others.map((place) => ({ ...place, weight: Math.min(place.weight, least) }))];
   }
   return [];
 }
 
-function findWhole(text, atlas) {
-  const country = atlas.towns.countryNamed(text);
-  const airports = /^\s*[A-Z]{3}\s*$/.test(text) ? atlas.gazetteer.coded(plainWords(text), "airport") : [];
+/** A country comes first, unless `key` is one of its names abroad and a greater city's own, as Granada is. */
+function withCountry({ townspeople, ...country }, key, places) {
+  const weight = townspeople * COUNTRY_SHARE;
+  const isGreater = (place) =>
+    key !== plainWords(country.name) &&
+    place.kind === "town" &&
+    place.countryCode !== country.countryCode &&
+    plainWords(place.name) === key &&
+    place.weight > Math.max(weight, WEIGHTS.city);
   return [
-    ...(country ? [{ ...country, kind: "country", weight: Infinity }] : []),
-    ...[...inWhereabouts(text, atlas), ...airports].sort((a, b) => b.weight - a.weight),
+    ...places.filter(isGreater),
+    { ...country, kind: "country", weight: Math.max(weight, WEIGHTS.famous) },
+    ...places.filter((place) => !isGreater(place)),
   ];
+}
+
+/** As `findPlaces`, for a text that has nothing but a name and perhaps where it lies. */
+export function placesCalled(text, atlas) {
+  const key = plainWords(text);
+  const airports = /^\s*[A-Z]{3}\s*$/.test(text) ? atlas.gazetteer.coded(key, "airport") : [];
+  const places = [...inWhereabouts(text, atlas), ...airports].sort(byWeight);
+  const country = atlas.towns.countryNamed(text);
+  return country ? withCountry(country, key, places) : places;
 }
 
 /**
@@ -59,33 +95,12 @@ function findWhole(text, atlas) {
  * district between or after commas is passed over.
  */
 export function findPlaces(text, atlas) {
-  const whole = findWhole(text, atlas);
-  if (whole.length > 0) return whole;
-  const bare = text.replace(FILLER, "");
-  if (bare !== text) return findPlaces(bare, atlas);
-  const parts = text.split(",");
+  let parts;
+  for (const form of barerForms(text)) {
+    const places = placesCalled(form, atlas);
+    if (places.length > 0) return places;
+    parts = form.split(",");
+  }
   if (parts.length === 1) return [];
-  return findWhole(atlas.towns.countryNamed(parts.at(-1)) ? `${parts[0]} ${parts.at(-1)}` : parts[0], atlas);
-}
-
-function inRegions(words, regions) {
-  const found = regions.flatMap(({ places }) => places.sightsMatching(words, MAX_GUESSES));
-  const exact = found.filter(({ name }) => plainWords(name) === words.join(" "));
-  return (exact.length > 0 || found.length > RARE ? exact : found).map(asKind("landmark"));
-}
-
-/**
- * For a text that names nothing else: a place in an added region, an airport's code in lower case, or the place that
- * is left without the word for a kind, as the town is of "Innsbruck airport".
- */
-export function guessPlaces(text, atlas) {
-  const words = queryWords(text.replace(FILLER, "").split(",")[0]);
-  if (words.length === 0) return [];
-  const key = words.join(" ");
-  const rests = Object.values(withoutKindWords(key));
-  return [
-    ...inRegions(words, atlas.regions),
-    ...atlas.gazetteer.coded(key, "airport"),
-    ...rests.flatMap((rest) => findWhole(rest, atlas)),
-  ].slice(0, MAX_GUESSES);
+  return placesCalled(atlas.towns.countryNamed(parts.at(-1)) ? `${parts[0]} ${parts.at(-1)}` : parts[0], atlas);
 }

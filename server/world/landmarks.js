@@ -1,5 +1,8 @@
 import { foldText } from "../../src/utils/text/foldText.js";
 import { OPEN_PHOTOS } from "../panoramas/openPhotos.js";
+import { FAMOUS_SPOTS } from "./famousSpots.js";
+import { keyOf } from "./gazetteer/kindWords.js";
+import { NAMES_ABROAD } from "./landmarkNames.js";
 import { SUMMITS } from "./summits.js";
 import { plainWords } from "./words.js";
 
@@ -119,14 +122,14 @@ const PLACES = {
   ZA: [["Table Mountain", -33.9573, 18.4031]],
 };
 
-const keyOf = (name) => plainWords(name).replace(/^the /, "").replace(/^mt /, "mount ");
+const keyFor = (name) => keyOf(plainWords(name).replace(/^mt /, "mount "));
 
 const idOf = (name) => foldText(name).replace(/\W+/g, "-");
 const byKey = new Map();
 
 function listUnder(names, { name, countryCode, lat, lng }) {
   const landmark = { id: idOf(name), name, countryCode, lat, lng };
-  for (const key of names.map(keyOf)) if (!byKey.has(key)) byKey.set(key, { ...landmark, weight: WEIGHT });
+  for (const key of names.map(keyFor)) if (!byKey.has(key)) byKey.set(key, { ...landmark, weight: WEIGHT });
   return landmark;
 }
 
@@ -141,13 +144,18 @@ export const LANDMARKS = listAll(PLACES);
 listAll(SUMMITS);
 for (const photo of OPEN_PHOTOS) listUnder([photo.name, photo.name.split(",")[0]], photo);
 
+// The rest are found only when typed in full, as they start with everyday words: "Plaza", "Canal", "Ocean".
+const FOUND_BY_START = [...byKey];
+listAll(FAMOUS_SPOTS);
+for (const [name, others] of Object.entries(NAMES_ABROAD)) listUnder(others.split(","), byKey.get(keyFor(name)));
+
 /** The landmark that has `text` as one of its names, as a list of one or none. */
-export const landmarksNamed = (text) => (byKey.has(keyOf(text)) ? [byKey.get(keyOf(text))] : []);
+export const landmarksNamed = (text) => (byKey.has(keyFor(text)) ? [byKey.get(keyFor(text))] : []);
 
 /** The landmarks that have a name which starts with `text`, as "Eiffel" is typed. */
 export function landmarksBegunBy(text) {
-  const start = keyOf(text);
+  const start = keyFor(text);
   return start.length < MIN_START_LENGTH
     ? []
-    : [...byKey].filter(([key]) => key.startsWith(start)).map(([, one]) => one);
+    : FOUND_BY_START.filter(([key]) => key.startsWith(start)).map(([, one]) => one);
 }

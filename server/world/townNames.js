@@ -29,13 +29,14 @@ export function openTownNames(db, columns) {
   const towns = (names, where) =>
     db.prepare(`SELECT ${columns}, isOwn, key FROM ${names} CROSS JOIN towns USING (id) ${where}`);
   const called = towns("town_names", "WHERE key = ?");
+  const calledAny = towns("town_names", "WHERE key IN (SELECT value FROM json_each(?))");
   const starting = towns(
     "town_names INDEXED BY best_known_names",
     `WHERE key > @key AND key < @key || char(1114111) AND town_names.id < ${BEST_KNOWN_TOWNS} ORDER BY id LIMIT 3`,
   );
   const areas = db.prepare("SELECT countryCode, state FROM area_names WHERE key = ?");
   const country = db.prepare(
-    "SELECT countryCode, lat, lng FROM area_names JOIN countries USING (countryCode) WHERE key = ? AND standsAlone",
+    "SELECT countries.* FROM area_names JOIN countries USING (countryCode) WHERE key = ? AND standsAlone",
   );
 
   const weighed = (rows) =>
@@ -76,6 +77,8 @@ export function openTownNames(db, columns) {
     /** The towns that have `key`, in plain words, as a name, the likeliest first, each with its `weight`. */
     called: (key) => weighed(called.all(key)),
 
+    calledAny: (keys) => weighed(calledAny.all(JSON.stringify(keys))),
+
     /** The towns that `text` names in full, the likeliest first, each with its `weight`. */
     named: (text) => weighed(inArea(text, (key) => called.all(key))),
 
@@ -85,9 +88,9 @@ export function openTownNames(db, columns) {
       return key.length < MIN_START_LENGTH ? [] : weighed(starting.all({ key }));
     },
 
-    /** Its position is that of the town nearest to the middle of all of its towns. */
+    /** Its position is that of the town nearest to the middle of all of its towns, and `radiusM` holds nearly all. */
     countryNamed(text) {
-      const found = country.get(queryWords(text).join(" "));
+      const found = country.get(plainWords(text));
       return found && { ...found, name: englishCountryName(found.countryCode) };
     },
   };

@@ -190,6 +190,13 @@ test("a place's cameras tell their distance, a link opens in the browser, and th
   fireEvent.changeText(screen.getByLabelText("Search countries and cameras"), "Tasman Sea");
   await press("Tasman Sea, Show on globe");
   expect(messagesTo(page)).toContainEqual({ type: "focus", point: { ...sea, isSpot: true } });
+
+  const land = { lat: -17.5, lng: 177.7, radiusM: 560_000 };
+  fetch.backend.answer("/v1/webcams/place", { place: { kind: "country", name: "Fiji", countryCode: "FJ", ...land } });
+  await press("By country", "radio");
+  fireEvent.changeText(screen.getByLabelText("Search countries and cameras"), "Fiji");
+  await press("Fiji, Show on globe");
+  expect(messagesTo(page)).toContainEqual({ type: "focus", point: { ...land, isSpot: true } });
 });
 
 test("without WebGL the list opens instead", async () => {

@@ -56,8 +56,8 @@ export function listPage(catalogue, atlas, query, now) {
 export function searchedPlace(catalogue, atlas, query, now) {
   const [{ place } = {}] = selectCameras(catalogue, atlas, query, now);
   if (!place) return null;
-  const { kind, name, countryCode, lat, lng, radiusM } = place;
-  return { kind, name, countryCode, lat, lng, radiusM: radiusM || undefined };
+  const { kind, name, state, countryCode, lat, lng, radiusM } = place;
+  return { kind, name, state: state || undefined, countryCode, lat, lng, radiusM: radiusM || undefined };
 }
 
 // A country's picture is of a view in daylight if it has one, and stays the same so that it is seldom fetched.

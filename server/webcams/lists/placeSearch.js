@@ -1,7 +1,8 @@
 // What a typed text finds: the cameras around each place of that name, and then those that have it in their own.
 import { EARTH_RADIUS_M, vectorOf } from "../../../src/utils/geo/sphere.js";
 import { RADIANS } from "../../../src/utils/math.js";
-import { findPlaces, guessPlaces } from "../../world/findPlace.js";
+import { findPlaces } from "../../world/findPlace.js";
+import { guessPlaces } from "../../world/guessPlace.js";
 import { plainWords } from "../../world/words.js";
 import { filterCameras } from "./filters.js";
 
@@ -9,6 +10,10 @@ import { filterCameras } from "./filters.js";
 const REACH = 30_000 / EARTH_RADIUS_M;
 // A text that names a place as well known as this means that place, even where cameras have it in their names.
 const FAMOUS_WEIGHT = 100_000;
+// But where it has no camera, a namesake with this share of its weight is meant if it has: Valencia is then in Spain.
+const RIVAL_SHARE = 0.25;
+// Far cameras must not bury those that a lesser namesake has.
+const FAR_BEFORE_OTHERS = 4;
 
 const chordTo = ({ x, y, z }, at, vector) =>
   Math.sqrt((x[at] - vector.x) ** 2 + (y[at] - vector.y) ** 2 + (z[at] - vector.z) ** 2);
@@ -46,11 +51,15 @@ function shareOut(columns, candidates, places) {
   return groups.map(({ place, matches }) => ({ place, matches, origin: place.kind === "country" ? null : place }));
 }
 
-/** The nearest of `candidates`, however far, and those not much farther. */
-function nearestTo(place, columns, candidates) {
+/** The nearest of `candidates`, however far, and those not much farther, up to a `count`. */
+function nearestTo(place, columns, candidates, count) {
   const vector = vectorOf(place);
   const least = candidates.reduce((chord, at) => Math.min(chord, chordTo(columns, at, vector)), Infinity);
-  return candidates.filter((at) => chordTo(columns, at, vector) <= 1.5 * least + REACH);
+  const near = candidates.filter((at) => chordTo(columns, at, vector) <= 1.5 * least + REACH);
+  if (near.length <= count) return near;
+  const chords = Float64Array.from(near, (at) => chordTo(columns, at, vector));
+  const farthest = chords.toSorted()[count - 1];
+  return near.filter((_, step) => chords[step] <= farthest);
 }
 
 function eachCameraOnce(groups, cameraCount) {
@@ -81,8 +90,12 @@ export function selectCameras({ columns }, atlas, query, now, among = null) {
   const candidates = filterCameras(columns, { ...query, text: null }, now, among);
   const [first, ...others] = shareOut(columns, candidates, places);
   const rest = [...others, { matches: named }];
-  const isMeant = place.weight >= FAMOUS_WEIGHT || rest.every(({ matches }) => matches.length === 0);
-  if (first.matches.length === 0 && isMeant && !among && !query.country)
-    Object.assign(first, { origin: place, matches: nearestTo(place, columns, candidates) });
+  const isAlone = rest.every(({ matches }) => matches.length === 0);
+  const hasRival = others.some((other) => other.matches.length > 0 && other.place.weight >= RIVAL_SHARE * place.weight);
+  const isMeant = isAlone || (place.weight >= FAMOUS_WEIGHT && !hasRival);
+  if (first.matches.length === 0 && isMeant && !among && !query.country) {
+    const matches = nearestTo(place, columns, candidates, isAlone ? Infinity : FAR_BEFORE_OTHERS);
+    Object.assign(first, { origin: place, matches });
+  }
   return eachCameraOnce([first, ...rest], columns.x.length);
 }

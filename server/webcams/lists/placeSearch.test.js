@@ -67,6 +67,29 @@ test("an area gives the cameras in and around it, and its size", async (t) => {
   assert.deepEqual([place.kind, place.countryCode, Math.round(place.radiusM / 100_000)], ["lake", null, 4]);
 });
 
+test("far cameras do not hide those that a namesake has", async (t) => {
+  const records = [
+    ["Turia", 39.47, -0.37],
+    ["Tay", 56.39, -3.43],
+    ["Aruba", 12.52, -70.03],
+    ...Array.from({ length: 9 }, (_, index) => [`Outback ${index}`, -31, 125 + index / 10]),
+  ].map(([title, lat, lng], index) => ({ title, lat, lng, url: `https://cams.example/${index}.jpg` }));
+  const { get } = await openApi(t, await configWithCameras(records, { CHECKER: "0" }));
+  const titles = async (text) => (await get(`?text=${text}`)).map(({ title }) => title).join("|");
+  assert.equal(await titles("Valencia"), "Turia");
+  assert.equal((await get("/place?text=Valencia")).place.countryCode, "ES");
+  assert.equal(await titles("Valencia, Venezuela"), "Aruba");
+  assert.equal(await titles("Perth"), "Outback 0|Outback 1|Outback 2|Outback 3|Tay");
+});
+
+test("a country has its size, across the antimeridian too, and a town in the US its state", async (t) => {
+  const { get } = await openApi(t, await configWithCameras(RECORDS, { CHECKER: "0" }));
+  const placeOf = async (text) => (await get(`/place?text=${text}`)).place;
+  assert.equal(Math.round((await placeOf("Switzerland")).radiusM / 100_000), 2);
+  assert.equal(Math.round((await placeOf("Fiji")).radiusM / 100_000), 6);
+  assert.equal((await placeOf("Paris, Texas")).state, "TX");
+});
+
 test("a sight of an added region is found where nothing else has the name", async (t) => {
   const config = await configWithCameras(
     [{ title: "Square", ...samplePoint(0, 0), url: "https://cams.example/a.jpg" }],

@@ -1,6 +1,6 @@
 // Writes the gazetteer's table to SQLite, so that the backend holds none of it in memory.
 import { writeCachedDatabase } from "../cachedDatabase.js";
-import { plainWords } from "../words.js";
+import { otherSpellingOf, plainWords } from "../words.js";
 import { keyOf, withoutKindWords } from "./kindWords.js";
 import { readPlaces } from "./table.js";
 
@@ -28,7 +28,8 @@ writeCachedDatabase((db) => {
   );
   const forms = readPlaces().flatMap((place, id) => {
     insertPlace.run({ ...place, id, name: place.names[0] });
-    return place.names.flatMap((name) => formsOf(name, place.kind)).map(([key, form]) => [key, id, form]);
+    const names = new Set([...place.names, ...place.names.map(otherSpellingOf)]);
+    return [...names].flatMap((name) => formsOf(name, place.kind)).map(([key, form]) => [key, id, form]);
   });
   // Sorted rows fill their pages.
   db.prepare("INSERT OR IGNORE INTO names SELECT value->>0, value->>1, value->>2 FROM json_each(?) ORDER BY 1, 2").run(

@@ -1,4 +1,4 @@
-import { metersBetween } from "../../../src/utils/geo/geodesic.js";
+import { angleBetween, EARTH_RADIUS_M, vectorOf } from "../../../src/utils/geo/sphere.js";
 import { openQueries } from "../cachedDatabase.js";
 import { GAZETTEER } from "../databases.js";
 import { readFootprint } from "./footprint.js";
@@ -25,7 +25,9 @@ const toPlace = ({ kind, name, countries, lat, lng, radiusKm, footprint }, weigh
 
 /** Whether `point` is in a place of the gazetteer, or within `marginM` of one that has no footprint. */
 export const liesWithin = (point, place, marginM = 0) =>
-  place.covers ? place.covers(point.lat, point.lng) : metersBetween(place, point) <= (place.radiusM ?? 0) + marginM;
+  place.covers
+    ? place.covers(point.lat, point.lng)
+    : angleBetween(vectorOf(place), vectorOf(point)) * EARTH_RADIUS_M <= (place.radiusM ?? 0) + marginM;
 
 function queriesOn(db) {
   // It is asked a few times a search, so the system's own cache serves.

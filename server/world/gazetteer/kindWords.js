@@ -5,7 +5,7 @@ const KIND_WORDS = {
   lake: "lake,lago,lac,loch,lough,see,meer,laguna,lagoa,reservoir,jezioro,озеро,gölü,hồ,झील,호수,湖",
   island: `island,islands,isle,isles,isla,islas,île,îles,insel,inseln,isola,isole,ilha,ilhas,eiland,eilanden,wyspa,wyspy,
     archipelago,остров,острова,острів,острови,adası,adaları,đảo,quần đảo,koh,ko,द्वीप,섬,島,諸島`,
-  mountain: `mount,mt,mountain,peak,monte,mont,pico,pic,piz,cerro,berg,volcano,volcán,volcan,vulkan,vulcano,vulcão,vulkaan,
+  mountain: `mount,mt,mountain,peak,pass,passo,monte,mont,pico,pic,piz,cerro,berg,volcano,volcán,volcan,vulkan,vulcano,vulcão,vulkaan,
     wulkan,góra,гора,вулкан,dağı,núi,gunung,पर्वत,산,山`,
   range: "mountains,mts,range,montes,monts,monti,montañas,gebirge,góry,горы,гори,dağları,dãy,dãy núi,산맥,山脈",
   park: `national park,nationalpark,np,state park,provincial park,national monument,parque nacional,parc national,
@@ -26,7 +26,8 @@ const COMMONPLACE = new Set(
   `north south east west northern southern eastern western northeast northwest southeast southwest central upper lower
   nord sud est ouest norte sur centro centre center the old new big little great grand high long white black red blue green
   coast capital district lake lakes island islands mountain mountains river rivers bay beach park valley city town harbor
-  harbour bridge airport summit peak hill view lookout tower station`.split(/\s+/),
+  harbour bridge airport summit peak hill view lookout tower station church market marina pier street road bar hotel
+  sunset sunrise`.split(/\s+/),
 );
 
 /** Whether plain `words` are in too many cameras' titles to be taken for a place. */

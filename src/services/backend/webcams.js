@@ -43,6 +43,7 @@ const Country = v.object({
 const Place = v.object({
   kind: v.string(),
   name: v.string(),
+  state: v.optional(v.string()),
   countryCode: v.nullable(COUNTRY_CODE),
   ...POINT,
   radiusM: v.optional(v.pipe(v.number(), v.minValue(0))),

@@ -39,8 +39,7 @@ export const closeSection = () => set({ section: null, text: "", focus: null });
 export const chooseCountry = ({ countryCode, lat, lng }) =>
   set({ section: { kind: "country", countryCode }, text: "", focus: { lat, lng }, pick: null });
 
-export const focusOnPlace = ({ kind, lat, lng, radiusM }) =>
-  set({ focus: { lat, lng, radiusM, isSpot: kind !== "country" }, pick: null });
+export const focusOnPlace = ({ lat, lng, radiusM }) => set({ focus: { lat, lng, radiusM, isSpot: true }, pick: null });
 
 /** A new `focus` object makes the globe fly there again, wherever it was turned meanwhile. */
 export const showFocusOnGlobe = () => set(({ focus }) => ({ view: "globe", focus: { ...focus } }));

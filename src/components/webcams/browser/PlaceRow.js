@@ -13,7 +13,7 @@ export default function PlaceRow({ place }) {
   return (
     <ListRow
       icon="location"
-      title={place.kind === "country" ? country : [place.name, country].filter(Boolean).join(", ")}
+      title={place.kind === "country" ? country : [place.name, place.state, country].filter(Boolean).join(", ")}
       detail={t(hasGlobe ? "webcams.showOnGlobe" : "webcams.nearby")}
       trailing={hasGlobe && <Icon name="earth" color={COLORS.action} />}
       onPress={hasGlobe ? showFocusOnGlobe : undefined}

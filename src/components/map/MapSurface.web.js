@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
+import { memo, useCallback, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
 import GroundAnchors from "./web/GroundAnchors";
@@ -9,8 +9,8 @@ import { createWebMap } from "./web/webMap";
 
 const NONE = [];
 
-/** The web's half of the map. MapSurface.js describes the props. */
-export default function MapSurface({
+const MapFrame = memo(function MapFrame({
+  map,
   ref,
   initialViewpoint,
   mapType = "standard",
@@ -18,7 +18,6 @@ export default function MapSurface({
   buildings3d = false,
   isFlat = false,
   isPanEnabled = true,
-  shapes = NONE,
   pins = NONE,
   userFix,
   creditInset = 0,
@@ -29,7 +28,6 @@ export default function MapSurface({
   const isFocused = useIsFocused();
   const frame = useRef(null);
   const [ground, setGround] = useState("drawn");
-  const [map] = useState(() => createWebMap(initialViewpoint));
   const isTilted = buildings3d && !isFlat;
   const size = useWindowDimensions();
   const [restingViewpoint, setRestingViewpoint] = useState(initialViewpoint);
@@ -47,8 +45,8 @@ export default function MapSurface({
   useLayoutEffect(() => map.mount(frame.current), [map]);
   // A hidden map is told nothing, so it draws nothing.
   useLayoutEffect(() => {
-    if (isFocused) map.show({ style, shapes, label, isDark, isTilted, isFlat, isPanEnabled });
-  }, [map, isFocused, style, shapes, label, isDark, isTilted, isFlat, isPanEnabled]);
+    if (isFocused) map.show({ style, label, isDark, isTilted, isFlat, isPanEnabled });
+  }, [map, isFocused, style, label, isDark, isTilted, isFlat, isPanEnabled]);
   useImperativeHandle(ref, () => map.controls, [map]);
   const handlePinPress = useCallback((id) => map.emit("onPinPress", id), [map]);
 
@@ -62,4 +60,14 @@ export default function MapSurface({
       />
     </View>
   );
+});
+
+/** The web's half of the map. MapSurface.js describes the props. A change of the shapes alone renders nothing. */
+export default function MapSurface({ shapes = NONE, ...props }) {
+  const isFocused = useIsFocused();
+  const [map] = useState(() => createWebMap(props.initialViewpoint));
+  useLayoutEffect(() => {
+    if (isFocused) map.show({ shapes });
+  }, [map, isFocused, shapes]);
+  return <MapFrame map={map} {...props} />;
 }

@@ -28,6 +28,7 @@ export function createWebMap(firstViewpoint) {
   const overlay = createLayer(null, "pointer-events:none;will-change:transform");
   const sheet = createShapeSheet(overlay, LONGEST_SLIDE);
   let viewpoint = firstViewpoint;
+  let asked = { shapes: [] };
   let scene, engine, host, placedAt, retryTimer;
   let size = { width: 0, height: 0 };
   let [isHeld, isGlWanted, isGl] = [false, false, false];
@@ -167,9 +168,10 @@ export function createWebMap(firstViewpoint) {
         [engine, isGlWanted, isGl] = [null, false, false];
       };
     },
-    /** `next` is { style, shapes, label, isDark, isTilted, isFlat, isPanEnabled }. */
-    show(next) {
-      scene = { ...next, shapes: sheet.take(next) };
+    /** Changes any of { style, shapes, label, isDark, isTilted, isFlat, isPanEnabled }. The first call gives all but shapes. */
+    show(changes) {
+      asked = { ...asked, ...changes };
+      scene = { ...asked, shapes: sheet.take(asked) };
       if (engine) {
         engine.show(currentScene());
         sheet.draw(viewportAt(placedAt));

@@ -23,6 +23,16 @@ export function withholdTaps(canvas, isUnwanted) {
     withheld = null;
   }
 
-  const listeners = { touchstart: start, touchmove: passOn, touchend: end, touchcancel: end };
+  // Nor does anything on the map answer to hovering.
+  const drop = (event) => event.stopPropagation();
+
+  const listeners = {
+    touchstart: start,
+    touchmove: passOn,
+    touchend: end,
+    touchcancel: end,
+    mouseover: drop,
+    mouseout: drop,
+  };
   for (const [type, listener] of Object.entries(listeners)) canvas.addEventListener(type, listener, { passive: true });
 }

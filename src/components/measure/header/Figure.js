@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { useDrawing } from "../../../state/measure/drawingStore";
 import { useMeasureViewStore } from "../../../state/measure/measureViewStore";
@@ -14,6 +14,20 @@ import UnitModal from "../../measurements/units/UnitModal";
 import FigureText from "./FigureText";
 
 const DIMENSIONS = { areaM2: "area", lengthM: "length" };
+
+const Face = memo(function Face({ title, ...figure }) {
+  return (
+    <>
+      <AppText variant="tiny" maxFontSizeMultiplier={1.3}>
+        {title}
+      </AppText>
+      <View className="min-h-7 flex-row items-center gap-1">
+        <FigureText {...figure} />
+        <Icon name="chevron-down" size={14} color={COLORS.action} />
+      </View>
+    </>
+  );
+});
 
 /** One figure of the header, which is also the picker for its unit. `field` is "areaM2" or "lengthM". */
 export default function Figure({ name, field, room }) {
@@ -32,13 +46,7 @@ export default function Figure({ name, field, room }) {
         className="flex-1"
         onPress={() => setIsChoosing(true)}
       >
-        <AppText variant="tiny" maxFontSizeMultiplier={1.3}>
-          {title}
-        </AppText>
-        <View className="min-h-7 flex-row items-center gap-1">
-          <FigureText field={field} unit={unit} room={room} testID={`figure-${name}`} />
-          <Icon name="chevron-down" size={14} color={COLORS.action} />
-        </View>
+        <Face title={title} field={field} unit={unit} room={room} testID={`figure-${name}`} />
       </Tappable>
       {isChoosing && (
         <UnitModal

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "../../../state/app/languageStore";
 import { textScale } from "../../../theme/scale";
 import AppText from "../../common/AppText";
@@ -14,7 +13,7 @@ const SIZES = [
 const GROWTH = 1.2;
 
 /** The figure `field` in `unit`, live during a drag, within about `room` points. */
-export default memo(function FigureText({ field, unit, room, testID }) {
+export default function FigureText({ field, unit, room, testID }) {
   const { format } = useTranslation();
   const textOf = (figures) => format.inUnit(figures[field] ?? 0, unit);
   const fitting = (text) =>
@@ -31,4 +30,4 @@ export default memo(function FigureText({ field, unit, room, testID }) {
       <LiveText textOf={textOf} />
     </AppText>
   );
-});
+}

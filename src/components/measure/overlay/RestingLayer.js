@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
+import { useDrawing } from "../../../state/measure/drawingStore";
 import { useMeasureOptionsStore } from "../../../state/measure/measureOptionsStore";
 import { useMeasureViewStore, viewportOf } from "../../../state/measure/measureViewStore";
 import { usePreviewStore } from "../../../state/measure/previewStore";
@@ -11,14 +12,20 @@ import { layOutDrawing } from "../../../utils/measure/touch/handles";
 import { NEEDS_SHIELDS } from "../../map/touchProps";
 import UnrecordedEdges from "../gps/UnrecordedEdges";
 import TouchShields from "../touch/TouchShields";
-import { G, Path, Svg } from "./elements";
+import { Box, G, Path, Svg } from "./elements";
 import CornerNumbers from "./CornerNumbers";
 import EdgeLabels from "./EdgeLabels";
 import FollowMap from "./FollowMap";
 import Handles from "./Handles";
 
 // A browser then slides the sheet along with a pan, and does not paint it anew.
-const OWN_LAYER = Platform.select({ web: { contain: "strict", willChange: "transform" } });
+const SHEET = {
+  position: "absolute",
+  width: "100%",
+  height: "100%",
+  pointerEvents: "none",
+  ...Platform.select({ web: { contain: "strict", willChange: "transform" } }),
+};
 
 /** As a drag starts, the labels that it makes stale go and the others fade. No move changes them again. */
 function RestingLabels({ labels }) {
@@ -43,7 +50,8 @@ function Faults({ drawing, viewport }) {
 }
 
 /** The handles, labels and warnings of the drawing at rest. The map itself draws its lines. */
-export default function RestingLayer({ drawing, tool, color, labelOptions }) {
+export default function RestingLayer({ tool, color, labelOptions }) {
+  const drawing = useDrawing();
   const viewpoint = useMeasureViewStore((state) => state.restingViewpoint);
   const size = useMeasureViewStore((state) => state.size);
   const showLabels = useMeasureOptionsStore((state) => state.showLabels);
@@ -58,7 +66,7 @@ export default function RestingLayer({ drawing, tool, color, labelOptions }) {
   return (
     <>
       <FollowMap>
-        <View pointerEvents="none" testID="resting-layer" style={[StyleSheet.absoluteFill, OWN_LAYER]}>
+        <Box testID="resting-layer" style={SHEET}>
           <Svg width={viewport.width} height={viewport.height}>
             {guides.length > 0 && (
               <Path d={linesPath(guides, viewport)} stroke={color} strokeWidth={2} strokeDasharray="5 5" />
@@ -70,7 +78,7 @@ export default function RestingLayer({ drawing, tool, color, labelOptions }) {
             {showLabels && <RestingLabels labels={labels} />}
             {tool.Overlay && <tool.Overlay viewport={viewport} color={color} />}
           </Svg>
-        </View>
+        </Box>
         {NEEDS_SHIELDS && hasHandles && !tool.holdsMap && <TouchShields handles={handles} />}
       </FollowMap>
       {NEEDS_SHIELDS && tool.holdsMap && (

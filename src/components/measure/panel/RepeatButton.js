@@ -1,11 +1,11 @@
-import { useEffect, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { haptics } from "../../../services/device/haptics";
 import RoundButton from "../../common/RoundButton";
 
 const PACE = { firstMs: 400, slowestMs: 300, fastestMs: 50, quickening: 0.8 };
 
 /** Steps once when pressed, and ever faster while held, as a backspace key does. */
-export default function RepeatButton({ onStep, isDisabled, ...button }) {
+export default memo(function RepeatButton({ onStep, isDisabled, ...button }) {
   const [isHeld, setIsHeld] = useState(false);
   // A button that turns disabled under the finger never reports the lift.
   if (isHeld && isDisabled) setIsHeld(false);
@@ -32,4 +32,4 @@ export default function RepeatButton({ onStep, isDisabled, ...button }) {
       {...button}
     />
   );
-}
+});

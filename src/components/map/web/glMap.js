@@ -2,6 +2,7 @@ import { MAX_ZOOM, MIN_ZOOM, wrapLng } from "../../../utils/geo/viewport";
 import { FLIGHT_MS, TILT_DEGREES } from "../mapStyling";
 import { followTiles } from "./followTiles";
 import { SHAPE_SOURCE, shapeFeatures, withShapes } from "./shapeLayers";
+import { withholdHover } from "./withholdHover";
 import { withholdTaps } from "./withholdTaps";
 
 // MapLibre's world is 512 points wide at zoom 0, and ours 256.
@@ -55,6 +56,7 @@ export function createGlMap(maplibre, container, { viewpoint, scene: firstScene,
   }
 
   applyGestures();
+  withholdHover(map.getCanvas());
   // A tap zooms a map that is not flat, and stops one that glides.
   withholdTaps(map.getCanvas(), () => scene.isFlat && !map.isMoving());
   map.on("style.load", drawShapes);

@@ -23,16 +23,6 @@ export function withholdTaps(canvas, isUnwanted) {
     withheld = null;
   }
 
-  // Nor does anything on the map answer to hovering.
-  const drop = (event) => event.stopPropagation();
-
-  const listeners = {
-    touchstart: start,
-    touchmove: passOn,
-    touchend: end,
-    touchcancel: end,
-    mouseover: drop,
-    mouseout: drop,
-  };
+  const listeners = { touchstart: start, touchmove: passOn, touchend: end, touchcancel: end };
   for (const [type, listener] of Object.entries(listeners)) canvas.addEventListener(type, listener, { passive: true });
 }

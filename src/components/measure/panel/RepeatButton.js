@@ -4,6 +4,9 @@ import RoundButton from "../../common/RoundButton";
 
 const PACE = { firstMs: 400, slowestMs: 300, fastestMs: 50, quickening: 0.8 };
 
+// In a browser, the button would take the focus only to drop it on turning disabled, at the cost of a layout.
+const leaveFocus = (event) => event.preventDefault();
+
 /** Steps once when pressed, and ever faster while held, as a backspace key does. */
 export default memo(function RepeatButton({ onStep, isDisabled, ...button }) {
   const [isHeld, setIsHeld] = useState(false);
@@ -29,6 +32,7 @@ export default memo(function RepeatButton({ onStep, isDisabled, ...button }) {
       onPress={() => onStep()}
       onLongPress={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
+      onMouseDown={leaveFocus}
       {...button}
     />
   );

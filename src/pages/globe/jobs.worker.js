@@ -1,13 +1,7 @@
 // What would hold up the page, and on the web the whole app. Each job gives its result, and the parts to hand over.
 import { buildTree } from "../../utils/globe/clusterTree.js";
 import { paintChart } from "./chart/paint.js";
-
-function blobOf(base64) {
-  const letters = atob(base64);
-  const bytes = new Uint8Array(letters.length);
-  for (let at = 0; at < bytes.length; at++) bytes[at] = letters.charCodeAt(at);
-  return new Blob([bytes], { type: "image/webp" });
-}
+import { decodePicture } from "./decode.js";
 
 const JOBS = {
   cluster(markers) {
@@ -16,15 +10,10 @@ const JOBS = {
   },
   async chart(job) {
     const chart = await paintChart(job);
-    return [chart, [chart.bitmap]];
+    return [chart, [chart.pixels.src.buffer]];
   },
-  async decode({ file, width }) {
-    const bitmap = await createImageBitmap(typeof file === "string" ? blobOf(file) : file, {
-      premultiplyAlpha: "none",
-      colorSpaceConversion: "none",
-      resizeWidth: width,
-      resizeHeight: width / 2,
-    });
+  async decode(job) {
+    const bitmap = await decodePicture(job);
     return [bitmap, [bitmap]];
   },
 };

@@ -23,6 +23,9 @@ function drawDigits(pixelRatio) {
 /** Draws laid-out markers in one call. Only those on screen are sent, so the size of the catalogue costs nothing. */
 export function createMarkers({ gl, pixelRatio }) {
   const layer = createLayer(gl, { vertex, fragment });
+  // Apple's GPUs take `flat` values from a triangle's first corner, and only imitate WebGL's last, slowly and with bugs.
+  const corners = gl.getExtension("WEBGL_provoking_vertex");
+  corners?.provokingVertexWEBGL(corners.FIRST_VERTEX_CONVENTION_WEBGL);
   const digits = createTexture(gl, { src: drawDigits(Math.ceil(pixelRatio)), minMag: gl.LINEAR, auto: false });
   let [palette, capacity] = [undefined, 0];
   let arrays, shape;

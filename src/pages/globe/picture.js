@@ -1,6 +1,7 @@
 import { createTexture } from "twgl.js";
 import readFar from "../../../generated/globe/earth-2048.webp";
 import readNear from "../../../generated/globe/near/earth-4096.webp";
+import { decodePicture } from "./decode.js";
 import { inWorker } from "./inWorker.js";
 import { onDemand } from "./onDemand.js";
 
@@ -11,12 +12,15 @@ const SIZES = [
   { width: 4096, upTo: Infinity, read: readNear },
 ];
 
+// In WebKit, and so on an iPhone, a worker's bitmap may arrive empty, and a file's worker cannot even read a Blob.
+const decode = navigator.vendor.startsWith("Apple") ? decodePicture : (job) => inWorker("decode", job);
+
 /** The Earth by day, with its city lights in the fourth channel. Each size is decoded when a view first needs it. */
 export function createPicture(stage) {
   const { gl } = stage;
 
   async function load({ width, read }) {
-    const src = await inWorker("decode", { file: await read(), width });
+    const src = await decode({ file: await read(), width });
     const texture = createTexture(gl, { src, auto: false, minMag: gl.LINEAR, wrapT: gl.CLAMP_TO_EDGE });
     // The largest holds 33 MB, and a lost context starts the page afresh anyway.
     src.close();

@@ -14,12 +14,11 @@ export function createChart({ gl, requestDraw }) {
   const layer = createLayer(gl, { vertex, fragment });
   let [tilesUrl, shown, wanted, askedKey] = [null, null, null, null];
 
-  function show(sheet, { bitmap, places }) {
+  function show(sheet, { pixels, places }) {
     shown?.shape.dispose();
     gl.deleteTexture(shown?.texture ?? null);
     const position = cornersOf(sheet).flatMap(({ x, y, z }) => [x, y, z]);
-    const texture = createTexture(gl, { src: bitmap, auto: false, minMag: gl.LINEAR, wrap: gl.CLAMP_TO_EDGE });
-    bitmap.close();
+    const texture = createTexture(gl, { ...pixels, auto: false, minMag: gl.LINEAR, wrap: gl.CLAMP_TO_EDGE });
     shown = { places, texture, shape: layer.createShape({ position, indices: quadIndices(1) }) };
     requestDraw();
   }

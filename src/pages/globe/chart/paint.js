@@ -46,7 +46,15 @@ function createPainter({ view, frame, scale }, daylight) {
   }
 
   return {
-    canvas,
+    /** Colours multiplied by their opacity. Browsers differ on whether those of a canvas's bitmap are. */
+    pixels() {
+      const { data, width, height } = context.getImageData(0, 0, canvas.width, canvas.height);
+      for (let at = 0; at < data.length; at += 4) {
+        const opacity = data[at + 3];
+        if (opacity > 0 && opacity < 255) for (let own = at; own < at + 3; own++) data[own] *= opacity / 255;
+      }
+      return { src: data, width, height };
+    },
     shapes({ fill, width }, features) {
       Object.assign(context, { fillStyle: colorOf(fill), strokeStyle: colorOf(fill), lineWidth: width ?? 0.75 });
       for (const { lines } of features) {
@@ -76,7 +84,7 @@ function createPainter({ view, frame, scale }, daylight) {
   };
 }
 
-/** Resolves to a sheet's `bitmap`, and the `places` to name on it. */
+/** Resolves to a sheet's `pixels`, and the `places` to name on it. */
 export async function paintChart({ tilesUrl, sheet, daylight }) {
   const featuresOf = await loadFeatures(tilesUrl, tilesUnder(sheet));
   const painter = createPainter(sheet, daylight);
@@ -93,5 +101,5 @@ export async function paintChart({ tilesUrl, sheet, daylight }) {
 
   const isVillage = ({ kind }) => kind === "village";
   const places = [...towns.filter((town) => !isVillage(town)), ...lakes, ...summits, ...towns.filter(isVillage)];
-  return { bitmap: painter.canvas.transferToImageBitmap(), places };
+  return { pixels: painter.pixels(), places };
 }

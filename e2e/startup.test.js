@@ -6,7 +6,7 @@ import { ROOT } from "../scripts/lib/run.js";
 import { filesIn } from "../scripts/lib/stale.js";
 import { SAMPLE_ORIGIN } from "../test/sampleMeasurements.js";
 import { openedAt, storedViewpoint, waitForGl } from "./support/map.js";
-import { eventually, seeText, setUpSuite } from "./support/suite.js";
+import { control, eventually, openTab, seeText, setUpSuite } from "./support/suite.js";
 import { fingersOn } from "./support/touch.js";
 
 const suite = setUpSuite();
@@ -39,6 +39,21 @@ test("the app opens with its five tabs", async () => {
   const page = await suite.open();
   const names = await page.getByRole("tab").evaluateAll((tabs) => tabs.map((tab) => tab.ariaLabel));
   assert.deepEqual(names, ["Map", "Measure", "Webcams", "GPS", "Saved"]);
+});
+
+test("the keyboard does not reach a covered tab", async () => {
+  const page = await suite.open();
+  const settings = await control(page, "Settings").elementHandle();
+  const takesFocus = () =>
+    settings.evaluate((button) => {
+      button.focus();
+      return document.activeElement === button;
+    });
+  await openTab(page, "Saved");
+  await seeText(page, "No saved items yet");
+  assert.equal(await takesFocus(), false);
+  await openTab(page, "Map");
+  await eventually(async () => assert.equal(await takesFocus(), true));
 });
 
 test("start-up fetches the app and the map, and they hold no globe, panorama, importer or other language", async () => {

@@ -103,6 +103,19 @@ test("the locate button asks for location, flies to the first fix and shows the 
   await placeSheet().findByText("111 m away");
 });
 
+test("the GPS watch goes on from Map to Measure, and stops on a tab with no map", async () => {
+  resetLocation("granted");
+  const watch = jest.spyOn(require("expo-location"), "watchPositionAsync");
+  await launchApp();
+  await waitFor(() => expect(countWatchers()).toBe(1));
+  await openTab("Measure");
+  expect(countWatchers()).toBe(1);
+  expect(watch).toHaveBeenCalledTimes(1);
+  await openTab("Saved");
+  await waitFor(() => expect(countWatchers()).toBe(0));
+  watch.mockRestore();
+});
+
 test("with location refused, the locate button explains and offers the system's settings", async () => {
   resetLocation("denied");
   await launchApp();

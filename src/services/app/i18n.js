@@ -9,9 +9,12 @@ import { deviceLanguageTags } from "../device/device";
 
 const i18n = new I18n({ en: english }, { enableFallback: true });
 
+// Belfast is not in Great Britain, and there are two Congos.
+const isFit = (name) => name !== name.toUpperCase() && !["Great Britain", "Congo"].includes(name);
+
 // A country has one name or several; the shortest that is not an abbreviation reads best in a list.
 const everydayName = (names) =>
-  [names].flat().reduce((best, name) => (name.length < best.length && name !== name.toUpperCase() ? name : best));
+  [names].flat().reduce((best, name) => (name.length < best.length && isFit(name) ? name : best));
 
 function createTranslator(language, countries) {
   // Hermes has no Intl.PluralRules.

@@ -11,6 +11,8 @@ const NAMED_FOR_M = 60_000;
 const CITY_FAME = 2;
 // Of the people in a country's towns, this share makes a city as well known by one of its names abroad.
 const COUNTRY_SHARE = 0.5;
+// Blue Island was once Portland, but nobody means it by that.
+const FORMER_NAME_SHARE = 0.01;
 
 const asKind = (kind) => (place) => ({ ...place, kind });
 const byWeight = (a, b) => b.weight - a.weight;
@@ -47,11 +49,19 @@ function readingsOf(text) {
   );
 }
 
+function withoutFormerNames(places, key) {
+  const least = FORMER_NAME_SHARE * Math.max(...places.map(({ weight }) => weight));
+  return places.filter(
+    ({ kind, name, weight }) => kind !== "town" || weight >= least || plainWords(name).includes(key),
+  );
+}
+
 /** The places of the first reading that has any. */
 function inWhereabouts(text, atlas) {
   const agreement = readWhereabouts(atlas);
   for (const [name, whereabouts] of readingsOf(text)) {
-    const places = calledBy(name.join(" "), atlas);
+    const key = name.join(" ");
+    const places = calledBy(key, atlas);
     const agreements = places.map((place) => agreement(place, whereabouts));
     const best = Math.max(0, ...agreements);
     if (best === 0) continue;
@@ -59,7 +69,8 @@ function inWhereabouts(text, atlas) {
     const likeliest = places.filter((_, at) => agreements[at] === best);
     const least = Math.min(...likeliest.map(({ weight }) => weight));
     const others = places.filter((_, at) => agreements[at] > 0 && agreements[at] < best).sort(byWeight);
-    return [...likeliest, ...others.map((place) => ({ ...place, weight: Math.min(place.weight, least) }))];
+    const demoted = others.map((place) => ({ ...place, weight: Math.min(place.weight, least) }));
+    return withoutFormerNames([...likeliest, ...demoted], key);
   }
   return [];
 }

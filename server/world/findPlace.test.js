@@ -218,3 +218,8 @@ test("an everyday word is not the start of a landmark", () => {
   assert.equal(landmarksBegunBy("Eiffel")[0].name, "Eiffel Tower");
   for (const text of ["Plaza", "Canal", "Ocean"]) assert.deepEqual(landmarksBegunBy(text), [], text);
 });
+
+test("a small town is not found by a former name that a city has", () => {
+  const names = findPlaces("Portland", atlas).map(({ name }) => name);
+  assert.ok(names.filter((name) => name === "Portland").length > 3 && !names.includes("Blue Island"));
+});

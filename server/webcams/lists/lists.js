@@ -37,7 +37,8 @@ export function listPage(catalogue, atlas, query, now) {
   const named = query.ids?.split(",").flatMap((id) => byId.get(id)?.index ?? []);
   const page = [];
   let { offset } = query;
-  for (const { matches: all, origin } of selectCameras(catalogue, atlas, query, now, named && [...new Set(named)])) {
+  const groups = selectCameras(catalogue, atlas, query, now, named && [...new Set(named)]);
+  for (const [turn, { matches: all, origin }] of groups.entries()) {
     const matches = query.spots ? oneAtEachSpot(columns, all, query.spots, now) : all;
     const limit = query.limit - page.length;
     if (limit === 0) break;
@@ -46,7 +47,8 @@ export function listPage(catalogue, atlas, query, now) {
       named && rankOf === rankEqually
         ? matches.slice(offset, offset + limit)
         : pageInOrder(matches, { offset, limit }, rankOf, columns, now);
-    for (const at of part) page.push({ camera: cameras[at], origin });
+    // A distance from a namesake would be read as one from the place that heads the list.
+    for (const at of part) page.push({ camera: cameras[at], origin: turn === 0 ? origin : null });
     offset = Math.max(0, offset - matches.length);
   }
   return page;

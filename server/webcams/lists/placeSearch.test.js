@@ -43,6 +43,10 @@ test("a place gives the cameras around it, then its namesakes' and those named s
     (await search("Innsbruck")).map(({ distanceM }) => Math.round(distanceM / 1000)),
     [1, 5],
   );
+  assert.deepEqual(
+    (await search("Paris")).map(({ distanceM }) => distanceM !== undefined),
+    [true, false, false],
+  );
   const { place } = await get("/place?text=Londres");
   assert.deepEqual([place.kind, place.name, place.countryCode], ["town", "London", "GB"]);
   assert.deepEqual(await get("/place?text=nordk"), { place: null });

@@ -5,7 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import LastTapShield from "./src/components/common/LastTapShield";
-import NoticeToast from "./src/components/common/NoticeToast";
+import NoticeToast from "./src/components/common/messages/NoticeToast";
 import RootNavigator from "./src/navigation/RootNavigator";
 import { queryClient } from "./src/state/app/queryClient";
 import { useStartup } from "./src/state/app/useStartup";

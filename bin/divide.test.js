@@ -6,7 +6,7 @@ import { dice, expectArea, randomField, realFields, referenceArea, totalArea } f
 import { bearingBetween, pointAt } from "../src/utils/geo/geodesic.js";
 import { planeAround } from "../src/utils/geo/plane.js";
 import { ringsOf } from "../src/utils/geo/rings.js";
-import { findShapeProblems } from "../src/utils/geo/shapeProblems.js";
+import { findShapeProblems } from "../src/utils/geo/faults/shapeProblems.js";
 import {
   bearingOfLongestEdge,
   inset,

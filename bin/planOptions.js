@@ -1,7 +1,7 @@
 // What the plan's writer needs on the command line: English words, in hectares and metres.
 import { readFont } from "../server/fonts/fontFile.js";
 import { twiceCoveredM2 } from "../src/utils/divide/geometry.js";
-import { coordinateText } from "../src/utils/geo/coordinateText.js";
+import { coordinateText } from "../src/utils/geo/position/coordinateText.js";
 import { createFormatter } from "../src/utils/units/formatter.js";
 import { PROBLEMS } from "./measureText.js";
 

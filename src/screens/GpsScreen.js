@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import Card from "../components/common/Card";
-import HintStrip from "../components/common/HintStrip";
-import LocationNeeded from "../components/common/LocationNeeded";
+import HintStrip from "../components/common/messages/HintStrip";
+import LocationNeeded from "../components/common/messages/LocationNeeded";
 import Page from "../components/common/Page";
 import Compass from "../components/gps/Compass";
 import PositionCard from "../components/gps/PositionCard";

@@ -1,5 +1,5 @@
 import Page from "../components/common/Page";
-import QueryStatus from "../components/common/QueryStatus";
+import QueryStatus from "../components/common/messages/QueryStatus";
 import LandmarkList from "../components/panoramas/LandmarkList";
 import { useTranslation } from "../state/app/languageStore";
 import { useLandmarks } from "../state/panoramas/useLandmarks";

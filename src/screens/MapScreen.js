@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import NoticeSpot from "../components/common/NoticeSpot";
+import NoticeSpot from "../components/common/messages/NoticeSpot";
 import { useSteadyCallback } from "../components/common/useSteadyCallback";
 import LocateButton from "../components/map/LocateButton";
 import MapHeader from "../components/home/MapHeader";

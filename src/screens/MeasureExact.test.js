@@ -10,7 +10,7 @@ import { currentDrawing, useDrawingStore } from "../state/measure/drawingStore";
 import { currentViewport } from "../state/measure/measureViewStore";
 import { useMeasurementsStore } from "../state/saved/measurementsStore";
 import { scaled } from "../theme/scale";
-import { coordinateText } from "../utils/geo/coordinateText";
+import { coordinateText } from "../utils/geo/position/coordinateText";
 import { bearingBetween, metersBetween } from "../utils/geo/geodesic";
 import { pivotOf } from "../utils/measure/exact/carry";
 

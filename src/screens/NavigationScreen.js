@@ -1,8 +1,8 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
-import HintStrip from "../components/common/HintStrip";
-import LocationNeeded from "../components/common/LocationNeeded";
+import HintStrip from "../components/common/messages/HintStrip";
+import LocationNeeded from "../components/common/messages/LocationNeeded";
 import EndTripModal from "../components/directions/EndTripModal";
 import ManeuverBanner from "../components/directions/ManeuverBanner";
 import OverMap from "../components/directions/OverMap";

@@ -2,7 +2,7 @@ import { Component } from "react";
 import { View } from "react-native";
 import { translate } from "../../state/app/languageStore";
 import Button from "./Button";
-import StatusMessage from "./StatusMessage";
+import StatusMessage from "./messages/StatusMessage";
 
 /** Keeps a screen's crash to that screen. `onLeave` is for screens that cover the tab bar. */
 export default class CrashBoundary extends Component {

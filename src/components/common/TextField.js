@@ -5,7 +5,7 @@ import { classes } from "../../theme/classes";
 import { growingText } from "../../theme/scale";
 import { COLORS } from "../../theme/tokens";
 import AppText from "./AppText";
-import { useAutoFocus } from "./dialogFocus";
+import { useAutoFocus } from "./dialogs/dialogFocus";
 import Icon from "./Icon";
 import RoundButton from "./RoundButton";
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "../../state/app/languageStore";
-import HintStrip from "./HintStrip";
+import HintStrip from "./messages/HintStrip";
 
 /**
  * For a deletion inside a dialog, which covers the app's toast. `remove(item)` resolves to its undo. Gives

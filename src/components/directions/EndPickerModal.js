@@ -1,7 +1,7 @@
 import { View, useWindowDimensions } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
-import CardModal from "../common/CardModal";
-import ListRow from "../common/ListRow";
+import CardModal from "../common/dialogs/CardModal";
+import ListRow from "../common/lists/ListRow";
 import PlaceSearch from "../places/PlaceSearch";
 
 /** Picks a trip's `end`, "origin" or "destination". An origin of null is the user's own position. */

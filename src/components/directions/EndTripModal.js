@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "../../state/app/languageStore";
-import ConfirmModal from "../common/ConfirmModal";
+import ConfirmModal from "../common/dialogs/ConfirmModal";
 
 /** Asks before any way back ends a trip that `isUnderWay`. The End button, which pops to the tabs, needs no question. */
 export default function EndTripModal({ isUnderWay }) {

@@ -6,7 +6,7 @@ import { arrivalText } from "../../state/directions/arrivalText";
 import { useLocationStore } from "../../state/gps/locationStore";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
-import HintStrip from "../common/HintStrip";
+import HintStrip from "../common/messages/HintStrip";
 import Icon from "../common/Icon";
 
 // An icon, and the degrees to turn it by.

@@ -1,6 +1,6 @@
 import { useTranslation } from "../../state/app/languageStore";
 import { useCoverage } from "../../state/places/useCoverage";
-import StatusMessage from "../common/StatusMessage";
+import StatusMessage from "../common/messages/StatusMessage";
 
 /** Says why there is no route: an end lies outside the map data, or the two are not connected. */
 export default function NoRoute({ origin, destination }) {

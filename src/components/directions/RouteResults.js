@@ -3,10 +3,10 @@ import { useTranslation } from "../../state/app/languageStore";
 import { shortfallText } from "../../state/directions/arrivalText";
 import { useLocationStore } from "../../state/gps/locationStore";
 import Button from "../common/Button";
-import HintStrip from "../common/HintStrip";
-import LocationNeeded from "../common/LocationNeeded";
-import QueryStatus from "../common/QueryStatus";
-import StatusMessage from "../common/StatusMessage";
+import HintStrip from "../common/messages/HintStrip";
+import LocationNeeded from "../common/messages/LocationNeeded";
+import QueryStatus from "../common/messages/QueryStatus";
+import StatusMessage from "../common/messages/StatusMessage";
 import NoRoute from "./NoRoute";
 import RouteChoices from "./RouteChoices";
 

@@ -6,7 +6,7 @@ import { COLORS } from "../../theme/tokens";
 import { wrapLng } from "../../utils/geo/viewport";
 import { compassPointOf } from "../../utils/gps/heading";
 import AppText from "../common/AppText";
-import HintStrip from "../common/HintStrip";
+import HintStrip from "../common/messages/HintStrip";
 import Icon from "../common/Icon";
 import { SpringView, useSpring } from "../common/spring";
 import CompassRose from "./CompassRose";

@@ -5,7 +5,7 @@ import { useTranslation } from "../../state/app/languageStore";
 import { useNetworkStore } from "../../state/app/networkStore";
 import { updateSettings, useSettingsStore } from "../../state/app/settingsStore";
 import { useAddress } from "../../state/places/useAddress";
-import { coordinateText } from "../../utils/geo/coordinateText";
+import { coordinateText } from "../../utils/geo/position/coordinateText";
 import { metersBetween } from "../../utils/geo/geodesic";
 import AppText from "../common/AppText";
 import Button from "../common/Button";

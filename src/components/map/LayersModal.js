@@ -4,9 +4,9 @@ import { haptics } from "../../services/device/haptics";
 import { useIsPremium } from "../../state/billing/entitlementStore";
 import { useTranslation } from "../../state/app/languageStore";
 import { updateSettings } from "../../state/app/settingsStore";
-import CardModal from "../common/CardModal";
-import HintStrip from "../common/HintStrip";
-import SwitchRow from "../common/SwitchRow";
+import CardModal from "../common/dialogs/CardModal";
+import HintStrip from "../common/messages/HintStrip";
+import SwitchRow from "../common/lists/SwitchRow";
 import MapTypeTile from "./MapTypeTile";
 import { useLayers } from "./useLayers";
 

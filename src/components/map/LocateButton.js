@@ -4,8 +4,8 @@ import { requestLocation, useLocationStore, useLocationUpdates } from "../../sta
 import { postNotice } from "../../state/app/noticeStore";
 import { COLORS } from "../../theme/tokens";
 import Button from "../common/Button";
-import CardModal from "../common/CardModal";
-import LocationNeeded from "../common/LocationNeeded";
+import CardModal from "../common/dialogs/CardModal";
+import LocationNeeded from "../common/messages/LocationNeeded";
 import RoundButton from "../common/RoundButton";
 
 const GIVE_UP_MS = 15_000;

@@ -4,7 +4,7 @@ import MapView, { Circle, PROVIDER_GOOGLE } from "react-native-maps";
 import { buildSettings } from "../../services/device/device";
 import { useTranslation } from "../../state/app/languageStore";
 import { MAX_ZOOM } from "../../utils/geo/viewport";
-import StatusMessage from "../common/StatusMessage";
+import StatusMessage from "../common/messages/StatusMessage";
 import LocationDot from "./LocationDot";
 import MapName from "./MapName";
 import MapPin from "./MapPin";

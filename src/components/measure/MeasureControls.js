@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import NoticeSpot from "../common/NoticeSpot";
+import NoticeSpot from "../common/messages/NoticeSpot";
 import { onFirstUse } from "../common/onFirstUse";
 import ControlPanel from "./panel/ControlPanel";
 import MapKey from "./MapKey";

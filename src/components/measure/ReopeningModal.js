@@ -1,6 +1,6 @@
 import { useTranslation } from "../../state/app/languageStore";
 import { drawingOf } from "../../utils/measure/drawing";
-import ConfirmModal from "../common/ConfirmModal";
+import ConfirmModal from "../common/dialogs/ConfirmModal";
 import SimplifyModal from "./tools/SimplifyModal";
 
 /** Asks before a saved `measurement` opens: it `isCrowded` with corners, or it `isReplacing` an unsaved drawing. */

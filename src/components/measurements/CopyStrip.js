@@ -1,5 +1,5 @@
 import { useTranslation } from "../../state/app/languageStore";
-import HintStrip from "../common/HintStrip";
+import HintStrip from "../common/messages/HintStrip";
 
 /** A dialog covers the app's toast, so the `outcome` of a `useCopy` shows in its footer. */
 export default function CopyStrip({ outcome }) {

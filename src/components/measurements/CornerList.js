@@ -1,6 +1,6 @@
 import { useTranslation } from "../../state/app/languageStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
-import { coordinateText } from "../../utils/geo/coordinateText";
+import { coordinateText } from "../../utils/geo/position/coordinateText";
 import { countCorners, listCorners } from "../../utils/measurements/corners";
 import AppText from "../common/AppText";
 import Tappable from "../common/Tappable";

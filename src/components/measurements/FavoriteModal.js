@@ -4,7 +4,7 @@ import { useSettingsStore } from "../../state/app/settingsStore";
 import { addFavorites, editFavorites, findFavorite, useFavoritesStore } from "../../state/saved/favoritesStore";
 import { storedGroup, useGroup } from "../../state/saved/groupsStore";
 import { COLORS } from "../../theme/tokens";
-import { coordinateText } from "../../utils/geo/coordinateText";
+import { coordinateText } from "../../utils/geo/position/coordinateText";
 import { fitName } from "../../utils/measurements/names";
 import AppText from "../common/AppText";
 import TextField from "../common/TextField";

@@ -5,8 +5,8 @@ import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
-import CardModal from "../common/CardModal";
-import HintStrip from "../common/HintStrip";
+import CardModal from "../common/dialogs/CardModal";
+import HintStrip from "../common/messages/HintStrip";
 
 /** The dialog around a `useNamedForm`. It asks before it drops typed text, and waits, hidden, while the Paywall is up. */
 export default function FormModal({ form, actionTitle, onDismiss, ...dialog }) {

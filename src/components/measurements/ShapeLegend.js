@@ -6,7 +6,7 @@ import { shapeColor } from "../../theme/shapeColor";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
-import LongList from "../common/LongList";
+import LongList from "../common/lists/LongList";
 import Tappable from "../common/Tappable";
 import { useSizeSummary } from "./useSizeSummary";
 

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
 import Chip from "../common/Chip";
-import ChoiceModal from "../common/ChoiceModal";
-import LongList from "../common/LongList";
-import StatusMessage from "../common/StatusMessage";
+import ChoiceModal from "../common/dialogs/ChoiceModal";
+import LongList from "../common/lists/LongList";
+import StatusMessage from "../common/messages/StatusMessage";
 import LandmarkRow from "./LandmarkRow";
 
 const ALL = "all";

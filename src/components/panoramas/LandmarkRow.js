@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
 import { COLORS, MOTION } from "../../theme/tokens";
 import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
+import ListRow from "../common/lists/ListRow";
 import useOpenPanorama from "./useOpenPanorama";
 
 // A 360° picture is stretched above and below, so only the band along its horizon shows.

@@ -4,8 +4,8 @@ import { useLocationStore } from "../../state/gps/locationStore";
 import { useCoverage } from "../../state/places/useCoverage";
 import { useNearby } from "../../state/places/useNearby";
 import { metersBetween } from "../../utils/geo/geodesic";
-import QueryStatus from "../common/QueryStatus";
-import StatusMessage from "../common/StatusMessage";
+import QueryStatus from "../common/messages/QueryStatus";
+import StatusMessage from "../common/messages/StatusMessage";
 import PlaceList from "./PlaceList";
 import SearchStatus from "./SearchStatus";
 

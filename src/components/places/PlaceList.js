@@ -1,4 +1,4 @@
-import LongList from "../common/LongList";
+import LongList from "../common/lists/LongList";
 import { useSteadyCallback } from "../common/useSteadyCallback";
 import PlaceRow from "./PlaceRow";
 

@@ -5,7 +5,7 @@ import { useSettingsStore } from "../../state/app/settingsStore";
 import { COLORS } from "../../theme/tokens";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
+import ListRow from "../common/lists/ListRow";
 import { iconOfKind } from "./placeKinds";
 
 export default memo(function PlaceRow({ place, kind = place.kind, onPick }) {

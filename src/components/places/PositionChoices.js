@@ -1,7 +1,7 @@
 import { useTranslation } from "../../state/app/languageStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
-import { coordinateText } from "../../utils/geo/coordinateText";
-import ListRow from "../common/ListRow";
+import { coordinateText } from "../../utils/geo/position/coordinateText";
+import ListRow from "../common/lists/ListRow";
 
 /** A row for each of `points`. `onChoose` gets the point with its coordinates as its `name`. */
 export default function PositionChoices({ points, className, onChoose }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from "../../state/app/languageStore";
 import { useSingleAction } from "../../state/app/useSingleAction";
 import { deleteWithUndo } from "../../state/saved/deletion";
-import ConfirmModal from "../common/ConfirmModal";
+import ConfirmModal from "../common/dialogs/ConfirmModal";
 
 /** Asks before deleting `items`. `remove(ids)` resolves to its undo once storage has let them go. */
 export default function DeleteModal({ items, remove, onDeleted, onDismiss }) {

@@ -5,9 +5,9 @@ import { useTranslation } from "../../state/app/languageStore";
 import { useSettingsStore } from "../../state/app/settingsStore";
 import { useGroup } from "../../state/saved/groupsStore";
 import { COLORS } from "../../theme/tokens";
-import { coordinateText } from "../../utils/geo/coordinateText";
+import { coordinateText } from "../../utils/geo/position/coordinateText";
 import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
+import ListRow from "../common/lists/ListRow";
 import RoundButton from "../common/RoundButton";
 
 const HEART = (

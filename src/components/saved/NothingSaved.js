@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
-import StatusMessage from "../common/StatusMessage";
+import StatusMessage from "../common/messages/StatusMessage";
 
 export default function NothingSaved(status) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { useTranslation } from "../../state/app/languageStore";
 import { scaled } from "../../theme/scale";
-import LongList from "../common/LongList";
-import StatusMessage from "../common/StatusMessage";
+import LongList from "../common/lists/LongList";
+import StatusMessage from "../common/messages/StatusMessage";
 
 // A row that has not been laid out yet cannot be scrolled to, which FlatList treats as an error unless told otherwise.
 const stayInPlace = () => {};

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "../../state/app/languageStore";
 import { COLORS } from "../../theme/tokens";
 import { ORDERS } from "../../utils/measurements/listing";
-import ChoiceModal from "../common/ChoiceModal";
+import ChoiceModal from "../common/dialogs/ChoiceModal";
 import RoundButton from "../common/RoundButton";
 
 export default function SortButton({ order, onChange }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from "../../state/app/languageStore";
 import { useMeasurementsStore } from "../../state/saved/measurementsStore";
-import HintStrip from "../common/HintStrip";
+import HintStrip from "../common/messages/HintStrip";
 
 /** Says so when the list is shorter than what the device holds. */
 export default function UnreadableNotice() {

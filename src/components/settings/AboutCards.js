@@ -2,7 +2,7 @@ import { version } from "../../../package.json";
 import { useTranslation } from "../../state/app/languageStore";
 import Card from "../common/Card";
 import LegalLinks from "../common/LegalLinks";
-import ListRow from "../common/ListRow";
+import ListRow from "../common/lists/ListRow";
 
 // Each source is named as its licence asks, and so is not translated.
 const CREDITS = {

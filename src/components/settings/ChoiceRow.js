@@ -1,6 +1,6 @@
 import { useTranslation } from "../../state/app/languageStore";
 import { updateSettings, useSettingsStore } from "../../state/app/settingsStore";
-import PickerRow from "../common/PickerRow";
+import PickerRow from "../common/lists/PickerRow";
 
 /** Shows the value of `setting`, and opens its `options` ({ value, title, detail? }). */
 export default function ChoiceRow({ setting, icon, options }) {

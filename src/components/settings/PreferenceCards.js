@@ -1,10 +1,10 @@
 import { useTranslation } from "../../state/app/languageStore";
 import { updateSettings, useSettingsStore } from "../../state/app/settingsStore";
-import { coordinateText } from "../../utils/geo/coordinateText";
+import { coordinateText } from "../../utils/geo/position/coordinateText";
 import { LANGUAGES } from "../../utils/languages";
 import { SPEED_UNITS } from "../../utils/units/units";
 import Card from "../common/Card";
-import SwitchRow from "../common/SwitchRow";
+import SwitchRow from "../common/lists/SwitchRow";
 import UnitRow from "../measurements/units/UnitRow";
 import { useUnitDefinition } from "../measurements/units/useUnitDefinition";
 import ChoiceRow from "./ChoiceRow";

@@ -6,9 +6,9 @@ import { COLORS } from "../../theme/tokens";
 import { usePurchase } from "../billing/usePurchase";
 import Button from "../common/Button";
 import Card from "../common/Card";
-import HintStrip from "../common/HintStrip";
+import HintStrip from "../common/messages/HintStrip";
 import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
+import ListRow from "../common/lists/ListRow";
 
 function describeTerm({ verified, isPremium, t, language }) {
   const end = verified.expiresAt && new Date(verified.expiresAt);

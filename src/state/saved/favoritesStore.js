@@ -1,6 +1,6 @@
 // Each change rejects if the write fails.
 import { newCreationTime, newId } from "../../services/app/ids";
-import { coordinateText } from "../../utils/geo/coordinateText";
+import { coordinateText } from "../../utils/geo/position/coordinateText";
 import { FAVORITE_FIELDS, FAVORITE_FORMAT, isSamePlace, newPlaces } from "../../utils/saved/favorite";
 import { pickFields, withChanges } from "../../utils/saved/format";
 import { createRecordStore } from "./recordStore";

@@ -1,4 +1,4 @@
-import { coordinateText } from "../geo/coordinateText.js";
+import { coordinateText } from "../geo/position/coordinateText.js";
 import { listSizes, listTotals } from "../measurements/sizes.js";
 
 /**

@@ -1,8 +1,8 @@
 // A drawing's area, length and problems: in full when it changes, and from two edges while a corner moves.
-import { enclosedGround } from "../geo/enclosedGround.js";
+import { enclosedGround } from "../geo/faults/enclosedGround.js";
 import { enclosedArea, measureOutline, signedArea, triangleOn } from "../geo/geodesic.js";
 import { kindOf, measureShape, ringsOf } from "../geo/shape.js";
-import { findShapeProblems, watchShapeProblems } from "../geo/shapeProblems.js";
+import { findShapeProblems, watchShapeProblems } from "../geo/faults/shapeProblems.js";
 import { isComplete, isPolygon, moveHandle, pointOf, shapeOf } from "./drawing.js";
 
 const NO_PROBLEMS = { problems: [], edges: [] };

@@ -1,5 +1,5 @@
 // Numbers and positions, as spreadsheets and people write them in cells.
-import { parseCoordinates } from "../geo/parseCoordinates.js";
+import { parseCoordinates } from "../geo/position/parseCoordinates.js";
 import { isOnEarth } from "../geo/point.js";
 
 // Spreadsheets may write -1.5 as (1.5) or as 1.5-.

@@ -6,8 +6,8 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { refusalText, shareFailureText } from "../../../state/files/refusalText";
 import { useSingleAction } from "../../../state/app/useSingleAction";
 import { COLORS } from "../../../theme/tokens";
-import HintStrip from "../../common/HintStrip";
-import ListRow from "../../common/ListRow";
+import HintStrip from "../../common/messages/HintStrip";
+import ListRow from "../../common/lists/ListRow";
 import RestoreModal from "./RestoreModal";
 
 /** Back up and Restore, as rows for a Card. */

@@ -3,7 +3,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { COLORS } from "../../../theme/tokens";
 import AppText from "../../common/AppText";
 import Icon from "../../common/Icon";
-import ListRow from "../../common/ListRow";
+import ListRow from "../../common/lists/ListRow";
 
 /** Asks which version to keep of the `count` records that differ from the backup's. */
 export default function ConflictChoice({ count, value, onChange }) {

@@ -9,10 +9,10 @@ import { postNotice } from "../../../state/app/noticeStore";
 import { useSingleAction } from "../../../state/app/useSingleAction";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
-import CardModal from "../../common/CardModal";
-import HintStrip from "../../common/HintStrip";
-import ListRow from "../../common/ListRow";
-import SwitchRow from "../../common/SwitchRow";
+import CardModal from "../../common/dialogs/CardModal";
+import HintStrip from "../../common/messages/HintStrip";
+import ListRow from "../../common/lists/ListRow";
+import SwitchRow from "../../common/lists/SwitchRow";
 import ConflictChoice from "./ConflictChoice";
 
 /** Shows what an opened backup holds, and merges it in. It waits, hidden, while the Paywall is up. */

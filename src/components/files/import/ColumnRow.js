@@ -1,6 +1,6 @@
 import { useTranslation } from "../../../state/app/languageStore";
 import { fitName } from "../../../utils/measurements/names";
-import PickerRow from "../../common/PickerRow";
+import PickerRow from "../../common/lists/PickerRow";
 
 /** Picks one of a file's `columns` ({ key, example }), or none, which is null. */
 export default function ColumnRow({ title, columns, value, onChange }) {

@@ -2,8 +2,8 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { COLORS } from "../../../theme/tokens";
 import Card from "../../common/Card";
 import Icon from "../../common/Icon";
-import ListRow from "../../common/ListRow";
-import SwitchRow from "../../common/SwitchRow";
+import ListRow from "../../common/lists/ListRow";
+import SwitchRow from "../../common/lists/SwitchRow";
 import ColumnRow from "./ColumnRow";
 
 /** How a file is read. A choice shows only where the file gives something to choose. */

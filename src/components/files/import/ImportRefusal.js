@@ -1,6 +1,6 @@
 import { useTranslation } from "../../../state/app/languageStore";
 import { refusalText } from "../../../state/files/refusalText";
-import StatusMessage from "../../common/StatusMessage";
+import StatusMessage from "../../common/messages/StatusMessage";
 import ImportButton from "./ImportButton";
 
 export default function ImportRefusal({ fileName, error }) {

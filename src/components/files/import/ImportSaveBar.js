@@ -10,7 +10,7 @@ import { postNotice } from "../../../state/app/noticeStore";
 import { useSingleAction } from "../../../state/app/useSingleAction";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
-import HintStrip from "../../common/HintStrip";
+import HintStrip from "../../common/messages/HintStrip";
 import { nameWithPart } from "./nameWithPart";
 
 export default function ImportSaveBar({ chosen, points, isReading }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from "../../../state/app/languageStore";
 import Card from "../../common/Card";
-import SwitchRow from "../../common/SwitchRow";
+import SwitchRow from "../../common/lists/SwitchRow";
 import ColumnRow from "./ColumnRow";
 
 /** The choices of `useImportSorting`, where the file gives something to choose. */

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { COLORS } from "../../../theme/tokens";
 import Icon from "../../common/Icon";
-import ListRow from "../../common/ListRow";
+import ListRow from "../../common/lists/ListRow";
 
 /** A Shapefile comes in WGS84, and also in the `grid` that the shapes came in. */
 const filesFor = (grid, t) => [

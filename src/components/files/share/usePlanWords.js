@@ -2,7 +2,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { useSettingsStore } from "../../../state/app/settingsStore";
 import { useRatesStore } from "../../../state/quantities/ratesStore";
 import { useGroupsStore } from "../../../state/saved/groupsStore";
-import { coordinateText } from "../../../utils/geo/coordinateText";
+import { coordinateText } from "../../../utils/geo/position/coordinateText";
 import { listQuantities, totalCostText } from "../../../utils/quantities/quantities";
 import { unitTitle } from "../../../utils/units/unitTitle";
 import { AREA_UNITS, partsOf, sizeOf } from "../../../utils/units/units";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import Button from "../../common/Button";
-import HintStrip from "../../common/HintStrip";
+import HintStrip from "../../common/messages/HintStrip";
 import LocateButton from "../../map/LocateButton";
 import { viewpointAt } from "../canvas/framing";
 import { useLandSearch } from "./useLandSearch";

@@ -4,7 +4,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { stopTool } from "../../../state/measure/toolStore";
 import { roomIn } from "../../../utils/measure/drawing";
 import Button from "../../common/Button";
-import HintStrip from "../../common/HintStrip";
+import HintStrip from "../../common/messages/HintStrip";
 import { addKnownPoint } from "../tools/addKnownPoint";
 import { useGpsSignal } from "./useGpsSignal";
 

@@ -4,7 +4,7 @@ import { useSettingsStore } from "../../../state/app/settingsStore";
 import { useDrawing } from "../../../state/measure/drawingStore";
 import { metersBetween } from "../../../utils/geo/geodesic";
 import { unrecordedEdges } from "../../../utils/measure/walk/unrecorded";
-import HintStrip from "../../common/HintStrip";
+import HintStrip from "../../common/messages/HintStrip";
 
 export default function UnrecordedStrip() {
   const { t, format } = useTranslation();

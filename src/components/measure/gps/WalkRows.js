@@ -8,7 +8,7 @@ import { useIsInForeground } from "../../../state/app/useIsInForeground";
 import { stopTool } from "../../../state/measure/toolStore";
 import { breakWalk, pauseWalk, recordFix, resumeWalk, useWalkStore } from "../../../state/measure/walkStore";
 import Button from "../../common/Button";
-import HintStrip from "../../common/HintStrip";
+import HintStrip from "../../common/messages/HintStrip";
 import { viewpointFor, keepInSight } from "../canvas/framing";
 import { useGpsSignal } from "./useGpsSignal";
 

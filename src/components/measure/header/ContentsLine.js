@@ -2,7 +2,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { useSettingsStore } from "../../../state/app/settingsStore";
 import { useDrawing } from "../../../state/measure/drawingStore";
 import { scaled, textScale } from "../../../theme/scale";
-import { coordinateText } from "../../../utils/geo/coordinateText";
+import { coordinateText } from "../../../utils/geo/position/coordinateText";
 import { kindOf } from "../../../utils/geo/shape";
 import { shapeOf } from "../../../utils/measure/drawing";
 import AppText from "../../common/AppText";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
-import HintStrip from "../../common/HintStrip";
+import HintStrip from "../../common/messages/HintStrip";
 import { useFigure } from "./useFigure";
 
 export default function ProblemStrip() {

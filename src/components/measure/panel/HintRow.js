@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { stopTool } from "../../../state/measure/toolStore";
 import Button from "../../common/Button";
-import HintStrip from "../../common/HintStrip";
+import HintStrip from "../../common/messages/HintStrip";
 
 /** A tool's hint with its way out, in the kind picker's place. */
 export default function HintRow({ tool: { icon, hintKey, leave } }) {

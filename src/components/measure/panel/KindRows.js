@@ -5,7 +5,7 @@ import { setMeasureOptions } from "../../../state/measure/measureOptionsStore";
 import { shapeColor } from "../../../theme/shapeColor";
 import { KIND_NAMES, kindOf } from "../../../utils/geo/shape";
 import { nextStep } from "../../../utils/measure/drawing";
-import HintStrip from "../../common/HintStrip";
+import HintStrip from "../../common/messages/HintStrip";
 import { onFirstUse } from "../../common/onFirstUse";
 import RoundButton from "../../common/RoundButton";
 import SegmentedControl from "../../common/SegmentedControl";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "../../../state/app/languageStore";
 import Button from "../../common/Button";
-import CardModal from "../../common/CardModal";
+import CardModal from "../../common/dialogs/CardModal";
 import TextField from "../../common/TextField";
 import SizeField from "../../measurements/units/SizeField";
 

@@ -8,9 +8,9 @@ import { simplifiedCopy } from "../../../utils/measure/thinning";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
 import Card from "../../common/Card";
-import CardModal from "../../common/CardModal";
-import HintStrip from "../../common/HintStrip";
-import ListRow from "../../common/ListRow";
+import CardModal from "../../common/dialogs/CardModal";
+import HintStrip from "../../common/messages/HintStrip";
+import ListRow from "../../common/lists/ListRow";
 
 /** Offers a copy of `measurement` within the limit on corners, and shows first what that does to its area. */
 export default function SimplifyModal({ measurement, warning, onChoose, onDismiss }) {

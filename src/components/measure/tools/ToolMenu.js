@@ -8,7 +8,7 @@ import AppText from "../../common/AppText";
 import Icon from "../../common/Icon";
 import Tappable from "../../common/Tappable";
 import GlassPanel from "../../common/GlassPanel";
-import SwitchRow from "../../common/SwitchRow";
+import SwitchRow from "../../common/lists/SwitchRow";
 import { useIsLandUnfound } from "../find/useLandSearch";
 import { useActiveTool } from "./useActiveTool";
 import { titleKeyOf, useUsableTools } from "./useUsableTools";

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useLocationStore } from "../../../state/gps/locationStore";
 import { useTappedEdgeStore } from "../../../state/measure/tappedEdgeStore";
-import CardModal from "../../common/CardModal";
-import LocationNeeded from "../../common/LocationNeeded";
+import CardModal from "../../common/dialogs/CardModal";
+import LocationNeeded from "../../common/messages/LocationNeeded";
 import { onFirstUse } from "../../common/onFirstUse";
 
 const EdgeLengthModal = onFirstUse(() => require("./edge/EdgeLengthModal").default);

@@ -3,7 +3,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { useSortedGroups } from "../../../state/saved/groupsStore";
 import { COLORS } from "../../../theme/tokens";
 import Icon from "../../common/Icon";
-import ListRow from "../../common/ListRow";
+import ListRow from "../../common/lists/ListRow";
 import TextField from "../../common/TextField";
 
 /** `value` is a group, undefined for none, or `{ name }` for one that `storedGroup` has yet to make. */

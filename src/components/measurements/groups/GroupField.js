@@ -4,7 +4,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { COLORS } from "../../../theme/tokens";
 import AppText from "../../common/AppText";
 import Icon from "../../common/Icon";
-import ListRow from "../../common/ListRow";
+import ListRow from "../../common/lists/ListRow";
 import GroupChoice from "./GroupChoice";
 
 /** A GroupChoice that takes one line of a form until it is opened. */

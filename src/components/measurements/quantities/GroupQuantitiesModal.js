@@ -3,7 +3,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { editGroup } from "../../../state/saved/groupsStore";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
-import CardModal from "../../common/CardModal";
+import CardModal from "../../common/dialogs/CardModal";
 import CopyStrip from "../CopyStrip";
 import Totals from "../Totals";
 import { useCopy } from "../useCopy";

@@ -1,7 +1,7 @@
 import { useTranslation } from "../../../state/app/languageStore";
 import { updateSettings, useSettingsStore } from "../../../state/app/settingsStore";
 import { useViewpointStore } from "../../../state/map/viewpointStore";
-import PickerRow from "../../common/PickerRow";
+import PickerRow from "../../common/lists/PickerRow";
 import UnitModal from "./UnitModal";
 import { useUnitDefinition } from "./useUnitDefinition";
 

@@ -6,7 +6,7 @@ import { removeGroup } from "../../../state/saved/groupsStore";
 import { COLORS } from "../../../theme/tokens";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
-import CardModal from "../../common/CardModal";
+import CardModal from "../../common/dialogs/CardModal";
 
 /** Asks what becomes of the `count` items in the group. */
 export default function DeleteGroupModal({ group, count, onDismiss }) {

@@ -7,7 +7,7 @@ import { COLORS } from "../../../theme/tokens";
 import { flagOf } from "../../../utils/text/countries";
 import AppText from "../../common/AppText";
 import Icon from "../../common/Icon";
-import ListRow from "../../common/ListRow";
+import ListRow from "../../common/lists/ListRow";
 
 export default memo(function CountryRow({ country, isFirst, isLast }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { useTranslation } from "../../../state/app/languageStore";
 import { changeFilters, useWebcamBrowserStore } from "../../../state/webcams/webcamBrowserStore";
-import CardModal from "../../common/CardModal";
-import SwitchRow from "../../common/SwitchRow";
+import CardModal from "../../common/dialogs/CardModal";
+import SwitchRow from "../../common/lists/SwitchRow";
 
 export const FILTER_SWITCHES = [
   { name: "isVideoOnly", title: "webcams.videoOnly", icon: "videocam" },

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useWebcamBrowserStore } from "../../../state/webcams/webcamBrowserStore";
 import GlassPanel from "../../common/GlassPanel";
 import { onFirstUse } from "../../common/onFirstUse";
-import QueryStatus from "../../common/QueryStatus";
+import QueryStatus from "../../common/messages/QueryStatus";
 import PicturesInView from "./PicturesInView";
 import SamplesNote from "./SamplesNote";
 import WanderButtons from "./WanderButtons";

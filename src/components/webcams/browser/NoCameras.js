@@ -1,7 +1,7 @@
 import { useTranslation } from "../../../state/app/languageStore";
 import { changeFilters, clearFilters, useWebcamBrowserStore } from "../../../state/webcams/webcamBrowserStore";
 import { isNarrowed } from "../../../utils/webcams/queries";
-import StatusMessage from "../../common/StatusMessage";
+import StatusMessage from "../../common/messages/StatusMessage";
 
 /** An empty result, with the step most likely to fill it. */
 export default function NoCameras({ isCompact = false }) {

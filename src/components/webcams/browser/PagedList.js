@@ -1,5 +1,5 @@
-import LongList from "../../common/LongList";
-import QueryStatus from "../../common/QueryStatus";
+import LongList from "../../common/lists/LongList";
+import QueryStatus from "../../common/messages/QueryStatus";
 
 /** The cameras of a `useWebcamList`, fetching on as its end comes near, with its loading and failed states. */
 export default function PagedList({ list, empty, footer, ...props }) {

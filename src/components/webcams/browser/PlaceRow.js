@@ -2,7 +2,7 @@ import { useTranslation } from "../../../state/app/languageStore";
 import { showFocusOnGlobe, useWebcamBrowserStore } from "../../../state/webcams/webcamBrowserStore";
 import { COLORS } from "../../../theme/tokens";
 import Icon from "../../common/Icon";
-import ListRow from "../../common/ListRow";
+import ListRow from "../../common/lists/ListRow";
 
 /** The place that a search was taken to mean, above the cameras near it. */
 export default function PlaceRow({ place }) {

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "../../../state/app/languageStore";
 import { useWebcamCountries } from "../../../state/webcams/webcamQueries";
 import { useFilterQuery } from "../../../state/webcams/webcamBrowserStore";
-import HintStrip from "../../common/HintStrip";
+import HintStrip from "../../common/messages/HintStrip";
 
 const COMMAND = "map-explorer get webcams";
 

@@ -6,9 +6,9 @@ import { showFocusOnGlobe, useWebcamBrowserStore } from "../../../state/webcams/
 import { COLORS } from "../../../theme/tokens";
 import { flagOf } from "../../../utils/text/countries";
 import AppText from "../../common/AppText";
-import LocationNeeded from "../../common/LocationNeeded";
+import LocationNeeded from "../../common/messages/LocationNeeded";
 import RoundButton from "../../common/RoundButton";
-import StatusMessage from "../../common/StatusMessage";
+import StatusMessage from "../../common/messages/StatusMessage";
 import OwnCameras from "../own/OwnCameras";
 import ShelfGrid from "./ShelfGrid";
 import WebcamGrid from "./WebcamGrid";

@@ -1,7 +1,7 @@
 import { useTranslation } from "../../../state/app/languageStore";
 import { useGoneWebcams } from "../../../state/webcams/webcamQueries";
 import { forgetWebcams } from "../../../state/webcams/webcamShelfStore";
-import StatusMessage from "../../common/StatusMessage";
+import StatusMessage from "../../common/messages/StatusMessage";
 import WebcamGrid from "./WebcamGrid";
 
 /** The favorite or recently watched cameras, followed by word of those that have left the catalogue. */

@@ -8,7 +8,7 @@ import { removeOwnWebcam } from "../../../state/webcams/ownWebcamsStore";
 import { MAX_NAME_LENGTH } from "../../../utils/measurements/names";
 import AppText from "../../common/AppText";
 import Button from "../../common/Button";
-import CardModal from "../../common/CardModal";
+import CardModal from "../../common/dialogs/CardModal";
 import Chip from "../../common/Chip";
 import TextField from "../../common/TextField";
 import PositionChoices from "../../places/PositionChoices";

@@ -6,8 +6,8 @@ import { useLinkedWebcam } from "../../../state/webcams/webcamQueries";
 import { siteOf } from "../../../utils/webcams/labels";
 import { aroundQuery } from "../../../utils/webcams/queries";
 import Page from "../../common/Page";
-import QueryStatus from "../../common/QueryStatus";
-import StatusMessage from "../../common/StatusMessage";
+import QueryStatus from "../../common/messages/QueryStatus";
+import StatusMessage from "../../common/messages/StatusMessage";
 
 /** Looks up the camera that a link names, and hands it to the player. Those around it follow. */
 export default function LinkedCamera({ id }) {

@@ -12,7 +12,7 @@ import AppText from "../../common/AppText";
 import Button from "../../common/Button";
 import GlassPanel from "../../common/GlassPanel";
 import Icon from "../../common/Icon";
-import ListRow from "../../common/ListRow";
+import ListRow from "../../common/lists/ListRow";
 import Thumbnail from "../Thumbnail";
 
 function AddressProblem({ url }) {

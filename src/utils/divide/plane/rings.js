@@ -1,6 +1,6 @@
 // On the plane, a ring is a list of { x, y } in meters that does not repeat its first, a polygon is its outline and then
 // its holes, and a region is a list of polygons.
-import { crossingAtLevel } from "../../geo/crossings.js";
+import { crossingAtLevel } from "../../geo/faults/crossings.js";
 import { gapBetween } from "../../geo/plane.js";
 
 // Thinner than a pencil line on any site plan.

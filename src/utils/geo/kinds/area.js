@@ -1,8 +1,8 @@
-import { enclosedGround } from "../enclosedGround.js";
+import { enclosedGround } from "../faults/enclosedGround.js";
 import { measureOutline } from "../geodesic.js";
 import { pointInside } from "../pointInside.js";
 import { ringsOf } from "../rings.js";
-import { findShapeProblems } from "../shapeProblems.js";
+import { findShapeProblems } from "../faults/shapeProblems.js";
 import { withCorners } from "./corners.js";
 
 function sizes(shape) {

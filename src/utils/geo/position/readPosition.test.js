@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import TYPED from "../../../../test/fixtures/typedPositions.json";
-import { coordinateText } from "../coordinateText";
-import { parseCoordinates } from "../parseCoordinates";
+import { coordinateText } from "./coordinateText";
+import { parseCoordinates } from "./parseCoordinates";
 import { readPosition } from "./readPosition";
 
 const RUNS = { seed: 7, numRuns: 300 };

@@ -4,7 +4,7 @@ import { measureOutline, metersBetween } from "../../geo/geodesic.js";
 import { gapToSegment, planeAround, shareAlong } from "../../geo/plane.js";
 import { barePoint } from "../../geo/point.js";
 import { changeRing } from "../../geo/rings.js";
-import { findShapeProblems } from "../../geo/shapeProblems.js";
+import { findShapeProblems } from "../../geo/faults/shapeProblems.js";
 import { clamp } from "../../math.js";
 import { activePoints, isPolygon, MAX_CORNERS, roomIn } from "../drawing.js";
 import { straighten } from "./straighten.js";

@@ -4,7 +4,7 @@ import { useViewpointStore } from "../../../../state/map/viewpointStore";
 import { COLORS } from "../../../../theme/tokens";
 import { metersBetween } from "../../../../utils/geo/geodesic";
 import Icon from "../../../common/Icon";
-import ListRow from "../../../common/ListRow";
+import ListRow from "../../../common/lists/ListRow";
 
 const joined = (texts) => texts.filter(Boolean).join(" · ");
 

@@ -6,7 +6,7 @@ import { rememberGridChoice } from "../../../../state/files/gridChoicesStore";
 import { useGridOffers } from "../../../../state/files/useGridOffers";
 import AppText from "../../../common/AppText";
 import Card from "../../../common/Card";
-import QueryStatus from "../../../common/QueryStatus";
+import QueryStatus from "../../../common/messages/QueryStatus";
 import SearchField from "../../../common/SearchField";
 import ImportButton from "../ImportButton";
 import GridOfferRow from "./GridOfferRow";

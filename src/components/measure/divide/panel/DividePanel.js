@@ -4,7 +4,7 @@ import { resultOf } from "../../../../state/divide/division";
 import { editDrawing, useDrawing } from "../../../../state/measure/drawingStore";
 import { setMeasureOptions, useMeasureOptionsStore } from "../../../../state/measure/measureOptionsStore";
 import { endDivision, hasCuts, takesPoints } from "../../../../utils/divide/division";
-import HintStrip from "../../../common/HintStrip";
+import HintStrip from "../../../common/messages/HintStrip";
 import RoundButton from "../../../common/RoundButton";
 import HistoryButtons from "../../panel/HistoryButtons";
 import ResultButtons from "../result/ResultButtons";

@@ -5,7 +5,7 @@ import { editDrawing } from "../../../../state/measure/drawingStore";
 import { COLORS } from "../../../../theme/tokens";
 import { drawingOf } from "../../../../utils/measure/drawing";
 import AppText from "../../../common/AppText";
-import ListRow from "../../../common/ListRow";
+import ListRow from "../../../common/lists/ListRow";
 import RoundButton from "../../../common/RoundButton";
 import ShapeThumbnail from "../../../measurements/ShapeThumbnail";
 import { pieceColor } from "../pieceColor";

@@ -6,7 +6,7 @@ import { stopTool } from "../../../../state/measure/toolStore";
 import { carry, pivotOf } from "../../../../utils/measure/exact/carry";
 import { readTurn } from "../../../../utils/measure/exact/deed/bearings";
 import Button from "../../../common/Button";
-import HintStrip from "../../../common/HintStrip";
+import HintStrip from "../../../common/messages/HintStrip";
 import EntryModal from "../EntryModal";
 
 export default function MoveRows({ pivotIndex, note }) {

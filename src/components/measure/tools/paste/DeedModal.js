@@ -4,7 +4,7 @@ import { startTool } from "../../../../state/measure/toolStore";
 import { readPosition } from "../../../../utils/geo/position/readPosition";
 import { angleText } from "../../../../utils/units/angleText";
 import AppText from "../../../common/AppText";
-import HintStrip from "../../../common/HintStrip";
+import HintStrip from "../../../common/messages/HintStrip";
 import { middleOfView } from "../../canvas/framing";
 import { addKnownRing } from "../addKnownPoint";
 import FieldsModal from "../FieldsModal";

@@ -2,8 +2,8 @@ import { useTranslation } from "../../../../state/app/languageStore";
 import { shapeColor } from "../../../../theme/shapeColor";
 import { kindOf, measureShape } from "../../../../utils/geo/shape";
 import Card from "../../../common/Card";
-import HintStrip from "../../../common/HintStrip";
-import ListRow from "../../../common/ListRow";
+import HintStrip from "../../../common/messages/HintStrip";
+import ListRow from "../../../common/lists/ListRow";
 import ShapeThumbnail from "../../../measurements/ShapeThumbnail";
 import { useSizeSummary } from "../../../measurements/useSizeSummary";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "../../../../state/app/languageStore";
 import { stopTool } from "../../../../state/measure/toolStore";
 import { useWorkingGroup } from "../../../../state/saved/savedViewStore";
 import Button from "../../../common/Button";
-import HintStrip from "../../../common/HintStrip";
+import HintStrip from "../../../common/messages/HintStrip";
 import FavoriteModal from "../../../measurements/FavoriteModal";
 import { useGpsSignal } from "../../gps/useGpsSignal";
 import { usePlacedPoint } from "./usePlacedPoint";

@@ -6,7 +6,7 @@ import { startTool, stopTool } from "../../../../state/measure/toolStore";
 import { activePoints } from "../../../../utils/measure/drawing";
 import { rectangleAround, rectangleFrom } from "../../../../utils/measure/exact/rectangle";
 import Button from "../../../common/Button";
-import HintStrip from "../../../common/HintStrip";
+import HintStrip from "../../../common/messages/HintStrip";
 import { middleOfView } from "../../canvas/framing";
 import FieldsModal from "../FieldsModal";
 import { addKnownRing } from "../addKnownPoint";

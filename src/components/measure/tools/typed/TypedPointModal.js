@@ -1,5 +1,5 @@
 import { useTranslation } from "../../../../state/app/languageStore";
-import { coordinateText } from "../../../../utils/geo/coordinateText";
+import { coordinateText } from "../../../../utils/geo/position/coordinateText";
 import { readPosition } from "../../../../utils/geo/position/readPosition";
 import PositionChoices from "../../../places/PositionChoices";
 import { addKnownPoint } from "../addKnownPoint";

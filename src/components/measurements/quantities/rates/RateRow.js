@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useTranslation } from "../../../../state/app/languageStore";
 import { COLORS } from "../../../../theme/tokens";
 import { describeRate } from "../../../../utils/quantities/rateKinds";
-import ListRow from "../../../common/ListRow";
+import ListRow from "../../../common/lists/ListRow";
 import RoundButton from "../../../common/RoundButton";
 
 /** One saved rate, with a tick. One that comes from the shape's group cannot be taken off here. */

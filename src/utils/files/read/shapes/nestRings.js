@@ -1,5 +1,5 @@
 import { measureOutline } from "../../../geo/geodesic.js";
-import { findShapeProblems } from "../../../geo/shapeProblems.js";
+import { findShapeProblems } from "../../../geo/faults/shapeProblems.js";
 
 // Each outline found has all other rings checked again.
 const MAX_RING_CHECKS = 40_000;

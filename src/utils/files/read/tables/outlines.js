@@ -1,5 +1,5 @@
 // Parts a list of corners ({ number, position, label }) into outlines. `number` is a corner's row.
-import { findShapeProblems } from "../../../geo/shapeProblems.js";
+import { findShapeProblems } from "../../../geo/faults/shapeProblems.js";
 import { FileRefusal } from "../../refusal.js";
 
 const MIN_CORNERS = 3;

@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { COLORS } from "../../theme/tokens";
+import { COLORS } from "../../../theme/tokens";
 import CardModal from "./CardModal";
-import Icon from "./Icon";
-import ListRow from "./ListRow";
+import Icon from "../Icon";
+import ListRow from "../lists/ListRow";
 
 /** Picks one of `options` ({ value, title, detail?, icon? }) and closes. Without `value` it is a menu of actions. */
 export default function ChoiceModal({ options, value, onChoose, ...dialog }) {

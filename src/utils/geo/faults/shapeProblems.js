@@ -1,7 +1,7 @@
 // What makes an area's figure doubtful. Ring 0 is the outline, and ring 1 the first cut-out.
 import Flatbush from "flatbush";
 import { crossingAtLevel, doEdgesCross, isSamePlace } from "./crossings.js";
-import { planeAround } from "./plane.js";
+import { planeAround } from "../plane.js";
 import { sweepMeetings } from "./sweep.js";
 
 const NO_PROBLEMS = { problems: [], edges: [] };

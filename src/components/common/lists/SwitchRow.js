@@ -1,5 +1,5 @@
 import { Switch, View } from "react-native";
-import { COLORS } from "../../theme/tokens";
+import { COLORS } from "../../../theme/tokens";
 import ListRow from "./ListRow";
 
 /** The whole row is the switch, so that its target is large and it is announced once. */

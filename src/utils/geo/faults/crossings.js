@@ -1,6 +1,6 @@
 // Whether two edges cross. A corner is { x, y, previous, next } in meters, and stands for the edge that leaves it.
 // Rings that only touch do not cross: registries often let a pond touch its field's edge.
-import { gapBetween, gapToSegment } from "./plane.js";
+import { gapBetween, gapToSegment } from "../plane.js";
 
 const TOUCH_M = 0.001;
 const FULL_TURN = 2 * Math.PI;

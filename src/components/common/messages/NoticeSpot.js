@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
-import { offerSpot, useNoticeStore } from "../../state/app/noticeStore";
+import { offerSpot, useNoticeStore } from "../../../state/app/noticeStore";
 import NoticeBubble from "./NoticeBubble";
 
 /** Shows the toast here while its screen is in front, for a screen with controls where the toast would float. */

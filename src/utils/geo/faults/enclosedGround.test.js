@@ -1,11 +1,11 @@
 import fc from "fast-check";
-import { SAMPLE_ORIGIN } from "../../../test/sampleMeasurements";
-import { createMeasurement, reviseMeasurement } from "../measurements/measurement.js";
-import { MEASUREMENT_FORMAT } from "../measurements/schema.js";
+import { SAMPLE_ORIGIN } from "../../../../test/sampleMeasurements";
+import { createMeasurement, reviseMeasurement } from "../../measurements/measurement.js";
+import { MEASUREMENT_FORMAT } from "../../measurements/schema.js";
 import { enclosedGround } from "./enclosedGround.js";
-import { measureOutline, pointAt } from "./geodesic.js";
-import { flatMapAround } from "./plane.js";
-import { measureShape } from "./shape.js";
+import { measureOutline, pointAt } from "../geodesic.js";
+import { flatMapAround } from "../plane.js";
+import { measureShape } from "../shape.js";
 
 const ringAt = (origin, pairs) => pairs.map(([x, y]) => flatMapAround([origin]).toPoint({ x, y }));
 const ring = (text) =>

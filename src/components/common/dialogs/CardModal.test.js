@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Modal, Platform, TextInput } from "react-native";
 import CardModal from "./CardModal";
-import TextField from "./TextField";
+import TextField from "../TextField";
 
 test("a dialog's field takes the focus, on Android only once the dialog is on the screen", async () => {
   const isAndroid = Platform.OS === "android";

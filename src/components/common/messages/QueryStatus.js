@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from "react-native";
-import { useTranslation } from "../../state/app/languageStore";
-import { COLORS } from "../../theme/tokens";
+import { useTranslation } from "../../../state/app/languageStore";
+import { COLORS } from "../../../theme/tokens";
 import StatusMessage from "./StatusMessage";
 
 /** What to show for a react-query `query` that has no data yet: loading, offline, slow or failed. */

@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { classes } from "../../theme/classes";
-import { COLORS } from "../../theme/tokens";
-import AppText from "./AppText";
-import Button from "./Button";
-import Icon from "./Icon";
+import { classes } from "../../../theme/classes";
+import { COLORS } from "../../../theme/tokens";
+import AppText from "../AppText";
+import Button from "../Button";
+import Icon from "../Icon";
 
 /** An empty or error state, with the next step as its button. `isCompact` suits a panel over a picture. */
 export default function StatusMessage({ icon, title, message, actionTitle, onAction, isCompact = false, children }) {

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { COLORS } from "../../theme/tokens";
-import ChoiceModal from "./ChoiceModal";
-import Icon from "./Icon";
+import { COLORS } from "../../../theme/tokens";
+import ChoiceModal from "../dialogs/ChoiceModal";
+import Icon from "../Icon";
 import ListRow from "./ListRow";
 
 /**

@@ -1,16 +1,16 @@
 import { useLayoutEffect, useState } from "react";
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useTranslation } from "../../state/app/languageStore";
-import { shieldLastTap } from "../../state/app/lastTapStore";
-import { scaled } from "../../theme/scale";
-import { COLORS } from "../../theme/tokens";
-import AppText from "./AppText";
+import { useTranslation } from "../../../state/app/languageStore";
+import { shieldLastTap } from "../../../state/app/lastTapStore";
+import { scaled } from "../../../theme/scale";
+import { COLORS } from "../../../theme/tokens";
+import AppText from "../AppText";
 import { IsDialogShown } from "./dialogFocus";
-import GlassPanel from "./GlassPanel";
-import Icon from "./Icon";
-import LastTapShield from "./LastTapShield";
-import RoundButton from "./RoundButton";
+import GlassPanel from "../GlassPanel";
+import Icon from "../Icon";
+import LastTapShield from "../LastTapShield";
+import RoundButton from "../RoundButton";
 
 /**
  * A centred glass dialog that scrolls and stays clear of the keyboard. `footer` stays in view below the content.

@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { clearNotice, useNoticeStore } from "../../state/app/noticeStore";
-import { scaled } from "../../theme/scale";
-import { MOTION } from "../../theme/tokens";
+import { clearNotice, useNoticeStore } from "../../../state/app/noticeStore";
+import { scaled } from "../../../theme/scale";
+import { MOTION } from "../../../theme/tokens";
 import NoticeBubble from "./NoticeBubble";
 
 const READING_MS_PER_LETTER = 60;

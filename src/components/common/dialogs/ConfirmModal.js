@@ -1,7 +1,7 @@
-import { useTranslation } from "../../state/app/languageStore";
-import { COLORS } from "../../theme/tokens";
-import AppText from "./AppText";
-import Button from "./Button";
+import { useTranslation } from "../../../state/app/languageStore";
+import { COLORS } from "../../../theme/tokens";
+import AppText from "../AppText";
+import Button from "../Button";
 import CardModal from "./CardModal";
 
 export default function ConfirmModal({ message, confirmTitle, tone = "danger", onConfirm, ...dialog }) {

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { Platform } from "react-native";
-import { openLocationSettings } from "../../services/gps/location";
-import { useTranslation } from "../../state/app/languageStore";
-import { requestLocation, useLocationStore } from "../../state/gps/locationStore";
+import { openLocationSettings } from "../../../services/gps/location";
+import { useTranslation } from "../../../state/app/languageStore";
+import { requestLocation, useLocationStore } from "../../../state/gps/locationStore";
 import StatusMessage from "./StatusMessage";
 
 /** Explains why location is needed, and asks for it or, once refused, opens the system's settings. */

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { launchApp } from "../../../test/launchApp";
-import { postNotice, useNoticeStore } from "../../state/app/noticeStore";
+import { launchApp } from "../../../../test/launchApp";
+import { postNotice, useNoticeStore } from "../../../state/app/noticeStore";
 
 test("a notice shows once, in the spot of the screen in front or else floating", async () => {
   await launchApp();

@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { classes } from "../../theme/classes";
-import { COLORS } from "../../theme/tokens";
-import AppText from "./AppText";
-import Icon from "./Icon";
-import Tappable from "./Tappable";
+import { classes } from "../../../theme/classes";
+import { COLORS } from "../../../theme/tokens";
+import AppText from "../AppText";
+import Icon from "../Icon";
+import Tappable from "../Tappable";
 
 /** One tinted line. `tone` is "action", "success", "caution", "danger" or "premium". `onAction` adds a button. */
 export default function HintStrip({ text, icon, tone = "action", actionTitle, onAction, className }) {

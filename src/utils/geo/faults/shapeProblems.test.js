@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import * as crossings from "./crossings.js";
-import { pointAt } from "./geodesic.js";
+import { pointAt } from "../geodesic.js";
 import { findShapeProblems } from "./shapeProblems.js";
 
 const ringOf = (text) =>

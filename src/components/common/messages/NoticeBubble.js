@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { clearNotice } from "../../state/app/noticeStore";
-import { classes } from "../../theme/classes";
-import AppText from "./AppText";
-import Tappable from "./Tappable";
+import { clearNotice } from "../../../state/app/noticeStore";
+import { classes } from "../../../theme/classes";
+import AppText from "../AppText";
+import Tappable from "../Tappable";
 
 export default function NoticeBubble({ text, action, className }) {
   function handleAction() {

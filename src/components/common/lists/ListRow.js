@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { classes } from "../../theme/classes";
-import { COLORS } from "../../theme/tokens";
-import AppText from "./AppText";
-import Icon from "./Icon";
-import Tappable from "./Tappable";
+import { classes } from "../../../theme/classes";
+import { COLORS } from "../../../theme/tokens";
+import AppText from "../AppText";
+import Icon from "../Icon";
+import Tappable from "../Tappable";
 
 /** A title with an optional detail line, between `icon` (or `leading`) and `trailing`. Tappable with `onPress`. */
 export default function ListRow({ title, detail, icon, leading, trailing, className, ...props }) {

@@ -1,6 +1,6 @@
 import { vectorOf } from "../geo/sphere";
 import { createProjection } from "./projection";
-import { layOutTowns } from "./townLayout";
+import { layOutTowns, namingOrder } from "./townLayout";
 
 const projection = createProjection({ lat: 0, lng: 0, radius: 3000 }, { x: 200, y: 400, width: 400, height: 800 });
 const town = (name, lng, fromRadius = 1280) => ({ name, fromRadius, ...vectorOf({ lat: 0, lng }) });
@@ -12,9 +12,25 @@ test("names appear by zoom, on the near side only, and never over each other", (
   expect(layOut(towns)).toEqual([["First", 400]]);
 });
 
-test("a name steps below its marker, then above, then gives way", () => {
+test("a name steps below its marker, then above, then beside it, then gives way", () => {
   const markerAt = (y) => ({ x: 200, y, radius: 13 });
   expect(layOut([town("First", 0)], [400].map(markerAt))).toEqual([["First", 423]]);
   expect(layOut([town("First", 0)], [400, 440].map(markerAt))).toEqual([["First", 377]]);
-  expect(layOut([town("First", 0)], [400, 440, 360].map(markerAt))).toEqual([]);
+  const column = [400, 440, 360].map(markerAt);
+  expect(layOutTowns([town("First", -0.1)], column, projection).map(({ x }) => x)).toEqual([168]);
+  expect(layOut([town("First", -0.1)], [...column, { ...column[0], x: 160 }])).toEqual([]);
+});
+
+test("a famous summit is named before a village, and the village before a tarn or a lesser peak", () => {
+  const towns = [
+    { name: "Turin", kind: "city" },
+    { name: "Zermatt", kind: "village" },
+  ];
+  const landforms = [
+    { name: "Schwarzsee", kind: "lake", rank: -15_000 },
+    { name: "Mettelhorn", kind: "peak", rank: -18_000 },
+    { name: "Matterhorn", kind: "peak", rank: -520_000 },
+  ];
+  const names = namingOrder(towns, landforms).map(({ name }) => name);
+  expect(names).toEqual(["Turin", "Matterhorn", "Zermatt", "Mettelhorn", "Schwarzsee"]);
 });

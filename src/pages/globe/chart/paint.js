@@ -2,6 +2,7 @@
 import { tilesUnder } from "../../../utils/globe/chartSheet.js";
 import { groupVectors } from "../../../utils/globe/grouping.js";
 import { createProjection } from "../../../utils/globe/projection.js";
+import { namingOrder } from "../../../utils/globe/townLayout.js";
 import { mix } from "../../../utils/math.js";
 import { channelsOf } from "../colors.js";
 import { loadFeatures } from "./features.js";
@@ -99,7 +100,5 @@ export async function paintChart({ tilesUrl, sheet, daylight }) {
   towns.forEach(painter.town);
   summits.forEach(painter.summit);
 
-  const isVillage = ({ kind }) => kind === "village";
-  const places = [...towns.filter((town) => !isVillage(town)), ...lakes, ...summits, ...towns.filter(isVillage)];
-  return { pixels: painter.pixels(), places };
+  return { pixels: painter.pixels(), places: namingOrder(towns, [...lakes, ...summits]) };
 }

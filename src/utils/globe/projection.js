@@ -8,6 +8,9 @@ import { clamp, RADIANS } from "../math.js";
 export const MAX_RADIUS = 81_920;
 // Near the rim and the poles, keeping the ground under a finger would take a wild spin.
 const MIN_GRIP = 0.2;
+// Close up, a pole is near only within this many points, so that Svalbard is held like any other place.
+const POLE_POINTS = 120;
+const gripAtPole = (radius) => Math.min(MIN_GRIP, POLE_POINTS / radius);
 
 /** `project` takes a vector, and its `depth` runs from 1 in the middle through 0 at the rim to -1 at the back. */
 export function createProjection(view, frame) {
@@ -42,7 +45,7 @@ export function rollView({ lat, lng, radius }, { x, y }) {
   const pointsPerDegree = radius * RADIANS;
   return {
     lat: clamp(lat + y / pointsPerDegree, -90, 90),
-    lng: wrapLng(lng - x / pointsPerDegree / Math.max(0.4, Math.cos(lat * RADIANS))),
+    lng: wrapLng(lng - x / pointsPerDegree / Math.max(2 * gripAtPole(radius), Math.cos(lat * RADIANS))),
     radius,
   };
 }
@@ -55,7 +58,7 @@ export function dragView(view, frame, { from, to, radius }) {
   const height = before.y * cosTilt + before.z * sinTilt;
   const aheadBefore = before.z * cosTilt - before.y * sinTilt;
   const aheadAfter = Math.sqrt(Math.max(0, 1 - height ** 2 - after.x ** 2));
-  if (Math.min(before.z, after.z, aheadBefore, aheadAfter) < MIN_GRIP) {
+  if (Math.min(before.z, after.z) < MIN_GRIP || Math.min(aheadBefore, aheadAfter) < gripAtPole(radius)) {
     return rollView({ ...view, radius }, { x: to.x - from.x, y: to.y - from.y });
   }
   return {

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { vectorOf } from "../geo/sphere";
-import { createProjection, dragView, MAX_RADIUS } from "./projection";
+import { createProjection, dragView, MAX_RADIUS, rollView } from "./projection";
 
 const FRAME = { x: 195, y: 400, width: 390, height: 844 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });
@@ -26,6 +26,13 @@ test("the ground stays under a dragging or pinching finger", () => {
     );
     expect(Math.hypot(x - to.x, y - to.y)).toBeLessThan(0.01);
   });
+});
+
+test.each([79, -85, 89])("close up at latitude %d, the ground follows a drag and a flick", (lat) => {
+  const view = { lat, lng: 12, radius: 40_000 };
+  const to = { x: FRAME.x + 100, y: FRAME.y };
+  expect(locate(dragView(view, FRAME, { from: FRAME, to, radius: view.radius }), view).x).toBeCloseTo(to.x);
+  expect(locate(rollView(view, { x: 100, y: 0 }), view).x).toBeCloseTo(to.x, 0);
 });
 
 test("a small drag anywhere, at the poles or off the globe, is a small turn", () => {

@@ -63,6 +63,18 @@ test("after losing its WebGL context the globe comes back where it was, with its
   await tapSampleCamera(page);
 });
 
+test("on a phone on its side, the globe keeps room between the controls", async () => {
+  const page = await openGlobe();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await eventually(async () => {
+    const { view, locate } = await restingGlobe(page);
+    const { x, y } = locate(view);
+    const tagAt = (point) => page.evaluate((own) => document.elementFromPoint(own.x, own.y).tagName, point);
+    assert.ok(x > 400);
+    assert.deepEqual([await tagAt({ x, y: y - 65 }), await tagAt({ x, y: y + 65 })], ["IFRAME", "IFRAME"]);
+  });
+});
+
 test("without WebGL the list opens instead", async () => {
   const prepare = (page) =>
     page.addInitScript(() => window !== window.top && (HTMLCanvasElement.prototype.getContext = () => null));

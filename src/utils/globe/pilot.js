@@ -20,10 +20,17 @@ export function createPilot({ size, start, isCalm }) {
   let shownInsets = null;
   let motion = null;
   let lastMs = null;
+  let last = { width: size.width, isWhole: false };
 
   const radiusWithin = ({ top, bottom }) =>
     Math.max(HOME.minRadius, (HOME.fill * Math.min(size.width, size.height - top - bottom)) / 2);
   const limit = (radius) => clamp(radius, Math.min(HOME.smallest * pilot.homeRadius, pilot.view.radius), MAX_RADIUS);
+
+  // A globe that was seen whole fits the screen again when that is turned.
+  function followTurn() {
+    if (size.width !== last.width && last.isWhole) view = { lat: view.lat, lng: view.lng };
+    last = { width: size.width, isWhole: pilot.view.radius * HOME.fill <= pilot.homeRadius };
+  }
 
   const pilot = {
     get homeRadius() {
@@ -84,6 +91,7 @@ export function createPilot({ size, start, isCalm }) {
         view = motion.viewAt(nowMs - motion.startMs);
         if (nowMs - motion.startMs >= motion.durationMs) motion = null;
       }
+      followTurn();
       const isMoving = motion !== null || shownInsets.top !== insets.top || shownInsets.bottom !== insets.bottom;
       lastMs = isMoving ? nowMs : null;
       return isMoving;

@@ -21,6 +21,19 @@ test("the whole globe fits between the insets, and follows them until it is move
   expect([pilot.view.radius, pilot.frame.y]).toEqual([138, 250]);
 });
 
+test("a turn of the screen fits a whole globe anew, and keeps a closer view", () => {
+  const radiiAfter = (scale) => {
+    const size = { width: 300, height: 800 };
+    const pilot = createPilot({ size, start: { lat: 0, lng: 0 } });
+    pilot.drag({ from: MIDDLE, to: { x: 210, y: 400 }, scale });
+    const before = run(pilot).at(-1).radius;
+    Object.assign(size, { width: 800, height: 400 });
+    return [before, run(pilot).at(-1).radius];
+  };
+  expect(radiiAfter(1)).toEqual([138, 184]);
+  expect(radiiAfter(4)).toEqual([552, 552]);
+});
+
 test("a flick spins on, slows, and ends in the same place at any frame rate", () => {
   const [smooth, slow] = [16, 200].map((frameMs) => {
     const pilot = pilotAt({ lat: 0, lng: 0 });

@@ -11,8 +11,8 @@ const NoCameras = onFirstUse(() => require("./NoCameras").default);
 const PickPanel = onFirstUse(() => require("./PickPanel").default);
 
 const COLUMN = "w-full max-w-[480px] shrink self-center";
-// Below this height, the note on samples would leave the globe no room. The list has it too.
-const TALL = 640;
+// Below these heights each would leave the globe no room. The list has the note too, and the markers have pictures.
+const MIN_HEIGHT = { note: 640, pictures: 480 };
 
 /** What floats below the globe: the picked camera, why there are no markers, or pictures and ways to wander. */
 export default function GlobeFooter({ markers, camerasInView, trouble }) {
@@ -35,8 +35,8 @@ export default function GlobeFooter({ markers, camerasInView, trouble }) {
 
   return (
     <View pointerEvents="box-none" className="gap-2">
-      {height >= TALL && <SamplesNote className={COLUMN} />}
-      <PicturesInView cameras={camerasInView} />
+      {height >= MIN_HEIGHT.note && <SamplesNote className={COLUMN} />}
+      {height >= MIN_HEIGHT.pictures && <PicturesInView cameras={camerasInView} />}
       <View pointerEvents="box-none" className={`${COLUMN} flex-row items-center justify-between gap-2`}>
         <WanderButtons isLoading={markers.isPending} />
       </View>

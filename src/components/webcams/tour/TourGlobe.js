@@ -28,6 +28,7 @@ export default function TourGlobe({ camera: { lat, lng, category }, isFlying, fr
       <Globe
         markers={markers}
         focus={focus}
+        selected={focus}
         onPick={ignore}
         onTrouble={(trouble) => setHasTrouble(Boolean(trouble))}
         onUnavailable={() => setHasTrouble(true)}

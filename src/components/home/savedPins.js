@@ -1,6 +1,6 @@
 import { shapeColor } from "../../theme/shapeColor";
 import { COLORS } from "../../theme/tokens";
-import { gatherCrowds } from "../../utils/geo/faults/crowds";
+import { gatherCrowds } from "../../utils/geo/crowds";
 import { footprintOf } from "../../utils/geo/footprint";
 import { createViewport, MAX_ZOOM, mercatorY } from "../../utils/geo/viewport";
 

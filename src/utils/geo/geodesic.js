@@ -1,6 +1,6 @@
 // Distances and directions along true WGS84 geodesics. Points are { lat, lng } in degrees.
 import geographiclib from "geographiclib-geodesic";
-import { measureShortEdges } from "./faults/shortEdges.js";
+import { measureShortEdges } from "./shortEdges.js";
 
 const { Geodesic } = geographiclib;
 const { WGS84 } = Geodesic;

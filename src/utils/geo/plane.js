@@ -1,5 +1,5 @@
 import { clamp, RADIANS } from "../math.js";
-import { ECCENTRICITY_SQUARED, EQUATOR_RADIUS_M } from "./faults/shortEdges.js";
+import { ECCENTRICITY_SQUARED, EQUATOR_RADIUS_M } from "./shortEdges.js";
 import { pointTowards, vectorOf } from "./sphere.js";
 import { wrapLng } from "./viewport.js";
 

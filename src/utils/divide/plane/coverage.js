@@ -1,7 +1,7 @@
 // The ground that regions cover more than once, without building any shape. It is what the stretches of their edges
 // enclose that run inside another region, so only the edges' crossings are needed.
 import { blend } from "../../geo/plane.js";
-import { EQUATOR_RADIUS_M } from "../../geo/faults/shortEdges.js";
+import { EQUATOR_RADIUS_M } from "../../geo/shortEdges.js";
 import { windingAt } from "./rings.js";
 
 // Each region is nudged by less than this, and each differently, so that no two edges coincide.

@@ -1,7 +1,7 @@
 // The ground inside an outline whose edges cross, less its cut-outs. A signed sum would cancel a bow tie's halves and
 // count a scribble's ground many times. Here it is cut into level strips, each measured once along its middle.
 import { planeAround } from "../plane.js";
-import { EQUATOR_RADIUS_M } from "./shortEdges.js";
+import { EQUATOR_RADIUS_M } from "../shortEdges.js";
 
 // Strips that end at every corner and crossing are exact. Past this many looks at an edge, even ones stand in.
 const MAX_WORK = 600_000;

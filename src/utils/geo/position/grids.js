@@ -2,7 +2,7 @@
 import * as mgrs from "mgrs";
 import * as pluscodes from "pluscodes";
 import { RADIANS } from "../../math.js";
-import { ECCENTRICITY_SQUARED, EQUATOR_RADIUS_M } from "../faults/shortEdges.js";
+import { ECCENTRICITY_SQUARED, EQUATOR_RADIUS_M } from "../shortEdges.js";
 import { wrapLng } from "../viewport.js";
 
 // Node sees these packages' functions only on their default exports.

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import geographiclib from "geographiclib-geodesic";
-import { metersBetween } from "../geodesic";
+import { metersBetween } from "./geodesic";
 import { measureShortEdges } from "./shortEdges";
-import { wrapLng } from "../viewport";
+import { wrapLng } from "./viewport";
 
 function reference(points, isClosed) {
   const outline = geographiclib.Geodesic.WGS84.Polygon(!isClosed);

@@ -1,7 +1,7 @@
 // Surveyed outlines and GPS tracks have edges of a few metres. For those, Gauss's mid-latitude series gives the WGS84
 // geodesic to a part in a billion, at a small fraction of the cost of the general solution.
-import { RADIANS } from "../../math.js";
-import { wrapLng } from "../viewport.js";
+import { RADIANS } from "../math.js";
+import { wrapLng } from "./viewport.js";
 
 export const EQUATOR_RADIUS_M = 6378137;
 const FLATTENING = 1 / 298.257223563;

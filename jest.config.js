@@ -42,7 +42,7 @@ const phone = (platform) => ({
   testMatch: ["**/*.test.js"],
   testPathIgnorePatterns: ["<rootDir>/src/utils/"],
   resolver: "react-native-worklets/jest/resolver.js",
-  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFiles: ["<rootDir>/test/patientTimers.js", "react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   moduleNameMapper: { "\\.css$": "<rootDir>/test/emptyModule.js" },
   transform: { "\\.mjs$": "babel-jest" },

@@ -9,7 +9,7 @@ import App from "../App";
 import { queryClient } from "../src/state/app/queryClient";
 import { useStartupStore } from "../src/state/app/useStartup";
 
-// The app loads a screen when it opens, and on a cold cache Jest's compiling would outlast the wait for that screen.
+// The app loads a screen when it opens. On a cold cache, compiling them all would take much of the first test's time.
 const SCREENS = path.join(__dirname, "../src/screens");
 for (const file of fs.readdirSync(SCREENS)) if (file.endsWith("Screen.js")) require(path.join(SCREENS, file));
 

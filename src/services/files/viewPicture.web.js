@@ -1,5 +1,5 @@
-// html2canvas finds a font's baseline with an inline image in the page's body. Tailwind makes images blocks, which
-// would shift all text down.
+// html2canvas finds a font's baseline with an inline image in the page's body. public/index.html makes images blocks,
+// which would shift all text down.
 const INLINE_PROBE = "body > div > img { display: inline }";
 
 export async function captureView(view) {

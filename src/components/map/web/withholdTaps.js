@@ -13,7 +13,8 @@ export function withholdTaps(canvas, isUnwanted) {
   function start(event) {
     passOn();
     if (event.touches.length > 1 || !isUnwanted()) return;
-    const touches = [...event.touches];
+    // WebKit makes a TouchEvent only of a TouchList, and throws for an array.
+    const { touches } = event;
     withheld = { touches, targetTouches: touches, changedTouches: touches, bubbles: true };
     event.stopPropagation();
   }

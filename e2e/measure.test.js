@@ -104,6 +104,12 @@ test("figures and the crossing warning follow a drag, and the whole drag is one 
     assert.deepEqual([x + width / 2, y + height / 2].map(Math.round), [150, 170]);
   });
   await page.getByTestId("loupe").locator("img").waitFor({ state: "attached" });
+  // Its label lies below the warning and the scale.
+  await eventually(async () => {
+    const label = await page.getByTestId("live-layer").getByText(/°$/).boundingBox();
+    const scale = await page.getByText("50 m", { exact: true }).last().locator("..").boundingBox();
+    assert.ok(label.y >= scale.y + scale.height);
+  });
   assert.notEqual(await readFigure(page, "area"), area);
   await fingers.up();
   await page.getByTestId("resting-layer").getByTestId("crossing-edges").waitFor({ state: "attached" });
@@ -163,9 +169,19 @@ test("the map pans and zooms under the drawing without adding points, and labels
   assert.equal(await readFigure(page, "distance"), length);
 });
 
+function makeTouchEventsAsWebKit() {
+  window.TouchEvent = new Proxy(TouchEvent, {
+    construct(Real, [type, init]) {
+      if (Object.values(init).some(Array.isArray)) throw new TypeError("Touches must be a TouchList");
+      return new Real(type, init);
+    },
+  });
+}
+
 test("the outline stays under its corners through a pan, a pinch and an undo", async () => {
-  const page = await open();
+  const page = await open({}, VIEWPOINT, { prepare: (own) => own.addInitScript(makeTouchEventsAsWebKit) });
   const fingers = await drawShape(page);
+  await page.getByTestId("measure-map").locator(".maplibregl-canvas").waitFor();
   const boxesOf = (locator) => locator.evaluateAll((all) => all.map((own) => own.getBoundingClientRect().toJSON()));
   const seeAligned = (isReady) =>
     eventually(async () => {

@@ -1,6 +1,8 @@
 import { memo } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { setMeasureView } from "../../state/measure/measureViewStore";
+import { scaled } from "../../theme/scale";
 import NoticeSpot from "../common/messages/NoticeSpot";
 import { onFirstUse } from "../common/onFirstUse";
 import ControlPanel from "./panel/ControlPanel";
@@ -21,6 +23,11 @@ const COLUMN = "w-full max-w-md self-center px-2";
 const asTop = ({ height }) => ({ top: height });
 const asBottom = ({ height }) => ({ bottom: height });
 
+// As `inset-2` below.
+const INSET = scaled(8);
+const reportNotes = ({ nativeEvent: { layout } }) =>
+  setMeasureView({ notes: { width: INSET + layout.width, height: INSET + layout.height } });
+
 /** All that floats over the canvas. It lies beside the canvas, not in it, so a tap on a control never adds a point. */
 export default memo(function MeasureControls({ mapRef }) {
   const insets = useSafeAreaInsets();
@@ -38,9 +45,11 @@ export default memo(function MeasureControls({ mapRef }) {
       <View pointerEvents="box-none" className="flex-1">
         <View pointerEvents="box-none" className="absolute inset-2 flex-row gap-2">
           <View pointerEvents="box-none" className="flex-1 items-start gap-1">
-            <ProblemStrip />
-            <UnrecordedStrip />
-            <MapKey mapRef={mapRef} />
+            <View pointerEvents="box-none" className="max-w-full items-start gap-1" onLayout={reportNotes}>
+              <ProblemStrip />
+              <UnrecordedStrip />
+              <MapKey mapRef={mapRef} />
+            </View>
             <NoticeSpot className="mb-8 mt-auto" />
           </View>
           <SideButtons mapRef={mapRef} />

@@ -6,6 +6,7 @@ import { isSameViewpoint, rememberViewpoint, useViewpointStore } from "../map/vi
 /**
  * What Measure's map shows. `viewpoint` changes on every frame, and `restingViewpoint` when the map stops. `top` and
  * `bottom` are the heights that the header and the panel cover; they and `size` are estimates until it `isLaidOut`.
+ * `notes` is the size of what the warnings and the scale cover at the left, under the header.
  */
 export const useMeasureViewStore = create(() => ({
   viewpoint: useViewpointStore.getState().viewpoint,
@@ -13,6 +14,7 @@ export const useMeasureViewStore = create(() => ({
   size: Dimensions.get("window"),
   top: 110,
   bottom: 170,
+  notes: { width: 0, height: 0 },
   isLaidOut: false,
   // A touch of ours moves the map, and settles it on the lift. Until then the touched handle must stay as it is.
   isSteered: false,

@@ -34,6 +34,8 @@ export function runDrag(drag, { map, neighbors, labelOptions }, grip) {
   let finger, speed, frame, snapper;
   let pulls = 0;
   startSteering();
+  // A move may bring a warning, whose size is known only once it shows.
+  const stopClearing = useMeasureViewStore.subscribe((now, then) => now.notes !== then.notes && finger && update());
 
   function snap(aim, viewport) {
     if (!canSnap || neighbors.length === 0) return null;
@@ -66,7 +68,7 @@ export function runDrag(drag, { map, neighbors, labelOptions }, grip) {
       grip &&
       !speed &&
       picture.covers(viewport, spot) &&
-      loupeSpot(aim, viewport, insets.top, labelOptions.scale);
+      loupeSpot(aim, viewport, useMeasureViewStore.getState(), labelOptions.scale);
     const preview = { ...drag.move(snapped ?? aimed, viewport), viewport, hasSnapped, marks, aim, loupe };
     showPreview({ ...preview, labels: preview.labels ?? liveLabels(preview, labelOptions) });
   }
@@ -94,6 +96,7 @@ export function runDrag(drag, { map, neighbors, labelOptions }, grip) {
     end(isCompleted) {
       if (frame) cancelAnimationFrame(frame);
       picture.stop();
+      stopClearing();
       // Another finger may have pressed Undo meanwhile.
       if (isCompleted && currentDrawing() === before && editDrawing(drag.finish)) haptics.medium();
       showPreview(null);

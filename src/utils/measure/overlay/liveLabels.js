@@ -10,13 +10,18 @@ const LOUPE_REACH = 88;
 const LABEL_ROOM = 26;
 const GAP = 3;
 
-/** Where the ground under a finger is shown: above it, or beside it where the header, `top` high, leaves no room. */
-export function loupeSpot(aim, { width }, top, scale) {
+/**
+ * Where the ground under a finger is shown: above it, or beside it where that and its label have no room. The header is
+ * `top` high, and the warnings and the scale under it reach `notes.width` from the left and `notes.height` further down.
+ */
+export function loupeSpot(aim, { width }, { top, notes }, scale) {
   const [radius, reach] = [LOUPE_RADIUS * scale, LOUPE_REACH * scale];
-  const highest = top + radius + LABEL_ROOM * scale;
-  if (aim.y - reach >= highest) return { x: clamp(aim.x, radius, width - radius), y: aim.y - reach };
-  // The left is clear of the side buttons, and a little lower is clear of a warning.
-  return { x: aim.x + (aim.x >= reach + radius ? -reach : reach), y: Math.max(highest + radius, aim.y) };
+  const highestAt = (x) => top + (x - reach < notes.width ? notes.height : 0) + radius + LABEL_ROOM * scale;
+  const above = { x: clamp(aim.x, radius, width - radius), y: aim.y - reach };
+  if (above.y >= highestAt(above.x)) return above;
+  // The left is clear of the side buttons.
+  const x = aim.x + (aim.x >= reach + radius ? -reach : reach);
+  return { x, y: Math.max(highestAt(x), aim.y) };
 }
 
 /** Above a `mark`, such as the crosshair or the loupe, where the hand cannot cover it and an edge of any length has room. */

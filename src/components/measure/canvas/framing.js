@@ -1,5 +1,7 @@
 // Moves Measure's map so that things show between the header and the panel, and clear of the side buttons and the credit.
-import { currentViewport, useMeasureViewStore } from "../../../state/measure/measureViewStore";
+import { isSameViewpoint } from "../../../state/map/viewpointStore";
+import { currentDrawing } from "../../../state/measure/drawingStore";
+import { currentViewport, useMeasureViewStore, viewportOf } from "../../../state/measure/measureViewStore";
 import { GRAB_RADIUS } from "../../../utils/measure/touch/handles";
 import { viewpointFitting } from "../../../utils/geo/bounds";
 import { outlineOf } from "../../../utils/geo/shape";
@@ -17,6 +19,29 @@ export function viewpointFor(drawing) {
     right: SIDE_BUTTONS.width + GRAB_RADIUS,
   };
   return viewpointFitting(outlineOf(drawing), size, padding);
+}
+
+let stopWaiting;
+
+/**
+ * Flies to the drawing just as another panel comes. That one's height is known only once it is
+ * laid out, so if it then covers a corner, and the user has changed nothing meanwhile, the flight is aimed anew.
+ */
+export function frameForNewPanel(map) {
+  const drawing = currentDrawing();
+  const target = viewpointFor(drawing);
+  map.flyTo(target);
+  const { restingViewpoint: start } = useMeasureViewStore.getState();
+  stopWaiting?.();
+  stopWaiting = useMeasureViewStore.subscribe(({ bottom, size, restingViewpoint }, before) => {
+    if (bottom === before.bottom) return;
+    stopWaiting();
+    const isUntouched =
+      drawing === currentDrawing() && [start, target].some((own) => isSameViewpoint(own, restingViewpoint));
+    const { project } = viewportOf(target, size);
+    const isCovered = (point) => project(point).y > size.height - bottom - CREDIT_HEIGHT;
+    if (isUntouched && outlineOf(drawing).some(isCovered)) map.flyTo(viewpointFor(drawing));
+  });
 }
 
 /** Keeps the zoom, unless it is too far out to see a field. */

@@ -9,7 +9,7 @@ import { stopTool } from "../../../state/measure/toolStore";
 import { breakWalk, pauseWalk, recordFix, resumeWalk, useWalkStore } from "../../../state/measure/walkStore";
 import Button from "../../common/Button";
 import HintStrip from "../../common/messages/HintStrip";
-import { viewpointFor, keepInSight } from "../canvas/framing";
+import { frameForNewPanel, keepInSight } from "../canvas/framing";
 import { useGpsSignal } from "./useGpsSignal";
 
 /** The whole panel during a walk. Fixes stop when the screen locks, so it is kept awake. */
@@ -33,7 +33,7 @@ export default function WalkRows({ mapRef }) {
 
   function handleFinish() {
     stopTool();
-    if (currentDrawing().points.length > 1) mapRef.current.flyTo(viewpointFor(currentDrawing()));
+    if (currentDrawing().points.length > 1) frameForNewPanel(mapRef.current);
   }
 
   return (

@@ -53,10 +53,10 @@ function clearSpot({ spots, gaps, near }, index, step) {
 }
 
 /** Whether all that follows the pass sets out as the track did, and keeps to the loop. */
-function isRepeat(track, { index, gap }) {
+function isRepeat(track, { index }) {
   const { spots, near } = track;
   const [a, b] = [spots[index], spots[index + 1]];
-  const from = gapBetween(a, b) > gap ? spots[0] : a;
+  const from = blend(a, b, shareAlong(a, b, spots[0]));
   if (cosine(towards(spots[0], clearSpot(track, 0, 1)), towards(from, clearSpot(track, index + 1, 1))) < 0.5) {
     return false;
   }
@@ -79,14 +79,28 @@ function isRunOn(track, { index, gap }) {
   return backM <= gaps.at(-1) / 10 && Math.abs(areas.at(-1) - areas[index]) < Math.abs(areas[index]) / 100;
 }
 
-/** The first round of a track that goes on after it, up to where it comes closest to its start; else null. */
-function firstRound(points, track) {
-  const { spots, gaps, near } = track;
+/** The pass that ends the first round of a track that goes on after it, if there is one. */
+function endOfRound(track) {
   const passes = passesOf(track).filter(({ index }) => index > 1);
   const last = passes.at(-1);
-  const end = passes.find((pass) => isRepeat(track, pass)) ?? (last && isRunOn(track, last) ? last : null);
-  if (!end || (end.index === spots.length - 2 && end.gap >= 0.7 * gaps.at(-1))) return null;
-  const { index, gap } = end;
+  const repeat = passes.find((pass) => isRepeat(track, pass));
+  const end = repeat ? { ...repeat, isRepeat: true } : last && isRunOn(track, last) ? last : null;
+  return end && (end.index < track.spots.length - 2 || end.gap < 0.7 * track.gaps.at(-1)) ? end : null;
+}
+
+/** Where the last `meters` of a track come closest to its start. */
+function closestPass({ spots, lengths }, meters) {
+  const fromM = Math.max(lengths.at(-1) - meters, lengths.at(-1) / 2);
+  let best = { gap: Infinity };
+  for (let index = spots.length - 2; lengths[index + 1] >= fromM; index--) {
+    const gap = gapToSegment(spots[index], spots[index + 1], spots[0]);
+    if (gap < best.gap) best = { index, gap };
+  }
+  return best;
+}
+
+/** The track up to where the pass comes closest to its start. */
+function cutAt(points, { spots, near }, { index, gap }) {
   const share = shareAlong(spots[index], spots[index + 1], spots[0]);
   const round = points.slice(0, index + 1);
   if (gap < near / 1000 || share === 0) return round;
@@ -132,14 +146,19 @@ export function closeLoop(points, slackM = 0) {
   const spots = points.map(planeAround(points));
   const track = survey(spots, slackM);
   if (track.near === 0) return points;
-  const round = firstRound(points, track);
-  if (round) return round;
+  const end = endOfRound(track);
+  if (end) return cutAt(points, track, end);
   if (track.gaps.at(-1) === 0) return points.slice(0, -1);
+  const backwards = survey([...spots].reverse(), slackM);
+  const start = endOfRound(backwards);
+  // Drift can hide an overshoot from the start, and still show it from the end.
+  if (start?.isRepeat)
+    return cutAt(points, track, closestPass(track, track.lengths.at(-1) - backwards.lengths[start.index]));
   const crossing = crossedEnds(track);
   if (crossing) {
     const { before, first, last, share } = crossing;
     return [pointBetween(points[before], points[first], share), ...points.slice(first, last + 1)];
   }
   // What led up to the loop is a run-on of the track read backwards.
-  return firstRound([...points].reverse(), survey([...spots].reverse(), slackM))?.reverse() ?? points;
+  return start ? cutAt([...points].reverse(), backwards, start).reverse() : points;
 }

@@ -7,6 +7,7 @@ import { changeRing } from "../../geo/rings.js";
 import { findShapeProblems } from "../../geo/faults/shapeProblems.js";
 import { clamp } from "../../math.js";
 import { activePoints, isPolygon, MAX_CORNERS, roomIn } from "../drawing.js";
+import { sharpen } from "./sharpen.js";
 import { straighten } from "./straighten.js";
 import { legsOf } from "./walk.js";
 
@@ -15,7 +16,7 @@ const SAME_PLACE_M = 3;
 const IN_LINE_M = 0.05;
 // Fitting the limit on corners may change the perimeter by this much.
 const FITTING_SHARE = 0.01;
-const UNTANGLING_SHARES = [0.6, 1.5, 2.2, 3.3, 5];
+const UNTANGLING_SHARES = [1, 0.6, 1.5, 2.2, 3.3, 5];
 
 const pin = (point) => ({ ...point, isPinned: true });
 const reachOf = ({ slackM }) => Math.max(SAME_PLACE_M, 1.5 * slackM);
@@ -70,7 +71,7 @@ const crosses = (points) => findShapeProblems({ kind: "area", points }).problems
  * corners part them again. A real figure of eight stays one.
  */
 function untangled(loop) {
-  const ring = straighten(loop, { isClosed: true });
+  const ring = sharpen(straighten(loop, { isClosed: true }), loop);
   if (ring.length > MAX_CORNERS || !crosses(ring)) return ring;
   for (const share of UNTANGLING_SHARES) {
     const other = straighten(loop, { isClosed: true, share });

@@ -65,7 +65,8 @@ function mergerOf(b, spots, isCrowded) {
 
 /**
  * `points` are { lat, lng, slackM, isPinned }. The line stays within `share` of each one's `slackM`, or as near as
- * `maxCount` allows. Pinned points, and the ends of an open line, stay where they are.
+ * `maxCount` allows. Pinned points, and the ends of an open line, stay where they are. Where points were merged,
+ * each corner has the `index` of the nearest.
  */
 export function straighten(points, { isClosed = false, share = 1, maxCount = Infinity } = {}) {
   if (points.length < 4) return points;
@@ -115,7 +116,7 @@ export function straighten(points, { isClosed = false, share = 1, maxCount = Inf
     }
     corners = corners.filter(({ point }) => point);
     if (count < countBefore) continue;
-    if (least === Infinity || !isWanted(least)) return corners.map(({ point }) => point);
+    if (least === Infinity || !isWanted(least)) return corners.map(({ point, index }) => ({ ...point, index }));
     limit = Math.max(least, limit * GROWTH);
   }
 }

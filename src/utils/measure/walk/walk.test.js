@@ -11,7 +11,8 @@ import { unrecordedEdges } from "./unrecorded.js";
 import { haltWalk, NEW_WALK, takeFix } from "./walk.js";
 
 const STEP_M = 1.4;
-const SEEDS = [1, 2, 3, 4, 5, 6];
+const seeds = (length) => Array.from({ length }, (_, index) => index + 1);
+const SEEDS = seeds(6);
 const HECTARE = "0,0 100,0 100,100 0,100";
 
 const steps = (text, stepM = STEP_M) => along(route(text), stepM);
@@ -19,6 +20,18 @@ const record = (fixes, walk = NEW_WALK) => haltWalk(fixes.reduce(takeFix, walk))
 const walked = (kind, fixes) => withWalk(emptyDrawing(kind), record(fixes));
 const lengthOf = (fixes) => measureShape(walked("distance", fixes)).lengthM;
 const expectWithin = (value, truth, share) => expect(Math.abs(value / truth - 1)).toBeLessThan(share);
+
+/** Walks round `text`, begun anywhere and ended early or late, and expects the area of the first round's fixes. */
+function expectOwnArea(text, share, { accuracyM, noiseM, seed }) {
+  const lap = steps(`${text} 0,0`).slice(0, -1);
+  const roll = dice(seed);
+  const first = Math.floor(roll() * lap.length);
+  const length = Math.round(lap.length * (0.93 + 0.3 * roll()));
+  const way = Array.from({ length }, (_, step) => lap[(first + step) % lap.length]);
+  const places = drifting(way, { noiseM, seed });
+  const { areaM2 } = measureShape(walked("area", fixesAt(places, { accuracyM })));
+  expectWithin(areaM2, shoelace(places.slice(0, lap.length)), share);
+}
 
 test("a strip that passes its own start keeps its far end", () => {
   const drawing = walked("area", fixesAt(steps("70,0 300,0 300,20 0,20 0,0")));
@@ -53,17 +66,18 @@ describe.each([
     ["field with a spur", "0,0 100,0 100,45 180,45 180,55 100,55 100,100 0,100", 0.03],
     ["wedge", "0,0 200,0 200,60", 0.03],
   ])("a %s, begun anywhere and ended early or late, has its fixes' own area", (_name, text, share) => {
-    const lap = steps(`${text} 0,0`).slice(0, -1);
-    for (const seed of SEEDS) {
-      const roll = dice(seed);
-      const first = Math.floor(roll() * lap.length);
-      const length = Math.round(lap.length * (0.93 + 0.3 * roll()));
-      const way = Array.from({ length }, (_, step) => lap[(first + step) % lap.length]);
-      const places = drifting(way, { noiseM, seed });
-      const { areaM2 } = measureShape(walked("area", fixesAt(places, { accuracyM })));
-      expectWithin(areaM2, shoelace(places.slice(0, lap.length)), share);
-    }
+    for (const seed of SEEDS) expectOwnArea(text, share, { accuracyM, noiseM, seed });
   });
+});
+
+test("a garden keeps its first round where drift hides the overshoot from the start", () => {
+  for (const seed of seeds(40)) expectOwnArea("0,0 30,0 30,20 0,20", 0.1, { accuracyM: 10, noiseM: 3, seed });
+});
+
+test("straightening takes little off the length of a narrow spur", () => {
+  const way = steps("0,0 100,0 100,47 160,47 160,53 100,53 100,100 0,100 0,0");
+  const shapes = seeds(20).map((seed) => measureShape(walked("area", fixesAt(drifting(way, { noiseM: 2, seed })))));
+  expectWithin(shapes.reduce((sum, { lengthM }) => sum + lengthM, 0) / shapes.length, 520, 0.013);
 });
 
 test("a walk begun halfway out along a spur keeps the spur", () => {

@@ -7,6 +7,7 @@ import { changeRing } from "../../geo/rings.js";
 import { findShapeProblems } from "../../geo/faults/shapeProblems.js";
 import { clamp } from "../../math.js";
 import { activePoints, isPolygon, MAX_CORNERS, roomIn } from "../drawing.js";
+import { roundOff } from "./roundOff.js";
 import { sharpen } from "./sharpen.js";
 import { straighten } from "./straighten.js";
 import { legsOf } from "./walk.js";
@@ -71,7 +72,8 @@ const crosses = (points) => findShapeProblems({ kind: "area", points }).problems
  * corners part them again. A real figure of eight stays one.
  */
 function untangled(loop) {
-  const ring = sharpen(straighten(loop, { isClosed: true }), loop);
+  const straight = straighten(loop, { isClosed: true });
+  const ring = roundOff(straight, loop) ?? sharpen(straight, loop);
   if (ring.length > MAX_CORNERS || !crosses(ring)) return ring;
   for (const share of UNTANGLING_SHARES) {
     const other = straighten(loop, { isClosed: true, share });

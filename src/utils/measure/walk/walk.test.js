@@ -80,6 +80,16 @@ test("straightening takes little off the length of a narrow spur", () => {
   expectWithin(shapes.reduce((sum, { lengthM }) => sum + lengthM, 0) / shapes.length, 520, 0.013);
 });
 
+test("a round pond does not grow longer by being given a few straight sides", () => {
+  const bank = Array.from({ length: 136 }, (_, step) =>
+    [Math.cos, Math.sin].map((of) => 30 * of((step / 135) * 2 * Math.PI)),
+  );
+  const lengths = seeds(20).map(
+    (seed) => measureShape(walked("area", fixesAt(drifting(bank, { noiseM: 2, seed })))).lengthM,
+  );
+  expectWithin(lengths.reduce((sum, own) => sum + own) / lengths.length, 60 * Math.PI, 0.025);
+});
+
 test("a walk begun halfway out along a spur keeps the spur", () => {
   const drawing = walked("area", fixesAt(steps("140,47 180,47 180,53 100,53 100,100 0,100 0,0 100,0 100,47")));
   expectWithin(measureShape(drawing).areaM2, 10_480, 0.001);

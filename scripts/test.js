@@ -10,9 +10,9 @@ import { filesIn } from "./lib/stale.js";
 
 const coresBy = (share) => Math.max(1, Math.floor(availableParallelism() * share));
 
-// Lanes run side by side. No stage of the last has a time limit, so it takes the CPU that the tests leave.
-const SPARE_TIME = ["lint", "format", "unused", "phones"];
-const LANES = [["browser"], ["backend", "jest"], SPARE_TIME];
+// Lanes run side by side. The last two have no time limits, so they take the CPU that the tests leave.
+const LANES = [["browser"], ["backend", "jest"], ["lint", "format", "unused"], ["phones"]];
+const SPARE_TIME = LANES.slice(2).flat();
 
 function nodeTests(folders, workers) {
   const files = filesIn(...folders).filter((file) => file.endsWith(".test.js"));

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useLocationStore, useLocationUpdates } from "../../state/gps/locationStore";
 import { useTranslation } from "../../state/app/languageStore";
-import { useSettledText } from "../../state/app/useSettledText";
+import { useSettledText } from "../../state/app/useSettled";
 import { readPosition } from "../../utils/geo/position/readPosition";
 
 /**

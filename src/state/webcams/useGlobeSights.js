@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useSettledText } from "../app/useSettledText";
+import { useSettledText } from "../app/useSettled";
 import { useWebcamsAt } from "./webcamQueries";
 
 const NO_CAMERAS = [];

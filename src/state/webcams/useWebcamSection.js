@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { nearQuery } from "../../utils/webcams/queries";
 import { SUN_EVENTS } from "../../utils/webcams/twilight";
 import { useLocationStore, useLocationUpdates } from "../gps/locationStore";
-import { useSettledText } from "../app/useSettledText";
+import { useSettledText } from "../app/useSettled";
 import { useFilterQuery, useWebcamBrowserStore } from "./webcamBrowserStore";
 import { useWebcamShelfStore } from "./webcamShelfStore";
 

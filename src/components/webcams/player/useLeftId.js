@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useSettled } from "../../../state/app/useSettled";
 
 const SWITCH_MS = 400;
 
@@ -7,10 +7,6 @@ const SWITCH_MS = 400;
  * and drawing the shelves wait for that, so that the new picture moves first.
  */
 export function useLeftId(currentId) {
-  const [restingId, setRestingId] = useState(currentId);
-  useEffect(() => {
-    const timer = setTimeout(setRestingId, SWITCH_MS, currentId);
-    return () => clearTimeout(timer);
-  }, [currentId]);
+  const restingId = useSettled(currentId, SWITCH_MS);
   return restingId === currentId ? null : restingId;
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../../../state/app/languageStore";
-import { useSettledText } from "../../../../state/app/useSettledText";
+import { useSettledText } from "../../../../state/app/useSettled";
 import { rememberGridChoice } from "../../../../state/files/gridChoicesStore";
 import { useGridOffers } from "../../../../state/files/useGridOffers";
 import AppText from "../../../common/AppText";
